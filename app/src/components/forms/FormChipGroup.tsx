@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { ChipGroup, type ChipGroupProps } from '../ui';
+import type { BindingProps } from './bindingProps';
+
+export function FormChipGroup<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...inputProps
+}: BindingProps<ChipGroupProps<unknown>, Values, Output>): ReactElement {
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name });
+  return (
+    <ChipGroup
+      {...inputProps}
+      ref={ref}
+      value={value}
+      onChange={onChange}
+      error={error?.message}
+    />
+  );
+}

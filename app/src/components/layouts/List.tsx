@@ -1,0 +1,101 @@
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+  type ListRenderItem,
+} from '@shopify/flash-list';
+import { useCallback, useContext, type ReactElement, type Ref } from 'react';
+import { Platform, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
+import { useWindowLayout, type SpaceStep } from '@/themes';
+import { BottomClearanceContext } from './BottomClearanceContext';
+
+interface ListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  | 'extraData'
+  | 'getItemType'
+  | 'onEndReached'
+  | 'onRefresh'
+  | 'refreshing'
+  | 'overrideItemLayout'
+> {
+  data: readonly Item[];
+  renderItem: ListRenderItem<Item>;
+  keyExtractor: (item: Item, index: number) => string;
+  /** `grid` has one, two or three columns, depending on the window width. */
+  layout?: 'rows' | 'grid';
+  /** Overrides the number of columns of a `grid`. */
+  columnCount?: number;
+  gap?: SpaceStep;
+  header?: ReactElement | null;
+  footer?: ReactElement | null;
+  /** Shown when `data` is empty. */
+  empty?: ReactElement | null;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+/**
+ * A virtualized list with page margins, for a Screen with `scroll={false}`.
+ * Item components are recycled, so they must not hold per-item state.
+ */
+export function List<Item>({
+  renderItem,
+  layout = 'rows',
+  columnCount,
+  gap = layout === 'grid' ? 'xl' : 'sm',
+  header,
+  footer,
+  empty,
+  ...listProps
+}: ListProps<Item>): ReactElement {
+  const { space, sizes } = useTheme();
+  const windowLayout = useWindowLayout();
+  const bottomClearance = useContext(BottomClearanceContext);
+  // FlashList has no `gap`, so each cell is padded by half of it.
+  const cellPadding = space[gap] / 2;
+
+  const renderCell = useCallback<ListRenderItem<Item>>(
+    info => (
+      <View
+        style={{
+          flexGrow: 1,
+          paddingHorizontal: cellPadding,
+          paddingBottom: 2 * cellPadding,
+        }}>
+        {renderItem(info)}
+      </View>
+    ),
+    [renderItem, cellPadding],
+  );
+
+  return (
+    <FlashList
+      {...listProps}
+      renderItem={renderCell}
+      numColumns={
+        layout === 'grid' ? (columnCount ?? windowLayout.columnCount) : 1
+      }
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={{
+        paddingHorizontal: cellPadding,
+        paddingBottom: space.lg,
+      }}
+      ListFooterComponent={footer}
+      ListFooterComponentStyle={{
+        paddingHorizontal: cellPadding,
+        paddingTop: space.sm,
+      }}
+      ListEmptyComponent={empty}
+      contentContainerStyle={{
+        paddingTop: space.md,
+        paddingHorizontal: sizes.pageMargin - cellPadding,
+        paddingBottom: bottomClearance + space.lg,
+      }}
+      // The default anchors the scroll position, which hides prepended items.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      // In a browser, `on-drag` blurs the input on programmatic scrolls too.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { styled, useTheme } from 'styled-components/native';
+import { Caption, Heading } from '../texts';
+import { IconButton } from '../ui/IconButton';
+import { Column, Row } from './Flex';
+
+export interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  onBack?: () => void;
+  /** Shown at the start of the header when there is no `onBack`. */
+  headerLeading?: ReactNode;
+  headerActions?: ReactNode;
+}
+
+const Bar = styled.View`
+  flex-direction: row;
+  align-items: center;
+  gap: ${({ theme }) => theme.space.xs}px;
+  min-height: ${({ theme }) => theme.sizes.header}px;
+  padding: 4px 6px;
+`;
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  onBack,
+  headerLeading,
+  headerActions,
+}: ScreenHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const { sizes } = useTheme();
+  const [actionsWidth, setActionsWidth] = useState(sizes.touchTarget);
+  return (
+    <Bar>
+      {/* Both sides have the same width, which centers the title. */}
+      <Row style={{ minWidth: actionsWidth }}>
+        {onBack ? (
+          <IconButton
+            icon="arrow-back"
+            label={t('common.back')}
+            onPress={onBack}
+          />
+        ) : (
+          headerLeading
+        )}
+      </Row>
+      <Column grow gap="none">
+        <Heading
+          size="small"
+          aria-level={1}
+          align="center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.5}>
+          {title}
+        </Heading>
+        {subtitle ? (
+          <Caption align="center" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+            {subtitle}
+          </Caption>
+        ) : null}
+      </Column>
+      <Row
+        gap="none"
+        justify="flex-end"
+        style={{ minWidth: sizes.touchTarget }}
+        onLayout={event => setActionsWidth(event.nativeEvent.layout.width)}>
+        {headerActions}
+      </Row>
+    </Bar>
+  );
+}

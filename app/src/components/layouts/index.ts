@@ -1,0 +1,6 @@
+export { CardGrid } from './CardGrid';
+export { Column, Row } from './Flex';
+export { List } from './List';
+export { Screen, type ScreenProps } from './Screen';
+export { Section } from './Section';
+export { Separator } from './Separator';

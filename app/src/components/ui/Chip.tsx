@@ -1,0 +1,63 @@
+import type { ReactElement, Ref } from 'react';
+import type { View } from 'react-native';
+import { styled, useTheme } from 'styled-components/native';
+import { Caption } from '../texts';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  selected?: boolean;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  role?: 'button' | 'radio' | 'checkbox';
+  disabled?: boolean;
+  'aria-label'?: string;
+  ref?: Ref<View>;
+}
+
+const Pill = styled(Touchable)<{ $background: string; $border: string }>`
+  flex-direction: row;
+  align-items: center;
+  justify-content: center;
+  gap: 6px;
+  max-width: 100%;
+  min-width: ${({ theme }) => theme.sizes.touchTarget}px;
+  min-height: ${({ theme }) => theme.sizes.touchTarget}px;
+  padding: 4px 14px;
+  border: 1px solid ${({ $border }) => $border};
+  border-radius: ${({ theme }) => theme.radii.pill}px;
+  background-color: ${({ $background }) => $background};
+`;
+
+export function Chip({
+  label,
+  selected = false,
+  icon,
+  trailingIcon,
+  role = 'button',
+  disabled = false,
+  ...touchableProps
+}: ChipProps): ReactElement {
+  const { colors, tones } = useTheme();
+  const tone = disabled ? tones.neutral : tones.primary;
+  const unselectedColor = disabled ? colors.fieldBorder : colors.body;
+  const color = selected ? tone.onFill : unselectedColor;
+  return (
+    <Pill
+      $background={selected ? tone.fill : colors.card}
+      $border={selected ? tone.fill : colors.hairline}
+      role={role}
+      aria-label={label}
+      aria-checked={role === 'button' ? undefined : selected}
+      disabled={disabled}
+      {...touchableProps}>
+      {icon && <Icon name={icon} size={18} color={color} />}
+      <Caption strong color={color}>
+        {label}
+      </Caption>
+      {trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}
+    </Pill>
+  );
+}

@@ -1,0 +1,137 @@
+import xor from 'lodash/xor';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { ScrollView, type View } from 'react-native';
+import { useTheme } from 'styled-components/native';
+import { Row } from '../layouts/Flex';
+import { Chip } from './Chip';
+import { Field, type FieldProps } from './Field';
+import type { IconName } from './Icon';
+
+export interface ChipOption<Value> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+  disabled?: boolean;
+}
+
+interface ChipRowProps {
+  /** The group's accessible name. */
+  label: string;
+  /** `scroll` keeps one line, which extends into the page margins. */
+  layout?: 'wrap' | 'scroll';
+  role?: 'group' | 'radiogroup';
+  children: ReactNode;
+}
+
+interface ChoiceProps<Value> extends FieldProps {
+  options: readonly ChipOption<Value>[];
+  layout?: ChipRowProps['layout'];
+  disabled?: boolean;
+}
+
+export interface ChipGroupProps<Value> extends ChoiceProps<Value> {
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+  /** Attached to the first chip. */
+  ref?: Ref<View>;
+}
+
+interface MultiChipGroupProps<Value> extends ChoiceProps<Value> {
+  values: readonly Value[];
+  onChange: (values: Value[]) => void;
+}
+
+export function ChipRow({
+  label,
+  layout = 'wrap',
+  role = 'group',
+  children,
+}: ChipRowProps): ReactElement {
+  const { sizes, space } = useTheme();
+  const chips = (
+    <Row role={role} aria-label={label} wrap={layout === 'wrap'}>
+      {children}
+    </Row>
+  );
+  if (layout === 'wrap') return chips;
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={{
+        flexGrow: 0,
+        flexShrink: 0,
+        marginHorizontal: -sizes.pageMargin,
+        marginVertical: -space.xs,
+      }}
+      contentContainerStyle={{
+        paddingHorizontal: sizes.pageMargin,
+        paddingVertical: space.xs,
+      }}>
+      {chips}
+    </ScrollView>
+  );
+}
+
+/** Single choice, exposed as a radio group. */
+export function ChipGroup<Value>({
+  options,
+  value,
+  onChange,
+  layout,
+  disabled,
+  ref,
+  ...fieldProps
+}: ChipGroupProps<Value>): ReactElement {
+  return (
+    <Field {...fieldProps}>
+      <ChipRow role="radiogroup" label={fieldProps.label} layout={layout}>
+        {options.map((option, index) => (
+          <Chip
+            key={String(option.value)}
+            ref={index === 0 ? ref : undefined}
+            role="radio"
+            label={option.label}
+            icon={option.icon}
+            selected={option.value === value}
+            disabled={disabled || option.disabled}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </ChipRow>
+    </Field>
+  );
+}
+
+/** Multiple choice, exposed as a group of checkboxes. */
+export function MultiChipGroup<Value>({
+  options,
+  values,
+  onChange,
+  layout,
+  disabled,
+  ...fieldProps
+}: MultiChipGroupProps<Value>): ReactElement {
+  return (
+    <Field {...fieldProps}>
+      <ChipRow label={fieldProps.label} layout={layout}>
+        {options.map(option => {
+          const isSelected = values.includes(option.value);
+          return (
+            <Chip
+              key={String(option.value)}
+              role="checkbox"
+              label={option.label}
+              // An icon in both states keeps the width constant, so chips do not reflow between taps.
+              icon={isSelected ? 'check' : (option.icon ?? 'add')}
+              selected={isSelected}
+              disabled={disabled || option.disabled}
+              onPress={() => onChange(xor(values, [option.value]))}
+            />
+          );
+        })}
+      </ChipRow>
+    </Field>
+  );
+}

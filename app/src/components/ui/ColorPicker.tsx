@@ -1,0 +1,60 @@
+import type { ReactElement, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
+import { styled, useTheme } from 'styled-components/native';
+import { classColors } from '@/themes';
+import { Row } from '../layouts/Flex';
+import { Disc } from './Disc';
+import { Field, type FieldProps } from './Field';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+const OPTIONS = [{ name: 'none', value: null }, ...classColors] as const;
+
+export interface ColorPickerProps extends FieldProps {
+  /** A hex color, or null for none. */
+  value: string | null;
+  onChange: (value: string | null) => void;
+  /** Attached to the first swatch. */
+  ref?: Ref<View>;
+}
+
+const Swatch = styled(Touchable)<{ $selected: boolean }>`
+  padding: 3px;
+  border: 2px solid
+    ${({ theme, $selected }) => ($selected ? theme.colors.heading : 'transparent')};
+  border-radius: ${({ theme }) => theme.radii.pill}px;
+`;
+
+export function ColorPicker({
+  value,
+  onChange,
+  ref,
+  ...fieldProps
+}: ColorPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const selectedValue = value ? value.toUpperCase() : null;
+  return (
+    <Field {...fieldProps}>
+      <Row role="radiogroup" aria-label={fieldProps.label} gap="none" wrap>
+        {OPTIONS.map((option, index) => (
+          <Swatch
+            key={option.name}
+            ref={index === 0 ? ref : undefined}
+            $selected={option.value === selectedValue}
+            role="radio"
+            aria-label={t(`common.colors.${option.name}`)}
+            aria-checked={option.value === selectedValue}
+            onPress={() => onChange(option.value)}>
+            <Disc $diameter={36} $color={option.value ?? colors.hairline}>
+              {option.value === null && (
+                <Icon name="block" size={20} tone="secondary" />
+              )}
+            </Disc>
+          </Swatch>
+        ))}
+      </Row>
+    </Field>
+  );
+}

@@ -1,0 +1,109 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import {
+  useId,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type CSSProperties,
+  type ReactElement,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { useTheme } from 'styled-components/native';
+import type { Theme } from '@/themes';
+import { serializeDate, type DateTimeFieldProps } from './dateTimeValue';
+import { Field } from './Field';
+import { IconButton } from './IconButton';
+import { InputFrame } from './InputFrame';
+
+// `max` limits the year segment to four digits.
+const INPUT_MODES = {
+  date: {
+    type: 'date',
+    pattern: 'yyyy-MM-dd',
+    max: '9999-12-31',
+    incompleteKey: 'common.incompleteDate',
+  },
+  datetime: {
+    type: 'datetime-local',
+    pattern: "yyyy-MM-dd'T'HH:mm",
+    max: '9999-12-31T23:59',
+    incompleteKey: 'common.incompleteDateTime',
+  },
+} as const;
+
+function getInputStyle(
+  { colors, typography, scheme }: Theme,
+  hasValue: boolean,
+): CSSProperties {
+  return {
+    flex: 1,
+    minWidth: 0,
+    padding: '12px 14px',
+    border: 'none',
+    outline: 'none',
+    background: 'transparent',
+    color: hasValue ? colors.heading : colors.secondary,
+    colorScheme: scheme,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
+  };
+}
+
+export function DateTimeField({
+  value,
+  onChange,
+  mode = 'datetime',
+  clearable = false,
+  ref,
+  ...fieldProps
+}: DateTimeFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const descriptionId = useId();
+  const inputRef = useRef<HTMLInputElement>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  const [hasBadInput, setHasBadInput] = useState(false);
+  useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }));
+
+  const { type, pattern, max, incompleteKey } = INPUT_MODES[mode];
+  // A partially filled input reports an empty value.
+  const error = hasBadInput && !value ? t(incompleteKey) : fieldProps.error;
+
+  return (
+    <Field {...fieldProps} error={error} descriptionId={descriptionId}>
+      <InputFrame $focused={isFocused} $invalid={Boolean(error)}>
+        <input
+          ref={inputRef}
+          type={type}
+          max={max}
+          aria-label={fieldProps.label}
+          aria-invalid={Boolean(error)}
+          aria-describedby={
+            (error ?? fieldProps.hint) ? descriptionId : undefined
+          }
+          style={getInputStyle(theme, Boolean(value))}
+          value={value ? lightFormat(value, pattern) : ''}
+          onChange={({ target }) =>
+            onChange(
+              target.value ? serializeDate(parseISO(target.value), mode) : null,
+            )
+          }
+          onFocus={() => setIsFocused(true)}
+          onBlur={({ target }) => {
+            setIsFocused(false);
+            setHasBadInput(target.validity.badInput);
+          }}
+        />
+        {clearable && value ? (
+          <IconButton
+            icon="close"
+            tone="secondary"
+            label={t('common.clearField', { label: fieldProps.label })}
+            onPress={() => onChange(null)}
+          />
+        ) : null}
+      </InputFrame>
+    </Field>
+  );
+}

@@ -1,0 +1,141 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { styled, useTheme } from 'styled-components/native';
+import { useWindowLayout } from '@/themes';
+import { Heading } from '../texts';
+import { IconButton } from './IconButton';
+import { ModalLayer } from './ModalLayer';
+import { SlideIn } from './SlideIn';
+
+interface DialogProps {
+  visible: boolean;
+  title: string;
+  /** Called for the close button, the backdrop, Android back and Escape. */
+  onClose: () => void;
+  /** Buttons pinned below the content. */
+  footer?: ReactNode;
+  /** Pass false when the content is a List: the dialog gets a fixed height. */
+  scroll?: boolean;
+  children?: ReactNode;
+}
+
+const Backdrop = styled.View`
+  position: absolute;
+  top: 0px;
+  right: 0px;
+  bottom: 0px;
+  left: 0px;
+  background-color: ${({ theme }) => theme.colors.backdrop};
+`;
+
+const Viewport = styled(KeyboardAvoidingView)<{ $isCentered: boolean }>`
+  flex: 1;
+  align-items: center;
+  justify-content: ${({ $isCentered }) => ($isCentered ? 'center' : 'flex-end')};
+`;
+
+const Panel = styled(SlideIn)<{
+  $isCentered: boolean;
+  $hasFixedHeight: boolean;
+}>`
+  flex-shrink: 1;
+  width: 100%;
+  max-width: ${({ theme }) => theme.sizes.formWidth}px;
+  border-radius: ${({ theme }) => theme.radii.dialog}px;
+  background-color: ${({ theme }) => theme.colors.card};
+  ${({ $hasFixedHeight }) => $hasFixedHeight && 'height: 640px;'}
+  ${({ $isCentered }) => !$isCentered && 'border-bottom-left-radius: 0px; border-bottom-right-radius: 0px;'}
+`;
+
+const Header = styled.View`
+  flex-direction: row;
+  align-items: center;
+  justify-content: space-between;
+  padding: 12px 8px 0px 16px;
+`;
+
+const FixedContent = styled.View`
+  flex: 1;
+`;
+
+const Footer = styled.View`
+  gap: ${({ theme }) => theme.space.sm}px;
+  padding: 16px 16px 4px;
+`;
+
+function OpenDialog({
+  title,
+  onClose,
+  footer,
+  scroll = true,
+  children,
+}: Omit<DialogProps, 'visible'>): ReactElement {
+  const { t } = useTranslation();
+  const { space, sizes, shadows } = useTheme();
+  const { isWide } = useWindowLayout();
+  const insets = useSafeAreaInsets();
+  const panelStyle = {
+    marginTop: insets.top + space.lg,
+    marginBottom: isWide ? insets.bottom + space.lg : 0,
+    paddingBottom: space.md + (isWide ? 0 : insets.bottom),
+    boxShadow: shadows.raised,
+  };
+  return (
+    <ModalLayer label={title} onRequestClose={onClose}>
+      <Viewport
+        $isCentered={isWide}
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}>
+        {/* A responder instead of a Pressable, which would take keyboard focus. */}
+        <Backdrop
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={event => {
+            event.preventDefault();
+            onClose();
+          }}
+        />
+        <Panel
+          $isCentered={isWide}
+          $hasFixedHeight={!scroll}
+          style={panelStyle}
+          onAccessibilityEscape={onClose}>
+          <Header>
+            <Heading numberOfLines={4}>{title}</Heading>
+            <IconButton
+              icon="close"
+              tone="secondary"
+              label={t('common.close')}
+              onPress={onClose}
+            />
+          </Header>
+          {scroll ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              contentContainerStyle={{
+                gap: space.lg,
+                paddingHorizontal: sizes.pageMargin,
+                paddingVertical: space.xs,
+              }}>
+              {children}
+            </ScrollView>
+          ) : (
+            <FixedContent>{children}</FixedContent>
+          )}
+          {footer ? <Footer>{footer}</Footer> : null}
+        </Panel>
+      </Viewport>
+    </ModalLayer>
+  );
+}
+
+/** A bottom sheet, centered in wide windows. Content mounts when it opens. */
+export function Dialog({
+  visible,
+  ...dialogProps
+}: DialogProps): ReactElement | null {
+  return visible ? <OpenDialog {...dialogProps} /> : null;
+}

@@ -1,0 +1,121 @@
+import type { ReactElement, ReactNode } from 'react';
+import { css, styled } from 'styled-components/native';
+import { Body, Caption } from '../texts';
+import { cardSurface } from './Card';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  /** Truncates `title` to this number of lines. */
+  titleLines?: number;
+  leading?: ReactNode;
+  /** Non-interactive content at the end of the row. */
+  trailing?: ReactNode;
+  /** Controls, rendered as siblings of the row's own button. */
+  actions?: ReactNode;
+  /** Non-interactive content below the subtitle, such as badges. */
+  children?: ReactNode;
+  onPress?: () => void;
+  /** `plain` has no surface, for use inside a Card or Dialog. */
+  variant?: 'card' | 'plain';
+  'aria-label'?: string;
+}
+
+const Container = styled.View<{ $isCard: boolean }>`
+  flex-direction: row;
+  align-items: center;
+  ${({ $isCard }) => $isCard && cardSurface}
+`;
+
+interface ContentProps {
+  $isCard: boolean;
+  $hasActions: boolean;
+}
+
+const contentStyle = css<ContentProps>`
+  flex: 1;
+  flex-direction: row;
+  align-items: center;
+  gap: ${({ theme }) => theme.space.md}px;
+  min-height: ${({ $isCard }) => ($isCard ? 64 : 52)}px;
+  padding: ${({ $isCard }) => ($isCard ? '12px 14px' : '8px 0px')};
+  border-radius: ${({ theme }) => theme.radii.card}px;
+  ${({ $hasActions }) => $hasActions && 'padding-right: 4px;'}
+`;
+
+const StaticContent = styled.View<ContentProps>`
+  ${contentStyle}
+`;
+
+const PressableContent = styled(Touchable)<ContentProps>`
+  ${contentStyle}
+`;
+
+const Texts = styled.View`
+  flex: 1;
+`;
+
+const Details = styled.View`
+  gap: ${({ theme }) => theme.space.xs}px;
+  margin-top: ${({ theme }) => theme.space.xs}px;
+`;
+
+const Trailing = styled.View`
+  align-items: flex-end;
+  max-width: 45%;
+`;
+
+const Actions = styled.View`
+  flex-direction: row;
+  align-items: center;
+  padding-right: ${({ theme }) => theme.space.xs}px;
+`;
+
+export function ListRow({
+  title,
+  subtitle,
+  titleLines,
+  leading,
+  trailing,
+  actions,
+  children,
+  onPress,
+  variant = 'card',
+  'aria-label': accessibleName,
+}: ListRowProps): ReactElement {
+  const isCard = variant === 'card';
+  const contentProps = { $isCard: isCard, $hasActions: Boolean(actions) };
+  const content = (
+    <>
+      {leading}
+      <Texts>
+        <Body strong numberOfLines={titleLines}>
+          {title}
+        </Body>
+        {subtitle ? <Caption>{subtitle}</Caption> : null}
+        {children ? <Details>{children}</Details> : null}
+      </Texts>
+      {trailing ? <Trailing>{trailing}</Trailing> : null}
+    </>
+  );
+  return (
+    <Container $isCard={isCard}>
+      {onPress ? (
+        <PressableContent
+          {...contentProps}
+          aria-label={accessibleName}
+          onPress={onPress}>
+          {content}
+          {!trailing && !actions && (
+            <Icon name="chevron-right" tone="secondary" />
+          )}
+        </PressableContent>
+      ) : (
+        <StaticContent {...contentProps}>{content}</StaticContent>
+      )}
+      {actions ? <Actions>{actions}</Actions> : null}
+    </Container>
+  );
+}

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { styled, useTheme } from 'styled-components/native';
+import { Typography } from '../texts';
+import type { Action } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
+
+interface StatusStripProps {
+  message: string;
+  tone?: 'warning' | 'error';
+  icon?: IconName;
+  action?: Action;
+}
+
+const Strip = styled.View<{ $background: string }>`
+  flex-direction: row;
+  align-items: center;
+  justify-content: center;
+  gap: ${({ theme }) => theme.space.sm}px;
+  padding: 0px ${({ theme }) => theme.sizes.pageMargin}px;
+  background-color: ${({ $background }) => $background};
+`;
+
+const Message = styled(Typography)`
+  padding: ${({ theme }) => theme.space.sm}px 0px;
+`;
+
+const ActionButton = styled(Touchable)`
+  justify-content: center;
+  min-height: ${({ theme }) => theme.sizes.touchTarget}px;
+  padding: 0px ${({ theme }) => theme.space.sm}px;
+`;
+
+const ActionLabel = styled(Typography)`
+  text-decoration-line: underline;
+`;
+
+/** A full-width connection or sync status, for Screen's `banner` slot. */
+export function StatusStrip({
+  message,
+  tone = 'warning',
+  icon = tone === 'error' ? 'error-outline' : 'cloud-off',
+  action,
+}: StatusStripProps): ReactElement {
+  const { colors, tones } = useTheme();
+  const { background, foreground } = {
+    warning: {
+      background: tones.warning.fill,
+      foreground: tones.warning.onFill,
+    },
+    error: { background: tones.error.text, foreground: colors.card },
+  }[tone];
+  useAnnouncement(message);
+  return (
+    <Strip $background={background}>
+      <Icon name={icon} size={18} color={foreground} />
+      <Message role="status" variant="small" color={foreground}>
+        {message}
+      </Message>
+      {action && (
+        <ActionButton aria-label={action.label} onPress={action.onPress}>
+          <ActionLabel variant="small" color={foreground}>
+            {action.label}
+          </ActionLabel>
+        </ActionButton>
+      )}
+    </Strip>
+  );
+}

@@ -1,0 +1,113 @@
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
+import { styled } from 'styled-components/native';
+import { useWindowLayout } from '@/themes';
+import { Typography } from '../texts';
+import { Touchable } from './Touchable';
+
+/** Width of the preceding tab that stays visible after scrolling. */
+const SCROLL_INSET = 48;
+const DENSE_TAB_COUNT = 5;
+
+interface TabBarProps<Value extends string> {
+  /** The tab list's accessible name. */
+  label?: string;
+  tabs: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+const Scroller = styled.ScrollView<{ $isDense: boolean }>`
+  flex-grow: 0;
+  flex-shrink: 0;
+  margin: 0px
+    ${({ theme, $isDense }) => ($isDense ? -theme.sizes.pageMargin : 0)}px;
+`;
+
+const TabList = styled.View`
+  flex-direction: row;
+  flex-grow: 1;
+  padding: 0px 4px;
+  border-bottom-width: 1px;
+  border-bottom-color: ${({ theme }) => theme.colors.hairline};
+`;
+
+const Tab = styled(Touchable)<{ $isWide: boolean }>`
+  flex-grow: ${({ $isWide }) => ($isWide ? 0 : 1)};
+  align-items: center;
+  justify-content: center;
+  min-width: ${({ theme }) => theme.sizes.touchTarget}px;
+  min-height: 48px;
+  padding: 8px ${({ $isWide }) => ($isWide ? 20 : 5)}px;
+  outline-offset: -2px;
+`;
+
+const Indicator = styled.View`
+  position: absolute;
+  right: 4px;
+  bottom: 0px;
+  left: 4px;
+  height: 3px;
+  border-radius: 3px 3px 0px 0px;
+  background-color: ${({ theme }) => theme.tones.primary.fill};
+`;
+
+/**
+ * Belongs inside the page margins, which five or more tabs extend into on a
+ * phone. Tabs that still overflow scroll horizontally.
+ */
+export function TabBar<Value extends string>({
+  label,
+  tabs,
+  value,
+  onChange,
+}: TabBarProps<Value>): ReactElement {
+  const { isWide } = useWindowLayout();
+  const scrollRef = useRef<ScrollView>(null);
+  const [offsets, setOffsets] = useState<Partial<Record<string, number>>>({});
+  const selectedOffset = offsets[value] ?? 0;
+  const isDense = !isWide && tabs.length >= DENSE_TAB_COUNT;
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({
+      x: Math.max(0, selectedOffset - SCROLL_INSET),
+      animated: false,
+    });
+  }, [selectedOffset]);
+
+  return (
+    <Scroller
+      ref={scrollRef}
+      $isDense={isDense}
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      alwaysBounceHorizontal={false}
+      contentContainerStyle={{ flexGrow: 1 }}>
+      <TabList role="tablist" aria-label={label}>
+        {tabs.map(tab => {
+          const isSelected = tab.value === value;
+          return (
+            <Tab
+              key={tab.value}
+              $isWide={isWide}
+              role="tab"
+              aria-label={tab.label}
+              aria-selected={isSelected}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setOffsets(previous => ({ ...previous, [tab.value]: layout.x }))
+              }
+              onPress={() => onChange(tab.value)}>
+              <Typography
+                variant={isDense ? 'small' : 'captionStrong'}
+                tone={isSelected ? 'primary' : 'secondary'}>
+                {tab.label}
+              </Typography>
+              {isSelected && <Indicator />}
+            </Tab>
+          );
+        })}
+      </TabList>
+    </Scroller>
+  );
+}

@@ -1,0 +1,92 @@
+import { useId, useState, type ReactElement, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput, TextInputProps, TextStyle } from 'react-native';
+import { useTheme } from 'styled-components/native';
+import { Field, type FieldProps } from './Field';
+import { IconButton } from './IconButton';
+import { FramedTextInput, InputFrame } from './InputFrame';
+
+export interface TextFieldProps
+  extends
+    FieldProps,
+    Omit<TextInputProps, 'style' | 'secureTextEntry' | 'editable'> {
+  /** Masks the text and adds a reveal button. */
+  password?: boolean;
+  /** Minimum height of a `multiline` field, in lines. */
+  minLines?: number;
+  disabled?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hideLabel,
+  optional,
+  hint,
+  error,
+  password = false,
+  minLines = 4,
+  disabled = false,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { typography, space } = useTheme();
+  const descriptionId = useId();
+  const [isFocused, setIsFocused] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
+  const description = error ?? hint;
+  const { lineHeight } = typography.body;
+  const multilineStyle: TextStyle = {
+    lineHeight,
+    minHeight: minLines * lineHeight + 2 * space.md,
+    textAlignVertical: 'top',
+  };
+
+  return (
+    <Field
+      label={label}
+      hideLabel={hideLabel}
+      optional={optional}
+      hint={hint}
+      error={error}
+      descriptionId={descriptionId}>
+      <InputFrame
+        $focused={isFocused}
+        $invalid={Boolean(error)}
+        $disabled={disabled}>
+        <FramedTextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          aria-describedby={description ? descriptionId : undefined}
+          accessibilityHint={description}
+          readOnly={disabled}
+          secureTextEntry={password && !isRevealed}
+          autoCapitalize={password ? 'none' : undefined}
+          autoCorrect={password ? false : undefined}
+          style={inputProps.multiline ? multilineStyle : undefined}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...inputProps}
+        />
+        {password && (
+          <IconButton
+            icon={isRevealed ? 'visibility-off' : 'visibility'}
+            tone="secondary"
+            label={t(
+              isRevealed ? 'common.hidePassword' : 'common.showPassword',
+            )}
+            onPress={() => setIsRevealed(!isRevealed)}
+          />
+        )}
+      </InputFrame>
+    </Field>
+  );
+}

@@ -1,0 +1,87 @@
+import { useEffect, type ReactElement } from 'react';
+import { styled, useTheme } from 'styled-components/native';
+import { Caption } from '../texts';
+import { Button, type Action } from './Button';
+import { cardSurface } from './Card';
+import { messageIcons, type MessageTone } from './messageTones';
+import { SlideIn } from './SlideIn';
+import { StatusDisc } from './StatusDisc';
+import { useAnnouncement } from './useAnnouncement';
+
+const SHORT_TIMEOUT_MS = 4000;
+const LONG_TIMEOUT_MS = 8000;
+
+export interface ToastOptions {
+  message: string;
+  /** Defaults to `success`. */
+  tone?: MessageTone;
+  action?: Action;
+}
+
+const Surface = styled.View`
+  ${cardSurface}
+  flex-direction: row;
+  align-items: center;
+  padding-right: ${({ theme }) => theme.space.xs}px;
+  pointer-events: box-none;
+`;
+
+const Message = styled.View`
+  flex: 1;
+  flex-direction: row;
+  align-items: center;
+  gap: ${({ theme }) => theme.space.md}px;
+  padding: 14px;
+  pointer-events: none;
+`;
+
+const Container = styled(SlideIn)`
+  width: 100%;
+  max-width: ${({ theme }) => theme.sizes.formWidth}px;
+`;
+
+export function ToastCard({
+  message,
+  tone = 'success',
+  action,
+  onDismiss,
+}: ToastOptions & { onDismiss: () => void }): ReactElement {
+  const { shadows } = useTheme();
+  const timeoutMs =
+    action || tone === 'error' ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS;
+  useAnnouncement(message);
+
+  useEffect(() => {
+    const timer = setTimeout(onDismiss, timeoutMs);
+    return () => clearTimeout(timer);
+  }, [onDismiss, timeoutMs]);
+
+  return (
+    <Container pointerEvents="box-none">
+      <Surface style={{ boxShadow: shadows.raised }}>
+        <Message>
+          <StatusDisc
+            icon={messageIcons[tone]}
+            tone={tone}
+            variant="filled"
+            size="small"
+          />
+          <Caption strong tone="heading">
+            {message}
+          </Caption>
+        </Message>
+        {action && (
+          <Button
+            label={action.label}
+            variant="tertiary"
+            size="medium"
+            onPress={() => {
+              onDismiss();
+              action.onPress();
+            }}
+          />
+        )}
+      </Surface>
+    </Container>
+  );
+}

@@ -1,0 +1,23 @@
+import { startOfDay } from 'date-fns/startOfDay';
+import { startOfMinute } from 'date-fns/startOfMinute';
+import type { Ref } from 'react';
+import type { FieldProps } from './Field';
+
+type DateTimeMode = 'date' | 'datetime';
+
+export interface DateTimeFieldProps extends FieldProps {
+  /** An ISO 8601 UTC timestamp, displayed in the device's time zone. */
+  value: string | null;
+  /** In `date` mode, receives the start of the chosen local day. */
+  onChange: (value: string | null) => void;
+  mode?: DateTimeMode;
+  clearable?: boolean;
+  ref?: Ref<{ focus: () => void }>;
+}
+
+/** Truncates `date` to the precision of `mode` and serializes it. */
+export function serializeDate(date: Date, mode: DateTimeMode): string {
+  return (
+    mode === 'date' ? startOfDay(date) : startOfMinute(date)
+  ).toISOString();
+}
