@@ -1,0 +1,107 @@
+import type { Activity } from '../models/activity';
+import { idSchema, instantSchema } from '../models/fields';
+import { gradeFieldsSchema, type Grade } from '../models/grade';
+import type { RecordReader } from '../records/records';
+import { Refusal } from '../refusal';
+import {
+  createBlankGrade,
+  deriveGradeStatus,
+  getScoreLimit,
+  hasMark,
+} from '../rules/grades';
+import { defineCommand } from './command';
+import { applyEdit, seenValuesSchema, type Edit } from './edits';
+import { createClassMismatchRefusal } from './filingValidation';
+import { findSubmissions } from './filingWrites';
+import { requireOptionalRecord, requireRecord } from './lookups';
+import { resolveRating } from './ratings';
+
+/** Without `maxPoints`, the rating total is the score unless the teacher has set a different one. */
+function resolveScore(
+  activity: Activity,
+  previous: Grade,
+  edit: Edit<Grade>,
+  ratingTotal: number | null,
+): number | null {
+  const score = edit.score === undefined ? previous.score : edit.score;
+  if (activity.maxPoints !== null) return score;
+  const isFollowingTotal =
+    edit.score === undefined && previous.score === previous.ratingTotal;
+  return score === null || isFollowingTotal ? ratingTotal : score;
+}
+
+async function assertScoreInRange(
+  records: RecordReader,
+  activity: Activity,
+  score: number,
+): Promise<void> {
+  const matrix = await requireOptionalRecord(
+    records,
+    'matrices',
+    activity.matrixId,
+    'matrixId',
+  );
+  const limit = getScoreLimit(activity, matrix);
+  if (score < 0 || score > limit) {
+    throw new Refusal(
+      'scoreOutOfRange',
+      `score: must be between 0 and ${limit}, received ${score}`,
+      { field: 'score', ids: [activity.id], limit },
+    );
+  }
+}
+
+export const gradeCommands = {
+  saveGrade: defineCommand({
+    resource: 'grades',
+    inputSchema: gradeFieldsSchema.partial().extend({
+      id: idSchema.describe('The activity id'),
+      studentId: idSchema,
+      gradedAt: instantSchema.nullish(),
+      was: seenValuesSchema.optional(),
+    }),
+    async apply(
+      records,
+      { id: activityId, studentId, gradedAt, ...edit },
+      context,
+    ) {
+      const blankGrade = createBlankGrade(activityId, studentId);
+      const [activity, student, storedGrade] = await Promise.all([
+        requireRecord(records, 'activities', activityId),
+        requireRecord(records, 'students', studentId, 'studentId'),
+        records.get('grades', blankGrade.id),
+      ]);
+      // An unenrolled student's existing grade stays editable.
+      if (!storedGrade && !student.classIds.includes(activity.classId))
+        throw createClassMismatchRefusal([studentId]);
+
+      const previous = storedGrade ?? blankGrade;
+      const editedGrade = applyEdit(previous, edit);
+      const rating = await resolveRating(
+        records,
+        editedGrade.ratings,
+        activity.matrixId,
+      );
+      const grade = {
+        ...editedGrade,
+        ...rating,
+        score: resolveScore(activity, previous, edit, rating.ratingTotal),
+      };
+      if (grade.score !== null)
+        await assertScoreInRange(records, activity, grade.score);
+
+      const isMarkEdited =
+        edit.score !== undefined || edit.ratings !== undefined;
+      if (isMarkEdited)
+        grade.gradedAt = hasMark(grade) ? (gradedAt ?? context.now) : null;
+      const submissions = hasMark(grade)
+        ? []
+        : await findSubmissions(records, activityId, studentId);
+      return records.put('grades', {
+        ...grade,
+        status: deriveGradeStatus(grade, submissions.length),
+        newFilingIds: [],
+      });
+    },
+  }),
+};

@@ -1,0 +1,35 @@
+import type { z } from 'zod';
+import { activityCommands } from './activities';
+import { announcementCommands } from './announcements';
+import { classCommands } from './classes';
+import { evidenceCommands } from './evidence';
+import { filingCommands } from './filings';
+import { goalCommands } from './goals';
+import { gradeCommands } from './grades';
+import { matrixCommands } from './matrices';
+import { moduleCommands } from './modules';
+import { studentCommands } from './students';
+
+/** Every command that a client may send. The names are stored in device outboxes, so they must not change. */
+export const commands = {
+  ...classCommands,
+  ...studentCommands,
+  ...evidenceCommands,
+  ...filingCommands,
+  ...activityCommands,
+  ...matrixCommands,
+  ...gradeCommands,
+  ...goalCommands,
+  ...moduleCommands,
+  ...announcementCommands,
+};
+
+export type CommandName = keyof typeof commands;
+export type CommandInput<Name extends CommandName> = z.input<
+  (typeof commands)[Name]['inputSchema']
+>;
+
+/** A serialisable invocation of a command. */
+export type CommandCall = {
+  [Name in CommandName]: { name: Name; input: CommandInput<Name> };
+}[CommandName];

@@ -1,0 +1,43 @@
+export { publishDueAnnouncementsCommand } from './commands/announcements';
+export type { Command, CommandContext } from './commands/command';
+export {
+  buildEdit,
+  findConflicts,
+  type Edit,
+  type FieldConflict,
+  type SeenValues,
+} from './commands/edits';
+export { attachMediaCommand } from './commands/evidence';
+export * from './commands/execute';
+export { newFilingSchema } from './commands/filings';
+export * from './commands/recreate';
+export * from './commands/registry';
+export * from './limits';
+export * from './models/account';
+export * from './models/activity';
+export * from './models/announcement';
+export * from './models/evidence';
+export * from './models/fields';
+export * from './models/filing';
+export * from './models/goal';
+export * from './models/grade';
+export * from './models/matrix';
+export * from './models/module';
+export * from './models/schoolClass';
+export * from './models/student';
+export * from './protocol';
+export * from './records/memoryRecords';
+export * from './records/records';
+export * from './records/recordTransaction';
+export * from './records/resources';
+export * from './refusal';
+export * from './routes';
+export * from './rules/announcements';
+export * from './rules/goals';
+export * from './rules/grades';
+export * from './rules/modules';
+export * from './rules/names';
+export * from './rules/points';
+export * from './rules/ratings';
+export * from './rules/search';
+export * from './validation';

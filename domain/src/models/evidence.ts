@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { createNullableTextSchema, idSchema, instantSchema } from './fields';
+
+export const EVIDENCE_KINDS = ['photo', 'video', 'audio', 'text'] as const;
+export type EvidenceKind = (typeof EVIDENCE_KINDS)[number];
+export type MediaKind = Exclude<EvidenceKind, 'text'>;
+
+export const evidenceFieldsSchema = z.object({
+  /** The note: required for kind `text`, optional for media. */
+  text: createNullableTextSchema(LIMITS.longTextLength),
+  capturedAt: instantSchema,
+});
+
+export const evidenceSchema = evidenceFieldsSchema.extend({
+  id: idSchema,
+  kind: z.enum(EVIDENCE_KINDS),
+  durationSec: z.number().min(0).nullable(),
+  remotePath: z.string().nullable(),
+  /** Records hold `local` or `uploaded`. The other two states exist only in a device's upload queue. */
+  uploadState: z.enum(['local', 'uploading', 'uploaded', 'failed']),
+  filed: z.boolean(),
+});
+export type Evidence = z.output<typeof evidenceSchema>;
+export type UploadState = Evidence['uploadState'];

@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { tagIssue } from '../validation';
+import {
+  createIdListSchema,
+  createNullableTextSchema,
+  createTextSchema,
+  idSchema,
+} from './fields';
+
+export const studentFieldsSchema = z.object({
+  firstName: createTextSchema(LIMITS.nameLength),
+  lastName: createTextSchema(LIMITS.nameLength),
+  externalId: createNullableTextSchema(LIMITS.nameLength),
+  notes: createNullableTextSchema(LIMITS.longTextLength),
+});
+
+/** A student may have only one name, in either field. */
+export const studentNameCheck = z.refine<{
+  firstName?: string;
+  lastName?: string;
+}>(({ firstName, lastName }) => Boolean(firstName || lastName), {
+  ...tagIssue('nameRequired'),
+  path: ['firstName'],
+});
+
+export const studentSchema = studentFieldsSchema.extend({
+  id: idSchema,
+  classIds: createIdListSchema(LIMITS.referenceCount),
+});
+export type Student = z.output<typeof studentSchema>;
+
+export const newStudentSchema = studentSchema.partial().check(studentNameCheck);
+export type NewStudent = z.output<typeof newStudentSchema>;

@@ -1,0 +1,65 @@
+import { MemoryRecords } from './memoryRecords';
+import {
+  getRecordKey,
+  type RecordChange,
+  type RecordReader,
+  type Records,
+} from './records';
+import type { IndexedField, IndexValue, RecordOf, Resource } from './resources';
+
+/** Buffers writes over a reader. The caller commits by storing `getChanges()`. */
+export class RecordTransaction implements Records {
+  private readonly source: RecordReader;
+  private readonly changes = new Map<string, RecordChange>();
+  private readonly writtenRecords = new MemoryRecords();
+
+  constructor(source: RecordReader) {
+    this.source = source;
+  }
+
+  async get<R extends Resource>(
+    resource: R,
+    id: string,
+  ): Promise<RecordOf<R> | undefined> {
+    const reader = this.isChanged(resource, id)
+      ? this.writtenRecords
+      : this.source;
+    return reader.get(resource, id);
+  }
+
+  async find<R extends Resource>(
+    resource: R,
+    field: IndexedField<R>,
+    value: IndexValue,
+  ): Promise<RecordOf<R>[]> {
+    const storedRecords = await this.source.find(resource, field, value);
+    return storedRecords
+      .filter(record => !this.isChanged(resource, record.id))
+      .concat(this.writtenRecords.find(resource, field, value));
+  }
+
+  put<R extends Resource>(resource: R, record: RecordOf<R>): RecordOf<R> {
+    this.applyChanges([{ resource, id: record.id, record }]);
+    return record;
+  }
+
+  remove(resource: Resource, id: string): void {
+    this.applyChanges([{ resource, id, record: null }]);
+  }
+
+  applyChanges(changes: Iterable<RecordChange>): void {
+    for (const change of changes) {
+      this.changes.set(getRecordKey(change), change);
+      this.writtenRecords.applyChange(change);
+    }
+  }
+
+  /** The final state of each written record. */
+  getChanges(): RecordChange[] {
+    return Array.from(this.changes.values());
+  }
+
+  private isChanged(resource: Resource, id: string): boolean {
+    return this.changes.has(getRecordKey({ resource, id }));
+  }
+}

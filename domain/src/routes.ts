@@ -1,0 +1,84 @@
+import type { CommandCall, CommandName } from './commands/registry';
+
+export type WriteMethod = 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+
+export interface CommandRoute {
+  method: WriteMethod;
+  /** Each `:parameter` is a field of the command's input. The other fields form the JSON body. */
+  path: string;
+  /** The response is `{items}` instead of one record. */
+  returnsList?: true;
+  /** The body may also be one element of the input's `items`. The response is then that one record. */
+  acceptsSingleItem?: true;
+}
+
+export const commandRoutes: Record<CommandName, CommandRoute> = {
+  createClass: { method: 'POST', path: '/classes' },
+  updateClass: { method: 'PATCH', path: '/classes/:id' },
+  deleteClass: { method: 'DELETE', path: '/classes/:id' },
+  enrolStudent: { method: 'PUT', path: '/classes/:id/students/:studentId' },
+  unenrolStudent: {
+    method: 'DELETE',
+    path: '/classes/:id/students/:studentId',
+  },
+  createStudent: { method: 'POST', path: '/students' },
+  updateStudent: { method: 'PATCH', path: '/students/:id' },
+  deleteStudent: { method: 'DELETE', path: '/students/:id' },
+  createEvidence: { method: 'POST', path: '/evidence' },
+  updateEvidence: { method: 'PATCH', path: '/evidence/:id' },
+  deleteEvidence: { method: 'DELETE', path: '/evidence/:id' },
+  createFilings: {
+    method: 'POST',
+    path: '/filings',
+    returnsList: true,
+    acceptsSingleItem: true,
+  },
+  updateFiling: { method: 'PATCH', path: '/filings/:id' },
+  deleteFiling: { method: 'DELETE', path: '/filings/:id' },
+  createActivity: { method: 'POST', path: '/activities' },
+  updateActivity: { method: 'PATCH', path: '/activities/:id' },
+  deleteActivity: { method: 'DELETE', path: '/activities/:id' },
+  saveGrade: { method: 'PUT', path: '/activities/:id/grades/:studentId' },
+  createMatrix: { method: 'POST', path: '/matrices' },
+  updateMatrix: { method: 'PATCH', path: '/matrices/:id' },
+  deleteMatrix: { method: 'DELETE', path: '/matrices/:id' },
+  createGoal: { method: 'POST', path: '/goals' },
+  updateGoal: { method: 'PATCH', path: '/goals/:id' },
+  deleteGoal: { method: 'DELETE', path: '/goals/:id' },
+  createModule: { method: 'POST', path: '/modules' },
+  updateModule: { method: 'PATCH', path: '/modules/:id' },
+  deleteModule: { method: 'DELETE', path: '/modules/:id' },
+  reorderModules: {
+    method: 'PUT',
+    path: '/classes/:id/module-order',
+    returnsList: true,
+  },
+  createAnnouncement: { method: 'POST', path: '/announcements' },
+  updateAnnouncement: { method: 'PATCH', path: '/announcements/:id' },
+  deleteAnnouncement: { method: 'DELETE', path: '/announcements/:id' },
+};
+
+export interface CommandRequest {
+  method: WriteMethod;
+  path: string;
+  body: Record<string, unknown>;
+}
+
+export function buildCommandRequest({
+  name,
+  input,
+}: CommandCall): CommandRequest {
+  const route = commandRoutes[name];
+  const body: Record<string, unknown> = { ...input };
+  const segments: string[] = [];
+  for (const segment of route.path.split('/')) {
+    if (segment.startsWith(':')) {
+      const parameter = segment.slice(1);
+      segments.push(encodeURIComponent(String(body[parameter])));
+      delete body[parameter];
+    } else {
+      segments.push(segment);
+    }
+  }
+  return { method: route.method, path: segments.join('/'), body };
+}

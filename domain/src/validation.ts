@@ -1,0 +1,46 @@
+import type { z } from 'zod';
+import { Refusal } from './refusal';
+
+const issueMessages = {
+  required: 'A value is required',
+  invalidCharacter: 'Text must not contain U+0000 or a lone surrogate',
+  invalidNumber: 'Expected a number such as 7, 7.5 or "7,5"',
+  tooManyDecimals: 'Expected at most 2 decimal places',
+  dateOutOfRange: 'Expected a year from 1970 to 2999',
+  nameRequired: 'firstName and lastName must not both be empty',
+} as const;
+
+/** Identifies a custom schema issue. The app maps each reason to translated text. */
+export type IssueReason = keyof typeof issueMessages;
+
+/** Options for `refine` that tag its issue with `reason`. */
+export function tagIssue(reason: IssueReason): {
+  params: { reason: IssueReason };
+} {
+  return { params: { reason } };
+}
+
+export function getIssueReason(
+  issue: z.core.$ZodRawIssue,
+): IssueReason | undefined {
+  return issue.code === 'custom' ? issue.params?.reason : undefined;
+}
+
+function getIssueMessage(issue: z.core.$ZodRawIssue): string | undefined {
+  const reason = getIssueReason(issue);
+  return reason && issueMessages[reason];
+}
+
+/** Parses `input`, or throws an `invalid` refusal that names the first failing field. */
+export function parseInput<Schema extends z.ZodType>(
+  schema: Schema,
+  input: unknown,
+): z.output<Schema> {
+  const result = schema.safeParse(input, { error: getIssueMessage });
+  if (result.success) return result.data;
+  const [issue] = result.error.issues;
+  const field = issue?.path.join('.') || undefined;
+  throw new Refusal('invalid', `${field ?? 'input'}: ${issue?.message}`, {
+    field,
+  });
+}
