@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Circle, Path, Svg } from 'react-native-svg';
-import { lightTheme } from '@/themes';
+import { useTheme } from 'styled-components/native';
 import { Row } from '../layouts/Flex';
 import { Typography } from '../texts';
 
@@ -11,31 +11,25 @@ interface BrandMarkProps {
   withName?: boolean;
 }
 
-/** A notebook with an eye on its cover, in the same colors in both schemes. */
+/** A learner above an open notebook. Keep in sync with assets/mark.svg. */
 export function BrandMark({
   size = 56,
   withName = false,
 }: BrandMarkProps): ReactElement {
   const { t } = useTranslation();
-  const { colors, tones } = lightTheme;
+  const { tones } = useTheme();
   return (
     <Row accessible role="img" aria-label={t('common.appName')}>
       <Svg width={size} height={size} viewBox="0 0 64 64">
-        <Path d="M17 50h11v13l-5.5-4-5.5 4z" fill={tones.info.fill} />
         <Path
-          d="M13 6h29a12 12 0 0 1 12 12v25a12 12 0 0 1-12 12H13a4 4 0 0 1-4-4V10a4 4 0 0 1 4-4z"
+          d="M4 27a4 4 0 0 1 4-4c13 0 22 6 22 17v21c-5-6-12-8-22-8a4 4 0 0 1-4-4z"
           fill={tones.primary.fill}
         />
         <Path
-          d="M15.5 32q6-10.5 16-10.5t16 10.5q-6 10.5-16 10.5t-16-10.5z"
-          fill={colors.page}
+          d="M60 27a4 4 0 0 0-4-4c-13 0-22 6-22 17v21c5-6 12-8 22-8a4 4 0 0 0 4-4z"
+          fill={tones.info.fill}
         />
-        <Circle cx={31.5} cy={32} r={6.5} fill={colors.heading} />
-        <Circle cx={34} cy={29.5} r={2} fill={colors.page} />
-        <Path
-          d="M52 0q1.5 9.5 11 11q-9.5 1.5-11 11q-1.5-9.5-11-11q9.5-1.5 11-11z"
-          fill={tones.warning.fill}
-        />
+        <Circle cx={32} cy={13} r={10} fill={tones.warning.fill} />
       </Svg>
       {withName && (
         <Typography

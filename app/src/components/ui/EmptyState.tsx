@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Circle, Path, Rect, Svg } from 'react-native-svg';
+import { Circle, Rect, Svg } from 'react-native-svg';
 import { styled, useTheme } from 'styled-components/native';
 import type { Tone } from '@/themes';
 import { Column } from '../layouts/Flex';
@@ -66,10 +66,7 @@ function Illustration({
           fill={colors.card}
           stroke={colors.hairline}
         />
-        <Path
-          d="M112 2q2 12 14 14q-12 2-14 14q-2-12-14-14q12-2 14-14z"
-          fill={tones.warning.fill}
-        />
+        <Circle cx={110} cy={17} r={11} fill={tones.warning.fill} />
         <Circle cx={126} cy={84} r={4} fill={tones.info.fill} />
       </Svg>
       <Icon name={icon} size={40} tone={tone} />

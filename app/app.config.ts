@@ -1,0 +1,106 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = 'org.noticebook.app';
+const LIGHT_BACKGROUND = '#FFF9EE';
+const DARK_BACKGROUND = '#0C121D';
+
+const permissionTexts = {
+  en: {
+    NSCameraUsageDescription:
+      'Noticebook uses the camera when you take a photo or video of a student’s learning.',
+    NSMicrophoneUsageDescription:
+      'Noticebook uses the microphone when you record audio or video of a student’s learning.',
+    NSLocalNetworkUsageDescription:
+      'Noticebook connects to your school’s server when it is on the same network.',
+  },
+  es: {
+    NSCameraUsageDescription:
+      'Noticebook usa la cámara cuando haces una foto o un vídeo del aprendizaje de un estudiante.',
+    NSMicrophoneUsageDescription:
+      'Noticebook usa el micrófono cuando grabas audio o vídeo del aprendizaje de un estudiante.',
+    NSLocalNetworkUsageDescription:
+      'Noticebook se conecta al servidor de tu centro cuando está en la misma red.',
+  },
+};
+
+const {
+  NSCameraUsageDescription: cameraPermission,
+  NSMicrophoneUsageDescription: microphonePermission,
+} = permissionTexts.en;
+
+const config: ExpoConfig = {
+  name: 'Noticebook',
+  slug: 'noticebook',
+  scheme: 'noticebook',
+  description: 'Capture evidence of learning, file it and assess it.',
+  platforms: ['ios', 'android', 'web'],
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: { en: { ios: permissionTexts.en }, es: { ios: permissionTexts.es } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      ...permissionTexts.en,
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: true,
+      },
+    },
+  },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: LIGHT_BACKGROUND,
+    },
+    // Expo's template and library manifests request these by default.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  web: {
+    output: 'single',
+    favicon: './assets/favicon.png',
+    themeColor: LIGHT_BACKGROUND,
+  },
+  experiments: { baseUrl: '/app' },
+  extra: {
+    apiUrl: process.env.NOTICEBOOK_API_URL,
+    sentryDsn: process.env.NOTICEBOOK_SENTRY_DSN,
+  },
+  plugins: [
+    [
+      'expo-camera',
+      { cameraPermission, microphonePermission, barcodeScannerEnabled: false },
+    ],
+    ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
+    [
+      'expo-video',
+      { supportsBackgroundPlayback: false, supportsPictureInPicture: false },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-localization', { supportedLocales: Object.keys(permissionTexts) }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 180,
+        backgroundColor: LIGHT_BACKGROUND,
+        dark: {
+          image: './assets/splash.png',
+          backgroundColor: DARK_BACKGROUND,
+        },
+      },
+    ],
+    ['./plugins/withAsyncStorageSize', { megabytes: 500 }],
+  ],
+};
+
+export default config;

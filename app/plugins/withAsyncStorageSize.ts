@@ -1,0 +1,22 @@
+import {
+  AndroidConfig,
+  withGradleProperties,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
+
+/** Sets AsyncStorage's database size limit on Android, which defaults to 6 MB. */
+const withAsyncStorageSize: ConfigPlugin<{ megabytes: number }> = (
+  config,
+  { megabytes },
+) =>
+  withGradleProperties(config, gradleConfig => {
+    gradleConfig.modResults =
+      AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+        gradleConfig.modResults,
+        'AsyncStorage_db_size_in_MB',
+        String(megabytes),
+      );
+    return gradleConfig;
+  });
+
+export default withAsyncStorageSize;
