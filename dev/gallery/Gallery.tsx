@@ -1,0 +1,68 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
+import { Screen, type ScreenProps } from '@/components/layouts';
+import { IconButton, TabBar, UiProvider } from '@/components/ui';
+import { createI18n, getDeviceLanguage } from '@/locales/i18n';
+import { useFontsReady } from '@/themes';
+import { ContentPage } from './ContentPage';
+import { ControlsPage } from './ControlsPage';
+import { FeedbackPage } from './FeedbackPage';
+import { FormsPage } from './FormsPage';
+import { ListPage } from './ListPage';
+
+const tabs = (
+  ['Controls', 'Forms', 'Content', 'Feedback', 'List'] as const
+).map(label => ({ value: label, label }));
+
+/** Every component and state, in either color scheme and language. */
+export function Gallery(): ReactElement | null {
+  const areFontsReady = useFontsReady();
+  const [isDark, setIsDark] = useState(useColorScheme() === 'dark');
+  const [language, setLanguage] = useState(getDeviceLanguage);
+  const [page, setPage] = useState<(typeof tabs)[number]['value']>('Controls');
+  const i18n = useMemo(() => createI18n(language), [language]);
+  if (!areFontsReady) return null;
+
+  const screenProps: ScreenProps = {
+    title: 'Gallery',
+    toolbar: (
+      <TabBar label="Pages" tabs={tabs} value={page} onChange={setPage} />
+    ),
+    headerActions: (
+      <>
+        <IconButton
+          icon="translate"
+          label={language === 'en' ? 'Español' : 'English'}
+          onPress={() => setLanguage(language === 'en' ? 'es' : 'en')}
+        />
+        <IconButton
+          icon={isDark ? 'light-mode' : 'dark-mode'}
+          label={isDark ? 'Light theme' : 'Dark theme'}
+          onPress={() => setIsDark(!isDark)}
+        />
+      </>
+    ),
+  };
+
+  return (
+    <UiProvider i18n={i18n} scheme={isDark ? 'dark' : 'light'}>
+      {page === 'Controls' && (
+        <Screen {...screenProps}>
+          <ControlsPage />
+        </Screen>
+      )}
+      {page === 'Forms' && <FormsPage {...screenProps} />}
+      {page === 'Content' && (
+        <Screen {...screenProps}>
+          <ContentPage />
+        </Screen>
+      )}
+      {page === 'Feedback' && (
+        <Screen {...screenProps}>
+          <FeedbackPage />
+        </Screen>
+      )}
+      {page === 'List' && <ListPage {...screenProps} />}
+    </UiProvider>
+  );
+}

@@ -1,0 +1,61 @@
+import { useState, type ReactElement } from 'react';
+import { List, Screen, type ScreenProps } from '@/components/layouts';
+import { MonoLabel } from '@/components/texts';
+import {
+  Avatar,
+  EmptyState,
+  FloatingButton,
+  ListRow,
+  SearchField,
+  useToast,
+} from '@/components/ui';
+import { studentNames } from './sampleData';
+
+const students = Array.from({ length: 100 }).flatMap((_, groupIndex) =>
+  studentNames.map((name, index) => ({ name, id: `S${groupIndex}-${index}` })),
+);
+
+export function ListPage({
+  toolbar,
+  ...screenProps
+}: ScreenProps): ReactElement {
+  const showToast = useToast();
+  const [query, setQuery] = useState('');
+  const matches = students.filter(({ name }) => name.includes(query));
+  const onPress = () => showToast({ message: 'Pressed' });
+  return (
+    <Screen
+      {...screenProps}
+      scroll={false}
+      toolbar={
+        <>
+          {toolbar}
+          <SearchField
+            label="Search students"
+            value={query}
+            onChangeText={setQuery}
+          />
+        </>
+      }
+      floatingAction={
+        <FloatingButton label="Capture" icon="photo-camera" onPress={onPress} />
+      }>
+      <List
+        data={matches}
+        layout="grid"
+        gap="sm"
+        keyExtractor={({ id }) => id}
+        header={<MonoLabel>{matches.length} students</MonoLabel>}
+        empty={<EmptyState icon="search" title="No matches" />}
+        renderItem={({ item }) => (
+          <ListRow
+            title={item.name}
+            subtitle={item.id}
+            leading={<Avatar name={item.name} seed={item.id} />}
+            onPress={onPress}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
