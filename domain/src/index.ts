@@ -41,3 +41,4 @@ export * from './rules/points';
 export * from './rules/ratings';
 export * from './rules/search';
 export * from './validation';
+export * from './mediaProtocol';
