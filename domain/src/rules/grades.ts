@@ -3,9 +3,17 @@ import { LIMITS } from '../limits';
 import type { Activity } from '../models/activity';
 import type { Grade, GradeStatus } from '../models/grade';
 import type { QualityMatrix } from '../models/matrix';
+import type { Student } from '../models/student';
 import { calculateMatrixMaximum, hasRatings } from './ratings';
 
 const GRADE_ID_NAMESPACE = '6f1b7c0e-52a4-4d3b-9a77-3c1e8d04b5f2';
+
+/** A grade with its activity and that activity's matrix. */
+export interface GradeContext {
+  grade: Grade;
+  activity: Activity;
+  matrix: QualityMatrix | undefined;
+}
 
 /** Derived from its activity and student, so that two offline devices agree on it. */
 export function getGradeId(activityId: string, studentId: string): string {
@@ -45,6 +53,18 @@ export function deriveGradeStatus(
 ): GradeStatus {
   if (hasMark(grade)) return 'graded';
   return submissionCount > 0 ? 'submitted' : 'notSubmitted';
+}
+
+export function isAwaitingGrading(
+  grade: Pick<Grade, 'status' | 'excused'>,
+  activity: Pick<Activity, 'classId'>,
+  student: Pick<Student, 'classIds'>,
+): boolean {
+  return (
+    grade.status === 'submitted' &&
+    !grade.excused &&
+    student.classIds.includes(activity.classId)
+  );
 }
 
 /** What a score is out of: `maxPoints`, else the matrix maximum, else null. */

@@ -1,0 +1,79 @@
+import type { Evidence } from '../models/evidence';
+import type { Filing } from '../models/filing';
+import type { Student } from '../models/student';
+import { foldSearchText } from './search';
+
+const WORD_SEPARATORS = /[^\p{L}\p{M}\p{N}]+/gu;
+/** Thai, Lao, kana, Han and Hangul, in which no space marks the end of a name. */
+const UNSPACED_CHARACTER =
+  /[\u0E00-\u0EFF\u3040-\u30FF\u3400-\u9FFF\uAC00-\uD7AF]/g;
+/** "don't" and "can't" do not mention Don or Can. */
+const NEGATION_SUFFIX = /n['’]t\b/gi;
+/** Words of a longer name that do not identify it alone: initials and particles. */
+const MINOR_NAME_WORD = /^(.|d[aeiou]s?|de[lnr]|l[aeo]s?|v[ao]n|[ae]l|bin|st)$/;
+
+/** Folded words with a space on each side, so that a substring match is a whole-word match. */
+function foldWords(text: string): string {
+  const spacedText = text
+    .replace(UNSPACED_CHARACTER, ' $& ')
+    .replace(WORD_SEPARATORS, ' ');
+  return ` ${foldSearchText(spacedText).trim()} `;
+}
+
+/** Both readings of apostrophes and hyphens: "O'Neil" gives " o neil " and " oneil ". */
+function listSpellings(text: string): string[] {
+  return [foldWords(text), foldWords(foldSearchText(text))];
+}
+
+function listNameSpellings(name: string): string[] {
+  const mainWords = name
+    .split(/[\s-]+/)
+    .filter(word => !MINOR_NAME_WORD.test(foldSearchText(word)));
+  return [name, ...mainWords]
+    .flatMap(listSpellings)
+    .filter(spelling => spelling.trim() !== '');
+}
+
+/** Returns a test for whether a text contains, as whole words, a first or last name of any of `students`. */
+export function createMentionMatcher(
+  students: Pick<Student, 'firstName' | 'lastName'>[],
+): (text: string | null) => boolean {
+  const names = new Set(
+    students.flatMap(student => [student.firstName, student.lastName]),
+  );
+  const nameSpellings = [...new Set([...names].flatMap(listNameSpellings))];
+  return text =>
+    text !== null &&
+    listSpellings(text.replace(NEGATION_SUFFIX, 'nt')).some(spelling =>
+      nameSpellings.some(name => spelling.includes(name)),
+    );
+}
+
+export interface Mentions {
+  /** Evidence that is not filed to the student, and whose text mentions them. */
+  evidence: Evidence[];
+  /** Other students' filings whose caption mentions the student. */
+  filings: Filing[];
+}
+
+/** Finds the mentions that deleting `student` would leave behind. `records.filings` must include the student's own. */
+export function findMentions(
+  student: Student,
+  records: { evidence: Evidence[]; filings: Filing[] },
+): Mentions {
+  const mentionsStudent = createMentionMatcher([student]);
+  const ownEvidenceIds = new Set(
+    records.filings
+      .filter(filing => filing.studentId === student.id)
+      .map(filing => filing.evidenceId),
+  );
+  return {
+    evidence: records.evidence.filter(
+      ({ id, text }) => !ownEvidenceIds.has(id) && mentionsStudent(text),
+    ),
+    filings: records.filings.filter(
+      ({ studentId, caption }) =>
+        studentId !== student.id && mentionsStudent(caption),
+    ),
+  };
+}
