@@ -6,8 +6,22 @@ export default defineConfig({
     alias: { '@': fileURLToPath(new URL('app/src', import.meta.url)) },
   },
   test: {
-    include: ['test/{domain,server,sync,dev,release}/**/*.test.ts'],
     testTimeout: 30_000,
     hookTimeout: 60_000,
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'unit',
+          include: ['test/**/*.test.ts'],
+          exclude: ['test/{app,release}/**'],
+        },
+      },
+      {
+        // Inspects the output of `npm run build`, and exports the phone bundles.
+        extends: true,
+        test: { name: 'release', include: ['test/release/**/*.test.ts'] },
+      },
+    ],
   },
 });

@@ -1,0 +1,44 @@
+// Replaces each package that needs native code, for every Jest test.
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('react-native-worklets', () =>
+  require('react-native-worklets/src/mock'),
+);
+jest.mock('react-native-reanimated', () => require('./doubles/reanimated'));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () =>
+  require('./doubles/flashListLayout'),
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('./doubles/asyncStorage'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('./doubles/netInfo'),
+);
+jest.mock('expo-crypto', () => require('./doubles/crypto'));
+jest.mock('expo-secure-store', () => require('./doubles/secureStore'));
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker',
+  () => ({}),
+);
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker',
+  () => ({}),
+);
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker',
+  () => ({}),
+);
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker',
+  () => ({}),
+);
+jest.mock('@react-native-community/datetimepicker', () =>
+  require('./doubles/dateTimePicker'),
+);
