@@ -1,0 +1,91 @@
+import {
+  emailSchema,
+  newPasswordSchema,
+  parseInput,
+  Refusal,
+  teacherSchema,
+  type Credentials,
+  type Teacher,
+} from '@noticebook/domain';
+import type { Selectable } from 'kysely';
+import type { z } from 'zod';
+import type { Database, Tables } from '../database/tables';
+import { hashPassword, verifyPassword } from './passwords';
+
+type TeacherRow = Selectable<Tables['teachers']>;
+
+const TEACHER_COLUMNS = [
+  'id',
+  'email',
+  'display_name',
+  'password_hash',
+  'created_at',
+] as const;
+
+const newTeacherSchema = teacherSchema
+  .pick({ email: true, displayName: true })
+  .extend({ password: newPasswordSchema.optional() });
+export type NewTeacher = z.input<typeof newTeacherSchema>;
+
+function convertToTeacher(row: TeacherRow): Teacher {
+  return {
+    id: row.id,
+    email: row.email,
+    displayName: row.display_name,
+    createdAt: row.created_at.toISOString(),
+  };
+}
+
+function findTeacherRow(
+  database: Database,
+  email: string,
+): Promise<TeacherRow | undefined> {
+  return database
+    .selectFrom('teachers')
+    .select(TEACHER_COLUMNS)
+    .where('email', '=', email)
+    .executeTakeFirst();
+}
+
+/** Throws a `Refusal` for invalid input or an address in use. No password signs in to an account that was added without one. */
+export async function addTeacher(
+  database: Database,
+  input: NewTeacher,
+): Promise<Teacher> {
+  const { email, displayName, password } = parseInput(newTeacherSchema, input);
+  const row = await database
+    .insertInto('teachers')
+    .values({
+      email,
+      display_name: displayName,
+      password_hash:
+        password === undefined ? null : await hashPassword(password),
+    })
+    .onConflict(conflict => conflict.column('email').doNothing())
+    .returning(TEACHER_COLUMNS)
+    .executeTakeFirst();
+  if (!row)
+    throw new Refusal(
+      'alreadyExists',
+      `email: ${email} already has an account`,
+      { field: 'email' },
+    );
+  return convertToTeacher(row);
+}
+
+export async function findTeacherByEmail(
+  database: Database,
+  email: string,
+): Promise<Teacher | undefined> {
+  const row = await findTeacherRow(database, parseInput(emailSchema, email));
+  return row && convertToTeacher(row);
+}
+
+export async function findTeacherByCredentials(
+  database: Database,
+  { email, password }: Credentials,
+): Promise<Teacher | undefined> {
+  const row = await findTeacherRow(database, email);
+  const isVerified = await verifyPassword(password, row?.password_hash ?? null);
+  return row && isVerified ? convertToTeacher(row) : undefined;
+}

@@ -1,0 +1,102 @@
+import { LIMITS } from '@noticebook/domain';
+import { fastify, LogController, type FastifyInstance } from 'fastify';
+import { registerAuthentication } from './auth/authentication';
+import { authRoutes } from './auth/authRoutes';
+import { openDatabase } from './database/openDatabase';
+import type { Database } from './database/tables';
+import { registerBodyParsers } from './http/bodyParsers';
+import { browserAppRoutes } from './http/browserAppRoutes';
+import { handleError, handleUnknownRoute } from './http/errorHandler';
+import { healthRoutes } from './http/healthRoutes';
+import {
+  buildLoggerOptions,
+  logResponse,
+  type LogStream,
+} from './http/logging';
+import { registerOpenApi } from './http/openApi';
+import { registerSecurityHeaders } from './http/securityHeaders';
+import { registerSchemaCompilers } from './http/validation';
+import { changesRoutes } from './records/changesRoutes';
+import { readRoutes } from './records/readRoutes';
+import { Workspaces } from './records/workspaces';
+import { writeRoutes } from './records/writeRoutes';
+import type { Settings } from './settings';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    settings: Settings;
+    database: Database;
+    workspaces: Workspaces;
+  }
+}
+
+export interface ServerOptions {
+  settings: Settings;
+  /** The exported browser app, to serve under `/app/`. */
+  browserAppDirectory?: string;
+  /** Other origins whose pages may call the API. */
+  corsOrigins?: string[];
+  /** Defaults to standard output. */
+  logStream?: LogStream;
+}
+
+/** Requests have no overall timeout, because a video upload on a slow link may take hours. */
+const IDLE_SOCKET_TIMEOUT_MS = 120_000;
+
+async function registerRoutes(
+  app: FastifyInstance,
+  { browserAppDirectory, corsOrigins = [] }: ServerOptions,
+): Promise<void> {
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(handleUnknownRoute);
+  app.addHook('onResponse', logResponse);
+  registerBodyParsers(app);
+  registerSchemaCompilers(app);
+  await registerSecurityHeaders(app, corsOrigins);
+  registerAuthentication(app);
+  await registerOpenApi(app);
+
+  await app.register(healthRoutes);
+  await app.register(authRoutes);
+  await app.register(readRoutes);
+  await app.register(writeRoutes);
+  await app.register(changesRoutes);
+  if (browserAppDirectory)
+    await app.register(browserAppRoutes, { directory: browserAppDirectory });
+}
+
+/** Migrates the database and returns a server that is not listening yet. `close` drains it and closes the pool. */
+export async function createServer(
+  options: ServerOptions,
+): Promise<FastifyInstance> {
+  const { settings, logStream } = options;
+  const app = fastify({
+    logger: buildLoggerOptions(settings.logLevel, logStream),
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: LIMITS.jsonBodyBytes,
+    connectionTimeout: IDLE_SOCKET_TIMEOUT_MS,
+    trustProxy: settings.trustProxy,
+    frameworkErrors: handleError,
+    return503OnClosing: false,
+  });
+
+  const database = await openDatabase(settings.databaseUrl, error =>
+    app.log.warn({ err: error }, 'database connection lost'),
+  );
+  app.decorate('settings', settings);
+  app.decorate('database', database);
+  app.decorate('workspaces', new Workspaces(database, app.log));
+  app.addHook('onClose', () => database.destroy());
+  // Otherwise a keep-alive connection that was busy when `close` was called delays it until its timeout.
+  app.addHook('onResponse', async () => {
+    if (!app.server.listening) app.server.closeIdleConnections();
+  });
+
+  try {
+    await registerRoutes(app, options);
+  } catch (error) {
+    await database.destroy();
+    throw error;
+  }
+  return app;
+}

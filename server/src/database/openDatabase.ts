@@ -1,0 +1,61 @@
+import { Kysely, Migrator, PostgresDialect, sql } from 'kysely';
+import { OperatorError } from '../operatorError';
+import { describeConnectionError } from './connectionError';
+import { initialMigration } from './migrations/0001-initial';
+import { createPool } from './pool';
+import type { Database, Tables } from './tables';
+
+const MIN_POSTGRES_VERSION = 15;
+/** SQL_ASCII stores bytes unchanged. Every other encoding rejects some names. */
+const SUPPORTED_ENCODINGS = ['UTF8', 'SQL_ASCII'];
+
+const migrations = { '0001-initial': initialMigration };
+
+async function assertSupported(database: Database): Promise<void> {
+  const { version, encoding } = await database
+    .selectNoFrom([
+      sql<number>`current_setting('server_version_num')::integer / 10000`.as(
+        'version',
+      ),
+      sql<string>`current_setting('server_encoding')`.as('encoding'),
+    ])
+    .executeTakeFirstOrThrow();
+  if (version < MIN_POSTGRES_VERSION)
+    throw new Error(
+      `expected version ${MIN_POSTGRES_VERSION} or later, found ${version}`,
+    );
+  if (!SUPPORTED_ENCODINGS.includes(encoding))
+    throw new Error(`expected encoding UTF8, found ${encoding}`);
+}
+
+/** The migrator runs in one transaction under an advisory lock, so servers may start concurrently. */
+async function migrateToLatest(database: Database): Promise<void> {
+  const migrator = new Migrator({
+    db: database,
+    provider: { getMigrations: async () => migrations },
+  });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
+}
+
+/** Connects and migrates. `onConnectionError` reports a lost connection, which the pool replaces. */
+export async function openDatabase(
+  databaseUrl: string,
+  onConnectionError: (error: Error) => void,
+): Promise<Database> {
+  const database = new Kysely<Tables>({
+    dialect: new PostgresDialect({
+      pool: createPool(databaseUrl, onConnectionError),
+    }),
+  });
+  try {
+    await assertSupported(database);
+    await migrateToLatest(database);
+    return database;
+  } catch (error) {
+    await database.destroy();
+    throw new OperatorError(
+      `${describeConnectionError(databaseUrl, error)}. Check DATABASE_URL.`,
+    );
+  }
+}

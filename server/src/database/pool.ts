@@ -1,0 +1,60 @@
+import type { PostgresPool, PostgresPoolClient } from 'kysely';
+import pg from 'pg';
+
+const MAX_CONNECTION_COUNT = 10;
+const CONNECTION_TIMEOUT_MS = 10_000;
+/** Releases a teacher's lock if the server process that holds it has vanished. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+/** Bounds the memory that prepared statements take in each PostgreSQL backend. */
+const MAX_PREPARED_STATEMENT_COUNT = 500;
+
+const statementNames = new Map<string, string>();
+
+function getStatementName(text: string): string | undefined {
+  if (
+    !statementNames.has(text) &&
+    statementNames.size < MAX_PREPARED_STATEMENT_COUNT
+  ) {
+    statementNames.set(text, `statement_${statementNames.size}`);
+  }
+  return statementNames.get(text);
+}
+
+/** A pool that prepares each parameterised statement, since planning one takes longer than running it. */
+export function createPool(
+  databaseUrl: string,
+  onConnectionError: (error: Error) => void,
+): PostgresPool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    application_name: 'noticebook',
+    max: MAX_CONNECTION_COUNT,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    keepAlive: true,
+  });
+  // An `error` event without a listener ends the process. The pool emits it only for idle clients.
+  pool.on('error', onConnectionError);
+  pool.on('acquire', client => client.on('error', onConnectionError));
+  pool.on('release', (_error, client) =>
+    client.off('error', onConnectionError),
+  );
+
+  return {
+    async connect() {
+      const client = await pool.connect();
+      const query = (text: string, values: unknown[]) =>
+        client.query({
+          text,
+          values,
+          name: values.length > 0 ? getStatementName(text) : undefined,
+        });
+      return {
+        // Kysely calls the cursor overload only when the dialect has a cursor class.
+        query: query as unknown as PostgresPoolClient['query'],
+        release: shouldDestroy => client.release(shouldDestroy),
+      };
+    },
+    end: () => pool.end(),
+  };
+}

@@ -1,0 +1,42 @@
+import type { Generated, Kysely } from 'kysely';
+
+interface TeachersTable {
+  id: Generated<string>;
+  email: string;
+  display_name: string;
+  /** Null until the teacher sets a password. */
+  password_hash: string | null;
+  created_at: Generated<Date>;
+}
+
+interface SessionsTable {
+  id: Generated<string>;
+  teacher_id: string;
+  token_hash: Buffer;
+  user_agent: string | null;
+  created_at: Generated<Date>;
+  last_used_at: Generated<Date>;
+  revoked_at: Date | null;
+}
+
+interface SignInAttemptsTable {
+  account_hash: Buffer;
+  address_hash: Buffer;
+  attempted_at: Generated<Date>;
+}
+
+interface SecretsTable {
+  name: string;
+  value: Buffer;
+}
+
+/** Omits the record and sync tables on purpose: `TeacherWorkspace` is the only way to those. */
+export interface Tables {
+  teachers: TeachersTable;
+  sessions: SessionsTable;
+  sign_in_attempts: SignInAttemptsTable;
+  secrets: SecretsTable;
+}
+
+/** The connection pool or a transaction. */
+export type Database = Kysely<Tables>;

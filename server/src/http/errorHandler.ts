@@ -1,0 +1,68 @@
+import { STATUS_CODES } from 'node:http';
+import {
+  LIMITS,
+  Refusal,
+  type ApiErrorBody,
+  type RefusalCode,
+} from '@noticebook/domain';
+import { errorCodes, type FastifyReply, type FastifyRequest } from 'fastify';
+import camelCase from 'lodash/camelCase.js';
+import { HttpError } from './httpError';
+
+const refusalStatusCodes: Partial<Record<RefusalCode, number>> = {
+  notFound: 404,
+  alreadyExists: 409,
+  conflict: 409,
+};
+
+function convertToHttpError(error: Error & { statusCode?: number }): HttpError {
+  if (error instanceof HttpError) return error;
+  if (error instanceof Refusal)
+    return new HttpError(
+      refusalStatusCodes[error.code] ?? 422,
+      error.code,
+      error.message,
+      error.details,
+    );
+  if (error instanceof errorCodes.FST_ERR_CTP_BODY_TOO_LARGE) {
+    const limit = LIMITS.jsonBodyBytes;
+    return new HttpError(
+      413,
+      'bodyTooLarge',
+      `The JSON body exceeds the limit of ${limit / 2 ** 20} MB`,
+      { limit },
+    );
+  }
+  const { statusCode = 500, message } = error;
+  return statusCode >= 400 && statusCode < 500
+    ? new HttpError(statusCode, camelCase(STATUS_CODES[statusCode]), message)
+    : new HttpError(
+        500,
+        'internalError',
+        'The server failed to complete the request',
+      );
+}
+
+export function handleError(
+  error: Error,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const { statusCode, code, message, details } = convertToHttpError(error);
+  if (statusCode >= 500) request.log.error({ err: error }, 'request failed');
+  if (statusCode === 401) reply.header('www-authenticate', 'Bearer');
+  const body: ApiErrorBody = { code, message, ...details };
+  reply
+    .status(statusCode)
+    .header('cache-control', 'no-store')
+    .type('application/json; charset=utf-8')
+    .send({ error: body });
+}
+
+export function handleUnknownRoute(request: FastifyRequest): never {
+  throw new HttpError(
+    404,
+    'routeNotFound',
+    `No ${request.method} route has this path. See /openapi.json`,
+  );
+}

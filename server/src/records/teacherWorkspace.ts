@@ -1,0 +1,88 @@
+import {
+  Refusal,
+  type ChangesPage,
+  type Command,
+  type RecordChange,
+  type RecordOf,
+  type Resource,
+} from '@noticebook/domain';
+import type { z } from 'zod';
+import { applyCommand } from './applyCommand';
+import { listRecords, type ListQuery, type RecordPage } from './listRecords';
+import type { WriteGuards, WriteResult } from './outcomes';
+import { PostgresRecords } from './postgresRecords';
+import { readChanges } from './readChanges';
+import type { TeacherScope } from './recordTables';
+
+export interface CommitEvent {
+  teacherId: string;
+  changes: RecordChange[];
+}
+
+export type CommitListener = (event: CommitEvent) => Promise<void>;
+
+/** One teacher's records. The only way to the record tables, so no query can omit the teacher. */
+export class TeacherWorkspace {
+  readonly teacherId: string;
+  private readonly scope: TeacherScope;
+  private readonly notifyCommit: CommitListener;
+
+  constructor(scope: TeacherScope, notifyCommit: CommitListener) {
+    this.teacherId = scope.teacherId;
+    this.scope = scope;
+    this.notifyCommit = notifyCommit;
+  }
+
+  getRecord<R extends Resource>(
+    resource: R,
+    id: string,
+  ): Promise<RecordOf<R> | undefined> {
+    return new PostgresRecords(this.scope).get(resource, id);
+  }
+
+  /** As `getRecord`, but throws a `notFound` refusal. */
+  async requireRecord<R extends Resource>(
+    resource: R,
+    id: string,
+  ): Promise<RecordOf<R>> {
+    const record = await this.getRecord(resource, id);
+    if (record) return record;
+    throw new Refusal('notFound', `id: no record in ${resource} has id ${id}`, {
+      field: 'id',
+      ids: [id],
+    });
+  }
+
+  listRecords<R extends Resource>(
+    resource: R,
+    query: ListQuery,
+  ): Promise<RecordPage<R>> {
+    return listRecords(this.scope, resource, query);
+  }
+
+  readChanges(since: number, clientStamp?: string): Promise<ChangesPage> {
+    return readChanges(this.scope, since, clientStamp);
+  }
+
+  /** Runs `command` in one transaction under the teacher's lock. Throws a `Refusal`. */
+  async runCommand<R extends Resource>(
+    command: Command<z.ZodType, R>,
+    input: unknown,
+    guards: WriteGuards = {},
+  ): Promise<WriteResult<R>> {
+    const { database, teacherId } = this.scope;
+    const { result, changes } = await database
+      .transaction()
+      .execute(transaction =>
+        applyCommand(
+          { database: transaction, teacherId },
+          command,
+          input,
+          guards,
+        ),
+      );
+    if (result instanceof Refusal) throw result;
+    if (changes.length > 0) await this.notifyCommit({ teacherId, changes });
+    return result as WriteResult<R>;
+  }
+}

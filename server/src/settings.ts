@@ -1,0 +1,110 @@
+import { existsSync, readFileSync } from 'node:fs';
+import { isIPv6 } from 'node:net';
+import path from 'node:path';
+import { parseEnv } from 'node:util';
+import pickBy from 'lodash/pickBy.js';
+import { z } from 'zod';
+import { OperatorError } from './operatorError';
+
+const LOG_LEVELS = ['silent', 'error', 'warn', 'info'] as const;
+
+export type Environment = Record<string, string | undefined>;
+
+export interface Settings {
+  databaseUrl: string;
+  host: string;
+  port: number;
+  /** An origin, without a trailing slash. */
+  publicUrl: string;
+  /** An absolute path. */
+  mediaDirectory: string;
+  /** The addresses and ranges whose `X-Forwarded-*` headers are trusted. */
+  trustProxy: string[] | false;
+  logLevel: (typeof LOG_LEVELS)[number];
+}
+
+const proxyAddressSchema = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.literal('loopback'),
+]);
+
+const environmentSchema = z.object({
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//)
+    .describe(
+      'a PostgreSQL address such as postgresql://user:password@localhost/noticebook',
+    ),
+  HOST: z
+    .union([z.ipv6(), z.hostname()])
+    .default('127.0.0.1')
+    .describe('an IP address or a host name'),
+  PORT: z.coerce
+    .number()
+    .int()
+    .min(0)
+    .max(65_535)
+    .default(3000)
+    .describe('an integer from 0 to 65535'),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/ })
+    .transform(url => new URL(url))
+    .refine(url => url.href === `${url.origin}/`)
+    .optional()
+    .describe(
+      'an http or https address without a path, such as https://noticebook.school.example',
+    ),
+  MEDIA_DIR: z.string().default('media').describe('a directory path'),
+  TRUST_PROXY: z
+    .union([
+      z.literal('false').transform(() => false as const),
+      z
+        .string()
+        .transform(list => list.split(',').map(address => address.trim()))
+        .pipe(z.array(proxyAddressSchema)),
+    ])
+    .default(false)
+    .describe("the proxy's IP addresses or CIDR ranges, separated by commas"),
+  LOG_LEVEL: z
+    .enum(LOG_LEVELS)
+    .default('info')
+    .describe(`one of ${LOG_LEVELS.join(', ')}`),
+});
+
+/** The process environment over the `.env` file of the working directory. */
+export function loadEnvironment(): Environment {
+  const fileVariables = existsSync('.env')
+    ? parseEnv(readFileSync('.env', 'utf8').trim())
+    : {};
+  return { ...fileVariables, ...process.env };
+}
+
+/** Treats an empty variable as unset. The error names the variable but not its value, which may hold a password. */
+export function parseSettings(environment: Environment): Settings {
+  const result = environmentSchema.safeParse(pickBy(environment));
+  if (!result.success) {
+    const invalidNames = result.error.issues.map(issue => issue.path[0]);
+    const problems = Object.entries(environmentSchema.shape)
+      .filter(([name]) => invalidNames.includes(name))
+      .map(
+        ([name, schema]) =>
+          `${name} is ${environment[name] ? 'invalid' : 'not set'}: expected ${schema.description}`,
+      );
+    throw new OperatorError(problems.join('; '));
+  }
+  const { HOST: host, PORT: port, ...variables } = result.data;
+  return {
+    databaseUrl: variables.DATABASE_URL,
+    host,
+    port,
+    publicUrl:
+      variables.PUBLIC_URL?.origin ??
+      `http://${isIPv6(host) ? `[${host}]` : host}:${port}`,
+    mediaDirectory: path.resolve(variables.MEDIA_DIR),
+    trustProxy: variables.TRUST_PROXY,
+    logLevel: variables.LOG_LEVEL,
+  };
+}

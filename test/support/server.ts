@@ -1,0 +1,82 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { addTeacher, createServer, parseSettings } from '@noticebook/server';
+import { createDatabase, dropDatabase } from '../../dev/server/database';
+import { createApiClient } from './apiClient';
+
+/** Creates an empty database and media directory, and returns the settings that name them. */
+export async function createTestStorage() {
+  const databaseName = `noticebook_test_${randomBytes(8).toString('hex')}`;
+  const environment = {
+    DATABASE_URL: await createDatabase(databaseName),
+    MEDIA_DIR: await mkdtemp(path.join(tmpdir(), 'noticebook-media-')),
+  };
+  return {
+    environment,
+    async remove() {
+      await dropDatabase(databaseName);
+      await rm(environment.MEDIA_DIR, { recursive: true, force: true });
+    },
+  };
+}
+
+/** Starts the real server on a loopback port, with storage of its own that `stop` removes. */
+export async function startTestServer({ environment, ...serverOptions } = {}) {
+  const storage = await createTestStorage();
+  const settings = parseSettings({
+    ...storage.environment,
+    PORT: '0',
+    ...environment,
+  });
+  const logLines = [];
+  const app = await createServer({
+    settings,
+    logStream: { write: line => logLines.push(line) },
+    ...serverOptions,
+  }).catch(async error => {
+    await storage.remove();
+    throw error;
+  });
+  const url = await app.listen({ host: settings.host, port: settings.port });
+
+  async function addTestTeacher({
+    email = `${randomUUID()}@school.example`,
+    displayName = 'Test Teacher',
+    password = 'correct horse battery',
+  } = {}) {
+    return {
+      ...(await addTeacher(app.database, { email, displayName, password })),
+      password,
+    };
+  }
+
+  async function signIn({ email, password }) {
+    const { status, body } = await createApiClient(url).post('/auth/sign-in', {
+      email,
+      password,
+    });
+    if (status !== 200)
+      throw new Error(`POST /auth/sign-in answered ${status}`);
+    return createApiClient(url, body);
+  }
+
+  return {
+    url,
+    app,
+    databaseUrl: settings.databaseUrl,
+    mediaDirectory: settings.mediaDirectory,
+    logLines,
+    api: createApiClient(url),
+    addTeacher: addTestTeacher,
+    signIn,
+    createClient: async () => signIn(await addTestTeacher()),
+    async stop() {
+      const closing = app.close();
+      app.server.closeAllConnections();
+      await closing;
+      await storage.remove();
+    },
+  };
+}
