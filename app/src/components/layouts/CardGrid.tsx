@@ -2,6 +2,7 @@ import floor from 'lodash/floor';
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { styled } from 'styled-components/native';
 import { useWindowLayout, type SpaceStep } from '@/themes';
+import { GridCellContext } from './GridCellContext';
 
 interface CardGridProps {
   /** Defaults to one, two or three, depending on the window width. */
@@ -30,16 +31,18 @@ export function CardGrid({
 }: CardGridProps): ReactElement {
   const windowLayout = useWindowLayout();
   return (
-    <Grid $gap={gap}>
-      {Children.map(children, child =>
-        child ? (
-          <Cell
-            $gap={gap}
-            $columnCount={columnCount ?? windowLayout.columnCount}>
-            {child}
-          </Cell>
-        ) : null,
-      )}
-    </Grid>
+    <GridCellContext value>
+      <Grid $gap={gap}>
+        {Children.map(children, child =>
+          child ? (
+            <Cell
+              $gap={gap}
+              $columnCount={columnCount ?? windowLayout.columnCount}>
+              {child}
+            </Cell>
+          ) : null,
+        )}
+      </Grid>
+    </GridCellContext>
   );
 }

@@ -9,6 +9,7 @@ import { Platform, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { useWindowLayout, type SpaceStep } from '@/themes';
 import { BottomClearanceContext } from './BottomClearanceContext';
+import { GridCellContext } from './GridCellContext';
 
 interface ListProps<Item> extends Pick<
   FlashListProps<Item>,
@@ -62,10 +63,12 @@ export function List<Item>({
           paddingHorizontal: cellPadding,
           paddingBottom: 2 * cellPadding,
         }}>
-        {renderItem(info)}
+        <GridCellContext value={layout === 'grid'}>
+          {renderItem(info)}
+        </GridCellContext>
       </View>
     ),
-    [renderItem, cellPadding],
+    [renderItem, cellPadding, layout],
   );
 
   return (

@@ -48,7 +48,7 @@ const Constrained = styled.View<{ $maxWidth: number }>`
 
 const Toolbar = styled(Constrained)`
   gap: ${({ theme }) => theme.space.md}px;
-  padding: 8px ${({ theme }) => theme.sizes.pageMargin}px 4px;
+  padding: 4px ${({ theme }) => theme.sizes.pageMargin}px;
 `;
 
 const ScrollContent = styled(Constrained)<{ $centered: boolean }>`

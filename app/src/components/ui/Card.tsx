@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { css, styled, useTheme } from 'styled-components/native';
 import type { SpaceStep } from '@/themes';
+import { GridCellContext } from '../layouts/GridCellContext';
 import { Touchable } from './Touchable';
 
 interface CardProps {
@@ -47,11 +48,12 @@ export function Card({
   ...viewProps
 }: CardProps): ReactElement {
   const { shadows } = useTheme();
+  const flexGrow = useContext(GridCellContext) ? 1 : 0;
   const cardProps = {
     ...viewProps,
     $padding: padding,
     $gap: gap,
-    style: [{ boxShadow: shadows.card }, style],
+    style: [{ boxShadow: shadows.card, flexGrow }, style],
   };
   return onPress ? (
     <PressableCard {...cardProps} onPress={onPress} />

@@ -67,8 +67,19 @@ export function DateTimeField({
   useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }));
 
   const { type, pattern, max, incompleteKey } = INPUT_MODES[mode];
-  // A partially filled input reports an empty value.
   const error = hasBadInput && !value ? t(incompleteKey) : fieldProps.error;
+
+  function reportValue(input: HTMLInputElement): void {
+    if (input.value) onChange(serializeDate(parseISO(input.value), mode));
+    else onChange(input.validity.badInput ? '' : null);
+  }
+
+  function handleBlur(input: HTMLInputElement): void {
+    setIsFocused(false);
+    setHasBadInput(input.validity.badInput);
+    // No change event fires between the empty and the partially typed state.
+    if (input.validity.badInput || value === '') reportValue(input);
+  }
 
   return (
     <Field {...fieldProps} error={error} descriptionId={descriptionId}>
@@ -84,16 +95,9 @@ export function DateTimeField({
           }
           style={getInputStyle(theme, Boolean(value))}
           value={value ? lightFormat(value, pattern) : ''}
-          onChange={({ target }) =>
-            onChange(
-              target.value ? serializeDate(parseISO(target.value), mode) : null,
-            )
-          }
+          onChange={event => reportValue(event.target)}
           onFocus={() => setIsFocused(true)}
-          onBlur={({ target }) => {
-            setIsFocused(false);
-            setHasBadInput(target.validity.badInput);
-          }}
+          onBlur={event => handleBlur(event.target)}
         />
         {clearable && value ? (
           <IconButton

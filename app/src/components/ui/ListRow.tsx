@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { css, styled } from 'styled-components/native';
+import { GridCellContext } from '../layouts/GridCellContext';
 import { Body, Caption } from '../texts';
 import { cardSurface } from './Card';
 import { Icon } from './Icon';
@@ -23,7 +24,8 @@ interface ListRowProps {
   'aria-label'?: string;
 }
 
-const Container = styled.View<{ $isCard: boolean }>`
+const Container = styled.View<{ $isCard: boolean; $grow: boolean }>`
+  flex-grow: ${({ $grow }) => ($grow ? 1 : 0)};
   flex-direction: row;
   align-items: center;
   ${({ $isCard }) => $isCard && cardSurface}
@@ -85,6 +87,7 @@ export function ListRow({
   variant = 'card',
   'aria-label': accessibleName,
 }: ListRowProps): ReactElement {
+  const isInGrid = useContext(GridCellContext);
   const isCard = variant === 'card';
   const contentProps = { $isCard: isCard, $hasActions: Boolean(actions) };
   const content = (
@@ -101,7 +104,7 @@ export function ListRow({
     </>
   );
   return (
-    <Container $isCard={isCard}>
+    <Container $isCard={isCard} $grow={isCard && isInGrid}>
       {onPress ? (
         <PressableContent
           {...contentProps}

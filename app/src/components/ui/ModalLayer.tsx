@@ -1,13 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
-
-interface ModalLayerProps {
-  label: string;
-  /** Called for Android's back button and the Escape key. */
-  onRequestClose: () => void;
-  children: ReactNode;
-}
+import type { ModalLayerProps } from './modalLayerProps';
 
 /**
  * Renders `children` above the whole app and confines accessibility focus to
@@ -16,7 +10,6 @@ interface ModalLayerProps {
  * confirmation. Window overlays stack without that restriction.
  */
 export function ModalLayer({
-  label,
   onRequestClose,
   children,
 }: ModalLayerProps): ReactElement {
@@ -32,7 +25,6 @@ export function ModalLayer({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={label}
       onRequestClose={onRequestClose}>
       {children}
     </Modal>

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import type { ScrollView } from 'react-native';
+import { useWindowDimensions, type ScrollView } from 'react-native';
 import { styled } from 'styled-components/native';
 import { useWindowLayout } from '@/themes';
 import { Typography } from '../texts';
@@ -8,6 +8,7 @@ import { Touchable } from './Touchable';
 /** Width of the preceding tab that stays visible after scrolling. */
 const SCROLL_INSET = 48;
 const DENSE_TAB_COUNT = 5;
+const SMALL_PHONE_MAX_WIDTH = 384;
 
 interface TabBarProps<Value extends string> {
   /** The tab list's accessible name. */
@@ -63,10 +64,12 @@ export function TabBar<Value extends string>({
   onChange,
 }: TabBarProps<Value>): ReactElement {
   const { isWide } = useWindowLayout();
+  const { width } = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
   const [offsets, setOffsets] = useState<Partial<Record<string, number>>>({});
   const selectedOffset = offsets[value] ?? 0;
   const isDense = !isWide && tabs.length >= DENSE_TAB_COUNT;
+  const denseVariant = width <= SMALL_PHONE_MAX_WIDTH ? 'tiny' : 'small';
 
   useEffect(() => {
     scrollRef.current?.scrollTo({
@@ -99,7 +102,7 @@ export function TabBar<Value extends string>({
               }
               onPress={() => onChange(tab.value)}>
               <Typography
-                variant={isDense ? 'small' : 'captionStrong'}
+                variant={isDense ? denseVariant : 'captionStrong'}
                 tone={isSelected ? 'primary' : 'secondary'}>
                 {tab.label}
               </Typography>

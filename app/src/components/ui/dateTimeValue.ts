@@ -8,7 +8,10 @@ type DateTimeMode = 'date' | 'datetime';
 export interface DateTimeFieldProps extends FieldProps {
   /** An ISO 8601 UTC timestamp, displayed in the device's time zone. */
   value: string | null;
-  /** In `date` mode, receives the start of the chosen local day. */
+  /**
+   * In `date` mode, receives the start of the chosen local day. A partially
+   * typed date in a browser is reported as '', so that validation rejects it.
+   */
   onChange: (value: string | null) => void;
   mode?: DateTimeMode;
   clearable?: boolean;

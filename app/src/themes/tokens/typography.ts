@@ -20,6 +20,7 @@ export const typography = {
   caption: { fontFamily: regular, fontSize: 14, lineHeight: 20 },
   captionStrong: { fontFamily: semibold, fontSize: 14, lineHeight: 20 },
   small: { fontFamily: semibold, fontSize: 13, lineHeight: 18 },
+  tiny: { fontFamily: semibold, fontSize: 12, lineHeight: 18 },
   mono: { fontFamily: mono, fontSize: 12, lineHeight: 18 },
 };
 

@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+
+export interface ModalLayerProps {
+  /** The dialog's accessible name in a browser. */
+  label: string;
+  /** Called for Android's back button and the Escape key. */
+  onRequestClose: () => void;
+  children: ReactNode;
+}
