@@ -1,0 +1,52 @@
+import {
+  act,
+  fireEvent,
+  renderHookAsync,
+  screen,
+} from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { useToast } from '@/components/ui';
+import { createWrapper } from './renderWithProviders';
+
+let showToast;
+const advanceTime = milliseconds =>
+  act(() => jest.advanceTimersByTime(milliseconds));
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  const { result } = await renderHookAsync(useToast, {
+    wrapper: createWrapper(),
+  });
+  showToast = options => act(async () => result.current(options));
+});
+
+afterEach(() => jest.useRealTimers());
+
+test('announces its message', async () => {
+  await showToast({ message: 'Filed to Mei' });
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Filed to Mei',
+  );
+});
+
+test('disappears after its timeout', async () => {
+  await showToast({ message: 'Saved' });
+  advanceTime(4000);
+  expect(screen.queryByText('Saved')).toBeNull();
+});
+
+test('a repeated message restarts the timeout', async () => {
+  await showToast({ message: 'Saved' });
+  advanceTime(3000);
+  await showToast({ message: 'Saved' });
+  advanceTime(3000);
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
+});
+
+test('pressing the action runs it and dismisses the toast', async () => {
+  const onPress = jest.fn();
+  await showToast({ message: 'Archived', action: { label: 'Undo', onPress } });
+  fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+  expect(onPress).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText('Archived')).toBeNull();
+});
