@@ -10,6 +10,7 @@ export {
 export { attachMediaCommand } from './commands/evidence';
 export * from './commands/execute';
 export { newFilingSchema } from './commands/filings';
+export { requireRecord } from './commands/lookups';
 export * from './commands/recreate';
 export * from './commands/registry';
 export * from './limits';

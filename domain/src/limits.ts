@@ -14,6 +14,7 @@ export const LIMITS = {
   points: 1000,
   targetTrials: 50,
   filingStudentCount: 200,
+  modulePosition: 1_000_000,
   referenceCount: 200,
   rosterRowCount: 5000,
   minSearchLength: 2,

@@ -3,7 +3,8 @@ import { Refusal } from './refusal';
 
 const issueMessages = {
   required: 'A value is required',
-  invalidCharacter: 'Text must not contain U+0000 or a lone surrogate',
+  invalidCharacter:
+    'Text must not contain U+0000, a lone surrogate or over 30 consecutive combining marks',
   invalidNumber: 'Expected a number such as 7, 7.5 or "7,5"',
   tooManyDecimals: 'Expected at most 2 decimal places',
   dateOutOfRange: 'Expected a year from 1970 to 2999',
@@ -31,6 +32,19 @@ function getIssueMessage(issue: z.core.$ZodRawIssue): string | undefined {
   return reason && issueMessages[reason];
 }
 
+/** The dotted path of an issue. An invalid object key is arbitrary client text, so it is left out. */
+function getIssueField(issue: z.core.$ZodIssue): string | undefined {
+  const path =
+    issue.code === 'invalid_key' ? issue.path.slice(0, -1) : issue.path;
+  return path.join('.') || undefined;
+}
+
+function getIssueLimit(issue: z.core.$ZodIssue): number | undefined {
+  if (issue.code === 'too_big') return Number(issue.maximum);
+  if (issue.code === 'too_small') return Number(issue.minimum);
+  return undefined;
+}
+
 /** Parses `input`, or throws an `invalid` refusal that names the first failing field. */
 export function parseInput<Schema extends z.ZodType>(
   schema: Schema,
@@ -39,8 +53,9 @@ export function parseInput<Schema extends z.ZodType>(
   const result = schema.safeParse(input, { error: getIssueMessage });
   if (result.success) return result.data;
   const [issue] = result.error.issues;
-  const field = issue?.path.join('.') || undefined;
+  const field = issue && getIssueField(issue);
   throw new Refusal('invalid', `${field ?? 'input'}: ${issue?.message}`, {
     field,
+    limit: issue && getIssueLimit(issue),
   });
 }

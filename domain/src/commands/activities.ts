@@ -3,7 +3,7 @@ import {
   activitySchema,
   type Activity,
 } from '../models/activity';
-import { idSchema } from '../models/fields';
+import { createInsertSchema, idSchema } from '../models/fields';
 import type { Filing } from '../models/filing';
 import type { Grade } from '../models/grade';
 import type { RecordReader, Records } from '../records/records';
@@ -100,11 +100,11 @@ export async function removeActivity(
 export const activityCommands = {
   createActivity: defineCommand({
     resource: 'activities',
-    inputSchema: activitySchema
-      .partial()
-      .extend(
-        activitySchema.pick({ classId: true, title: true, type: true }).shape,
-      ),
+    inputSchema: createInsertSchema(activitySchema, [
+      'classId',
+      'title',
+      'type',
+    ]),
     async apply(records, input, context) {
       return putActivity(records, {
         id: await allocateId(records, 'activities', input.id, context),
@@ -125,6 +125,7 @@ export const activityCommands = {
     resource: 'activities',
     inputSchema: createEditSchema(
       activityFieldsSchema.extend({ classId: idSchema }),
+      { description: '' },
     ),
     async apply(records, edit) {
       const previous = await requireRecord(records, 'activities', edit.id);

@@ -4,7 +4,7 @@ import {
   announcementSchema,
   type Announcement,
 } from '../models/announcement';
-import { idSchema } from '../models/fields';
+import { createInsertSchema, idSchema } from '../models/fields';
 import type { Records } from '../records/records';
 import { derivePublication } from '../rules/announcements';
 import { defineCommand } from './command';
@@ -26,12 +26,11 @@ function putAnnouncement(
 export const announcementCommands = {
   createAnnouncement: defineCommand({
     resource: 'announcements',
-    inputSchema: announcementSchema.partial({
-      id: true,
-      publishAt: true,
-      status: true,
-      createdAt: true,
-    }),
+    inputSchema: createInsertSchema(announcementSchema, [
+      'classId',
+      'title',
+      'body',
+    ]),
     async apply(records, input, context) {
       const [id] = await Promise.all([
         allocateId(records, 'announcements', input.id, context),
@@ -56,13 +55,16 @@ export const announcementCommands = {
     async apply(records, edit, context) {
       const previous = await requireRecord(records, 'announcements', edit.id);
       const next = applyEdit(previous, edit, ['classId']);
-      if (previous.status !== 'published')
-        return putAnnouncement(records, next, context.now);
-      return records.put('announcements', {
-        ...next,
-        status: previous.status,
-        publishAt: previous.publishAt,
-      });
+      if (previous.status === 'published') {
+        return records.put('announcements', {
+          ...next,
+          status: previous.status,
+          publishAt: previous.publishAt,
+        });
+      }
+      if (next.status === 'published' && next.publishAt === previous.publishAt)
+        next.publishAt = context.now;
+      return putAnnouncement(records, next, context.now);
     },
   }),
 

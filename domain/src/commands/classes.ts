@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { createIdListSchema } from '../models/fields';
+import { createIdListSchema, createInsertSchema } from '../models/fields';
 import { classFieldsSchema, classSchema } from '../models/schoolClass';
 import { newStudentSchema } from '../models/student';
 import type { Records } from '../records/records';
@@ -19,9 +19,9 @@ import { addEnrolment, insertStudent, removeEnrolment } from './students';
 
 /** Roster changes that are saved with a class, all or none. */
 const rosterChangeSchema = z.object({
-  newStudents: z.array(newStudentSchema).max(LIMITS.rosterRowCount).default([]),
-  enrolStudentIds: createIdListSchema(LIMITS.rosterRowCount).default([]),
-  unenrolStudentIds: createIdListSchema(LIMITS.rosterRowCount).default([]),
+  newStudents: z.array(newStudentSchema).max(LIMITS.rosterRowCount).nullish(),
+  enrolStudentIds: createIdListSchema(LIMITS.rosterRowCount).nullish(),
+  unenrolStudentIds: createIdListSchema(LIMITS.rosterRowCount).nullish(),
 });
 
 async function changeRoster(
@@ -30,16 +30,17 @@ async function changeRoster(
   change: z.output<typeof rosterChangeSchema>,
   context: CommandContext,
 ): Promise<void> {
-  assertDistinctIds(change.newStudents, 'newStudents');
+  const newStudents = change.newStudents ?? [];
+  assertDistinctIds(newStudents, 'newStudents');
   await Promise.all(
-    change.newStudents.map(student =>
+    newStudents.map(student =>
       insertStudent(records, { ...student, classIds: [classId] }, context),
     ),
   );
   for (const student of await requireRecords(
     records,
     'students',
-    change.enrolStudentIds,
+    change.enrolStudentIds ?? [],
     'enrolStudentIds',
   )) {
     addEnrolment(records, student, classId);
@@ -47,7 +48,7 @@ async function changeRoster(
   for (const student of await requireRecords(
     records,
     'students',
-    change.unenrolStudentIds,
+    change.unenrolStudentIds ?? [],
     'unenrolStudentIds',
   )) {
     removeEnrolment(records, student, classId);
@@ -57,9 +58,9 @@ async function changeRoster(
 export const classCommands = {
   createClass: defineCommand({
     resource: 'classes',
-    inputSchema: classSchema
-      .partial()
-      .extend({ name: classSchema.shape.name, ...rosterChangeSchema.shape }),
+    inputSchema: createInsertSchema(classSchema, ['name']).extend(
+      rosterChangeSchema.shape,
+    ),
     async apply(records, input, context) {
       const schoolClass = records.put('classes', {
         id: await allocateId(records, 'classes', input.id, context),
@@ -76,7 +77,7 @@ export const classCommands = {
 
   updateClass: defineCommand({
     resource: 'classes',
-    inputSchema: createEditSchema(classFieldsSchema).extend(
+    inputSchema: createEditSchema(classFieldsSchema, { term: '' }).extend(
       rosterChangeSchema.shape,
     ),
     async apply(

@@ -7,15 +7,15 @@ export const deleteSchema = z.object({ id: idSchema });
 /** A delete that also removes or detaches filings and marks. */
 export const cascadingDeleteSchema = deleteSchema.extend({
   /** Ids of the filings and grades that the user's confirmation counted. */
-  confirmedIds: z.array(idSchema).optional(),
+  confirmedIds: z.array(idSchema).nullish(),
 });
 
 /** Refuses with `conflict` when the delete would affect a record that the user did not confirm. */
 export function assertConfirmed(
   affectedRecords: { id: string }[],
-  confirmedIds: string[] | undefined,
+  confirmedIds: string[] | null | undefined,
 ): void {
-  if (confirmedIds === undefined) return;
+  if (!confirmedIds) return;
   const confirmedIdSet = new Set(confirmedIds);
   const ids = affectedRecords
     .map(record => record.id)

@@ -1,10 +1,14 @@
 import isEqual from 'lodash/isEqual.js';
+import mapValues from 'lodash/mapValues.js';
 import { z } from 'zod';
 import { idSchema } from '../models/fields';
 import { Refusal } from '../refusal';
 
 /** For each edited field, the values that the client has seen there. */
-export const seenValuesSchema = z.record(z.string(), z.array(z.unknown()));
+const seenValuesSchema = z.record(
+  z.string().regex(/^\w{1,64}$/),
+  z.array(z.unknown()),
+);
 export type SeenValues = z.output<typeof seenValuesSchema>;
 
 /** The changed fields of a record, with the values that they replace. */
@@ -18,12 +22,26 @@ export interface FieldConflict {
   submittedValue: unknown;
 }
 
+/** The input for an update. `emptyValues` holds what null means for each optional field that does not store null. */
 export function createEditSchema<Shape extends z.ZodRawShape>(
   fieldsSchema: z.ZodObject<Shape>,
+  emptyValues: { [Field in keyof Shape]?: z.output<Shape[Field]> } = {},
 ) {
-  return fieldsSchema
+  const shape = mapValues(fieldsSchema.shape, (schema, field) =>
+    field in emptyValues
+      ? z.nullable(schema).transform(value => value ?? emptyValues[field])
+      : schema,
+  );
+  return z
+    .object(shape as Shape)
     .partial()
-    .extend({ id: idSchema, was: seenValuesSchema.optional() });
+    .extend({
+      id: idSchema,
+      was: seenValuesSchema
+        .nullable()
+        .transform(was => was ?? {})
+        .optional(),
+    });
 }
 
 /** Builds the edit that changes `original`, as the user saw it, into `values`. */
@@ -41,6 +59,15 @@ export function buildEdit<Fields extends FieldValues>(
   return { ...(changes as Partial<Fields>), was };
 }
 
+const EMPTY_VALUES = [undefined, null, '', [], {}];
+
+/** Deep equality, under which all representations of an unset field are equal. */
+function isEquivalent(first: unknown, second: unknown): boolean {
+  const isUnset = (value: unknown): boolean =>
+    EMPTY_VALUES.some(emptyValue => isEqual(value, emptyValue));
+  return isEqual(first, second) || (isUnset(first) && isUnset(second));
+}
+
 /** The edited fields whose stored value is neither the submitted one nor one that the client has seen. */
 export function findConflicts(
   record: FieldValues,
@@ -51,7 +78,7 @@ export function findConflicts(
     const seenValues = edit.was?.[field];
     if (submittedValue === undefined || seenValues === undefined) return [];
     const isExpected = [submittedValue, ...seenValues].some(value =>
-      isEqual(value ?? '', storedValue ?? ''),
+      isEquivalent(value, storedValue),
     );
     return isExpected ? [] : [{ field, storedValue, submittedValue }];
   });

@@ -5,7 +5,7 @@ import {
   evidenceSchema,
   type Evidence,
 } from '../models/evidence';
-import { idSchema } from '../models/fields';
+import { createInsertSchema, idSchema } from '../models/fields';
 import type { Filing } from '../models/filing';
 import type { Records } from '../records/records';
 import { Refusal } from '../refusal';
@@ -24,7 +24,8 @@ function putEvidence(records: Records, evidence: Evidence): Evidence {
   }
   const limit =
     kind === 'video' || kind === 'audio' ? LIMITS.recordingSeconds[kind] : 0;
-  if (durationSec !== null && durationSec > limit) {
+  // A recorder that stops at the limit may overrun it by a fraction of a second.
+  if (durationSec !== null && Math.floor(durationSec) > limit) {
     throw new Refusal(
       'invalid',
       `durationSec: ${durationSec} exceeds the limit of ${limit} for kind ${kind}`,
@@ -37,10 +38,13 @@ function putEvidence(records: Records, evidence: Evidence): Evidence {
 /** Removes the evidence with its filings, and returns those filings. */
 export async function removeEvidence(
   records: Records,
-  evidenceId: string,
+  evidenceIds: string[],
 ): Promise<Filing[]> {
-  const filings = await records.find('filings', 'evidenceId', evidenceId);
-  records.remove('evidence', evidenceId);
+  const filingLists = await Promise.all(
+    evidenceIds.map(id => records.find('filings', 'evidenceId', id)),
+  );
+  const filings = filingLists.flat();
+  for (const id of evidenceIds) records.remove('evidence', id);
   await removeFilings(records, filings);
   return filings;
 }
@@ -48,10 +52,10 @@ export async function removeEvidence(
 export const evidenceCommands = {
   createEvidence: defineCommand({
     resource: 'evidence',
-    inputSchema: evidenceSchema
-      .pick({ id: true, text: true, durationSec: true, capturedAt: true })
-      .partial()
-      .extend({ kind: evidenceSchema.shape.kind }),
+    inputSchema: createInsertSchema(
+      evidenceSchema.omit({ remotePath: true, uploadState: true, filed: true }),
+      ['kind'],
+    ),
     async apply(records, input, context) {
       return putEvidence(records, {
         id: await allocateId(records, 'evidence', input.id, context),
@@ -82,7 +86,7 @@ export const evidenceCommands = {
     inputSchema: cascadingDeleteSchema,
     async apply(records, { id, confirmedIds }) {
       const evidence = await requireRecord(records, 'evidence', id);
-      assertConfirmed(await removeEvidence(records, id), confirmedIds);
+      assertConfirmed(await removeEvidence(records, [id]), confirmedIds);
       return evidence;
     },
   }),

@@ -1,4 +1,6 @@
+import groupBy from 'lodash/groupBy.js';
 import type { Filing } from '../models/filing';
+import type { Grade } from '../models/grade';
 import type { RecordReader, Records } from '../records/records';
 import { deriveGoalStatus } from '../rules/goals';
 import { createBlankGrade, deriveGradeStatus, hasMark } from '../rules/grades';
@@ -9,15 +11,17 @@ export interface FilingWrite {
   next?: Filing;
 }
 
+function isSubmission(filing: Filing): boolean {
+  return filing.purpose === 'submission';
+}
+
+/** The activity's submissions by student id. */
 export async function findSubmissions(
   records: RecordReader,
   activityId: string,
-  studentId: string,
-): Promise<Filing[]> {
+): Promise<Record<string, Filing[]>> {
   const filings = await records.find('filings', 'activityId', activityId);
-  return filings.filter(
-    filing => filing.purpose === 'submission' && filing.studentId === studentId,
-  );
+  return groupBy(filings.filter(isSubmission), 'studentId');
 }
 
 function getSubmissionKey(filing: Filing | undefined): string | undefined {
@@ -32,7 +36,7 @@ async function recomputeEvidence(
 ): Promise<void> {
   const [evidence, filings] = await Promise.all([
     records.get('evidence', evidenceId),
-    records.find('filings', 'evidenceId', evidenceId),
+    records.find('filings', 'evidenceId', evidenceId, 1),
   ]);
   const filed = filings.length > 0;
   if (evidence && evidence.filed !== filed)
@@ -55,30 +59,46 @@ async function recomputeGoal(records: Records, goalId: string): Promise<void> {
 
 async function recomputeGrade(
   records: Records,
-  { activityId, studentId }: Filing,
+  blankGrade: Grade,
+  submissions: Filing[],
   addedSubmissionIds: Set<string>,
 ): Promise<void> {
-  if (activityId === null) return;
-  const blankGrade = createBlankGrade(activityId, studentId);
-  const [storedGrade, submissions] = await Promise.all([
-    records.get('grades', blankGrade.id),
-    findSubmissions(records, activityId, studentId),
-  ]);
+  const storedGrade = await records.get('grades', blankGrade.id);
   if (!storedGrade && submissions.length === 0) return;
   const grade = storedGrade ?? blankGrade;
+  const previousNewIds = new Set(grade.newFilingIds);
   const newFilingIds = submissions
     .map(submission => submission.id)
-    .filter(
-      id =>
-        hasMark(grade) &&
-        (addedSubmissionIds.has(id) || grade.newFilingIds.includes(id)),
-    )
+    .filter(id => addedSubmissionIds.has(id) || previousNewIds.has(id))
     .sort();
   records.put('grades', {
     ...grade,
-    newFilingIds,
+    newFilingIds: hasMark(grade) ? newFilingIds : [],
     status: deriveGradeStatus(grade, submissions.length),
   });
+}
+
+/** Recomputes the grade of each student in `writtenSubmissions`, reading the activity's filings once. */
+async function recomputeActivityGrades(
+  records: Records,
+  activityId: string,
+  writtenSubmissions: Filing[],
+  addedSubmissionIds: Set<string>,
+): Promise<void> {
+  const submissionsByStudent = await findSubmissions(records, activityId);
+  const studentIds = new Set(
+    writtenSubmissions.map(filing => filing.studentId),
+  );
+  await Promise.all(
+    Array.from(studentIds, studentId =>
+      recomputeGrade(
+        records,
+        createBlankGrade(activityId, studentId),
+        submissionsByStudent[studentId] ?? [],
+        addedSubmissionIds,
+      ),
+    ),
+  );
 }
 
 /**
@@ -102,16 +122,20 @@ export async function writeFilings(
     .filter(filing => filing !== undefined);
   const evidenceIds = new Set(filings.map(filing => filing.evidenceId));
   const goalIds = new Set(filings.flatMap(filing => filing.goalIds));
-  const submissionsByGrade = new Map(
-    filings
-      .filter(filing => filing.purpose === 'submission')
-      .map(filing => [getSubmissionKey(filing), filing]),
+  const submissionsByActivity = groupBy(
+    filings.filter(isSubmission),
+    'activityId',
   );
   await Promise.all([
     ...Array.from(evidenceIds, id => recomputeEvidence(records, id)),
     ...Array.from(goalIds, id => recomputeGoal(records, id)),
-    ...Array.from(submissionsByGrade.values(), filing =>
-      recomputeGrade(records, filing, addedSubmissionIds),
+    ...Object.entries(submissionsByActivity).map(([activityId, submissions]) =>
+      recomputeActivityGrades(
+        records,
+        activityId,
+        submissions,
+        addedSubmissionIds,
+      ),
     ),
   ]);
 }

@@ -1,6 +1,7 @@
+import isEqual from 'lodash/isEqual.js';
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { idSchema } from '../models/fields';
+import { createInsertSchema, idSchema } from '../models/fields';
 import {
   filingFieldsSchema,
   filingSchema,
@@ -12,12 +13,17 @@ import { deleteSchema } from './deletion';
 import { applyEdit, createEditSchema, type Edit } from './edits';
 import { assertStudentsEnrolled, resolveFiling } from './filingValidation';
 import { removeFilings, writeFilings } from './filingWrites';
-import { allocateId, assertDistinctIds, requireRecord } from './lookups';
+import {
+  allocateId,
+  assertDistinctIds,
+  requireOptionalRecord,
+  requireRecord,
+} from './lookups';
 
-export const newFilingSchema = filingSchema
-  .omit({ ratingTotal: true })
-  .partial()
-  .extend({ evidenceId: idSchema, studentId: idSchema });
+export const newFilingSchema = createInsertSchema(
+  filingSchema.omit({ ratingTotal: true }),
+  ['evidenceId', 'studentId'],
+);
 
 async function buildFiling(
   records: RecordReader,
@@ -41,40 +47,47 @@ async function buildFiling(
   });
 }
 
-/** Resets the fields that `edit` leaves unspecified and that no longer apply after a move. */
-async function resetStaleFields(
+/** Drops the goals or the activity that the filing had before a move and that no longer apply. */
+function dropStaleLinks(
+  previous: Filing,
+  filing: Filing,
+  edit: Edit<Filing>,
+): Filing {
+  if (filing.purpose !== 'goalTrial') {
+    return isEqual(filing.goalIds, previous.goalIds)
+      ? { ...filing, goalIds: [] }
+      : filing;
+  }
+  if (filing.studentId !== previous.studentId && edit.goalIds === undefined)
+    return { ...filing, goalIds: [], purpose: edit.purpose ?? 'artifact' };
+  return filing.activityId === previous.activityId
+    ? { ...filing, activityId: null }
+    : filing;
+}
+
+/** Switches a moved filing to its new activity's matrix, and drops a rating that was made on another. */
+async function dropStaleRating(
   records: RecordReader,
   previous: Filing,
+  filing: Filing,
   edit: Edit<Filing>,
 ): Promise<Filing> {
-  const filing = applyEdit(previous, edit, ['evidenceId']);
-  const isStudentChanged = filing.studentId !== previous.studentId;
-  if (
-    edit.goalIds === undefined &&
-    (isStudentChanged || filing.purpose !== 'goalTrial')
-  ) {
-    filing.goalIds = [];
-    if (edit.purpose === undefined && filing.purpose === 'goalTrial')
-      filing.purpose = 'artifact';
-  }
-  if (edit.activityId === undefined && filing.purpose === 'goalTrial')
-    filing.activityId = null;
+  let { matrixId } = filing;
   if (
     edit.matrixId === undefined &&
-    filing.activityId !== null &&
     filing.activityId !== previous.activityId
   ) {
-    const activity = await requireRecord(
+    const activity = await requireOptionalRecord(
       records,
       'activities',
       filing.activityId,
       'activityId',
     );
-    filing.matrixId = activity.matrixId ?? filing.matrixId;
+    matrixId = activity?.matrixId ?? matrixId;
   }
-  if (edit.ratings === undefined && filing.matrixId !== previous.matrixId)
-    filing.ratings = {};
-  return filing;
+  const isRatingStale =
+    edit.ratings === undefined && matrixId !== previous.matrixId;
+  return { ...filing, matrixId, ratings: isRatingStale ? {} : filing.ratings };
 }
 
 export const filingCommands = {
@@ -101,12 +114,15 @@ export const filingCommands = {
     resource: 'filings',
     inputSchema: createEditSchema(
       filingFieldsSchema.extend({ evidenceId: idSchema }),
+      { goalIds: [], ratings: {} },
     ),
     async apply(records, edit) {
       const previous = await requireRecord(records, 'filings', edit.id);
+      const editedFiling = applyEdit(previous, edit, ['evidenceId']);
+      const movedFiling = dropStaleLinks(previous, editedFiling, edit);
       const next = await resolveFiling(
         records,
-        await resetStaleFields(records, previous, edit),
+        await dropStaleRating(records, previous, movedFiling, edit),
       );
       // The filings of an unenrolled student stay editable as long as they are not moved.
       const isMoved =

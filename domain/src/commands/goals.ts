@@ -1,11 +1,16 @@
-import { idSchema } from '../models/fields';
+import { createInsertSchema, idSchema } from '../models/fields';
 import type { Filing } from '../models/filing';
 import { goalFieldsSchema, goalSchema, type Goal } from '../models/goal';
 import type { Records } from '../records/records';
 import { deriveGoalStatus } from '../rules/goals';
 import { defineCommand } from './command';
 import { assertConfirmed, cascadingDeleteSchema } from './deletion';
-import { applyEdit, createEditSchema } from './edits';
+import {
+  applyEdit,
+  createEditSchema,
+  type Edit,
+  type SeenValues,
+} from './edits';
 import { writeFilings } from './filingWrites';
 import { allocateId, requireRecord } from './lookups';
 
@@ -21,12 +26,28 @@ function detachGoal(trial: Filing, goalId: string): Filing {
     : { ...trial, goalIds, purpose: 'artifact', trialMet: null };
 }
 
+/** Trials move a goal between `active` and `met`, so an edit that has seen or sets one conflicts with neither. */
+function expandOpenStatuses({
+  status,
+  was,
+}: Edit<Goal>): SeenValues | undefined {
+  if (!was?.status) return was;
+  const isOpenExpected = [status, ...was.status].some(
+    value => value !== 'closed',
+  );
+  return isOpenExpected
+    ? { ...was, status: [...was.status, 'active', 'met'] }
+    : was;
+}
+
 export const goalCommands = {
   createGoal: defineCommand({
     resource: 'goals',
-    inputSchema: goalSchema
-      .omit({ trialsMet: true })
-      .partial({ id: true, description: true, status: true, createdAt: true }),
+    inputSchema: createInsertSchema(goalSchema.omit({ trialsMet: true }), [
+      'studentId',
+      'title',
+      'targetTrials',
+    ]),
     async apply(records, input, context) {
       const [id] = await Promise.all([
         allocateId(records, 'goals', input.id, context),
@@ -49,17 +70,11 @@ export const goalCommands = {
     resource: 'goals',
     inputSchema: createEditSchema(
       goalFieldsSchema.extend({ studentId: idSchema }),
+      { description: '' },
     ),
     async apply(records, edit) {
       const goal = await requireRecord(records, 'goals', edit.id);
-      // Trials move a goal between `active` and `met`, which is no conflict with closing it.
-      const isSeenOpen = edit.was?.status?.some(status => status !== 'closed');
-      const was = isSeenOpen
-        ? {
-            ...edit.was,
-            status: [...(edit.was?.status ?? []), 'active', 'met'],
-          }
-        : edit.was;
+      const was = expandOpenStatuses(edit);
       return putGoal(records, applyEdit(goal, { ...edit, was }, ['studentId']));
     },
   }),

@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual.js';
 import type { Activity } from '../models/activity';
 import { idSchema, instantSchema } from '../models/fields';
 import { gradeFieldsSchema, type Grade } from '../models/grade';
@@ -10,7 +11,7 @@ import {
   hasMark,
 } from '../rules/grades';
 import { defineCommand } from './command';
-import { applyEdit, seenValuesSchema, type Edit } from './edits';
+import { applyEdit, createEditSchema, type Edit } from './edits';
 import { createClassMismatchRefusal } from './filingValidation';
 import { findSubmissions } from './filingWrites';
 import { requireOptionalRecord, requireRecord } from './lookups';
@@ -28,6 +29,22 @@ function resolveScore(
   const isFollowingTotal =
     edit.score === undefined && previous.score === previous.ratingTotal;
   return score === null || isFollowingTotal ? ratingTotal : score;
+}
+
+/** The time of the last change of score or ratings. A client's time counts unless it repeats the stored one. */
+function resolveGradedAt(
+  previous: Grade,
+  grade: Grade,
+  clientTime: string | null | undefined,
+  now: string,
+): string | null {
+  if (!hasMark(grade)) return null;
+  if (
+    grade.score === previous.score &&
+    isEqual(grade.ratings, previous.ratings)
+  )
+    return previous.gradedAt;
+  return clientTime && clientTime !== previous.gradedAt ? clientTime : now;
 }
 
 async function assertScoreInRange(
@@ -54,11 +71,13 @@ async function assertScoreInRange(
 export const gradeCommands = {
   saveGrade: defineCommand({
     resource: 'grades',
-    inputSchema: gradeFieldsSchema.partial().extend({
+    inputSchema: createEditSchema(gradeFieldsSchema, {
+      ratings: {},
+      excused: false,
+    }).extend({
       id: idSchema.describe('The activity id'),
       studentId: idSchema,
       gradedAt: instantSchema.nullish(),
-      was: seenValuesSchema.optional(),
     }),
     async apply(
       records,
@@ -90,16 +109,16 @@ export const gradeCommands = {
       if (grade.score !== null)
         await assertScoreInRange(records, activity, grade.score);
 
-      const isMarkEdited =
-        edit.score !== undefined || edit.ratings !== undefined;
-      if (isMarkEdited)
-        grade.gradedAt = hasMark(grade) ? (gradedAt ?? context.now) : null;
-      const submissions = hasMark(grade)
-        ? []
-        : await findSubmissions(records, activityId, studentId);
+      const submissionsByStudent = hasMark(grade)
+        ? {}
+        : await findSubmissions(records, activityId);
       return records.put('grades', {
         ...grade,
-        status: deriveGradeStatus(grade, submissions.length),
+        gradedAt: resolveGradedAt(previous, grade, gradedAt, context.now),
+        status: deriveGradeStatus(
+          grade,
+          submissionsByStudent[studentId]?.length ?? 0,
+        ),
         newFilingIds: [],
       });
     },

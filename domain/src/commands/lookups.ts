@@ -40,14 +40,24 @@ export function requireRecords<R extends Resource>(
   );
 }
 
+/** Returns the records for `ids` in order, skipping unknown ids. */
+export async function getExistingRecords<R extends Resource>(
+  records: RecordReader,
+  resource: R,
+  ids: string[],
+): Promise<RecordOf<R>[]> {
+  const lookups = await Promise.all(ids.map(id => records.get(resource, id)));
+  return lookups.filter(record => record !== undefined);
+}
+
 /** Returns the id for a new record: the client's if it is unused, or a generated one. */
 export async function allocateId(
   records: RecordReader,
   resource: Resource,
-  id: string | undefined,
+  id: string | null | undefined,
   context: CommandContext,
 ): Promise<string> {
-  if (id === undefined) return context.generateId();
+  if (!id) return context.generateId();
   if (await records.get(resource, id)) {
     throw new Refusal(
       'alreadyExists',
@@ -59,7 +69,7 @@ export async function allocateId(
 }
 
 export function assertDistinctIds(
-  items: { id?: string }[],
+  items: { id?: string | null }[],
   field: string,
 ): void {
   const ids = items.flatMap(item => item.id ?? []);

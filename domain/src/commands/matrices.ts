@@ -1,22 +1,40 @@
-import { idSchema } from '../models/fields';
-import {
-  matrixFieldsSchema,
-  matrixSchema,
-  type QualityMatrix,
-} from '../models/matrix';
-import type { RecordReader, Records } from '../records/records';
+import pickBy from 'lodash/pickBy.js';
+import type { z } from 'zod';
+import { createInsertSchema, idSchema } from '../models/fields';
+import { matrixInputSchema, type QualityMatrix } from '../models/matrix';
+import type { RecordReader } from '../records/records';
 import { Refusal } from '../refusal';
 import { getScoreLimit } from '../rules/grades';
 import { hasRatings, hasSameStructure } from '../rules/ratings';
-import { defineCommand } from './command';
+import { defineCommand, type CommandContext } from './command';
 import { deleteSchema } from './deletion';
 import { applyEdit, createEditSchema } from './edits';
 import { allocateId, assertDistinctIds, requireRecord } from './lookups';
 
-function putMatrix(records: Records, matrix: QualityMatrix): QualityMatrix {
-  assertDistinctIds(matrix.criteria, 'criteria');
-  assertDistinctIds(matrix.levels, 'levels');
-  return records.put('matrices', matrix);
+type MatrixInput = z.output<typeof matrixInputSchema>;
+
+/** Generates omitted criterion and level ids, and drops descriptors of levels that the matrix lacks. */
+function resolveMatrix(
+  input: MatrixInput,
+  context: CommandContext,
+): QualityMatrix {
+  assertDistinctIds(input.criteria, 'criteria');
+  assertDistinctIds(input.levels, 'levels');
+  const levels = input.levels.map(level => ({
+    ...level,
+    id: level.id ?? context.generateId(),
+  }));
+  const levelIds = levels.map(level => level.id);
+  const criteria = input.criteria.map(({ id, label, descriptors }) => ({
+    id: id ?? context.generateId(),
+    label,
+    ...(descriptors && {
+      descriptors: pickBy(descriptors, (_, levelId) =>
+        levelIds.includes(levelId),
+      ),
+    }),
+  }));
+  return { ...input, criteria, levels };
 }
 
 async function isMatrixRated(
@@ -24,8 +42,8 @@ async function isMatrixRated(
   matrixId: string,
 ): Promise<boolean> {
   const [filings, grades] = await Promise.all([
-    records.find('filings', 'matrixId', matrixId),
-    records.find('grades', 'matrixId', matrixId),
+    records.find('filings', 'matrixId', matrixId, 1),
+    records.find('grades', 'matrixId', matrixId, 1),
   ]);
   return filings.length + grades.length > 0;
 }
@@ -49,22 +67,36 @@ async function checkActivities(
   );
 }
 
+async function canRestructureMatrix(
+  records: RecordReader,
+  next: QualityMatrix,
+): Promise<boolean> {
+  if (await isMatrixRated(records, next.id)) return false;
+  const checks = await checkActivities(records, next.id, next);
+  return checks.every(check => check.isCompatible);
+}
+
 export const matrixCommands = {
   createMatrix: defineCommand({
     resource: 'matrices',
-    inputSchema: matrixSchema.partial({ id: true, archived: true }).extend({
+    inputSchema: createInsertSchema(matrixInputSchema, [
+      'name',
+      'criteria',
+      'levels',
+    ]).extend({
       /** Archives this matrix and moves its activities to the new one, except those whose grades depend on it. */
-      replacesId: idSchema.optional(),
+      replacesId: idSchema.nullish(),
     }),
     async apply(records, { replacesId, ...input }, context) {
       const previous =
         replacesId &&
         (await requireRecord(records, 'matrices', replacesId, 'replacesId'));
-      const matrix = putMatrix(records, {
-        ...input,
-        id: await allocateId(records, 'matrices', input.id, context),
-        archived: input.archived ?? false,
-      });
+      const id = await allocateId(records, 'matrices', input.id, context);
+      const archived = input.archived ?? false;
+      const matrix = records.put(
+        'matrices',
+        resolveMatrix({ ...input, id, archived }, context),
+      );
       if (previous) {
         records.put('matrices', { ...previous, archived: true });
         for (const { activity, isCompatible } of await checkActivities(
@@ -82,24 +114,24 @@ export const matrixCommands = {
 
   updateMatrix: defineCommand({
     resource: 'matrices',
-    inputSchema: createEditSchema(matrixFieldsSchema),
-    async apply(records, edit) {
+    inputSchema: createEditSchema(matrixInputSchema),
+    async apply(records, edit, context) {
       const previous = await requireRecord(records, 'matrices', edit.id);
-      const next = applyEdit(previous, edit);
-      if (!hasSameStructure(previous, next)) {
-        const [isRated, checks] = await Promise.all([
-          isMatrixRated(records, next.id),
-          checkActivities(records, next.id, next),
-        ]);
-        if (isRated || checks.some(check => !check.isCompatible)) {
-          throw new Refusal(
-            'matrixInUse',
-            `Ratings or scores depend on the criteria, levels and points of matrix ${next.id}. Create a matrix with replacesId instead`,
-            { ids: [next.id] },
-          );
-        }
+      const next = resolveMatrix(
+        applyEdit<MatrixInput>(previous, edit),
+        context,
+      );
+      if (
+        !hasSameStructure(previous, next) &&
+        !(await canRestructureMatrix(records, next))
+      ) {
+        throw new Refusal(
+          'matrixInUse',
+          `Ratings or scores depend on the criteria, levels and points of matrix ${next.id}. Create a matrix with replacesId instead`,
+          { ids: [next.id] },
+        );
       }
-      return putMatrix(records, next);
+      return records.put('matrices', next);
     },
   }),
 
@@ -111,7 +143,7 @@ export const matrixCommands = {
       const [matrix, isRated, activities] = await Promise.all([
         requireRecord(records, 'matrices', id),
         isMatrixRated(records, id),
-        records.find('activities', 'matrixId', id),
+        records.find('activities', 'matrixId', id, 1),
       ]);
       if (isRated || activities.length > 0)
         return records.put('matrices', { ...matrix, archived: true });

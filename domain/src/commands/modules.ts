@@ -1,6 +1,11 @@
+import differenceBy from 'lodash/differenceBy.js';
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { createIdListSchema, idSchema } from '../models/fields';
+import {
+  createIdListSchema,
+  createInsertSchema,
+  idSchema,
+} from '../models/fields';
 import { moduleSchema, type ClassModule } from '../models/module';
 import type { RecordReader } from '../records/records';
 import { Refusal } from '../refusal';
@@ -8,7 +13,7 @@ import { compareModules } from '../rules/modules';
 import { defineCommand } from './command';
 import { deleteSchema } from './deletion';
 import { applyEdit, createEditSchema } from './edits';
-import { allocateId, requireRecord } from './lookups';
+import { allocateId, getExistingRecords, requireRecord } from './lookups';
 
 export function assertModuleInClass(
   classModule: ClassModule,
@@ -39,22 +44,20 @@ async function listClassModules(
 export const moduleCommands = {
   createModule: defineCommand({
     resource: 'modules',
-    inputSchema: moduleSchema.partial({
-      id: true,
-      published: true,
-      position: true,
-    }),
+    inputSchema: createInsertSchema(moduleSchema, ['classId', 'title']),
     async apply(records, input, context) {
       const [id, modules] = await Promise.all([
         allocateId(records, 'modules', input.id, context),
         listClassModules(records, input.classId, 'classId'),
       ]);
+      const nextPosition = (modules.at(-1)?.position ?? -1) + 1;
       return records.put('modules', {
         id,
         classId: input.classId,
         title: input.title,
         published: input.published ?? false,
-        position: input.position ?? (modules.at(-1)?.position ?? -1) + 1,
+        position:
+          input.position ?? Math.min(nextPosition, LIMITS.modulePosition),
       });
     },
   }),
@@ -76,21 +79,18 @@ export const moduleCommands = {
       moduleIds: createIdListSchema(LIMITS.rosterRowCount),
     }),
     async apply(records, { id: classId, moduleIds }) {
-      const [modules, lookups] = await Promise.all([
+      const [modules, listedModules] = await Promise.all([
         listClassModules(records, classId, 'id'),
-        Promise.all(moduleIds.map(id => records.get('modules', id))),
+        getExistingRecords(records, 'modules', moduleIds),
       ]);
-      const listedModules = lookups.filter(
-        classModule => classModule !== undefined,
-      );
       for (const classModule of listedModules)
         assertModuleInClass(classModule, classId, 'moduleIds');
-      const unlistedModules = modules.filter(
-        classModule => !moduleIds.includes(classModule.id),
-      );
+      const unlistedModules = differenceBy(modules, listedModules, 'id');
       return [...listedModules, ...unlistedModules].map(
         (classModule, position) =>
-          records.put('modules', { ...classModule, position }),
+          classModule.position === position
+            ? classModule
+            : records.put('modules', { ...classModule, position }),
       );
     },
   }),

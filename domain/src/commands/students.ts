@@ -8,6 +8,7 @@ import {
   type Student,
 } from '../models/student';
 import type { Records } from '../records/records';
+import { Refusal } from '../refusal';
 import { hasTeacherInput } from '../rules/grades';
 import { parseInput } from '../validation';
 import { defineCommand, type CommandContext } from './command';
@@ -15,7 +16,12 @@ import { assertConfirmed, cascadingDeleteSchema } from './deletion';
 import { applyEdit, createEditSchema } from './edits';
 import { removeEvidence } from './evidence';
 import { removeFilings } from './filingWrites';
-import { allocateId, requireRecord, requireRecords } from './lookups';
+import {
+  allocateId,
+  getExistingRecords,
+  requireRecord,
+  requireRecords,
+} from './lookups';
 
 export async function insertStudent(
   records: Records,
@@ -43,6 +49,14 @@ export function addEnrolment(
   classId: string,
 ): Student {
   if (student.classIds.includes(classId)) return student;
+  const limit = LIMITS.referenceCount;
+  if (student.classIds.length >= limit) {
+    throw new Refusal(
+      'invalid',
+      `classIds: student ${student.id} is at the limit of ${limit} classes`,
+      { field: 'classIds', ids: [student.id], limit },
+    );
+  }
   return records.put('students', {
     ...student,
     classIds: [...student.classIds, classId],
@@ -86,7 +100,10 @@ export const studentCommands = {
 
   updateStudent: defineCommand({
     resource: 'students',
-    inputSchema: createEditSchema(studentSchema),
+    inputSchema: createEditSchema(studentSchema, {
+      firstName: '',
+      lastName: '',
+    }),
     async apply(records, edit) {
       const student = applyEdit(
         await requireRecord(records, 'students', edit.id),
@@ -105,11 +122,11 @@ export const studentCommands = {
     resource: 'students',
     inputSchema: cascadingDeleteSchema.extend({
       /** Group evidence, and notes that mention the student, to delete as well. */
-      deleteEvidenceIds: createIdListSchema(LIMITS.rosterRowCount).default([]),
+      deleteEvidenceIds: createIdListSchema(LIMITS.rosterRowCount).nullish(),
       /** Other students' filings whose captions mention the student and are to be cleared. */
-      clearCaptionFilingIds: createIdListSchema(LIMITS.rosterRowCount).default(
-        [],
-      ),
+      clearCaptionFilingIds: createIdListSchema(
+        LIMITS.rosterRowCount,
+      ).nullish(),
     }),
     async apply(
       records,
@@ -126,25 +143,33 @@ export const studentCommands = {
       for (const grade of grades) records.remove('grades', grade.id);
       await removeFilings(records, filings);
 
-      const evidenceItems = await Promise.all(
-        filings.map(filing => records.get('evidence', filing.evidenceId)),
+      const filedEvidence = await getExistingRecords(
+        records,
+        'evidence',
+        filings.map(filing => filing.evidenceId),
       );
-      for (const evidence of evidenceItems) {
-        if (evidence && !evidence.filed)
-          records.remove('evidence', evidence.id);
+      for (const evidence of filedEvidence) {
+        if (!evidence.filed) records.remove('evidence', evidence.id);
       }
 
-      const removedFilings = [...filings];
-      for (const evidenceId of deleteEvidenceIds) {
-        if (await records.get('evidence', evidenceId))
-          removedFilings.push(...(await removeEvidence(records, evidenceId)));
-      }
-      for (const filingId of clearCaptionFilingIds) {
-        const filing = await records.get('filings', filingId);
-        if (filing) records.put('filings', { ...filing, caption: null });
+      const selectedEvidence = await getExistingRecords(
+        records,
+        'evidence',
+        deleteEvidenceIds ?? [],
+      );
+      const otherFilings = await removeEvidence(
+        records,
+        selectedEvidence.map(evidence => evidence.id),
+      );
+      for (const filing of await getExistingRecords(
+        records,
+        'filings',
+        clearCaptionFilingIds ?? [],
+      )) {
+        records.put('filings', { ...filing, caption: null });
       }
       assertConfirmed(
-        [...removedFilings, ...grades.filter(hasTeacherInput)],
+        [...filings, ...otherFilings, ...grades.filter(hasTeacherInput)],
         confirmedIds,
       );
       return student;

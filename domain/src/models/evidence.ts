@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { createNullableTextSchema, idSchema, instantSchema } from './fields';
+import {
+  createNullableTextSchema,
+  idSchema,
+  instantSchema,
+  numberSchema,
+} from './fields';
 
 export const EVIDENCE_KINDS = ['photo', 'video', 'audio', 'text'] as const;
 export type EvidenceKind = (typeof EVIDENCE_KINDS)[number];
@@ -15,7 +20,7 @@ export const evidenceFieldsSchema = z.object({
 export const evidenceSchema = evidenceFieldsSchema.extend({
   id: idSchema,
   kind: z.enum(EVIDENCE_KINDS),
-  durationSec: z.number().min(0).nullable(),
+  durationSec: numberSchema.min(0).nullable(),
   remotePath: z.string().nullable(),
   /** Records hold `local` or `uploaded`. The other two states exist only in a device's upload queue. */
   uploadState: z.enum(['local', 'uploading', 'uploaded', 'failed']),

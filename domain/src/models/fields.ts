@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues.js';
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { parseDecimal, roundPoints } from '../rules/points';
@@ -5,6 +6,9 @@ import { tagIssue } from '../validation';
 
 /** With the `u` flag, the surrogate range matches only unpaired surrogates. */
 const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
+
+/** Unicode's stream-safe limit is 30. Normalising a longer run takes quadratic time. */
+const EXCESSIVE_COMBINING_MARKS = /\p{M}{31}/u;
 
 export const idSchema = z.guid().toLowerCase();
 
@@ -33,7 +37,14 @@ export const storableStringSchema = z
   );
 
 export function createTextSchema(maxLength: number) {
-  return storableStringSchema.trim().normalize('NFC').max(maxLength);
+  return storableStringSchema
+    .refine(text => !EXCESSIVE_COMBINING_MARKS.test(text), {
+      ...tagIssue('invalidCharacter'),
+      abort: true,
+    })
+    .trim()
+    .normalize('NFC')
+    .max(maxLength);
 }
 
 /** Text for which blank means unset. */
@@ -51,11 +62,34 @@ export const numberInputSchema = z
   .transform(value => (typeof value === 'string' ? parseDecimal(value) : value))
   .refine(value => !Number.isNaN(value), tagIssue('invalidNumber'));
 
-export const decimalSchema = z
-  .number()
-  .refine(
-    value => Number.isInteger(value) || roundPoints(value) === value,
-    tagIssue('tooManyDecimals'),
-  );
+/** Turns -0 into 0, as JSON serialisation does. */
+export const numberSchema = z.number().overwrite(value => value || 0);
+
+export const decimalSchema = numberSchema.refine(
+  value => Number.isInteger(value) || roundPoints(value) === value,
+  tagIssue('tooManyDecimals'),
+);
 
 export const pointsSchema = decimalSchema.min(0).max(LIMITS.points);
+
+type InsertShape<Shape extends z.ZodRawShape, RequiredField> = {
+  [Field in keyof Shape]: Field extends RequiredField
+    ? Shape[Field]
+    : z.ZodOptional<z.ZodNullable<Shape[Field]>>;
+};
+
+/** The input for a new record: each field outside `requiredFields` may be omitted or null. */
+export function createInsertSchema<
+  Shape extends z.ZodRawShape,
+  RequiredField extends keyof Shape = never,
+>(
+  schema: z.ZodObject<Shape>,
+  requiredFields: RequiredField[] = [],
+): z.ZodObject<InsertShape<Shape, RequiredField>> {
+  const shape = mapValues(schema.shape, (fieldSchema, field) =>
+    requiredFields.includes(field as RequiredField)
+      ? fieldSchema
+      : z.nullish(fieldSchema),
+  );
+  return z.object(shape as InsertShape<Shape, RequiredField>);
+}

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import {
+  createInsertSchema,
   createTextSchema,
   idSchema,
   numberInputSchema,
@@ -32,15 +33,29 @@ const levelSchema = z.object({
 });
 export type Level = z.output<typeof levelSchema>;
 
+function createAxesShape<
+  CriterionSchema extends z.ZodType,
+  LevelSchema extends z.ZodType,
+>(criterion: CriterionSchema, level: LevelSchema) {
+  return {
+    criteria: z.array(criterion).min(1).max(LIMITS.criterionCount),
+    levels: z.array(level).min(LIMITS.minLevelCount).max(LIMITS.maxLevelCount),
+  };
+}
+
 export const matrixFieldsSchema = z.object({
   name: titleSchema,
-  criteria: z.array(criterionSchema).min(1).max(LIMITS.criterionCount),
-  levels: z
-    .array(levelSchema)
-    .min(LIMITS.minLevelCount)
-    .max(LIMITS.maxLevelCount),
+  ...createAxesShape(criterionSchema, levelSchema),
   archived: z.boolean(),
 });
 
 export const matrixSchema = matrixFieldsSchema.extend({ id: idSchema });
 export type QualityMatrix = z.output<typeof matrixSchema>;
+
+/** A matrix as an API client sends it, with optional criterion and level ids. */
+export const matrixInputSchema = matrixSchema.extend(
+  createAxesShape(
+    createInsertSchema(criterionSchema, ['label']),
+    createInsertSchema(levelSchema, ['label', 'points']),
+  ),
+);

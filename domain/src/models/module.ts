@@ -1,12 +1,11 @@
 import { z } from 'zod';
+import { LIMITS } from '../limits';
 import { idSchema, titleSchema } from './fields';
-
-const MAX_POSITION = 1_000_000;
 
 export const moduleFieldsSchema = z.object({
   title: titleSchema,
   published: z.boolean(),
-  position: z.int().min(0).max(MAX_POSITION),
+  position: z.int().min(0).max(LIMITS.modulePosition),
 });
 
 export const moduleSchema = moduleFieldsSchema.extend({

@@ -3,6 +3,7 @@ import { LIMITS } from '../limits';
 import { tagIssue } from '../validation';
 import {
   createIdListSchema,
+  createInsertSchema,
   createNullableTextSchema,
   createTextSchema,
   idSchema,
@@ -17,8 +18,8 @@ export const studentFieldsSchema = z.object({
 
 /** A student may have only one name, in either field. */
 export const studentNameCheck = z.refine<{
-  firstName?: string;
-  lastName?: string;
+  firstName?: string | null;
+  lastName?: string | null;
 }>(({ firstName, lastName }) => Boolean(firstName || lastName), {
   ...tagIssue('nameRequired'),
   path: ['firstName'],
@@ -30,5 +31,6 @@ export const studentSchema = studentFieldsSchema.extend({
 });
 export type Student = z.output<typeof studentSchema>;
 
-export const newStudentSchema = studentSchema.partial().check(studentNameCheck);
+export const newStudentSchema =
+  createInsertSchema(studentSchema).check(studentNameCheck);
 export type NewStudent = z.output<typeof newStudentSchema>;

@@ -22,8 +22,13 @@ export class IndexedTable<Row extends { id: string }> {
     return this.rows.get(id);
   }
 
-  find(field: string, value: IndexValue): Row[] {
-    return Array.from(this.indexes.get(field)?.get(value) ?? []);
+  find(field: string, value: IndexValue, limit = Infinity): Row[] {
+    const rows: Row[] = [];
+    for (const row of this.indexes.get(field)?.get(value) ?? []) {
+      if (rows.length >= limit) break;
+      rows.push(row);
+    }
+    return rows;
   }
 
   count(field: string, value: IndexValue): number {

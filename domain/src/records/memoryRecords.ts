@@ -20,8 +20,9 @@ export class MemoryRecords implements RecordReader {
     resource: R,
     field: IndexedField<R>,
     value: IndexValue,
+    limit?: number,
   ): RecordOf<R>[] {
-    return this.getTable(resource).find(field, value);
+    return this.getTable(resource).find(field, value, limit);
   }
 
   /** The length of `find`'s result, in constant time. */

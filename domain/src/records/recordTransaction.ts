@@ -31,8 +31,16 @@ export class RecordTransaction implements Records {
     resource: R,
     field: IndexedField<R>,
     value: IndexValue,
+    limit?: number,
   ): Promise<RecordOf<R>[]> {
-    const storedRecords = await this.source.find(resource, field, value);
+    // Each change may hide one stored record.
+    const sourceLimit = limit && limit + this.changes.size;
+    const storedRecords = await this.source.find(
+      resource,
+      field,
+      value,
+      sourceLimit,
+    );
     return storedRecords
       .filter(record => !this.isChanged(resource, record.id))
       .concat(this.writtenRecords.find(resource, field, value));

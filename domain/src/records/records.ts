@@ -8,11 +8,12 @@ export interface RecordReader {
     resource: R,
     id: string,
   ): Awaitable<RecordOf<R> | undefined>;
-  /** Returns the matching records in no particular order. */
+  /** Returns the matching records in no particular order. May stop after `limit` records. */
   find<R extends Resource>(
     resource: R,
     field: IndexedField<R>,
     value: IndexValue,
+    limit?: number,
   ): Awaitable<RecordOf<R>[]>;
 }
 

@@ -1,4 +1,4 @@
-const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
+const DECIMAL_PATTERN = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)$/;
 
 /** Parses a number typed with a decimal point or comma. Returns null for blank text and NaN for anything else. */
 export function parseDecimal(text: string): number | null {

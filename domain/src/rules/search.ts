@@ -2,9 +2,12 @@ import deburr from 'lodash/deburr.js';
 import { LIMITS } from '../limits';
 import type { Student } from '../models/student';
 
-/** Apostrophes, full stops, hyphens, and Hebrew and Arabic vowel marks. */
+/** Apostrophes, full stops, hyphens, invisible formatting characters, and Hebrew and Arabic vowel marks. */
 const IGNORED_CHARACTERS =
-  /['‘’ʻʼ`´.\u2010-\u2015-]|[\u0591-\u05C7\u064B-\u065F]/g;
+  /['‘’ʻʼ`´.\u00AD\u200B-\u2015\u202A-\u202E-]|[\u0591-\u05C7\u064B-\u065F]/g;
+
+/** Bounds `joinedNames`, which would otherwise be quadratic in the number of name words. */
+const MAX_ROTATION_COUNT = 10;
 
 /** Removes every difference that search ignores. */
 export function foldSearchText(text: string): string {
@@ -40,10 +43,12 @@ export function buildSearchKeys(
     `${student.firstName} ${student.lastName}`,
   );
   const externalId = splitSearchTerms(student.externalId ?? '').join('');
-  const rotations = nameWords.map((_, index) => [
-    ...nameWords.slice(index),
-    ...nameWords.slice(0, index),
-  ]);
+  const rotations = nameWords
+    .slice(0, MAX_ROTATION_COUNT)
+    .map((_, index) => [
+      ...nameWords.slice(index),
+      ...nameWords.slice(0, index),
+    ]);
   return {
     words: [...nameWords, externalId].join(' '),
     joinedNames: rotations.map(words => ` ${words.join('')}`).join(''),
