@@ -50,5 +50,7 @@ module.exports = {
     createProject('ios', require('jest-expo/ios/jest-preset')),
     createProject('android', require('jest-expo/android/jest-preset')),
   ],
+  globalSetup: './test/support/app/globalSetup.cjs',
+  globalTeardown: './test/support/app/globalTeardown.cjs',
   testTimeout: 60_000,
 };

@@ -1,0 +1,26 @@
+import { createApiClient } from '../apiClient';
+
+export const SERVER_URL = process.env.TEST_SERVER_URL;
+
+const controlClient = createApiClient(process.env.TEST_CONTROL_URL);
+
+/** Creates an account on the run's server. `api` is signed in as that teacher, like a second device. */
+export async function createTeacher(fields = {}) {
+  const account = await controlClient.create('/teachers', fields);
+  const { email, password } = account;
+  const { status, body } = await createApiClient(SERVER_URL).post(
+    '/auth/sign-in',
+    { email, password },
+  );
+  if (status !== 200) throw new Error(`POST /auth/sign-in answered ${status}`);
+  return { account, api: createApiClient(SERVER_URL, body) };
+}
+
+/** Resolves with the next mail that the server sends to `recipient`. */
+export async function waitForMessage(recipient: string) {
+  const { status, body } = await controlClient.post('/next-message', {
+    recipient,
+  });
+  if (status !== 200) throw new Error(body.message);
+  return body;
+}

@@ -1,0 +1,69 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+/** Signs in through the Sign-in screen. Without `keepSignedIn`, the session ends with the tab. */
+export async function signIn(
+  page: Page,
+  { email, password },
+  { keepSignedIn = true } = {},
+) {
+  if (page.url() === 'about:blank') await page.goto('/');
+  await page.getByLabel('E-mail', { exact: true }).fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await page
+    .getByRole('checkbox', { name: 'Keep me signed in' })
+    .setChecked(keepSignedIn);
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await expect(page.getByLabel('Password', { exact: true })).toBeHidden();
+}
+
+/** Kills the tab's process, so that no unload handler runs, and returns a new tab on the same storage. */
+export async function restartApp(page: Page) {
+  const context = page.context();
+  const devToolsSession = await context.newCDPSession(page);
+  const crash = page.waitForEvent('crash');
+  // The process dies before it can answer.
+  devToolsSession.send('Page.crash').catch(() => {});
+  await crash;
+  await page.close();
+  const newPage = await context.newPage();
+  await newPage.goto('/');
+  return newPage;
+}
+
+function isApiUrl({ pathname }: URL) {
+  return pathname !== '/' && !pathname.startsWith('/app/');
+}
+
+/**
+ * Fails or restores API requests in every tab of the page's browser, while the app's files still load.
+ * `context.setOffline` cuts both.
+ */
+export async function setApiReachable(page: Page, isReachable: boolean) {
+  const context = page.context();
+  if (isReachable) {
+    await context.unroute(isApiUrl);
+    await page.evaluate(() => window.dispatchEvent(new Event('online')));
+  } else {
+    await context.route(isApiUrl, route => route.abort('internetdisconnected'));
+  }
+}
+
+/** Expects no WCAG 2.2 A or AA violation. It retries, because contrast is low during a fade. */
+export async function expectAccessible(page: Page) {
+  async function listViolations() {
+    const { violations } = await new AxeBuilder({ page })
+      .withTags(WCAG_TAGS)
+      .analyze();
+    return violations.flatMap(({ id, nodes }) =>
+      nodes.map(node => ({
+        rule: id,
+        html: node.html,
+        summary: node.failureSummary,
+      })),
+    );
+  }
+  await expect.poll(listViolations).toEqual([]);
+}
