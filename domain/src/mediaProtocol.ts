@@ -6,8 +6,9 @@ export const MEDIA_VARIANTS = ['media', 'thumbnail'] as const;
 export type MediaVariant = (typeof MEDIA_VARIANTS)[number];
 
 export const UPLOAD_LIMITS = {
-  /** The app sends a larger file in parts of this size. */
-  partBytes: 8 * 1024 * 1024,
+  /** The app sends a larger file in parts of `partBytes`. */
+  wholeFileBytes: 8 * 1024 * 1024,
+  partBytes: 4 * 1024 * 1024,
   /** The smallest part that the server accepts, other than the last. */
   minPartBytes: 256 * 1024,
   thumbnailBytes: 1024 * 1024,
@@ -16,7 +17,7 @@ export const UPLOAD_LIMITS = {
 export const MEDIA_ERROR_CODES = {
   /** 400: the body is empty, cut off, or not the expected multipart form. */
   invalidUpload: 'invalidUpload',
-  /** 409: `offset` is not the number of bytes that the server holds. */
+  /** 409: `offset` exceeds the number of bytes that the server holds. */
   offsetMismatch: 'offsetMismatch',
   /** 409: the evidence already has a different file. */
   mediaExists: 'mediaExists',
@@ -48,10 +49,11 @@ export const uploadResponseSchema = z.object({
 });
 export type UploadResponse = z.output<typeof uploadResponseSchema>;
 
-/** The response of `GET /evidence/:id/media-url`. */
+/** The response of `GET /evidence/:id/media-url?variant=`. */
 export const signedUrlResponseSchema = z.object({
   /** Relative to the server's address. Needs no token. */
   path: z.string(),
   expiresInSec: z.number(),
+  sizeBytes: z.number(),
 });
 export type SignedUrlResponse = z.output<typeof signedUrlResponseSchema>;

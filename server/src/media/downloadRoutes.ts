@@ -1,0 +1,148 @@
+import { extname } from 'node:path';
+import {
+  idSchema,
+  MEDIA_VARIANTS,
+  signedUrlResponseSchema,
+  type Evidence,
+  type MediaVariant,
+} from '@noticebook/domain';
+import type { FastifyRequest } from 'fastify';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { getSecret } from '../database/secrets';
+import { HttpError } from '../http/httpError';
+import { CONTENT_TYPES } from './mediaFormats';
+import { findThumbnailKey } from './mediaKeys';
+import type { MediaStore } from './mediaStore';
+import {
+  createMissingFileError,
+  sendObject,
+  type ServedObject,
+} from './sendObject';
+import { buildSignedPath, verifyGrant } from './signedUrls';
+
+/** A signed URL lasts this long plus the recording's duration, since a player keeps requesting ranges. */
+const SIGNED_URL_SECONDS = 10 * 60;
+
+const paramsSchema = z.object({ id: idSchema });
+
+const signedRequestSchema = z.object({
+  params: paramsSchema,
+  query: z.object({
+    teacherId: idSchema,
+    sessionId: idSchema,
+    expires: z.coerce.number(),
+    signature: z.string(),
+  }),
+});
+
+async function findObject(
+  store: MediaStore,
+  teacherId: string,
+  { id, kind, remotePath }: Evidence,
+  variant: MediaVariant,
+): Promise<ServedObject> {
+  const key =
+    variant === 'media'
+      ? remotePath
+      : await findThumbnailKey(store, { teacherId, evidenceId: id });
+  const sizeBytes = key && (await store.getSize(key));
+  if (kind === 'text' || !key || !sizeBytes) throw createMissingFileError();
+  const contentTypes = CONTENT_TYPES[variant === 'media' ? kind : variant];
+  const contentType =
+    contentTypes[extname(key).slice(1)] ?? 'application/octet-stream';
+  return { key, sizeBytes, contentType };
+}
+
+export const downloadRoutes: FastifyPluginAsyncZod<{
+  store: MediaStore;
+}> = async (app, { store }) => {
+  const secret = await getSecret(app.database, 'mediaUrl');
+
+  /** Sets `request.workspace` from the signed query if there is one, and otherwise from the bearer token. */
+  async function authorizeDownload(
+    request: FastifyRequest,
+    variant: MediaVariant,
+  ): Promise<void> {
+    const signedRequest = signedRequestSchema.safeParse(request).data;
+    if (!signedRequest) return app.authenticate(request);
+    const { signature, ...claims } = signedRequest.query;
+    const grant = { ...claims, evidenceId: signedRequest.params.id, variant };
+    if (!(await verifyGrant(app.database, secret, grant, signature))) {
+      throw new HttpError(
+        401,
+        'invalidSignature',
+        'The signed URL is invalid or has expired',
+      );
+    }
+    request.workspace = app.workspaces.open(grant.teacherId);
+  }
+
+  for (const variant of MEDIA_VARIANTS) {
+    app.get(
+      `/evidence/:id/${variant}`,
+      {
+        config: { isPublic: true },
+        onRequest: request => authorizeDownload(request, variant),
+        schema: {
+          operationId: variant === 'media' ? 'getMedia' : 'getThumbnail',
+          summary: `Download the ${variant} file with a token or a signed URL`,
+          tags: ['media'],
+          security: [{ bearerToken: [] }],
+          params: paramsSchema,
+          response: {
+            200: z.file().describe('The file'),
+            206: z.file().describe('The requested byte range'),
+          },
+        },
+      },
+      async (request, reply) => {
+        const { workspace, params } = request;
+        const evidence = await workspace.requireRecord('evidence', params.id);
+        const object = await findObject(
+          store,
+          workspace.teacherId,
+          evidence,
+          variant,
+        );
+        return sendObject(request, reply, store, object);
+      },
+    );
+  }
+
+  app.get(
+    '/evidence/:id/media-url',
+    {
+      schema: {
+        operationId: 'getMediaUrl',
+        summary: 'Get a short-lived download URL that needs no token',
+        tags: ['media'],
+        params: paramsSchema,
+        querystring: z.object({
+          variant: z.enum(MEDIA_VARIANTS).default('media'),
+        }),
+        response: { 200: signedUrlResponseSchema },
+      },
+    },
+    async ({ params, query: { variant }, session, workspace }) => {
+      const { teacherId } = workspace;
+      const evidence = await workspace.requireRecord('evidence', params.id);
+      const { sizeBytes } = await findObject(
+        store,
+        teacherId,
+        evidence,
+        variant,
+      );
+      const expiresInSec =
+        SIGNED_URL_SECONDS + Math.ceil(evidence.durationSec ?? 0);
+      const path = buildSignedPath(secret, {
+        teacherId,
+        sessionId: session.id,
+        evidenceId: evidence.id,
+        variant,
+        expires: Math.floor(Date.now() / 1000) + expiresInSec,
+      });
+      return { path, expiresInSec, sizeBytes };
+    },
+  );
+};

@@ -1,0 +1,242 @@
+import type { IncomingMessage } from 'node:http';
+import {
+  attachMediaCommand,
+  MEDIA_ERROR_CODES,
+  Refusal,
+  type Evidence,
+  type MediaKind,
+  type SyncCursor,
+  type UploadPart,
+  type UploadResponse,
+} from '@noticebook/domain';
+import { HttpError } from '../http/httpError';
+import type { TeacherWorkspace } from '../records/teacherWorkspace';
+import {
+  findThumbnailKey,
+  getEvidencePrefix,
+  getMediaKey,
+  getPartKey,
+  getPartsPrefix,
+  getThumbnailKey,
+  type MediaOwner,
+} from './mediaKeys';
+import {
+  StorageFullError,
+  type MediaStore,
+  type StagedObject,
+} from './mediaStore';
+import { readMultipartFiles } from './multipartFiles';
+import {
+  assertFileSize,
+  createInvalidUploadError,
+  stageFile,
+  type StagedFile,
+} from './stageFile';
+import {
+  completeUpload,
+  concatenateParts,
+  createOffsetMismatchError,
+  getUploadProgress,
+  measurePart,
+  removeOtherUploads,
+} from './uploadParts';
+
+export interface UploadResult extends UploadResponse {
+  /** Set when the request attached the file to its evidence. */
+  cursor?: SyncCursor;
+}
+
+function assertSameMedia(evidence: Evidence | undefined, key: string): void {
+  if (!evidence?.remotePath || evidence.remotePath === key) return;
+  throw new HttpError(
+    409,
+    MEDIA_ERROR_CODES.mediaExists,
+    'file: the evidence already has a different file',
+    { field: 'file' },
+  );
+}
+
+function isMediaConflict(error: unknown): boolean {
+  return (
+    error instanceof HttpError && error.code === MEDIA_ERROR_CODES.mediaExists
+  );
+}
+
+/** Handles one request to the upload route of one evidence record. */
+export class UploadReceiver {
+  private readonly owner: MediaOwner;
+  private readonly kind: MediaKind;
+  private readonly stagedObjects: StagedObject[] = [];
+  private thumbnail: StagedFile | undefined;
+
+  constructor(
+    private readonly store: MediaStore,
+    private readonly workspace: TeacherWorkspace,
+    private readonly evidence: Evidence,
+  ) {
+    if (evidence.kind === 'text') {
+      throw createInvalidUploadError('file', 'text evidence takes no file');
+    }
+    this.kind = evidence.kind;
+    this.owner = { teacherId: workspace.teacherId, evidenceId: evidence.id };
+  }
+
+  async getStatus(uploadId?: string): Promise<UploadResponse> {
+    const { remotePath } = this.evidence;
+    if (remotePath !== null) {
+      const receivedBytes = (await this.store.getSize(remotePath)) ?? 0;
+      return { remotePath, receivedBytes };
+    }
+    if (uploadId === undefined) return { remotePath, receivedBytes: 0 };
+    const progress = await getUploadProgress(this.store, this.owner, uploadId);
+    return { remotePath, receivedBytes: progress.receivedBytes };
+  }
+
+  async receiveBody(
+    body: IncomingMessage,
+    part: UploadPart | undefined,
+  ): Promise<UploadResult> {
+    try {
+      return await (part
+        ? this.receivePart(body, part)
+        : this.receiveWhole(body));
+    } catch (error) {
+      // The evidence was deleted during the request, possibly before these objects were committed.
+      if (error instanceof Refusal && error.code === 'notFound') {
+        await this.store.removePrefix(getEvidencePrefix(this.owner));
+      }
+      if (isMediaConflict(error)) {
+        await this.store.removePrefix(getPartsPrefix(this.owner));
+      }
+      if (error instanceof StorageFullError) {
+        throw new HttpError(
+          507,
+          MEDIA_ERROR_CODES.storageFull,
+          "The server's media storage is full",
+        );
+      }
+      throw error;
+    } finally {
+      await Promise.all(this.stagedObjects.map(staged => staged.discard()));
+    }
+  }
+
+  private async receiveWhole(body: IncomingMessage): Promise<UploadResult> {
+    const file = await this.readForm(body, content =>
+      stageFile(this.store, this.kind, content),
+    );
+    if (file) return this.attachFile(file);
+    if (!this.thumbnail) throw createInvalidUploadError('file', 'required');
+    await this.commitThumbnail();
+    await this.workspace.requireRecord('evidence', this.evidence.id);
+    return this.getStatus();
+  }
+
+  private async receivePart(
+    body: IncomingMessage,
+    part: UploadPart,
+  ): Promise<UploadResult> {
+    const { store, owner, kind } = this;
+    const { uploadId, offset, size } = part;
+    assertFileSize(kind, size);
+    const { partKeys, receivedBytes, isComplete } = await getUploadProgress(
+      store,
+      owner,
+      uploadId,
+    );
+    if (isComplete && this.evidence.remotePath) return this.getStatus();
+    if (offset < receivedBytes) return { remotePath: null, receivedBytes };
+    if (offset > receivedBytes) throw createOffsetMismatchError(receivedBytes);
+
+    const stagedPart = await this.readForm(body, async content => {
+      const { chunks, getEndOffset } = measurePart(content, part);
+      const staged = await (offset === 0
+        ? stageFile(store, kind, chunks)
+        : store.stage(chunks));
+      return { ...staged, endOffset: getEndOffset() };
+    });
+    if (!stagedPart) throw createInvalidUploadError('file', 'required');
+
+    if (stagedPart.endOffset < size) {
+      if (offset === 0) await removeOtherUploads(store, owner, uploadId);
+      await stagedPart.commit(getPartKey(owner, uploadId, offset));
+      await this.commitThumbnail();
+      await this.workspace.requireRecord('evidence', this.evidence.id);
+      return { remotePath: null, receivedBytes: stagedPart.endOffset };
+    }
+
+    const content = concatenateParts(store, partKeys, stagedPart);
+    const file = this.trackStaged(await stageFile(store, kind, content));
+    const result = await this.attachFile(file);
+    await completeUpload(store, owner, uploadId, partKeys);
+    return result;
+  }
+
+  /** Stages the form's `thumbnail`, and returns what `stageContent` made of its `file`. */
+  private async readForm<Staged extends StagedObject>(
+    body: IncomingMessage,
+    stageContent: (content: AsyncIterable<Uint8Array>) => Promise<Staged>,
+  ): Promise<Staged | undefined> {
+    const expectedFields = new Set(['file', 'thumbnail']);
+    let file: Staged | undefined;
+    await readMultipartFiles(body, async (fieldName, content) => {
+      if (!expectedFields.delete(fieldName)) {
+        throw createInvalidUploadError(
+          'file',
+          'the form may hold one file named "file" and one named "thumbnail"',
+        );
+      }
+      if (fieldName === 'file') {
+        file = this.trackStaged(await stageContent(content));
+      } else {
+        this.thumbnail = this.trackStaged(
+          await stageFile(this.store, 'thumbnail', content),
+        );
+      }
+    });
+    return file;
+  }
+
+  private trackStaged<Staged extends StagedObject>(staged: Staged): Staged {
+    this.stagedObjects.push(staged);
+    return staged;
+  }
+
+  /** The first thumbnail of an evidence record stays. */
+  private async commitThumbnail(): Promise<void> {
+    const { store, owner, thumbnail } = this;
+    if (!thumbnail || (await findThumbnailKey(store, owner))) return;
+    await thumbnail.commit(getThumbnailKey(owner, thumbnail.extension));
+  }
+
+  private async attachFile(file: StagedFile): Promise<UploadResult> {
+    const { store, evidence } = this;
+    const remotePath = getMediaKey(this.owner, file);
+    assertSameMedia(evidence, remotePath);
+    await this.commitThumbnail();
+    await file.commit(remotePath);
+
+    // Runs under the teacher's lock, which a concurrent upload and the purge also take.
+    const guardedCommand: typeof attachMediaCommand = {
+      ...attachMediaCommand,
+      async apply(records, input, context) {
+        const current = await records.get('evidence', evidence.id);
+        assertSameMedia(current, remotePath);
+        if (current && (await store.getSize(remotePath)) === undefined) {
+          throw new Error(`Object ${remotePath} was removed during its upload`);
+        }
+        return attachMediaCommand.apply(records, input, context);
+      },
+    };
+    try {
+      const cursor = await this.workspace.runCommand(guardedCommand, {
+        id: evidence.id,
+        remotePath,
+      });
+      return { remotePath, receivedBytes: file.sizeBytes, cursor };
+    } catch (error) {
+      if (isMediaConflict(error)) await store.remove(remotePath);
+      throw error;
+    }
+  }
+}
