@@ -1,0 +1,177 @@
+import {
+  ERROR_CODES,
+  signInResponseSchema,
+  type Credentials,
+} from '@noticebook/domain';
+import { Mutex } from 'async-mutex';
+import { z } from 'zod';
+import { ApiClient } from '../api/apiClient';
+import { unwrapResult } from '../api/apiResult';
+import { Emitter } from '../emitter';
+import { Preferences } from '../storage/preferences';
+import type { AppServices } from '../types';
+import { openWorkspace, type Workspace } from '../workspace';
+import { getSessionScope, type Session } from './session';
+import {
+  clearMarkedScopes,
+  clearSyncedData,
+  markForCleanup,
+} from './syncedData';
+
+export type SignOutReason = 'requested' | 'expired' | 'revoked';
+
+export type SessionState =
+  | { status: 'starting' }
+  /** Another browser tab owns the storage. */
+  | { status: 'inOtherTab' }
+  /** Storage could not be read. Starting again may succeed. */
+  | { status: 'startFailed' }
+  | { status: 'signedOut'; reason?: SignOutReason }
+  /** `isNewSession` is false for a session that was restored at launch. */
+  | {
+      status: 'signedIn';
+      session: Session;
+      workspace: Workspace;
+      isNewSession: boolean;
+    };
+
+/** Owns who is signed in, and opens and closes their workspace. Emits when `state` changes. */
+export class SessionController extends Emitter {
+  state: SessionState = { status: 'starting' };
+  readonly preferences: Preferences;
+  readonly services: AppServices;
+  private readonly mutex = new Mutex();
+  private hasLock = false;
+
+  constructor(services: AppServices) {
+    super();
+    this.services = services;
+    this.preferences = new Preferences(services.storage);
+  }
+
+  get serverUrl(): string {
+    return this.preferences.values.serverUrl ?? this.services.defaultServerUrl;
+  }
+
+  /** Restores the saved session without using the network. `steal` takes over from another browser tab. */
+  start({ steal = false } = {}): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      if (this.state.status === 'signedIn') return;
+      try {
+        this.hasLock ||= await this.services.storage.acquireLock({
+          steal,
+          onLost: () => this.handleLockLoss(),
+        });
+        await this.preferences.load();
+        if (!this.hasLock) return this.setState({ status: 'inOtherTab' });
+        const session = await this.services.sessionStore.load();
+        await clearMarkedScopes(
+          this.services,
+          session ? getSessionScope(session) : undefined,
+        );
+        if (session) await this.openSession(session, { isNewSession: false });
+        else this.setState({ status: 'signedOut' });
+      } catch (error) {
+        this.services.crashReporter?.reportError(error);
+        this.setState({ status: 'startFailed' });
+      }
+    });
+  }
+
+  /** Closes the workspace and keeps the session for the next `start`. */
+  stop(): Promise<void> {
+    return this.closeWorkspace({ status: 'starting' });
+  }
+
+  /** Throws an `ApiError` when the server does not sign the teacher in. */
+  async signIn(credentials: Credentials, isPersistent: boolean): Promise<void> {
+    const { serverUrl } = this;
+    const result = await new ApiClient({ serverUrl }).request({
+      method: 'POST',
+      path: '/auth/sign-in',
+      body: credentials,
+      responseSchema: signInResponseSchema,
+    });
+    await this.beginSession({
+      ...unwrapResult(result),
+      serverUrl,
+      isPersistent,
+    });
+  }
+
+  /** Works offline: the token is then dropped without being revoked. */
+  async signOut(): Promise<void> {
+    if (this.state.status !== 'signedIn') return;
+    const { session } = this.state;
+    await this.endSession(session, 'requested');
+    void new ApiClient(session).request({
+      method: 'POST',
+      path: '/auth/sign-out',
+      body: {},
+      responseSchema: z.unknown(),
+    });
+  }
+
+  private beginSession(session: Session): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      if (this.state.status !== 'signedOut') return;
+      if (!session.isPersistent)
+        await markForCleanup(this.services, getSessionScope(session));
+      await this.services.sessionStore.save(session);
+      await this.openSession(session, { isNewSession: true });
+    });
+  }
+
+  private async openSession(
+    session: Session,
+    { isNewSession }: { isNewSession: boolean },
+  ): Promise<void> {
+    const workspace = await openWorkspace(this.services, session, error => {
+      const reason =
+        error.code === ERROR_CODES.sessionRevoked ? 'revoked' : 'expired';
+      void this.endSession(session, reason);
+    });
+    this.setState({ status: 'signedIn', session, workspace, isNewSession });
+  }
+
+  private endSession(session: Session, reason: SignOutReason): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      if (
+        this.state.status !== 'signedIn' ||
+        this.state.session.token !== session.token
+      )
+        return;
+      const { services } = this;
+      const scope = getSessionScope(session);
+      const removesData = reason !== 'expired' || !session.isPersistent;
+      // One failing step, as with full storage, must not skip the others.
+      const reportError = (error: unknown): void =>
+        services.crashReporter?.reportError(error);
+      await this.state.workspace.close().catch(reportError);
+      if (removesData) await markForCleanup(services, scope).catch(reportError);
+      await services.sessionStore.clear().catch(reportError);
+      if (removesData)
+        await clearSyncedData(services, scope).catch(reportError);
+      this.setState({ status: 'signedOut', reason });
+    });
+  }
+
+  private closeWorkspace(nextState: SessionState): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      const previousState = this.state;
+      this.setState(nextState);
+      if (previousState.status === 'signedIn')
+        await previousState.workspace.close();
+    });
+  }
+
+  private handleLockLoss(): void {
+    this.hasLock = false;
+    void this.closeWorkspace({ status: 'inOtherTab' });
+  }
+
+  private setState(state: SessionState): void {
+    this.state = state;
+    this.emit();
+  }
+}

@@ -1,0 +1,43 @@
+import type { ApiErrorBody, CommandCall, SyncCursor } from '@noticebook/domain';
+
+export const OUTBOX_FORMAT_VERSION = 1;
+
+export type EntryState =
+  /** Not answered yet. */
+  | { type: 'pending' }
+  /** Stored by the server. The entry goes once a saved snapshot covers `cursor`. */
+  | { type: 'acknowledged'; cursor: SyncCursor }
+  /** Set aside: the server refused it. */
+  | { type: 'refused'; error: ApiErrorBody }
+  /** Set aside: it failed repeatedly while the server was healthy. It may have been stored. */
+  | { type: 'failed' }
+  /** Set aside: it recreates a record that a restored server lost, if the teacher agrees. */
+  | { type: 'lost' };
+
+/** One user action. */
+export interface OutboxEntry {
+  formatVersion: typeof OUTBOX_FORMAT_VERSION;
+  /** Identifies the entry and gives the send order. */
+  sequence: number;
+  idempotencyKey: string;
+  createdAt: string;
+  call: CommandCall;
+  /** The records that the call changed on this device. */
+  recordIds: string[];
+  state: EntryState;
+}
+
+export function isSetAside({ state }: OutboxEntry): boolean {
+  return state.type !== 'pending' && state.type !== 'acknowledged';
+}
+
+export function isCoveredBy(
+  { state }: OutboxEntry,
+  version: number | undefined,
+): boolean {
+  return (
+    state.type === 'acknowledged' &&
+    version !== undefined &&
+    state.cursor.version <= version
+  );
+}

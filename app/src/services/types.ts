@@ -1,0 +1,19 @@
+import type { SessionStore } from './auth/session';
+import type { CrashReporter } from './crashes/types';
+import type { DeviceMedia } from './media/deviceTypes';
+import type { DeviceStorage } from './storage/types';
+
+/** What an entry point hands to `createApp`. */
+export interface AppServices {
+  /** Without a trailing slash. */
+  defaultServerUrl: string;
+  storage: DeviceStorage;
+  sessionStore: SessionStore;
+  media: DeviceMedia;
+  crashReporter?: CrashReporter;
+  generateId: () => string;
+  watchConnectivity: (
+    serverUrl: string,
+    onChange: (isConnected: boolean) => void,
+  ) => () => void;
+}

@@ -1,0 +1,105 @@
+import type { ApiErrorBody } from '@noticebook/domain';
+import type { QueryClient } from '@tanstack/query-core';
+import { ApiClient } from './api/apiClient';
+import { getSessionScope, type Session } from './auth/session';
+import { getSnapshotScope } from './auth/syncedData';
+import { createMediaService } from './media/mediaService';
+import type { MediaService } from './media/types';
+import { createQueryClient } from './queryClient';
+import {
+  guardStorage,
+  scopeStorage,
+  type KeyValueStorage,
+} from './storage/keyValueStorage';
+import { WorkspaceStore } from './store/workspaceStore';
+import { SyncEngine } from './sync/syncEngine';
+import type { AppServices } from './types';
+
+/** Everything that belongs to one signed-in teacher. */
+export interface Workspace {
+  api: ApiClient;
+  store: WorkspaceStore;
+  sync: SyncEngine;
+  media: MediaService;
+  queryClient: QueryClient;
+  /** Scoped to this server and teacher. Its keys survive a sign-out, so use it only for unsent work. */
+  storage: KeyValueStorage;
+  /** Stops all transfers. Later writes to storage are rejected. */
+  close(): Promise<void>;
+}
+
+/** A closing tab cannot reliably delete anything, so its snapshot is encrypted with the token that ends with the tab. */
+function selectSnapshotStorage(
+  { storage }: AppServices,
+  session: Session,
+): KeyValueStorage {
+  return session.isPersistent || !storage.withEncryption
+    ? storage
+    : storage.withEncryption(session.token);
+}
+
+/** Resolves once the rosters have loaded. The history continues to load in the background. */
+export async function openWorkspace(
+  services: AppServices,
+  session: Session,
+  onUnauthorized: (error: ApiErrorBody) => void,
+): Promise<Workspace> {
+  const { generateId, crashReporter } = services;
+  const scope = getSessionScope(session);
+  const lifetime = new AbortController();
+  const storage = guardStorage(
+    scopeStorage(services.storage, scope),
+    lifetime.signal,
+  );
+  const snapshotStorage = guardStorage(
+    scopeStorage(
+      selectSnapshotStorage(services, session),
+      getSnapshotScope(scope),
+    ),
+    lifetime.signal,
+  );
+
+  const store = new WorkspaceStore({
+    outboxStorage: scopeStorage(storage, 'outbox'),
+    snapshotStorage,
+    generateId,
+  });
+  await store.loadRosters();
+
+  const api = new ApiClient({ ...session, onUnauthorized });
+  const queryClient = createQueryClient();
+  const sync = new SyncEngine({
+    store,
+    api,
+    queryClient,
+    historyLoaded: store.loadHistory(),
+    onError(error) {
+      if (!lifetime.signal.aborted) crashReporter?.reportError(error);
+    },
+  });
+  const media = createMediaService({
+    device: services.media,
+    store,
+    api,
+    storage,
+    scope,
+    generateId,
+    isCachePersistent: session.isPersistent,
+    requestSync: () => void sync.requestSync(),
+    onUploadFailure: failure => crashReporter?.recordUploadFailure(failure),
+  });
+  await media.start();
+
+  return {
+    api,
+    store,
+    sync,
+    media,
+    queryClient,
+    storage,
+    async close() {
+      api.close();
+      await media.stop().finally(() => lifetime.abort());
+    },
+  };
+}
