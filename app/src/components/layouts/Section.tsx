@@ -9,7 +9,7 @@ interface SectionProps {
   action?: Action;
   /** Gap between `children`. */
   gap?: SpaceStep;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function Section({

@@ -1,1 +1,10 @@
 export { common } from './common';
+export { shell } from './shell';
+export { errors } from './errors';
+export { signIn } from './signIn';
+export { dashboard } from './dashboard';
+export { classes } from './classes';
+export { students } from './students';
+export { profile } from './profile';
+export { evidence } from './evidence';
+export { filing } from './filing';

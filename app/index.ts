@@ -1,0 +1,5 @@
+import { registerRootComponent } from 'expo';
+import { createApp } from '@/createApp';
+import { createDeviceServices } from '@/services/deviceServices';
+
+registerRootComponent(createApp(createDeviceServices()));

@@ -1,0 +1,35 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { UiProvider } from '@/components/ui';
+import { SessionControllerContext } from '@/hooks/session';
+import { createI18n, getDeviceLanguage, isLanguage } from '@/locales/i18n';
+import { RootNavigation } from '@/navigation/RootNavigation';
+import { SessionController } from '@/services/auth/sessionController';
+import type { AppServices } from '@/services/types';
+
+/** Builds the root component from the services that an entry point hands in. */
+export function createApp(services: AppServices): () => ReactElement {
+  void SplashScreen.preventAutoHideAsync();
+  const controller = new SessionController(services);
+  const i18n = createI18n(getDeviceLanguage());
+  controller.preferences.subscribe(() => {
+    const { language } = controller.preferences.values;
+    if (isLanguage(language) && language !== i18n.language)
+      void i18n.changeLanguage(language);
+  });
+
+  return function App() {
+    return (
+      <GestureHandlerRootView>
+        <UiProvider i18n={i18n}>
+          <SessionControllerContext value={controller}>
+            <StatusBar style="auto" />
+            <RootNavigation />
+          </SessionControllerContext>
+        </UiProvider>
+      </GestureHandlerRootView>
+    );
+  };
+}

@@ -1,0 +1,65 @@
+import {
+  ERROR_CODES,
+  formatStudentName,
+  Refusal,
+  type RefusalCode,
+  type RefusalDetails,
+} from '@noticebook/domain';
+import { useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ApiError, type ApiFailure } from '@/services/api/apiResult';
+import { StorageWriteError } from '@/services/store/outbox';
+import { useServices } from './session';
+import { WorkspaceContext } from './workspace';
+
+/** Returns a function that words a refusal, from the device or from the server, for the teacher. */
+export function useDescribeRefusal(): (
+  refusal: RefusalDetails & { code: string },
+) => string {
+  const { t, i18n } = useTranslation();
+  const workspace = useContext(WorkspaceContext);
+  return ({ code, field, ids = [], limit }) => {
+    if (code === 'conflict' && field === 'confirmedIds')
+      return t('errors.deleteConflict');
+    if (!i18n.exists(`errors.refusals.${code}`))
+      return t('errors.refusals.invalid');
+    const students = ids.flatMap(
+      id => workspace?.store.records.get('students', id) ?? [],
+    );
+    const names = students.map(formatStudentName).join(', ');
+    return t(`errors.refusals.${code as RefusalCode}`, { names, limit });
+  };
+}
+
+/** Returns a function that words any thrown error for the teacher, and reports the unexpected ones. */
+export function useDescribeError(): (error: unknown) => string {
+  const { t } = useTranslation();
+  const { crashReporter } = useServices();
+  const describeRefusal = useDescribeRefusal();
+
+  function describeApiFailure(failure: ApiFailure): string {
+    switch (failure.kind) {
+      case 'unreachable':
+        return t('errors.noConnection');
+      case 'failed':
+        return t('errors.serverFailed');
+      case 'throttled':
+        return t('errors.throttled');
+      case 'unauthorized':
+        return failure.error.code === ERROR_CODES.wrongCredentials
+          ? t('errors.wrongCredentials')
+          : t('errors.signedOut');
+      case 'refused':
+        return describeRefusal(failure.error);
+    }
+  }
+
+  return error => {
+    if (error instanceof Refusal)
+      return describeRefusal({ code: error.code, ...error.details });
+    if (error instanceof ApiError) return describeApiFailure(error.failure);
+    if (error instanceof StorageWriteError) return t('errors.storageFull');
+    crashReporter?.reportError(error);
+    return t('errors.unexpected');
+  };
+}

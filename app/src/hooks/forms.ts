@@ -1,0 +1,73 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Refusal } from '@noticebook/domain';
+import has from 'lodash/has';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import { useRef } from 'react';
+import { useDescribeError } from './errors';
+import { translateIssue } from './issueMessages';
+
+export interface ValidatedFormOptions<Values extends FieldValues, Output> {
+  schema: z.ZodType<Output, Values>;
+  defaultValues: NoInfer<DefaultValues<Values>>;
+  onSubmit(values: Output): Promise<void>;
+}
+
+export interface ValidatedForm<Values extends FieldValues, Output> {
+  form: UseFormReturn<Values, unknown, Output>;
+  /** Does nothing while an earlier call is running. */
+  submit(): Promise<void>;
+  /** Why the last submit failed, if no single field is the cause. */
+  formError: string | undefined;
+}
+
+/** A form validated by a domain schema. An error from `onSubmit` shows at its field, and the values stay. */
+export function useValidatedForm<Values extends FieldValues, Output>({
+  schema,
+  defaultValues,
+  onSubmit,
+}: ValidatedFormOptions<Values, Output>): ValidatedForm<Values, Output> {
+  const { t } = useTranslation();
+  const describeError = useDescribeError();
+  const isSubmittingRef = useRef(false);
+  const form = useForm<Values, unknown, Output>({
+    defaultValues,
+    resolver: zodResolver(schema, { error: issue => translateIssue(t, issue) }),
+  });
+
+  async function submitValidValues(values: Output): Promise<void> {
+    try {
+      await onSubmit(values);
+    } catch (error) {
+      const field = error instanceof Refusal ? error.details.field : undefined;
+      const name =
+        field && has(form.getValues(), field)
+          ? (field as Path<Values>)
+          : 'root';
+      form.setError(
+        name,
+        { message: describeError(error) },
+        { shouldFocus: true },
+      );
+    }
+  }
+
+  async function submit(): Promise<void> {
+    if (isSubmittingRef.current) return;
+    isSubmittingRef.current = true;
+    try {
+      await form.handleSubmit(submitValidValues)();
+    } finally {
+      isSubmittingRef.current = false;
+    }
+  }
+
+  return { form, submit, formError: form.formState.errors.root?.message };
+}

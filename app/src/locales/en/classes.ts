@@ -1,0 +1,21 @@
+export const classes = {
+  title: 'Class',
+  create: 'Create class',
+  edit: 'Edit class',
+  created: 'Class created',
+  saved: 'Class saved',
+  name: 'Class name',
+  namePlaceholder: 'For example, Year 4 Maths',
+  term: 'Term',
+  termPlaceholder: 'For example, Spring term',
+  colour: 'Colour',
+  removeStudent: 'Remove {{name}} from the class',
+  removeRow: 'Remove new student {{number}}',
+  tabs: {
+    students: 'Students',
+    activities: 'Activities',
+    modules: 'Modules',
+    announcements: 'Announcements',
+    goals: 'Goals',
+  },
+};

@@ -1,0 +1,53 @@
+export const errors = {
+  noConnection: 'No connection',
+  wrongCredentials: 'Wrong e-mail or password',
+  serverFailed:
+    'Your school’s server did not answer properly. If this Wi-Fi has a sign-in page, open that first.',
+  throttled: 'Too many attempts. Wait a little, then try again.',
+  signedOut: 'Please sign in again.',
+  storageFull:
+    'This could not be saved on your device. Free some space, then try again.',
+  unexpected: 'Something went wrong. Please try again.',
+  deleteConflict:
+    'Evidence or marks were added since you confirmed, so nothing was deleted.',
+  refusals: {
+    invalid: 'Something in this change is not valid.',
+    required: 'Something that is needed is missing.',
+    immutableField: 'This cannot be changed once it is saved.',
+    notFound: 'Something this needs has been deleted.',
+    alreadyExists: 'This has already been saved.',
+    conflict: 'This was changed on another device in the meantime.',
+    classNotArchived: 'Archive the class before deleting it.',
+    classMismatch: 'Not in this activity’s class: {{names}}.',
+    moduleMismatch: 'That module belongs to another class.',
+    goalMismatch: 'That goal belongs to another student.',
+    notAssignment: 'Only an assignment takes submissions.',
+    activityHasSubmissions:
+      'This has submissions, so it must stay an assignment.',
+    matrixRequired: 'Choose a quality matrix to rate with.',
+    matrixInUse:
+      'Work has already been rated with this matrix, so this cannot change.',
+    unknownRating: 'The matrix has changed. Please rate this again.',
+    scoreOutOfRange: 'Score must be between 0 and {{limit, number}}',
+    maximumBelowScore:
+      'Scores above {{limit, number}} are already saved for: {{names}}.',
+  },
+  fields: {
+    required: 'Fill this in',
+    invalid: 'Check this value',
+    invalidCharacter:
+      'This contains a character that cannot be saved. Try typing it instead of pasting.',
+    invalidNumber: 'Enter a number, such as 7 or 7.5',
+    tooManyDecimals: 'Use at most two decimals',
+    notInteger: 'Enter a whole number',
+    dateOutOfRange: 'Check the year',
+    nameRequired: 'Enter a first or last name',
+    invalidEmail: 'Enter an e-mail address, such as name@school.org',
+    tooShort: 'Use at least {{limit, number}} characters',
+    tooLong: 'Use at most {{limit, number}} characters',
+    tooSmall: 'Enter {{limit, number}} or more',
+    tooBig: 'Enter {{limit, number}} or less',
+    tooFew: 'Choose at least {{limit, number}}',
+    tooMany: 'Choose at most {{limit, number}}',
+  },
+};

@@ -1,0 +1,28 @@
+export const students = {
+  title: 'Students',
+  count_one: '{{count, number}} student',
+  count_other: '{{count, number}} students',
+  add: 'Add student',
+  edit: 'Edit student',
+  added: '{{name}} added',
+  saved: 'Student saved',
+  firstName: 'First name',
+  lastName: 'Last name',
+  externalId: 'Student ID',
+  notes: 'Notes',
+  notesHint: 'Only you can see these.',
+  emptyTitle: 'No students yet',
+  emptyMessage:
+    'Add the students in this class to start filing evidence to them.',
+  existingMatches: 'Already your student?',
+  addExisting: 'Add {{name}} to this class',
+  archivedClass: '{{name}} (archived)',
+  noClass: 'No class',
+  pickerTitleWithCount: 'Students · {{count, number}} selected',
+  searchAllClasses: 'Search all classes',
+  classTabs: 'Classes',
+  noMatches: 'No student matches. Check the spelling, or try their ID.',
+  moreMatches: 'More students match. Keep typing to narrow the list.',
+  noneToPick:
+    'No students here yet. Add them to a class first; this capture waits in your Inbox.',
+};

@@ -1,0 +1,55 @@
+import type { errors as english } from '../en/errors';
+
+export const errors: typeof english = {
+  noConnection: 'Sin conexión',
+  wrongCredentials: 'Correo o contraseña incorrectos',
+  serverFailed:
+    'El servidor del centro no ha respondido bien. Si esta wifi tiene una página de acceso, ábrela primero.',
+  throttled: 'Demasiados intentos. Espera un poco y vuelve a intentarlo.',
+  signedOut: 'Vuelve a iniciar sesión.',
+  storageFull:
+    'No se ha podido guardar en el dispositivo. Libera espacio y vuelve a intentarlo.',
+  unexpected: 'Algo ha salido mal. Vuelve a intentarlo.',
+  deleteConflict:
+    'Se añadieron evidencias o notas después de tu confirmación, así que no se ha eliminado nada.',
+  refusals: {
+    invalid: 'Hay algo en este cambio que no es válido.',
+    required: 'Falta un dato necesario.',
+    immutableField: 'Esto no se puede cambiar una vez guardado.',
+    notFound: 'Se ha eliminado algo que este cambio necesita.',
+    alreadyExists: 'Esto ya se ha guardado.',
+    conflict: 'Esto se ha cambiado mientras tanto en otro dispositivo.',
+    classNotArchived: 'Archiva la clase antes de eliminarla.',
+    classMismatch: 'Fuera de la clase de esta actividad: {{names}}.',
+    moduleMismatch: 'Ese módulo pertenece a otra clase.',
+    goalMismatch: 'Ese objetivo es de otro estudiante.',
+    notAssignment: 'Solo las tareas admiten entregas.',
+    activityHasSubmissions:
+      'Tiene entregas, así que debe seguir siendo una tarea.',
+    matrixRequired: 'Elige una rúbrica para valorar.',
+    matrixInUse:
+      'Ya hay trabajos valorados con esta rúbrica, así que no se puede cambiar.',
+    unknownRating: 'La rúbrica ha cambiado. Vuelve a valorarlo.',
+    scoreOutOfRange: 'La nota debe estar entre 0 y {{limit, number}}',
+    maximumBelowScore:
+      'Ya hay notas superiores a {{limit, number}} para: {{names}}.',
+  },
+  fields: {
+    required: 'Rellena este campo',
+    invalid: 'Revisa este valor',
+    invalidCharacter:
+      'Contiene un carácter que no se puede guardar. Prueba a escribirlo en vez de pegarlo.',
+    invalidNumber: 'Escribe un número, como 7 o 7,5',
+    tooManyDecimals: 'Usa dos decimales como máximo',
+    notInteger: 'Escribe un número entero',
+    dateOutOfRange: 'Revisa el año',
+    nameRequired: 'Escribe un nombre o un apellido',
+    invalidEmail: 'Escribe un correo, como nombre@centro.org',
+    tooShort: 'Usa al menos {{limit, number}} caracteres',
+    tooLong: 'Usa {{limit, number}} caracteres como máximo',
+    tooSmall: 'Escribe {{limit, number}} o más',
+    tooBig: 'Escribe {{limit, number}} o menos',
+    tooFew: 'Elige al menos {{limit, number}}',
+    tooMany: 'Elige {{limit, number}} como máximo',
+  },
+};

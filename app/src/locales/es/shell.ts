@@ -1,0 +1,39 @@
+import type { shell as english } from '../en/shell';
+
+export const shell: typeof english = {
+  destinations: {
+    Dashboard: 'Inicio',
+    Inbox: 'Bandeja',
+    Review: 'Revisar',
+    Matrices: 'Rúbricas',
+    Settings: 'Ajustes',
+  },
+  destinationWithCount_one: '{{label}}, {{count}} elemento',
+  destinationWithCount_other: '{{label}}, {{count}} elementos',
+  openMenu: 'Abrir el menú',
+  closeMenu: 'Cerrar el menú',
+  language: 'Idioma',
+  offline: 'Sin conexión. Tu trabajo se guarda en este dispositivo.',
+  syncStates: {
+    pending: 'Pendiente',
+    stale: 'Cambiado en otro lugar',
+    refused: 'Requiere atención',
+  },
+  downloading: 'Descargando tus datos… {{percent}}',
+  notDownloadedTitle: 'Esperando conexión',
+  notDownloadedMessage:
+    'Tus datos se descargarán cuando vuelvas a tener conexión. Ya puedes capturar.',
+  missingTitle: 'Esto ya no está aquí',
+  missingMessage: 'Puede que se haya eliminado, aquí o en otro dispositivo.',
+  goBack: 'Volver',
+  discardTitle: '¿Descartar los cambios?',
+  discardMessage: 'Lo que has introducido aquí no se ha guardado.',
+  keepEditing: 'Seguir editando',
+  otherTabTitle: 'Noticebook está abierto en otra pestaña',
+  otherTabMessage:
+    'Funciona en una sola pestaña a la vez para que no se pierda nada de lo que guardes.',
+  useHere: 'Usar aquí',
+  startFailedTitle: 'No se ha podido abrir Noticebook',
+  startFailedMessage:
+    'No se han podido leer los datos de este dispositivo. No se ha eliminado nada.',
+};

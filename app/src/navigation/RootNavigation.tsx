@@ -1,0 +1,37 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactElement } from 'react';
+import {
+  SessionContext,
+  useSessionLifecycle,
+  useSessionState,
+} from '@/hooks/session';
+import { WorkspaceContext } from '@/hooks/workspace';
+import { SignInScreen } from '@/screens/SignIn/SignInScreen';
+import { StartupScreen } from '@/screens/Startup/StartupScreen';
+import { useFontsReady } from '@/themes';
+import { WorkspaceNavigation } from './WorkspaceNavigation';
+
+/** Chooses between start-up, Sign-in and the signed-in screens. */
+export function RootNavigation(): ReactElement {
+  useSessionLifecycle();
+  const state = useSessionState();
+  const isReady = useFontsReady() && state.status !== 'starting';
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return <StartupScreen status="starting" />;
+  if (state.status === 'signedOut') return <SignInScreen />;
+  if (state.status !== 'signedIn')
+    return <StartupScreen status={state.status} />;
+  return (
+    <SessionContext value={state.session}>
+      <WorkspaceContext value={state.workspace}>
+        <QueryClientProvider client={state.workspace.queryClient}>
+          <WorkspaceNavigation startsAtDashboard={state.isNewSession} />
+        </QueryClientProvider>
+      </WorkspaceContext>
+    </SessionContext>
+  );
+}

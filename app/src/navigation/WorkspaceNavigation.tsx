@@ -1,0 +1,96 @@
+import { createDrawerNavigator } from '@react-navigation/drawer';
+import {
+  createPathConfigForStaticNavigation,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type LinkingOptions,
+  type ParamListBase,
+} from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from 'styled-components/native';
+import { useSyncTriggers } from '@/hooks/sync';
+import { useRecordsInvalidation } from '@/hooks/workspace';
+import { useWindowLayout } from '@/themes';
+import { Menu } from './components/Menu';
+import { WorkspaceStack } from './WorkspaceStack';
+
+const DRAWER_WIDTH = 300;
+
+const Drawer = createDrawerNavigator();
+const WorkspaceScreens = WorkspaceStack.getComponent();
+
+const linking: LinkingOptions<ParamListBase> = {
+  prefixes: ['noticebook://'],
+  config: {
+    screens: {
+      Workspace: {
+        path: 'app',
+        initialRouteName: 'Dashboard',
+        screens: createPathConfigForStaticNavigation(WorkspaceStack),
+      },
+    },
+  } as LinkingOptions<ParamListBase>['config'],
+};
+
+const DASHBOARD_STATE = {
+  routes: [{ name: 'Workspace', state: { routes: [{ name: 'Dashboard' }] } }],
+};
+
+interface WorkspaceNavigationProps {
+  /** Ignores the current address, which may be where the previous teacher signed out. */
+  startsAtDashboard: boolean;
+}
+
+/** One stack inside a drawer, so that the rail stays beside every screen on a wide window. */
+export function WorkspaceNavigation({
+  startsAtDashboard,
+}: WorkspaceNavigationProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors, scheme, sizes } = useTheme();
+  const { isWide } = useWindowLayout();
+  const insets = useSafeAreaInsets();
+  const containerRef = useNavigationContainerRef<ParamListBase>();
+  useRecordsInvalidation();
+  useSyncTriggers();
+
+  return (
+    <NavigationContainer
+      ref={containerRef}
+      linking={linking}
+      initialState={startsAtDashboard ? DASHBOARD_STATE : undefined}
+      // Screen titles hold students' names, which must stay out of the browser's history.
+      documentTitle={{ formatter: () => t('common.appName') }}
+      theme={{
+        ...DefaultTheme,
+        dark: scheme === 'dark',
+        colors: {
+          ...DefaultTheme.colors,
+          background: colors.page,
+          card: colors.card,
+          border: colors.hairline,
+        },
+      }}>
+      <Drawer.Navigator
+        drawerContent={props => <Menu {...props} containerRef={containerRef} />}
+        screenOptions={{
+          headerShown: false,
+          drawerType: isWide ? 'permanent' : 'front',
+          drawerPosition: isWide ? 'left' : 'right',
+          drawerStyle: {
+            width: isWide
+              ? sizes.rail + insets.left
+              : DRAWER_WIDTH + insets.right,
+          },
+          overlayColor: colors.backdrop,
+          overlayAccessibilityLabel: t('shell.closeMenu'),
+          // An edge swipe would compete with Android's back gesture.
+          swipeEdgeWidth: 0,
+        }}>
+        <Drawer.Screen name="Workspace" component={WorkspaceScreens} />
+      </Drawer.Navigator>
+    </NavigationContainer>
+  );
+}

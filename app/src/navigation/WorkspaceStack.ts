@@ -1,0 +1,25 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { captureRoutes } from './routes/capture';
+import { classRoutes } from './routes/classes';
+import { evidenceRoutes } from './routes/evidence';
+import { settingsRoutes } from './routes/settings';
+import { studentRoutes } from './routes/students';
+
+/** Every signed-in screen. A route's parameter types come from its screen's props. */
+export const WorkspaceStack = createNativeStackNavigator({
+  initialRouteName: 'Dashboard',
+  screenOptions: { headerShown: false },
+  screens: {
+    ...classRoutes,
+    ...studentRoutes,
+    ...captureRoutes,
+    ...evidenceRoutes,
+    ...settingsRoutes,
+  },
+});
+
+type WorkspaceStackType = typeof WorkspaceStack;
+
+declare module '@react-navigation/native' {
+  interface RootNavigator extends WorkspaceStackType {}
+}

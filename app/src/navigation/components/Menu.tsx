@@ -1,0 +1,104 @@
+import {
+  getDrawerStatusFromState,
+  type DrawerContentComponentProps,
+} from '@react-navigation/drawer';
+import {
+  CommonActions,
+  type NavigationContainerRef,
+  type ParamListBase,
+} from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from 'styled-components/native';
+import { Column, Separator } from '@/components/layouts';
+import { Avatar, BrandMark, ListRow } from '@/components/ui';
+import { useInboxCount } from '@/hooks/evidence';
+import { useSession } from '@/hooks/session';
+import { useWindowLayout } from '@/themes';
+import { destinations, type Destination } from '../destinations';
+import { MenuItem } from './MenuItem';
+
+interface MenuProps extends DrawerContentComponentProps {
+  containerRef: NavigationContainerRef<ParamListBase>;
+}
+
+/** The content of the drawer, and of the rail on a wide window. */
+export function Menu({
+  state,
+  navigation,
+  containerRef,
+}: MenuProps): ReactElement {
+  const { t } = useTranslation();
+  const { space } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { isWide: isRail } = useWindowLayout();
+  const { teacher } = useSession();
+  const inboxCount = useInboxCount();
+  const isVisible = isRail || getDrawerStatusFromState(state) === 'open';
+
+  // The stack always starts with the Dashboard, and another destination sits directly above it.
+  const secondRouteName = state.routes[0]?.state?.routes[1]?.name;
+  const activeDestination =
+    destinations.find(({ route }) => route === secondRouteName) ??
+    destinations[0];
+
+  function openDestination({ route }: Destination): void {
+    navigation.closeDrawer();
+    const names = route === 'Dashboard' ? [route] : ['Dashboard', route];
+    // The container dispatches to the focused navigator, which is the stack. Routes that keep their key stay mounted.
+    containerRef.dispatch(stackState =>
+      CommonActions.reset({
+        index: names.length - 1,
+        routes: names.map(name => ({
+          name,
+          key: stackState.routes.find(existing => existing.name === name)?.key,
+        })),
+      }),
+    );
+  }
+
+  return (
+    <ScrollView
+      role="navigation"
+      aria-hidden={!isVisible}
+      contentContainerStyle={{
+        gap: space.md,
+        paddingTop: insets.top + space.lg,
+        paddingBottom: insets.bottom + space.lg,
+        paddingLeft: isRail ? insets.left + space.xs : space.lg,
+        paddingRight: isRail ? space.xs : insets.right + space.lg,
+      }}>
+      {isRail ? (
+        <Column align="center">
+          <BrandMark size={40} />
+        </Column>
+      ) : (
+        <>
+          <ListRow
+            variant="plain"
+            leading={<Avatar name={teacher.displayName} seed={teacher.id} />}
+            title={teacher.displayName}
+            subtitle={teacher.email}
+          />
+          <Separator />
+        </>
+      )}
+      <Column gap="xs">
+        {destinations.map(destination => (
+          <MenuItem
+            key={destination.route}
+            icon={destination.icon}
+            label={t(`shell.destinations.${destination.route}`)}
+            count={destination.route === 'Inbox' ? inboxCount : 0}
+            isActive={destination === activeDestination}
+            isRail={isRail}
+            disabled={!isVisible}
+            onPress={() => openDestination(destination)}
+          />
+        ))}
+      </Column>
+    </ScrollView>
+  );
+}

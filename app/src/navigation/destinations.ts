@@ -1,0 +1,12 @@
+import type { IconName } from '@/components/ui';
+
+/** The items of the drawer and the rail, in order. */
+export const destinations = [
+  { route: 'Dashboard', icon: 'dashboard' },
+  { route: 'Inbox', icon: 'inbox' },
+] as const satisfies {
+  route: keyof ReactNavigation.RootParamList;
+  icon: IconName;
+}[];
+
+export type Destination = (typeof destinations)[number];

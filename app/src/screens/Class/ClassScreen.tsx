@@ -1,0 +1,53 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton, TabBar } from '@/components/ui';
+import { useStackNavigation } from '@/hooks/navigation';
+import { useRecord } from '@/hooks/workspace';
+import { CaptureButton } from '../shared/CaptureButton';
+import { MissingRecordScreen } from '../shared/MissingRecordScreen';
+import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+import { StudentsTab } from './components/StudentsTab';
+
+const tabs = [{ name: 'students', Content: StudentsTab }] as const;
+
+type ClassScreenProps = StaticScreenProps<{
+  classId: string;
+  tab?: (typeof tabs)[number]['name'];
+}>;
+
+export function ClassScreen({ route }: ClassScreenProps): ReactElement {
+  const { classId } = route.params;
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const schoolClass = useRecord('classes', classId);
+  if (!schoolClass) return <MissingRecordScreen title={t('classes.title')} />;
+
+  const activeTab = tabs.find(tab => tab.name === route.params.tab) ?? tabs[0];
+  return (
+    <WorkspaceScreen
+      title={schoolClass.name}
+      subtitle={schoolClass.term}
+      scroll={false}
+      headerActions={
+        <IconButton
+          icon="edit"
+          label={t('classes.edit')}
+          onPress={() => navigation.navigate('ClassEditor', { classId })}
+        />
+      }
+      toolbar={
+        <TabBar
+          tabs={tabs.map(({ name }) => ({
+            value: name,
+            label: t(`classes.tabs.${name}`),
+          }))}
+          value={activeTab.name}
+          onChange={tab => navigation.setParams({ tab })}
+        />
+      }
+      floatingAction={<CaptureButton classId={classId} />}>
+      <activeTab.Content classId={classId} />
+    </WorkspaceScreen>
+  );
+}

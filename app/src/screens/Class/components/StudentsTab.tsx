@@ -1,0 +1,59 @@
+import { formatStudentName } from '@noticebook/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { List, Section } from '@/components/layouts';
+import { Avatar, EmptyState, ListRow, type Action } from '@/components/ui';
+import { useStackNavigation } from '@/hooks/navigation';
+import { useRoster } from '@/hooks/students';
+import { SyncBadge } from '../../shared/SyncBadge';
+
+export function StudentsTab({ classId }: { classId: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const students = useRoster(classId);
+  const addAction: Action = {
+    label: t('students.add'),
+    icon: 'person-add-alt',
+    onPress: () => navigation.navigate('StudentEditor', { classId }),
+  };
+  return (
+    <List
+      layout="grid"
+      gap="sm"
+      data={students}
+      keyExtractor={student => student.id}
+      header={
+        students.length > 0 ? (
+          <Section
+            title={t('students.count', { count: students.length })}
+            action={addAction}
+          />
+        ) : null
+      }
+      empty={
+        <EmptyState
+          icon="groups"
+          title={t('students.emptyTitle')}
+          message={t('students.emptyMessage')}
+          action={addAction}
+        />
+      }
+      renderItem={({ item: student }) => (
+        <ListRow
+          leading={
+            <Avatar name={formatStudentName(student)} seed={student.id} />
+          }
+          title={formatStudentName(student)}
+          subtitle={student.externalId ?? undefined}
+          trailing={<SyncBadge recordId={student.id} />}
+          onPress={() =>
+            navigation.navigate('StudentProfile', {
+              studentId: student.id,
+              classId,
+            })
+          }
+        />
+      )}
+    />
+  );
+}

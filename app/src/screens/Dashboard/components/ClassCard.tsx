@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
+import { Column, Row } from '@/components/layouts';
+import { Heading, MonoLabel } from '@/components/texts';
+import { Badge, Card } from '@/components/ui';
+import type { ClassSummary } from '@/hooks/classes';
+import { useStackNavigation } from '@/hooks/navigation';
+import { SyncBadge } from '../../shared/SyncBadge';
+
+const ColorBar = styled.View<{ $color: string | null }>`
+  align-self: stretch;
+  width: 6px;
+  border-radius: ${({ theme }) => theme.radii.pill}px;
+  background-color: ${({ theme, $color }) => $color ?? theme.colors.hairline};
+`;
+
+export function ClassCard({
+  summary,
+}: {
+  summary: ClassSummary;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { schoolClass, studentCount, awaitingGradingCount } = summary;
+  return (
+    <Card
+      onPress={() => navigation.navigate('Class', { classId: schoolClass.id })}>
+      <Row gap="lg" align="stretch" grow>
+        <ColorBar $color={schoolClass.colour} />
+        <Column grow justify="space-between">
+          <Column gap="xs">
+            <Heading>{schoolClass.name}</Heading>
+            {schoolClass.term ? (
+              <MonoLabel>{schoolClass.term}</MonoLabel>
+            ) : null}
+          </Column>
+          <Row wrap>
+            <Badge
+              icon="people-outline"
+              label={t('students.count', { count: studentCount })}
+            />
+            <Badge
+              tone={awaitingGradingCount > 0 ? 'warning' : 'neutral'}
+              icon="grading"
+              label={t('dashboard.awaitingGrading', {
+                count: awaitingGradingCount,
+              })}
+            />
+            <SyncBadge recordId={schoolClass.id} />
+          </Row>
+        </Column>
+      </Row>
+    </Card>
+  );
+}

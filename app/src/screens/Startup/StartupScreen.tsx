@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@/components/layouts';
+import { EmptyState } from '@/components/ui';
+import { useSessionController } from '@/hooks/session';
+
+interface StartupScreenProps {
+  status: 'starting' | 'inOtherTab' | 'startFailed';
+}
+
+/** Shown while the app has no access to its storage. */
+export function StartupScreen({ status }: StartupScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const controller = useSessionController();
+  return (
+    <Screen width="form" centered>
+      {status === 'inOtherTab' && (
+        <EmptyState
+          icon="tab"
+          title={t('shell.otherTabTitle')}
+          message={t('shell.otherTabMessage')}
+          action={{
+            label: t('shell.useHere'),
+            onPress: () => controller.start({ steal: true }),
+          }}
+        />
+      )}
+      {status === 'startFailed' && (
+        <EmptyState
+          icon="error-outline"
+          tone="error"
+          title={t('shell.startFailedTitle')}
+          message={t('shell.startFailedMessage')}
+          action={{
+            label: t('common.retry'),
+            onPress: () => controller.start(),
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

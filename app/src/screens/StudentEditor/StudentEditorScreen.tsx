@@ -1,0 +1,151 @@
+import {
+  buildEdit,
+  formatStudentName,
+  studentFieldsSchema,
+  studentNameCheck,
+  type Student,
+} from '@noticebook/domain';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormTextField } from '@/components/forms';
+import { useToast } from '@/components/ui';
+import { useStackNavigation } from '@/hooks/navigation';
+import { useServices } from '@/hooks/session';
+import { useRoster } from '@/hooks/students';
+import { useCommand, useRecord } from '@/hooks/workspace';
+import { ExistingStudentMatches } from '../shared/ExistingStudentMatches';
+import { MissingRecordScreen } from '../shared/MissingRecordScreen';
+import { SaveFooter } from '../shared/SaveFooter';
+import {
+  externalIdInputProps,
+  nameInputProps,
+} from '../shared/studentInputProps';
+import { useEditorForm } from '../shared/useEditorForm';
+import { useRunAction } from '../shared/useRunAction';
+import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+
+const studentFormSchema = studentFieldsSchema.check(studentNameCheck);
+
+interface StudentEditorProps {
+  student: Student | undefined;
+  classId: string | undefined;
+}
+
+function StudentEditor({ student, classId }: StudentEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const showToast = useToast();
+  const runAction = useRunAction();
+  const { generateId } = useServices();
+  const createStudent = useCommand('createStudent');
+  const updateStudent = useCommand('updateStudent');
+  const enrolStudent = useCommand('enrolStudent');
+  const roster = useRoster(classId);
+  const [initialValues] = useState({
+    firstName: student?.firstName ?? '',
+    lastName: student?.lastName ?? '',
+    externalId: student?.externalId ?? null,
+    notes: student?.notes ?? null,
+  });
+
+  const { form, submit, formError, allowLeaving } = useEditorForm({
+    schema: studentFormSchema,
+    defaultValues: initialValues,
+    save: values =>
+      student
+        ? updateStudent({ id: student.id, ...buildEdit(initialValues, values) })
+        : createStudent({
+            ...values,
+            id: generateId(),
+            classIds: classId ? [classId] : [],
+          }),
+    onSaved(values) {
+      showToast({
+        message: student
+          ? t('students.saved')
+          : t('students.added', { name: formatStudentName(values) }),
+      });
+      navigation.goBack();
+    },
+  });
+  const { control } = form;
+  const draft = useWatch({ control });
+
+  async function enrolExistingStudent(
+    targetClassId: string,
+    existingStudent: Student,
+  ): Promise<void> {
+    await enrolStudent({ id: targetClassId, studentId: existingStudent.id });
+    showToast({
+      message: t('students.added', {
+        name: formatStudentName(existingStudent),
+      }),
+    });
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  return (
+    <WorkspaceScreen
+      width="form"
+      title={student ? t('students.edit') : t('students.add')}
+      footer={<SaveFooter onSave={submit} error={formError} />}>
+      <FormTextField
+        {...nameInputProps}
+        control={control}
+        name="firstName"
+        label={t('students.firstName')}
+        autoFocus={!student}
+        onSubmitEditing={() => form.setFocus('lastName')}
+      />
+      <FormTextField
+        {...nameInputProps}
+        control={control}
+        name="lastName"
+        label={t('students.lastName')}
+        onSubmitEditing={() => form.setFocus('externalId')}
+      />
+      {!student && classId ? (
+        <ExistingStudentMatches
+          draft={draft}
+          excludedIds={roster.map(({ id }) => id)}
+          onSelect={match =>
+            runAction(() => enrolExistingStudent(classId, match))
+          }
+        />
+      ) : null}
+      <FormTextField
+        {...externalIdInputProps}
+        control={control}
+        name="externalId"
+        label={t('students.externalId')}
+        optional
+        onSubmitEditing={() => form.setFocus('notes')}
+      />
+      <FormTextField
+        control={control}
+        name="notes"
+        label={t('students.notes')}
+        hint={t('students.notesHint')}
+        optional
+        multiline
+      />
+    </WorkspaceScreen>
+  );
+}
+
+/** Edits the student that `studentId` names, or adds one to the class that `classId` names. */
+export function StudentEditorScreen({
+  route,
+}: StaticScreenProps<
+  { studentId?: string; classId?: string } | undefined
+>): ReactElement {
+  const { t } = useTranslation();
+  const { studentId, classId } = route.params ?? {};
+  const student = useRecord('students', studentId);
+  if (studentId && !student)
+    return <MissingRecordScreen title={t('students.edit')} />;
+  return <StudentEditor student={student} classId={classId} />;
+}

@@ -1,0 +1,48 @@
+import type { Evidence, Filing } from '@noticebook/domain';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row } from '@/components/layouts';
+import { useFormatters } from '@/components/texts';
+import { ListRow } from '@/components/ui';
+import { EvidenceBadge } from './EvidenceBadge';
+import { EvidenceThumbnail } from './EvidenceThumbnail';
+
+interface EvidenceRowProps {
+  evidence: Evidence;
+  /** Supplies the caption and the sync state. */
+  filing?: Filing;
+  onPress?: () => void;
+  actions?: ReactNode;
+  /** Further badges. */
+  children?: ReactNode;
+}
+
+export function EvidenceRow({
+  evidence,
+  filing,
+  children,
+  ...rowProps
+}: EvidenceRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDuration, formatRelativeDateTime } = useFormatters();
+  const kindName = t(`evidence.kinds.${evidence.kind}`);
+  const description = filing?.caption ?? evidence.text;
+  const details = [
+    description !== null && kindName,
+    evidence.durationSec !== null && formatDuration(evidence.durationSec),
+    formatRelativeDateTime(evidence.capturedAt),
+  ];
+  return (
+    <ListRow
+      {...rowProps}
+      leading={<EvidenceThumbnail evidence={evidence} />}
+      title={description ?? kindName}
+      titleLines={2}
+      subtitle={details.filter(Boolean).join(' · ')}>
+      <Row wrap gap="xs">
+        {children}
+        <EvidenceBadge evidence={evidence} recordId={filing?.id} />
+      </Row>
+    </ListRow>
+  );
+}

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { useConfirm } from '@/components/ui';
+
+/** Returns a function that resolves to true if the teacher agrees to lose unsaved input. */
+export function useConfirmDiscard(): () => Promise<boolean> {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  return () =>
+    confirm({
+      title: t('shell.discardTitle'),
+      message: t('shell.discardMessage'),
+      confirmLabel: t('common.discard'),
+      cancelLabel: t('shell.keepEditing'),
+      destructive: true,
+    });
+}

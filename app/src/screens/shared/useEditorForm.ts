@@ -1,0 +1,62 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import {
+  useValidatedForm,
+  type ValidatedForm,
+  type ValidatedFormOptions,
+} from '@/hooks/forms';
+import { useStackNavigation } from '@/hooks/navigation';
+import { useUnloadWarning } from '@/hooks/unloadWarning';
+import { useConfirmDiscard } from './useConfirmDiscard';
+
+interface EditorFormOptions<Values extends FieldValues, Output> extends Omit<
+  ValidatedFormOptions<Values, Output>,
+  'onSubmit'
+> {
+  save(values: Output): Promise<void>;
+  /** Called once the values are saved. It may leave the screen without a question. */
+  onSaved(values: Output): void;
+}
+
+interface EditorForm<Values extends FieldValues, Output> extends ValidatedForm<
+  Values,
+  Output
+> {
+  /** Lets the screen close without a question, as after deleting its record. */
+  allowLeaving(): void;
+}
+
+/** The form of an editor screen: it saves at most once, and asks before typed work is discarded. */
+export function useEditorForm<Values extends FieldValues, Output>({
+  save,
+  onSaved,
+  ...options
+}: EditorFormOptions<Values, Output>): EditorForm<Values, Output> {
+  const navigation = useStackNavigation();
+  const confirmDiscard = useConfirmDiscard();
+  const isFinishedRef = useRef(false);
+
+  function allowLeaving(): void {
+    isFinishedRef.current = true;
+  }
+
+  const validatedForm = useValidatedForm<Values, Output>({
+    ...options,
+    async onSubmit(values) {
+      if (isFinishedRef.current) return;
+      await save(values);
+      allowLeaving();
+      onSaved(values);
+    },
+  });
+
+  const { isDirty } = validatedForm.form.formState;
+  useUnloadWarning(isDirty);
+  usePreventRemove(isDirty, async ({ data }) => {
+    if (isFinishedRef.current || (await confirmDiscard()))
+      navigation.dispatch(data.action);
+  });
+
+  return { ...validatedForm, allowLeaving };
+}
