@@ -36,7 +36,7 @@ async function recomputeEvidence(
 ): Promise<void> {
   const [evidence, filings] = await Promise.all([
     records.get('evidence', evidenceId),
-    records.find('filings', 'evidenceId', evidenceId, 1),
+    records.find('filings', 'evidenceId', evidenceId),
   ]);
   const filed = filings.length > 0;
   if (evidence && evidence.filed !== filed)
