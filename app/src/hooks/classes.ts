@@ -2,9 +2,9 @@ import {
   compareText,
   isAwaitingGrading,
   type SchoolClass,
+  Activity,
 } from '@noticebook/domain';
 import sumBy from 'lodash/sumBy';
-import type { Activity } from '@noticebook/domain';
 import type { WorkspaceRecords } from '@/services/store/workspaceRecords';
 import { useRecords } from './workspace';
 
