@@ -78,7 +78,7 @@ export interface MediaService {
   getAvailableBytes(kind: MediaKind): Promise<number>;
 
   /** Calls `listener` when an upload's status or a local file changes. Returns the unsubscribe function. */
-  subscribe(listener: () => void): () => void;
+  subscribe: (listener: () => void) => () => void;
   /** Undefined unless this device holds an unsent file. Referentially stable until the status changes. */
   getUploadStatus(evidenceId: string): UploadStatus | undefined;
   /** Oldest first. Referentially stable until an upload changes. */
@@ -86,9 +86,13 @@ export interface MediaService {
   retryUpload(evidenceId: string): Promise<void>;
 
   /** Changes whenever `locateMedia` may return a different result for the same record. */
-  getMediaRevision(evidenceId: string): string;
+  getMediaRevision(evidenceId: string, variant: MediaVariant): string;
+  /** Finds a local file, or fetches it. Aborting `signal` drops a download that has not started. Never rejects. */
   locateMedia(
     evidence: Evidence,
     variant: MediaVariant,
+    signal?: AbortSignal,
   ): Promise<MediaLocation>;
+  /** Keeps the evidence's local file at its URI until the returned function is called. */
+  retainMedia(evidenceId: string): () => void;
 }

@@ -1,0 +1,62 @@
+import { Directory, File } from 'expo-file-system';
+import chunk from 'lodash/chunk';
+import type { MediaDirectory, StoredFile } from '../deviceTypes';
+
+/** File properties are synchronous native calls, so a long listing yields to the UI after this many files. */
+const LISTING_BATCH_SIZE = 100;
+
+/** `delete` throws for a missing path. */
+export function deleteIfExists(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+export function ensureDirectory(directory: Directory): Directory {
+  directory.create({ intermediates: true, idempotent: true });
+  return directory;
+}
+
+export function listDirectoryFiles(directory: Directory): File[] {
+  return directory.exists
+    ? directory.list().filter(entry => entry instanceof File)
+    : [];
+}
+
+export function describeFile(file: File): StoredFile {
+  return {
+    name: file.name,
+    sizeBytes: file.size,
+    modifiedAt: file.lastModified ?? Date.now(),
+  };
+}
+
+export function createFileDirectory(directory: Directory): MediaDirectory {
+  return {
+    async listFiles() {
+      const files: StoredFile[] = [];
+      for (const batch of chunk(
+        listDirectoryFiles(directory),
+        LISTING_BATCH_SIZE,
+      )) {
+        if (files.length > 0)
+          await new Promise(resolve => setTimeout(resolve, 0));
+        files.push(...batch.map(describeFile));
+      }
+      return files;
+    },
+    async getUri(name) {
+      const file = new File(directory, name);
+      return file.exists ? file.uri : undefined;
+    },
+    async importFile(uri, name) {
+      const source = new File(uri);
+      // `overwrite` deletes the destination before it notices that the source is missing.
+      if (!source.exists)
+        throw new Error(`The source of ${name} does not exist`);
+      const destination = new File(ensureDirectory(directory), name);
+      await source.move(destination, { overwrite: true });
+      return describeFile(destination);
+    },
+    removeFile: async name => deleteIfExists(new File(directory, name)),
+    removeAllFiles: async () => deleteIfExists(directory),
+  };
+}
