@@ -6,7 +6,11 @@ import { openDatabase } from './database/openDatabase';
 import type { Database } from './database/tables';
 import { registerBodyParsers } from './http/bodyParsers';
 import { browserAppRoutes } from './http/browserAppRoutes';
-import { handleError, handleUnknownRoute } from './http/errorHandler';
+import {
+  handleClientError,
+  handleError,
+  handleUnknownRoute,
+} from './http/errorHandler';
 import { healthRoutes } from './http/healthRoutes';
 import {
   buildLoggerOptions,
@@ -16,11 +20,14 @@ import {
 import { registerOpenApi } from './http/openApi';
 import { registerSecurityHeaders } from './http/securityHeaders';
 import { registerSchemaCompilers } from './http/validation';
+import { createDirectoryMediaStore } from './media/directoryMediaStore';
+import { mediaRoutes } from './media/mediaRoutes';
+import type { MediaStore } from './media/mediaStore';
 import { changesRoutes } from './records/changesRoutes';
 import { readRoutes } from './records/readRoutes';
 import { Workspaces } from './records/workspaces';
 import { writeRoutes } from './records/writeRoutes';
-import type { Settings } from './settings';
+import { ensureMediaDirectory, type Settings } from './settings';
 
 declare module 'fastify' {
   interface FastifyInstance {
@@ -36,6 +43,8 @@ export interface ServerOptions {
   browserAppDirectory?: string;
   /** Other origins whose pages may call the API. */
   corsOrigins?: string[];
+  /** Defaults to a store in `settings.mediaDirectory`. */
+  mediaStore?: MediaStore;
   /** Defaults to standard output. */
   logStream?: LogStream;
 }
@@ -43,9 +52,14 @@ export interface ServerOptions {
 /** Requests have no overall timeout, because a video upload on a slow link may take hours. */
 const IDLE_SOCKET_TIMEOUT_MS = 120_000;
 
+async function openDefaultMediaStore(settings: Settings): Promise<MediaStore> {
+  await ensureMediaDirectory(settings);
+  return createDirectoryMediaStore(settings.mediaDirectory);
+}
+
 async function registerRoutes(
   app: FastifyInstance,
-  { browserAppDirectory, corsOrigins = [] }: ServerOptions,
+  { browserAppDirectory, corsOrigins = [], mediaStore }: ServerOptions,
 ): Promise<void> {
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
@@ -61,6 +75,9 @@ async function registerRoutes(
   await app.register(readRoutes);
   await app.register(writeRoutes);
   await app.register(changesRoutes);
+  await app.register(mediaRoutes, {
+    store: mediaStore ?? (await openDefaultMediaStore(app.settings)),
+  });
   if (browserAppDirectory)
     await app.register(browserAppRoutes, { directory: browserAppDirectory });
 }
@@ -76,6 +93,7 @@ export async function createServer(
     bodyLimit: LIMITS.jsonBodyBytes,
     connectionTimeout: IDLE_SOCKET_TIMEOUT_MS,
     trustProxy: settings.trustProxy,
+    clientErrorHandler: handleClientError,
     frameworkErrors: handleError,
     return503OnClosing: false,
   });

@@ -1,4 +1,5 @@
 import { existsSync, readFileSync } from 'node:fs';
+import { access, constants, mkdir } from 'node:fs/promises';
 import { isIPv6 } from 'node:net';
 import path from 'node:path';
 import { parseEnv } from 'node:util';
@@ -107,4 +108,18 @@ export function parseSettings(environment: Environment): Settings {
     trustProxy: variables.TRUST_PROXY,
     logLevel: variables.LOG_LEVEL,
   };
+}
+
+/** Creates the media directory if needed, so that a wrong path fails at start and not at the first upload. */
+export async function ensureMediaDirectory({
+  mediaDirectory,
+}: Settings): Promise<void> {
+  try {
+    await mkdir(mediaDirectory, { recursive: true, mode: 0o700 });
+    await access(mediaDirectory, constants.W_OK);
+  } catch (error) {
+    throw new OperatorError(
+      `MEDIA_DIR is not a writable directory: ${(error as Error).message}`,
+    );
+  }
 }

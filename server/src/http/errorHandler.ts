@@ -1,11 +1,17 @@
-import { STATUS_CODES } from 'node:http';
+import { maxHeaderSize, STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
 import {
   LIMITS,
   Refusal,
   type ApiErrorBody,
   type RefusalCode,
 } from '@noticebook/domain';
-import { errorCodes, type FastifyReply, type FastifyRequest } from 'fastify';
+import {
+  errorCodes,
+  type ConnectionError,
+  type FastifyReply,
+  type FastifyRequest,
+} from 'fastify';
 import camelCase from 'lodash/camelCase.js';
 import { HttpError } from './httpError';
 
@@ -65,4 +71,32 @@ export function handleUnknownRoute(request: FastifyRequest): never {
     'routeNotFound',
     `No ${request.method} route has this path. See /openapi.json`,
   );
+}
+
+/** Answers a request that Node's HTTP parser rejected, for which Fastify creates no reply. */
+export function handleClientError(
+  error: ConnectionError,
+  socket: Socket,
+): void {
+  // Any other parser error is a transport fault. Our error body would make the app treat it as a refusal instead of retrying.
+  if (error.code === 'HPE_HEADER_OVERFLOW' && socket.writable) {
+    const body = JSON.stringify({
+      error: {
+        code: 'headersTooLarge',
+        message: `The URL and headers exceed the limit of ${maxHeaderSize} bytes`,
+        limit: maxHeaderSize,
+      },
+    });
+    socket.write(
+      [
+        `HTTP/1.1 431 ${STATUS_CODES[431]}`,
+        'Connection: close',
+        'Content-Type: application/json',
+        `Content-Length: ${body.length}`,
+        '',
+        body,
+      ].join('\r\n'),
+    );
+  }
+  socket.destroy();
 }

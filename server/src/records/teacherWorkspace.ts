@@ -1,5 +1,6 @@
 import {
   Refusal,
+  requireRecord,
   type ChangesPage,
   type Command,
   type RecordChange,
@@ -41,16 +42,11 @@ export class TeacherWorkspace {
   }
 
   /** As `getRecord`, but throws a `notFound` refusal. */
-  async requireRecord<R extends Resource>(
+  requireRecord<R extends Resource>(
     resource: R,
     id: string,
   ): Promise<RecordOf<R>> {
-    const record = await this.getRecord(resource, id);
-    if (record) return record;
-    throw new Refusal('notFound', `id: no record in ${resource} has id ${id}`, {
-      field: 'id',
-      ids: [id],
-    });
+    return requireRecord(new PostgresRecords(this.scope), resource, id);
   }
 
   listRecords<R extends Resource>(
