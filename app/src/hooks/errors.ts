@@ -8,7 +8,7 @@ import {
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApiError, type ApiFailure } from '@/services/api/apiResult';
-import { StorageWriteError } from '@/services/store/outbox';
+import { EntryTooLargeError, StorageWriteError } from '@/services/store/outbox';
 import { useServices } from './session';
 import { WorkspaceContext } from './workspace';
 
@@ -59,6 +59,7 @@ export function useDescribeError(): (error: unknown) => string {
       return describeRefusal({ code: error.code, ...error.details });
     if (error instanceof ApiError) return describeApiFailure(error.failure);
     if (error instanceof StorageWriteError) return t('errors.storageFull');
+    if (error instanceof EntryTooLargeError) return t('errors.tooLarge');
     crashReporter?.reportError(error);
     return t('errors.unexpected');
   };

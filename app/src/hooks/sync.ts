@@ -1,31 +1,34 @@
-import {
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  useSyncExternalStore,
-} from 'react';
+import type {
+  CommandCall,
+  CommandInput,
+  CommandName,
+} from '@noticebook/domain';
+import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import type { OutboxEntry } from '@/services/store/outboxEntry';
-import {
-  groupProblems,
-  type RecordSyncState,
-  type SyncProblem,
-} from '@/services/store/problems';
+import type { RecordSyncState, SyncProblem } from '@/services/store/problems';
+import type { CallEditor } from '@/services/store/retryPlan';
+import type { SyncStatus } from '@/services/sync/syncEngine';
 import { useAppActivation } from './appState';
 import { useServices } from './session';
 import { useWorkspace } from './workspace';
 
 const SYNC_INTERVAL_MS = 10_000;
 
+export function useSyncStatus<Field extends keyof SyncStatus>(
+  field: Field,
+): SyncStatus[Field] {
+  const { sync } = useWorkspace();
+  return useSyncExternalStore(sync.subscribe, () => sync.status[field]);
+}
+
 /** False while the server does not answer. */
 export function useIsOnline(): boolean {
-  const { sync } = useWorkspace();
-  return useSyncExternalStore(sync.subscribe, () => sync.status.isOnline);
+  return useSyncStatus('isOnline');
 }
 
 export function usePullProgress(): number | null {
-  const { sync } = useWorkspace();
-  return useSyncExternalStore(sync.subscribe, () => sync.status.pullProgress);
+  return useSyncStatus('pullProgress');
 }
 
 export function useRecordSyncState(recordId: string): RecordSyncState {
@@ -41,8 +44,56 @@ export function useOutboxEntries(): readonly OutboxEntry[] {
 }
 
 export function useSyncProblems(): SyncProblem[] {
-  const entries = useOutboxEntries();
-  return useMemo(() => groupProblems(entries), [entries]);
+  const { store } = useWorkspace();
+  return useSyncExternalStore(store.subscribe, () => store.problems);
+}
+
+/** The problem that a set-aside entry heads. A dependent entry is returned as a problem of its own. */
+export function useSyncProblem(
+  entryId: string | undefined,
+): SyncProblem | undefined {
+  const problems = useSyncProblems();
+  const dependentEntry = problems
+    .flatMap(problem => problem.dependentEntries)
+    .find(entry => entry.id === entryId);
+  return dependentEntry
+    ? { entry: dependentEntry, dependentEntries: [] }
+    : problems.find(problem => problem.entry.id === entryId);
+}
+
+/** Returns a function that queues a problem's entries again and resolves once they are saved. */
+export function useRetryProblem(): (
+  problem: SyncProblem,
+  editCall?: CallEditor,
+) => Promise<void> {
+  const { store, sync } = useWorkspace();
+  return async (problem, editCall) => {
+    await store.retryProblem(problem, editCall);
+    void sync.requestSync();
+  };
+}
+
+export interface RefusedCommand<Name extends CommandName> {
+  input: CommandInput<Name>;
+  /** Queues `input` instead, with the entries that were refused in its wake. Throws a `Refusal` as `useCommand` does. */
+  replace: (input: CommandInput<Name>) => Promise<void>;
+}
+
+/** Lets a command's own form correct a set-aside entry. Undefined unless `entryId` names one of that command. */
+export function useRefusedCommand<Name extends CommandName>(
+  name: Name,
+  entryId: string | undefined,
+): RefusedCommand<Name> | undefined {
+  const problem = useSyncProblem(entryId);
+  const retryProblem = useRetryProblem();
+  if (problem?.entry.call.name !== name) return undefined;
+  return {
+    input: problem.entry.call.input as CommandInput<Name>,
+    replace: input =>
+      retryProblem(problem, entry =>
+        entry.id === entryId ? ({ name, input } as CommandCall) : entry.call,
+      ),
+  };
 }
 
 /** Syncs at launch, on a timer, when the network changes and on returning to the app. */

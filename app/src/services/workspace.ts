@@ -2,7 +2,6 @@ import type { ApiErrorBody } from '@noticebook/domain';
 import type { QueryClient } from '@tanstack/query-core';
 import { ApiClient } from './api/apiClient';
 import { getSessionScope, type Session } from './auth/session';
-import { getSnapshotScope } from './auth/syncedData';
 import { createMediaService } from './media/mediaService';
 import type { MediaService } from './media/types';
 import { createQueryClient } from './queryClient';
@@ -11,6 +10,8 @@ import {
   scopeStorage,
   type KeyValueStorage,
 } from './storage/keyValueStorage';
+import { Outbox, OUTBOX_SCOPE, prioritizeWrites } from './store/outbox';
+import { Snapshot, SNAPSHOT_SCOPE } from './store/snapshot';
 import { WorkspaceStore } from './store/workspaceStore';
 import { SyncEngine } from './sync/syncEngine';
 import type { AppServices } from './types';
@@ -22,7 +23,7 @@ export interface Workspace {
   sync: SyncEngine;
   media: MediaService;
   queryClient: QueryClient;
-  /** Scoped to this server and teacher. Its keys survive a sign-out, so use it only for unsent work. */
+  /** Scoped to this server and teacher. Only for unsent work: its keys survive a sign-out, and the snapshot gives way to them. */
   storage: KeyValueStorage;
   /** Stops all transfers. Later writes to storage are rejected. */
   close(): Promise<void>;
@@ -47,24 +48,26 @@ export async function openWorkspace(
   const { generateId, crashReporter } = services;
   const scope = getSessionScope(session);
   const lifetime = new AbortController();
-  const storage = guardStorage(
-    scopeStorage(services.storage, scope),
-    lifetime.signal,
-  );
-  const snapshotStorage = guardStorage(
-    scopeStorage(
-      selectSnapshotStorage(services, session),
-      getSnapshotScope(scope),
+  const snapshot = new Snapshot(
+    guardStorage(
+      scopeStorage(
+        selectSnapshotStorage(services, session),
+        `${scope}/${SNAPSHOT_SCOPE}`,
+      ),
+      lifetime.signal,
     ),
-    lifetime.signal,
   );
-
-  const store = new WorkspaceStore({
-    outboxStorage: scopeStorage(storage, 'outbox'),
-    snapshotStorage,
-    generateId,
-  });
+  const storage = prioritizeWrites(
+    guardStorage(scopeStorage(services.storage, scope), lifetime.signal),
+    () => snapshot.evict(),
+  );
+  const outbox = new Outbox(scopeStorage(storage, OUTBOX_SCOPE), generateId);
+  const store = new WorkspaceStore(snapshot, outbox);
   await store.loadRosters();
+
+  function reportError(error: unknown): void {
+    if (!lifetime.signal.aborted) crashReporter?.reportError(error);
+  }
 
   const api = new ApiClient({ ...session, onUnauthorized });
   const queryClient = createQueryClient();
@@ -73,9 +76,7 @@ export async function openWorkspace(
     api,
     queryClient,
     historyLoaded: store.loadHistory(),
-    onError(error) {
-      if (!lifetime.signal.aborted) crashReporter?.reportError(error);
-    },
+    onError: reportError,
   });
   const media = createMediaService({
     device: services.media,
@@ -86,6 +87,7 @@ export async function openWorkspace(
     generateId,
     isCachePersistent: session.isPersistent,
     requestSync: () => void sync.requestSync(),
+    onError: reportError,
     onUploadFailure: failure => crashReporter?.recordUploadFailure(failure),
   });
   await media.start();

@@ -7,6 +7,7 @@ export const errors = {
   signedOut: 'Please sign in again.',
   storageFull:
     'This could not be saved on your device. Free some space, then try again.',
+  tooLarge: 'This is too much to save at once. Save it in smaller parts.',
   unexpected: 'Something went wrong. Please try again.',
   deleteConflict:
     'Evidence or marks were added since you confirmed, so nothing was deleted.',

@@ -9,6 +9,7 @@ export const errors: typeof english = {
   signedOut: 'Vuelve a iniciar sesión.',
   storageFull:
     'No se ha podido guardar en el dispositivo. Libera espacio y vuelve a intentarlo.',
+  tooLarge: 'Es demasiado para guardarlo de una vez. Guárdalo por partes.',
   unexpected: 'Algo ha salido mal. Vuelve a intentarlo.',
   deleteConflict:
     'Se añadieron evidencias o notas después de tu confirmación, así que no se ha eliminado nada.',

@@ -13,9 +13,10 @@ import type { AppServices } from '../types';
 import { openWorkspace, type Workspace } from '../workspace';
 import { getSessionScope, type Session } from './session';
 import {
-  clearMarkedScopes,
+  clearEndedSessions,
+  clearOtherTeachers,
   clearSyncedData,
-  markForCleanup,
+  setRetention,
 } from './syncedData';
 
 export type SignOutReason = 'requested' | 'expired' | 'revoked';
@@ -65,14 +66,13 @@ export class SessionController extends Emitter {
         await this.preferences.load();
         if (!this.hasLock) return this.setState({ status: 'inOtherTab' });
         const session = await this.services.sessionStore.load();
-        await clearMarkedScopes(
-          this.services,
-          session ? getSessionScope(session) : undefined,
+        await clearEndedSessions(this.services, session).catch(
+          this.reportError,
         );
         if (session) await this.openSession(session, { isNewSession: false });
         else this.setState({ status: 'signedOut' });
       } catch (error) {
-        this.services.crashReporter?.reportError(error);
+        this.reportError(error);
         this.setState({ status: 'startFailed' });
       }
     });
@@ -115,8 +115,7 @@ export class SessionController extends Emitter {
   private beginSession(session: Session): Promise<void> {
     return this.mutex.runExclusive(async () => {
       if (this.state.status !== 'signedOut') return;
-      if (!session.isPersistent)
-        await markForCleanup(this.services, getSessionScope(session));
+      await clearOtherTeachers(this.services, session).catch(this.reportError);
       await this.services.sessionStore.save(session);
       await this.openSession(session, { isNewSession: true });
     });
@@ -126,6 +125,10 @@ export class SessionController extends Emitter {
     session: Session,
     { isNewSession }: { isNewSession: boolean },
   ): Promise<void> {
+    const retention = session.isPersistent ? 'untilSignOut' : 'untilSessionEnd';
+    await setRetention(this.services, session, retention).catch(
+      this.reportError,
+    );
     const workspace = await openWorkspace(this.services, session, error => {
       const reason =
         error.code === ERROR_CODES.sessionRevoked ? 'revoked' : 'expired';
@@ -141,17 +144,20 @@ export class SessionController extends Emitter {
         this.state.session.token !== session.token
       )
         return;
-      const { services } = this;
-      const scope = getSessionScope(session);
-      const removesData = reason !== 'expired' || !session.isPersistent;
+      const { services, reportError } = this;
       // One failing step, as with full storage, must not skip the others.
-      const reportError = (error: unknown): void =>
-        services.crashReporter?.reportError(error);
       await this.state.workspace.close().catch(reportError);
-      if (removesData) await markForCleanup(services, scope).catch(reportError);
+      const removesData = reason !== 'expired' || !session.isPersistent;
+      // If the app is killed below, the next start finishes the removal.
+      if (removesData)
+        await setRetention(services, session, 'untilSessionEnd').catch(
+          reportError,
+        );
       await services.sessionStore.clear().catch(reportError);
       if (removesData)
-        await clearSyncedData(services, scope).catch(reportError);
+        await clearSyncedData(services, getSessionScope(session)).catch(
+          reportError,
+        );
       this.setState({ status: 'signedOut', reason });
     });
   }
@@ -164,6 +170,9 @@ export class SessionController extends Emitter {
         await previousState.workspace.close();
     });
   }
+
+  private readonly reportError = (error: unknown): void =>
+    this.services.crashReporter?.reportError(error);
 
   private handleLockLoss(): void {
     this.hasLock = false;

@@ -29,8 +29,10 @@ export function createSessionStore(storage: KeyValueStorage): SessionStore {
       await storage.setItem(ACCOUNT_KEY, JSON.stringify(account));
     },
     async clear() {
-      await SecureStore.deleteItemAsync(TOKEN_KEY);
-      await storage.removeItems([ACCOUNT_KEY]);
+      // Either removal ends the session, so one failing must not skip the other.
+      await storage
+        .removeItems([ACCOUNT_KEY])
+        .finally(() => SecureStore.deleteItemAsync(TOKEN_KEY));
     },
   };
 }

@@ -1,86 +1,138 @@
-import sortedIndexBy from 'lodash/sortedIndexBy';
+import { commands, LIMITS, type CommandCall } from '@noticebook/domain';
+import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
 import type { KeyValueStorage } from '../storage/keyValueStorage';
-import type { OutboxEntry } from './outboxEntry';
+import { OUTBOX_FORMAT_VERSION, type OutboxEntry } from './outboxEntry';
 
-/** Thrown when an action could not be made durable. The action has no effect. */
+export const OUTBOX_SCOPE = 'outbox';
+
+/** Thrown when unsent work could not be made durable. The action has no effect. */
 export class StorageWriteError extends Error {
   override readonly name = 'StorageWriteError';
 }
 
-/** The durable queue of actions, one storage key per entry. Memory changes only after storage has. */
+/** Thrown for an action that Android could not read back and the server would not accept. It has no effect. */
+export class EntryTooLargeError extends Error {
+  override readonly name = 'EntryTooLargeError';
+}
+
+/** A view for unsent work: after a failed write it calls `freeSpace` and writes once more. */
+export function prioritizeWrites(
+  storage: KeyValueStorage,
+  freeSpace: () => Promise<void>,
+): KeyValueStorage {
+  return {
+    ...storage,
+    setItem: (key, json) =>
+      storage
+        .setItem(key, json)
+        .catch(async () => {
+          await freeSpace();
+          await storage.setItem(key, json);
+        })
+        .catch((cause: unknown) => {
+          throw new StorageWriteError(`Failed to write key ${key}`, { cause });
+        }),
+  };
+}
+
+/** Returns undefined for an entry that is damaged, or that a newer release wrote. */
+function parseEntry(json: string | null): OutboxEntry | undefined {
+  try {
+    const entry: OutboxEntry = JSON.parse(json ?? '');
+    const isSupported =
+      entry.formatVersion === OUTBOX_FORMAT_VERSION &&
+      entry.call.name in commands;
+    return isSupported ? entry : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+/** The durable queue of actions, one storage key per entry. */
 export class Outbox {
   /** Ordered by `sequence`. Replaced on every change. */
   entries: readonly OutboxEntry[] = [];
   private readonly storage: KeyValueStorage;
-  private readonly freeSpace: () => Promise<void>;
-  private lowestSequence = 0;
-  private highestSequence = 0;
+  private readonly generateId: () => string;
 
-  constructor(storage: KeyValueStorage, freeSpace: () => Promise<void>) {
+  constructor(storage: KeyValueStorage, generateId: () => string) {
     this.storage = storage;
-    this.freeSpace = freeSpace;
+    this.generateId = generateId;
   }
 
+  /** A sequence number before every existing one. */
+  get firstSequence(): number {
+    return (this.entries[0]?.sequence ?? 0) - 1;
+  }
+
+  /** A sequence number after every existing one. */
+  get nextSequence(): number {
+    return (this.entries.at(-1)?.sequence ?? 0) + 1;
+  }
+
+  /** An entry that cannot be parsed stays in storage, and blocks no other. Rejects if storage cannot be read. */
   async load(): Promise<void> {
     const keys = await this.storage.listKeys('');
     const values = await Promise.all(
       keys.map(key => this.storage.getItem(key)),
     );
     this.entries = values
-      .filter(json => json !== null)
-      .map((json): OutboxEntry => JSON.parse(json))
+      .flatMap(json => parseEntry(json) ?? [])
       .sort((first, second) => first.sequence - second.sequence);
-    this.lowestSequence = this.entries[0]?.sequence ?? 0;
-    this.highestSequence = this.entries.at(-1)?.sequence ?? 0;
   }
 
-  find(sequence: number): OutboxEntry | undefined {
-    return this.entries.find(entry => entry.sequence === sequence);
+  find(id: string): OutboxEntry | undefined {
+    return this.entries.find(entry => entry.id === id);
   }
 
-  /** Returns a sequence number after every existing one. */
-  allocateLastSequence(): number {
-    this.highestSequence += 1;
-    return this.highestSequence;
+  /** Returns a pending entry for the end of the queue, without adding it. */
+  createEntry(call: CommandCall): OutboxEntry {
+    return {
+      formatVersion: OUTBOX_FORMAT_VERSION,
+      id: this.generateId(),
+      sequence: this.nextSequence,
+      idempotencyKey: this.generateId(),
+      createdAt: new Date().toISOString(),
+      call,
+      recordIds: [],
+      state: { type: 'pending' },
+    };
   }
 
-  /** Returns the first of `count` consecutive sequence numbers before every existing one. */
-  allocateFirstSequences(count: number): number {
-    this.lowestSequence -= count;
-    return this.lowestSequence;
+  /** Returns the pending form of a set-aside entry, without storing it. */
+  createRetry(entry: OutboxEntry, call = entry.call): OutboxEntry {
+    // A failed entry may have been stored, so it keeps its key. A refused key would only repeat the refusal.
+    const keepsKey = entry.state.type === 'failed' && call === entry.call;
+    return {
+      ...entry,
+      call,
+      idempotencyKey: keepsKey ? entry.idempotencyKey : this.generateId(),
+      state: { type: 'pending' },
+    };
   }
 
-  /** Adds the entry, or replaces the one with its `sequence`. */
+  /** Adds the entry, or replaces the one with its `id`. Memory changes only after storage has. */
   async put(entry: OutboxEntry): Promise<void> {
-    await this.writeEntry(entry);
-    const entries = this.entries.filter(
-      other => other.sequence !== entry.sequence,
-    );
-    entries.splice(sortedIndexBy(entries, entry, 'sequence'), 0, entry);
+    const json = JSON.stringify(entry);
+    const { byteLength } = new TextEncoder().encode(json);
+    if (byteLength > LIMITS.jsonBodyBytes) {
+      throw new EntryTooLargeError(
+        `${entry.call.name}: ${byteLength} bytes exceed the limit of ${LIMITS.jsonBodyBytes}`,
+      );
+    }
+    await this.storage.setItem(entry.id, json);
+    this.putInMemory(entry);
+  }
+
+  putInMemory(entry: OutboxEntry): void {
+    const entries = this.entries.filter(other => other.id !== entry.id);
+    entries.splice(sortedLastIndexBy(entries, entry, 'sequence'), 0, entry);
     this.entries = entries;
   }
 
   async remove(entries: readonly OutboxEntry[]): Promise<void> {
-    const sequences = new Set(entries.map(entry => entry.sequence));
-    await this.storage.removeItems(Array.from(sequences, String));
-    this.entries = this.entries.filter(entry => !sequences.has(entry.sequence));
-  }
-
-  private async writeEntry(entry: OutboxEntry): Promise<void> {
-    const write = (): Promise<void> =>
-      this.storage.setItem(String(entry.sequence), JSON.stringify(entry));
-    try {
-      await write();
-    } catch {
-      try {
-        await this.freeSpace();
-        await write();
-      } catch (cause) {
-        throw new StorageWriteError(
-          `Failed to write outbox entry ${entry.sequence}`,
-          { cause },
-        );
-      }
-    }
+    const ids = new Set(entries.map(entry => entry.id));
+    await this.storage.removeItems([...ids]);
+    this.entries = this.entries.filter(entry => !ids.has(entry.id));
   }
 }

@@ -1,4 +1,9 @@
-import type { ApiErrorBody, CommandCall, SyncCursor } from '@noticebook/domain';
+import {
+  commandRoutes,
+  type ApiErrorBody,
+  type CommandCall,
+  type SyncCursor,
+} from '@noticebook/domain';
 
 export const OUTBOX_FORMAT_VERSION = 1;
 
@@ -11,13 +16,15 @@ export type EntryState =
   | { type: 'refused'; error: ApiErrorBody }
   /** Set aside: it failed repeatedly while the server was healthy. It may have been stored. */
   | { type: 'failed' }
-  /** Set aside: it recreates a record that a restored server lost, if the teacher agrees. */
+  /** Set aside: it restores what a restored server lost, if the teacher agrees. */
   | { type: 'lost' };
 
 /** One user action. */
 export interface OutboxEntry {
   formatVersion: typeof OUTBOX_FORMAT_VERSION;
-  /** Identifies the entry and gives the send order. */
+  /** The entry's storage key. */
+  id: string;
+  /** The send order. */
   sequence: number;
   idempotencyKey: string;
   createdAt: string;
@@ -27,8 +34,20 @@ export interface OutboxEntry {
   state: EntryState;
 }
 
-export function isSetAside({ state }: OutboxEntry): boolean {
-  return state.type !== 'pending' && state.type !== 'acknowledged';
+export function isPending({ state }: OutboxEntry): boolean {
+  return state.type === 'pending';
+}
+
+export function isAcknowledged({ state }: OutboxEntry): boolean {
+  return state.type === 'acknowledged';
+}
+
+export function isSetAside(entry: OutboxEntry): boolean {
+  return !isPending(entry) && !isAcknowledged(entry);
+}
+
+export function isDelete({ call }: OutboxEntry): boolean {
+  return commandRoutes[call.name].method === 'DELETE';
 }
 
 export function isCoveredBy(

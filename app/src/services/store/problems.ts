@@ -1,9 +1,16 @@
-import { isSetAside, type OutboxEntry } from './outboxEntry';
+import { isPending, isSetAside, type OutboxEntry } from './outboxEntry';
 
 /** A set-aside entry, with the entries that were set aside because of it. */
 export interface SyncProblem {
   entry: OutboxEntry;
   dependentEntries: OutboxEntry[];
+}
+
+export function listProblemEntries({
+  entry,
+  dependentEntries,
+}: SyncProblem): OutboxEntry[] {
+  return [entry, ...dependentEntries];
 }
 
 /** Groups the set-aside entries, oldest first. All records that a restored server lost form one problem. */
@@ -37,17 +44,12 @@ export type RecordSyncState = 'synced' | 'pending' | 'stale' | 'refused';
 /** The state of each record that has unsynced changes. The most severe state wins. */
 export function mapRecordSyncStates(
   entries: readonly OutboxEntry[],
-  staleSequences: Set<number>,
+  isStale: (entry: OutboxEntry) => boolean,
 ): Map<string, RecordSyncState> {
-  const pendingEntries = entries.filter(
-    entry => entry.state.type === 'pending',
-  );
+  const pendingEntries = entries.filter(isPending);
   const entriesByState: [RecordSyncState, OutboxEntry[]][] = [
     ['pending', pendingEntries],
-    [
-      'stale',
-      pendingEntries.filter(entry => staleSequences.has(entry.sequence)),
-    ],
+    ['stale', pendingEntries.filter(isStale)],
     ['refused', entries.filter(isSetAside)],
   ];
   const states = new Map<string, RecordSyncState>();

@@ -8,8 +8,20 @@ import mapValues from 'lodash/mapValues';
 import uniqWith from 'lodash/uniqWith';
 import type { OutboxEntry } from './outboxEntry';
 
-function getSeenValues({ input }: CommandCall): SeenValues | null | undefined {
-  return 'was' in input ? input.was : undefined;
+/** Undefined unless the call is an edit. */
+export function getSeenValues({ input }: CommandCall): SeenValues | undefined {
+  return ('was' in input && input.was) || undefined;
+}
+
+/** Whether both calls run the same command on the same record. */
+export function hasSameTarget(
+  first: CommandCall,
+  second: CommandCall,
+): boolean {
+  return (
+    first.name === second.name &&
+    buildCommandRequest(first).path === buildCommandRequest(second).path
+  );
 }
 
 /**
@@ -22,15 +34,10 @@ export function addUnansweredValues(
 ): CommandCall {
   const seenValues = getSeenValues(call);
   if (!seenValues) return call;
-  const { path } = buildCommandRequest(call);
   const earlierCalls = entries
     .filter(({ state }) => state.type === 'pending' || state.type === 'failed')
     .map(entry => entry.call)
-    .filter(
-      earlierCall =>
-        earlierCall.name === call.name &&
-        buildCommandRequest(earlierCall).path === path,
-    );
+    .filter(earlierCall => hasSameTarget(earlierCall, call));
   const was = mapValues(seenValues, (values, field) => {
     const earlierValues = earlierCalls.flatMap(
       earlierCall => getSeenValues(earlierCall)?.[field]?.slice(0, 1) ?? [],

@@ -1,13 +1,16 @@
-import type {
-  RecordChange,
-  RecordOf,
-  Resource,
-  SyncCursor,
+import {
+  getRecordKey,
+  type RecordChange,
+  type RecordOf,
+  type Resource,
+  type SyncCursor,
 } from '@noticebook/domain';
 import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 import { clearStorage, type KeyValueStorage } from '../storage/keyValueStorage';
 import { PagedTable, type Page } from './pagedTable';
+
+export const SNAPSHOT_SCOPE = 'snapshot';
 
 const FORMAT_VERSION = 1;
 const MANIFEST_KEY = 'manifest';
@@ -47,47 +50,42 @@ export class Snapshot {
     return this.savedManifest?.cursor.version;
   }
 
-  /** Reads the manifest and removes the pages that it does not name. Throws if it is damaged. */
+  /** Reads the manifest and removes the pages that it does not name. If it is damaged, `cursor` stays undefined. */
   async open(): Promise<void> {
-    for (const key of await this.storage.listKeys(PAGE_PREFIX)) {
-      const pageId = Number(key.slice(PAGE_PREFIX.length));
-      this.pageIdsInStorage.add(pageId);
-      this.nextPageId = Math.max(this.nextPageId, pageId + 1);
+    try {
+      for (const key of await this.storage.listKeys(PAGE_PREFIX)) {
+        const pageId = Number(key.slice(PAGE_PREFIX.length));
+        this.pageIdsInStorage.add(pageId);
+        this.nextPageId = Math.max(this.nextPageId, pageId + 1);
+      }
+      const json = await this.storage.getItem(MANIFEST_KEY);
+      if (json !== null)
+        this.savedManifest = manifestSchema.parse(JSON.parse(json));
+      this.cursor = this.savedManifest?.cursor;
+      await this.removeUnnamedPages();
+    } catch {
+      this.markDamaged();
     }
-    const json = await this.storage.getItem(MANIFEST_KEY);
-    if (json !== null)
-      this.savedManifest = manifestSchema.parse(JSON.parse(json));
-    this.cursor = this.savedManifest?.cursor;
-    await this.removeUnnamedPages();
   }
 
-  /** Loads the pages of the selected resources, passing each to `onPage`. Throws if one is damaged. */
+  /** Loads the pages of the selected resources, passing each to `onPage`. A damaged page unsets `cursor`. */
   async loadPages(
     isSelected: (resource: Resource) => boolean,
     onPage: (changes: RecordChange[]) => void,
   ): Promise<void> {
-    if (!this.cursor) return;
-    if (!this.savedManifest)
-      throw new Error('Snapshot was evicted before it was loaded');
+    if (!this.savedManifest) return this.markDamaged();
     for (const [resource, pageIds] of Object.entries(
       this.savedManifest.pageIds,
     ) as [Resource, number[]][]) {
       if (!isSelected(resource)) continue;
       for (const pageId of pageIds) {
-        const json = await this.storage.getItem(getPageKey(pageId));
-        if (json === null)
-          throw new Error(`Snapshot page ${pageId} is missing`);
-        const rows: RecordOf<Resource>[] = JSON.parse(json);
-        this.getTable(resource).addStoredPage(pageId, rows, json.length);
-        onPage(rows.map(record => ({ resource, id: record.id, record })));
+        try {
+          onPage(await this.loadPage(resource, pageId));
+        } catch {
+          this.markDamaged();
+        }
       }
     }
-  }
-
-  /** Makes the next pull a full one. The rows that did load stay readable until then. */
-  markDamaged(): void {
-    this.cursor = undefined;
-    this.savedManifest = undefined;
   }
 
   get<R extends Resource>(resource: R, id: string): RecordOf<R> | undefined {
@@ -102,6 +100,14 @@ export class Snapshot {
           Array.from(page.rows, ([id, record]) => ({ resource, id, record })),
         ),
     );
+  }
+
+  /** Returns a removal for each row that `fullPullChanges` does not mention. */
+  listImpliedRemovals(fullPullChanges: RecordChange[]): RecordChange[] {
+    const pulledKeys = new Set(fullPullChanges.map(getRecordKey));
+    return this.listRecords()
+      .filter(change => !pulledKeys.has(getRecordKey(change)))
+      .map(change => ({ ...change, record: null }));
   }
 
   /** Changes the rows in memory. `save` makes them durable. */
@@ -140,6 +146,24 @@ export class Snapshot {
       await clearStorage(this.storage);
       this.pageIdsInStorage.clear();
     });
+  }
+
+  private async loadPage(
+    resource: Resource,
+    pageId: number,
+  ): Promise<RecordChange[]> {
+    const json = await this.storage.getItem(getPageKey(pageId));
+    if (json === null || !this.pageIdsInStorage.has(pageId))
+      throw new Error(`Snapshot page ${pageId} is missing`);
+    const rows: RecordOf<Resource>[] = JSON.parse(json);
+    this.getTable(resource).addStoredPage(pageId, rows, json.length);
+    return rows.map(record => ({ resource, id: record.id, record }));
+  }
+
+  /** Makes the next pull a full one. The rows that did load stay readable until then. */
+  private markDamaged(): void {
+    this.cursor = undefined;
+    this.savedManifest = undefined;
   }
 
   private async writeChangedPages(): Promise<Manifest['pageIds']> {

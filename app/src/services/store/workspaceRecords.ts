@@ -1,13 +1,39 @@
 import {
+  EVIDENCE_KINDS,
   MemoryRecords,
   recordSchemas,
   type Evidence,
+  type EvidenceKind,
   type RecordChange,
 } from '@noticebook/domain';
 import sortedIndex from 'lodash/sortedIndex';
+import sortedLastIndex from 'lodash/sortedLastIndex';
 
-function getUtcDay(evidence: Evidence): string {
-  return evidence.capturedAt.slice(0, 'YYYY-MM-DD'.length);
+/** `from` and `to` are inclusive UTC instants that bound `capturedAt`. */
+export interface EvidenceFilter {
+  kind?: EvidenceKind;
+  from?: string;
+  to?: string;
+}
+
+export function matchesEvidenceFilter(
+  evidence: Evidence,
+  { kind, from, to }: EvidenceFilter,
+): boolean {
+  return (
+    (!kind || evidence.kind === kind) &&
+    (!from || evidence.capturedAt >= from) &&
+    (!to || evidence.capturedAt <= to)
+  );
+}
+
+function getUtcDay(instant: string): string {
+  return instant.slice(0, 'YYYY-MM-DD'.length);
+}
+
+/** A newer server may send resources that this release does not know. They are stored but not read. */
+export function isKnownResource({ resource }: RecordChange): boolean {
+  return resource in recordSchemas;
 }
 
 export function compareNewestFirst(first: Evidence, second: Evidence): number {
@@ -17,16 +43,17 @@ export function compareNewestFirst(first: Evidence, second: Evidence): number {
   return first.id < second.id ? 1 : -1;
 }
 
-/** The records that screens read: `MemoryRecords` plus an index of evidence by capture time. */
+/** The records that screens read: `MemoryRecords` plus an index of evidence by capture day and kind. */
 export class WorkspaceRecords extends MemoryRecords {
-  private readonly evidenceByDay = new Map<string, Set<Evidence>>();
+  private readonly evidenceByDay = new Map<
+    string,
+    Partial<Record<EvidenceKind, Set<Evidence>>>
+  >();
   private readonly sortedDays: string[] = [];
 
   applyChanges(changes: RecordChange[]): void {
-    for (const change of changes) {
-      // A newer server may send resources that this release does not know.
-      if (change.resource in recordSchemas) this.applyChange(change);
-    }
+    for (const change of changes.filter(isKnownResource))
+      this.applyChange(change);
   }
 
   override applyChange(change: RecordChange): void {
@@ -39,22 +66,32 @@ export class WorkspaceRecords extends MemoryRecords {
   }
 
   /** Lazy, so reading the first items costs the same however many there are. */
-  *iterateEvidenceNewestFirst(): Generator<Evidence> {
-    for (const day of [...this.sortedDays].reverse()) {
-      yield* Array.from(this.evidenceByDay.get(day) ?? []).sort(
-        compareNewestFirst,
-      );
+  *iterateEvidenceNewestFirst(
+    filter: EvidenceFilter = {},
+  ): Generator<Evidence> {
+    const { from, to } = filter;
+    const kinds = filter.kind ? [filter.kind] : EVIDENCE_KINDS;
+    const days = this.sortedDays.slice(
+      from ? sortedIndex(this.sortedDays, getUtcDay(from)) : 0,
+      to ? sortedLastIndex(this.sortedDays, getUtcDay(to)) : undefined,
+    );
+    for (const day of days.reverse()) {
+      const buckets = this.evidenceByDay.get(day);
+      yield* kinds
+        .flatMap(kind => Array.from(buckets?.[kind] ?? []))
+        .filter(evidence => matchesEvidenceFilter(evidence, filter))
+        .sort(compareNewestFirst);
     }
   }
 
-  private getDayBucket(evidence: Evidence): Set<Evidence> {
-    const day = getUtcDay(evidence);
-    let bucket = this.evidenceByDay.get(day);
-    if (!bucket) {
-      bucket = new Set();
-      this.evidenceByDay.set(day, bucket);
+  private getDayBucket({ capturedAt, kind }: Evidence): Set<Evidence> {
+    const day = getUtcDay(capturedAt);
+    let buckets = this.evidenceByDay.get(day);
+    if (!buckets) {
+      buckets = {};
+      this.evidenceByDay.set(day, buckets);
       this.sortedDays.splice(sortedIndex(this.sortedDays, day), 0, day);
     }
-    return bucket;
+    return (buckets[kind] ??= new Set());
   }
 }

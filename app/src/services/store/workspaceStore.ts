@@ -1,31 +1,33 @@
-import {
-  getRecordKey,
-  RecordTransaction,
-  type CommandCall,
-  type RecordChange,
-  type RecordOf,
-  type Resource,
-  type SyncCursor,
+import type {
+  CommandCall,
+  RecordChange,
+  RecordOf,
+  Resource,
+  SyncCursor,
 } from '@noticebook/domain';
 import { Mutex } from 'async-mutex';
+import isEqual from 'lodash/isEqual';
+import noop from 'lodash/noop';
 import { Emitter } from '../emitter';
-import type { KeyValueStorage } from '../storage/keyValueStorage';
-import { Outbox } from './outbox';
+import type { Outbox } from './outbox';
 import {
+  isAcknowledged,
   isCoveredBy,
+  isDelete,
   isSetAside,
-  OUTBOX_FORMAT_VERSION,
   type EntryState,
   type OutboxEntry,
 } from './outboxEntry';
-import { executeCall, replayEntries, type Overlay } from './overlay';
+import { executeCall, Overlay } from './overlay';
 import {
+  groupProblems,
   mapRecordSyncStates,
   type RecordSyncState,
   type SyncProblem,
 } from './problems';
+import { planRetry, type CallEditor } from './retryPlan';
 import { addUnansweredValues } from './seenValues';
-import { Snapshot } from './snapshot';
+import type { Snapshot } from './snapshot';
 import { WorkspaceRecords } from './workspaceRecords';
 
 /** The bulk of a workspace. It loads after the first screen shows. */
@@ -33,12 +35,6 @@ const HISTORY_RESOURCES: Resource[] = ['evidence', 'filings', 'grades'];
 
 /** How much of the server's data `records` holds: nothing before the first pull, or all but the history while that loads. */
 export type Completeness = 'none' | 'rosters' | 'all';
-
-export interface WorkspaceStoreOptions {
-  outboxStorage: KeyValueStorage;
-  snapshotStorage: KeyValueStorage;
-  generateId(): string;
-}
 
 export type EvidenceRemovalListener = (evidenceIds: string[]) => Promise<void>;
 
@@ -49,30 +45,39 @@ export interface Pull {
   isFull: boolean;
 }
 
-/** A teacher's records on this device: the server's snapshot with the outbox replayed on top. Emits after every change. */
+/** A record that a restored server lost, or lost an edit of, with the call that restores it. */
+export interface LostRecord {
+  id: string;
+  call: CommandCall;
+}
+
+/** A teacher's records on this device. Serialises every change to snapshot, outbox and overlay, and emits after each. */
 export class WorkspaceStore extends Emitter {
-  /** Replaced when the history has loaded, so read it from the store each time. */
-  records = new WorkspaceRecords();
-  /** Increases whenever the content of `records` may have changed. */
-  revision = 0;
   completeness: Completeness = 'none';
+  /** Referentially stable until a problem changes. */
+  problems: SyncProblem[] = [];
   private readonly snapshot: Snapshot;
   private readonly outbox: Outbox;
-  private readonly generateId: () => string;
+  private readonly overlay: Overlay;
   private readonly mutex = new Mutex();
-  private overlay: Overlay = { changes: [], staleSequences: new Set() };
   private recordSyncStates: Map<string, RecordSyncState> | undefined;
   private evidenceRemovalListener: EvidenceRemovalListener | undefined;
 
-  constructor({
-    outboxStorage,
-    snapshotStorage,
-    generateId,
-  }: WorkspaceStoreOptions) {
+  constructor(snapshot: Snapshot, outbox: Outbox) {
     super();
-    this.snapshot = new Snapshot(snapshotStorage);
-    this.outbox = new Outbox(outboxStorage, () => this.snapshot.evict());
-    this.generateId = generateId;
+    this.snapshot = snapshot;
+    this.outbox = outbox;
+    this.overlay = new Overlay(snapshot);
+  }
+
+  /** The snapshot with the outbox on top. Replaced when the history has loaded, so read it from the store each time. */
+  get records(): WorkspaceRecords {
+    return this.overlay.records;
+  }
+
+  /** Increases whenever the content of `records` may have changed. */
+  get revision(): number {
+    return this.overlay.revision;
   }
 
   get entries(): readonly OutboxEntry[] {
@@ -92,21 +97,15 @@ export class WorkspaceStore extends Emitter {
     return this.snapshot.get(resource, id);
   }
 
-  /** The snapshot's records that a full pull neither holds nor lists as removed. */
-  findMissingRecords(fullPullChanges: RecordChange[]): RecordChange[] {
-    const pulledKeys = new Set(fullPullChanges.map(getRecordKey));
-    return this.snapshot
-      .listRecords()
-      .filter(change => !pulledKeys.has(getRecordKey(change)));
+  listSnapshotRecords(): RecordChange[] {
+    return this.snapshot.listRecords();
   }
 
   getRecordSyncState(recordId: string): RecordSyncState {
     // Without the history, entries fail to replay although nothing is wrong with them.
-    const staleSequences =
-      this.completeness === 'all'
-        ? this.overlay.staleSequences
-        : new Set<number>();
-    this.recordSyncStates ??= mapRecordSyncStates(this.entries, staleSequences);
+    const isStale = ({ id }: OutboxEntry): boolean =>
+      this.completeness === 'all' && this.overlay.refusalCodes.has(id);
+    this.recordSyncStates ??= mapRecordSyncStates(this.entries, isStale);
     return this.recordSyncStates.get(recordId) ?? 'synced';
   }
 
@@ -118,17 +117,12 @@ export class WorkspaceStore extends Emitter {
   /** Loads the outbox and everything but the history. The store accepts commands from then on. */
   loadRosters(): Promise<void> {
     return this.update(async () => {
-      await Promise.all([
-        this.outbox.load(),
-        this.readSnapshot(async () => {
-          await this.snapshot.open();
-          await this.snapshot.loadPages(
-            resource => !HISTORY_RESOURCES.includes(resource),
-            changes => this.records.applyChanges(changes),
-          );
-        }),
-      ]);
-      await this.rebuildOverlay();
+      await Promise.all([this.outbox.load(), this.snapshot.open()]);
+      await this.snapshot.loadPages(
+        resource => !HISTORY_RESOURCES.includes(resource),
+        changes => this.records.applyChanges(changes),
+      );
+      await this.overlay.rebuild(this.entries);
       if (this.cursor) this.completeness = 'rosters';
     });
   }
@@ -137,67 +131,51 @@ export class WorkspaceStore extends Emitter {
   async loadHistory(): Promise<void> {
     const records = new WorkspaceRecords();
     records.applyChanges(this.snapshot.listRecords());
-    await this.readSnapshot(() =>
-      this.snapshot.loadPages(
-        resource => HISTORY_RESOURCES.includes(resource),
-        changes => records.applyChanges(changes),
-      ),
+    await this.snapshot.loadPages(
+      resource => HISTORY_RESOURCES.includes(resource),
+      changes => records.applyChanges(changes),
     );
     await this.update(async () => {
-      await this.rebuildOverlay([], records);
+      await this.overlay.rebuild(this.entries, [], records);
       if (this.cursor) this.completeness = 'all';
     });
   }
 
-  /** Applies a command and resolves once it is durable. Throws a `Refusal` or a `StorageWriteError`, and then changes nothing. */
-  execute(userCall: CommandCall): Promise<void> {
+  /** Applies a command and resolves once it is durable. If it throws, as with a `Refusal`, nothing has changed. */
+  execute(call: CommandCall): Promise<void> {
     return this.update(async () => {
-      const call = addUnansweredValues(userCall, this.entries);
-      const entry = this.createEntry(this.outbox.allocateLastSequence(), call);
-      const changes = await executeCall(this.records, call, entry.createdAt);
+      const entry = this.outbox.createEntry(
+        addUnansweredValues(call, this.entries),
+      );
+      const changes = await executeCall(this.records, entry);
       await this.outbox.put({
         ...entry,
         recordIds: changes.map(change => change.id),
       });
-      this.overlay.changes = this.overlay.changes.concat(changes);
-      this.records.applyChanges(changes);
-      this.revision += 1;
+      this.overlay.append(changes);
     });
   }
 
-  setEntryState(sequence: number, state: EntryState): Promise<void> {
+  /** Records the outcome of sending an entry. */
+  setEntryState(entryId: string, state: EntryState): Promise<void> {
     return this.update(async () => {
-      const entry = this.outbox.find(sequence);
-      if (!entry) return;
-      await this.outbox.put({ ...entry, state });
-      if (state.type === 'refused' || state.type === 'failed')
-        await this.rebuildOverlay();
+      const sentEntry = this.outbox.find(entryId);
+      if (!sentEntry) return;
+      const entry = { ...sentEntry, state };
+      // Full storage must not stop the queue. After a restart, the entry's key gets the same answer again.
+      await this.outbox.put(entry).catch(() => this.outbox.putInMemory(entry));
+      if (isSetAside(entry) && isDelete(entry))
+        await this.overlay.rebuild(this.entries);
     });
   }
 
-  /** Queues the problem's entries again. `editedCall` replaces the call of its first entry. */
-  retryProblem(problem: SyncProblem, editedCall?: CommandCall): Promise<void> {
+  /** Queues the problem's entries again. Throws a `Refusal` if `editCall` leaves the first one inapplicable. */
+  retryProblem(problem: SyncProblem, editCall?: CallEditor): Promise<void> {
     return this.update(async () => {
-      for (const { sequence } of [problem.entry, ...problem.dependentEntries]) {
-        const entry = this.outbox.find(sequence);
-        if (!entry || !isSetAside(entry)) continue;
-        const call =
-          editedCall && sequence === problem.entry.sequence
-            ? editedCall
-            : entry.call;
-        // A failed entry may have been stored, so it keeps its key. A refused key would only repeat the refusal.
-        const keepsKey = entry.state.type === 'failed' && call === entry.call;
-        const idempotencyKey = keepsKey
-          ? entry.idempotencyKey
-          : this.generateId();
-        await this.outbox.put({
-          ...entry,
-          call,
-          idempotencyKey,
-          state: { type: 'pending' },
-        });
-      }
-      await this.rebuildOverlay();
+      const { outbox, overlay } = this;
+      for (const entry of await planRetry(outbox, overlay, problem, editCall))
+        await outbox.put(entry);
+      await overlay.rebuild(this.entries);
     });
   }
 
@@ -210,24 +188,26 @@ export class WorkspaceStore extends Emitter {
     );
     await this.update(async () => {
       await this.outbox.remove(entries);
-      await this.rebuildOverlay();
+      await this.overlay.rebuild(this.entries);
     });
   }
 
-  /** Adds set-aside entries ahead of the queue, since queued entries may depend on the records that they recreate. */
-  addLostRecords(
-    lostRecords: { id: string; call: CommandCall }[],
-  ): Promise<void> {
+  /** Queues the acknowledged entries again, with their keys, for a server that may have lost them. */
+  requeueAcknowledgedEntries(): Promise<void> {
     return this.update(async () => {
-      const firstSequence = this.outbox.allocateFirstSequences(
-        lostRecords.length,
-      );
+      for (const entry of this.entries.filter(isAcknowledged))
+        await this.outbox.put({ ...entry, state: { type: 'pending' } });
+    });
+  }
+
+  /** Adds set-aside entries ahead of the queue, since queued entries may depend on the records that they restore. */
+  addLostRecords(lostRecords: LostRecord[]): Promise<void> {
+    return this.update(async () => {
       // Last first: after a kill, the remaining entries are added ahead of these, which keeps the dependency order.
-      for (const [index, { id, call }] of [
-        ...lostRecords.entries(),
-      ].reverse()) {
+      for (const { id, call } of [...lostRecords].reverse()) {
         await this.outbox.put({
-          ...this.createEntry(firstSequence + index, call),
+          ...this.outbox.createEntry(call),
+          sequence: this.outbox.firstSequence,
           recordIds: [id],
           state: { type: 'lost' },
         });
@@ -236,39 +216,42 @@ export class WorkspaceStore extends Emitter {
   }
 
   /** Shows the pull, saves it, and then removes the entries that it covers. Calls must not overlap. */
-  async applyPull({ changes, cursor, isFull }: Pull): Promise<void> {
-    if (isFull || cursor.version !== this.cursor?.version) {
-      const evidenceRemovals = changes.filter(
-        ({ resource, record }) => resource === 'evidence' && record === null,
-      );
-      await this.notifyEvidenceRemoval(
-        evidenceRemovals.map(change => change.id),
-      );
-      if (isFull) await this.snapshot.evict();
-      const removals = isFull
-        ? this.findMissingRecords(changes).map(change => ({
-            ...change,
-            record: null,
-          }))
-        : [];
-      const snapshotChanges = [...removals, ...changes];
-      await this.update(async () => {
-        this.snapshot.applyChanges(snapshotChanges, cursor);
-        await this.rebuildOverlay(snapshotChanges);
-        this.completeness = 'all';
-      });
-    }
-    try {
-      await this.snapshot.save();
-    } catch {
-      // Storage is full. The acknowledged entries stay, and the next pull saves again.
-      return;
-    }
-    const coveredEntries = this.entries.filter(entry =>
-      isCoveredBy(entry, this.snapshot.savedVersion),
+  async applyPull(pull: Pull): Promise<void> {
+    if (pull.isFull || pull.cursor.version !== this.cursor?.version)
+      await this.showPull(pull);
+    // With storage full, the acknowledged entries stay, and the next pull saves again.
+    await this.snapshot.save().catch(noop);
+    const obsoleteEntries = this.entries.filter(
+      entry =>
+        isCoveredBy(entry, this.snapshot.savedVersion) ||
+        this.isRestoredElsewhere(entry),
     );
-    if (coveredEntries.length > 0)
-      await this.update(() => this.outbox.remove(coveredEntries));
+    if (obsoleteEntries.length > 0)
+      await this.update(() => this.outbox.remove(obsoleteEntries));
+  }
+
+  private async showPull({ changes, cursor, isFull }: Pull): Promise<void> {
+    await this.notifyEvidenceRemoval(
+      changes
+        .filter(({ resource, record }) => resource === 'evidence' && !record)
+        .map(change => change.id),
+    );
+    if (isFull) await this.snapshot.evict();
+    const snapshotChanges = isFull
+      ? this.snapshot.listImpliedRemovals(changes).concat(changes)
+      : changes;
+    await this.update(async () => {
+      this.snapshot.applyChanges(snapshotChanges, cursor);
+      await this.overlay.rebuild(this.entries, snapshotChanges);
+      this.completeness = 'all';
+    });
+  }
+
+  private isRestoredElsewhere({ id, state }: OutboxEntry): boolean {
+    return (
+      state.type === 'lost' &&
+      this.overlay.refusalCodes.get(id) === 'alreadyExists'
+    );
   }
 
   private async notifyEvidenceRemoval(evidenceIds: string[]): Promise<void> {
@@ -276,57 +259,15 @@ export class WorkspaceStore extends Emitter {
       await this.evidenceRemovalListener?.(evidenceIds);
   }
 
-  private createEntry(sequence: number, call: CommandCall): OutboxEntry {
-    return {
-      formatVersion: OUTBOX_FORMAT_VERSION,
-      sequence,
-      idempotencyKey: this.generateId(),
-      createdAt: new Date().toISOString(),
-      call,
-      recordIds: [],
-      state: { type: 'pending' },
-    };
-  }
-
-  private async readSnapshot(read: () => Promise<void>): Promise<void> {
-    try {
-      await read();
-    } catch {
-      this.snapshot.markDamaged();
-    }
-  }
-
   /** Runs one change at a time, and then notifies the listeners. */
   private async update(change: () => Promise<void>): Promise<void> {
     try {
       await this.mutex.runExclusive(change);
     } finally {
+      const problems = groupProblems(this.entries);
+      if (!isEqual(problems, this.problems)) this.problems = problems;
       this.recordSyncStates = undefined;
       this.emit();
     }
-  }
-
-  /** Reverts the overlay, applies `snapshotChanges` and replays the outbox. Readers see the result in one step. */
-  private async rebuildOverlay(
-    snapshotChanges: RecordChange[] = [],
-    records = this.records,
-  ): Promise<void> {
-    const base = new RecordTransaction(records);
-    base.applyChanges(snapshotChanges);
-    base.applyChanges(
-      this.overlay.changes.map(({ resource, id }) => ({
-        resource,
-        id,
-        record: this.snapshot.get(resource, id) ?? null,
-      })),
-    );
-    this.overlay = await replayEntries(
-      base,
-      this.entries.filter(entry => !isCoveredBy(entry, this.cursor?.version)),
-    );
-    records.applyChanges(base.getChanges());
-    records.applyChanges(this.overlay.changes);
-    this.records = records;
-    this.revision += 1;
   }
 }

@@ -5,10 +5,10 @@ import maxBy from 'lodash/maxBy';
 import type { ApiClient } from '../api/apiClient';
 import type { ApiFailure } from '../api/apiResult';
 import { Emitter } from '../emitter';
-import type { OutboxEntry } from '../store/outboxEntry';
+import { isPending, type OutboxEntry } from '../store/outboxEntry';
 import type { WorkspaceStore } from '../store/workspaceStore';
+import { findLostRecords } from './lostRecords';
 import { fetchChanges, sendEntry } from './requests';
-import { adoptRestoredServer } from './restoreRecovery';
 
 const MAX_FAILURE_COUNT = 3;
 
@@ -17,6 +17,10 @@ export interface SyncStatus {
   isOnline: boolean;
   /** The fraction of a multi-page pull that has arrived, or null. */
   pullProgress: number | null;
+  /** When the last complete pass since launch ended, in epoch milliseconds. */
+  lastSyncedAt: number | null;
+  /** The server was restored from a backup, and the teacher has not dismissed the notice yet. */
+  wasServerRestored: boolean;
 }
 
 export interface SyncEngineOptions {
@@ -40,7 +44,12 @@ function isServerRestored(failure: ApiFailure): boolean {
 
 /** Sends the outbox in order and then pulls. Emits when `status` changes. */
 export class SyncEngine extends Emitter {
-  status: SyncStatus = { isOnline: true, pullProgress: null };
+  status: SyncStatus = {
+    isOnline: true,
+    pullProgress: null,
+    lastSyncedAt: null,
+    wasServerRestored: false,
+  };
   private readonly store: WorkspaceStore;
   private readonly api: ApiClient;
   private readonly onError: SyncEngineOptions['onError'];
@@ -76,22 +85,35 @@ export class SyncEngine extends Emitter {
     return this.queuedPass;
   }
 
+  dismissRestoreNotice(): void {
+    this.updateStatus({ wasServerRestored: false });
+  }
+
   private async runPass(): Promise<void> {
+    if ((await this.sendAndPull()) === 'serverRestored')
+      await this.recoverFromRestore();
+  }
+
+  /** Each step is safe to repeat after a kill. */
+  private async recoverFromRestore(): Promise<void> {
+    const { store } = this;
+    this.updateStatus({ wasServerRestored: true });
+    await store.requeueAcknowledgedEntries();
+    // Requests now carry the snapshot's stamp. If the backup includes it, only those entries were lost.
     if ((await this.sendAndPull()) !== 'serverRestored') return;
     const result = await this.fetchChangesWithProgress(undefined, null);
     if (result.kind !== 'ok') return;
-    await adoptRestoredServer(this.store, result.pull);
+    await store.addLostRecords(findLostRecords(store, result.pull.changes));
+    await store.applyPull(result.pull);
     await this.sendAndPull();
   }
 
   private async sendAndPull(): Promise<StepOutcome> {
-    for (
-      let entry = this.findPendingEntry();
-      entry;
-      entry = this.findPendingEntry()
-    ) {
+    let entry = this.store.entries.find(isPending);
+    while (entry) {
       const outcome = await this.deliverEntry(entry);
       if (outcome !== 'completed') return outcome;
+      entry = this.store.entries.find(isPending);
     }
     const result = await this.fetchChangesWithProgress(
       this.store.cursor?.version,
@@ -100,6 +122,7 @@ export class SyncEngine extends Emitter {
     if (result.kind !== 'ok')
       return isServerRestored(result) ? 'serverRestored' : 'interrupted';
     await this.store.applyPull(result.pull);
+    this.updateStatus({ lastSyncedAt: Date.now() });
     return 'completed';
   }
 
@@ -109,7 +132,7 @@ export class SyncEngine extends Emitter {
       return this.handleFailure(entry);
     this.updateStatus({ isOnline: true });
     if (result.kind === 'ok') {
-      await this.store.setEntryState(entry.sequence, {
+      await this.store.setEntryState(entry.id, {
         type: 'acknowledged',
         cursor: result.cursor,
       });
@@ -117,7 +140,7 @@ export class SyncEngine extends Emitter {
     }
     if (isServerRestored(result)) return 'serverRestored';
     if (result.kind !== 'refused') return 'interrupted';
-    await this.store.setEntryState(entry.sequence, {
+    await this.store.setEntryState(entry.id, {
       type: 'refused',
       error: result.error,
     });
@@ -126,7 +149,7 @@ export class SyncEngine extends Emitter {
 
   /** Sets aside an entry that keeps failing on a healthy server, so that it cannot block the queue. */
   private async handleFailure({
-    sequence,
+    id,
     idempotencyKey,
   }: OutboxEntry): Promise<StepOutcome> {
     const isOnline = await this.api.checkHealth();
@@ -135,7 +158,7 @@ export class SyncEngine extends Emitter {
     const failureCount = (this.failureCountByKey.get(idempotencyKey) ?? 0) + 1;
     this.failureCountByKey.set(idempotencyKey, failureCount);
     if (failureCount < MAX_FAILURE_COUNT) return 'interrupted';
-    await this.store.setEntryState(sequence, { type: 'failed' });
+    await this.store.setEntryState(id, { type: 'failed' });
     this.failureCountByKey.delete(idempotencyKey);
     return 'completed';
   }
@@ -155,10 +178,6 @@ export class SyncEngine extends Emitter {
       pullProgress: null,
     });
     return result;
-  }
-
-  private findPendingEntry(): OutboxEntry | undefined {
-    return this.store.entries.find(entry => entry.state.type === 'pending');
   }
 
   private getNewestStamp(): string | null {

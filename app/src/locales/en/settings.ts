@@ -1,0 +1,45 @@
+export const settings = {
+  title: 'Settings',
+  account: 'Account',
+  sync: 'Sync',
+  syncNow: 'Sync now',
+  statuses: {
+    synced: 'Everything is sent',
+    sending: 'Sending your work…',
+    downloading: 'Downloading your records…',
+    offline: 'No connection to your school’s server',
+    attention: 'Some work could not be sent',
+  },
+  unsentCount_one: '{{count, number}} item is only on this device',
+  unsentCount_other: '{{count, number}} items are only on this device',
+  lastSynced: 'Last synced: {{time}}',
+  groups: {
+    problems: 'Needs attention',
+    uploads: 'Pending uploads',
+    changes: 'Unsent changes',
+  },
+  groupWithCount: '{{title}} · {{count, number}}',
+  megabytes: '{{size}} MB',
+  uploadWaiting: 'Waiting to upload',
+  uploadProgress: 'Upload progress',
+  retryUpload: 'Retry upload: {{name}}',
+  uploadFailures: {
+    retriesExhausted:
+      'The upload kept failing. The file is safe on this device.',
+    serverFull: 'Your school’s server is out of space. Tell whoever runs it.',
+    tooLarge: 'The file is too large for your school’s server.',
+    unsupportedType: 'Your school’s server does not accept this type of file.',
+    unreadableFile: 'The file could not be read on this device.',
+    refused: 'Your school’s server did not accept the file.',
+  },
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutMessage:
+    'Everything is sent. Your classes and evidence are removed from this device, and come back when you sign in again.',
+  signOutUnsentTitle_one: '{{count, number}} item is not sent yet',
+  signOutUnsentTitle_other: '{{count, number}} items are not sent yet',
+  signOutUnsentMessage:
+    'Unsent work stays on this device, hidden from other teachers, and is sent when you sign in here again. Everything else is removed.',
+  signOutAnyway: 'Sign out anyway',
+  staySignedIn: 'Stay signed in',
+};

@@ -1,0 +1,110 @@
+import {
+  buildEdit,
+  buildRecreateCall,
+  commands,
+  getRecordKey,
+  RESOURCES,
+  type CommandCall,
+  type CommandName,
+  type RecordChange,
+  type RecordOf,
+  type Resource,
+} from '@noticebook/domain';
+import difference from 'lodash/difference';
+import isEmpty from 'lodash/isEmpty';
+import isEqual from 'lodash/isEqual';
+import mapValues from 'lodash/mapValues';
+import pick from 'lodash/pick';
+import sortBy from 'lodash/sortBy';
+import without from 'lodash/without';
+import { isKnownResource } from '../store/workspaceRecords';
+import type { LostRecord, WorkspaceStore } from '../store/workspaceStore';
+
+type Row = RecordOf<Resource>;
+
+function findEditCommandName(resource: Resource): CommandName | undefined {
+  return (Object.keys(commands) as CommandName[]).find(
+    name =>
+      commands[name].resource === resource &&
+      'was' in commands[name].inputSchema.shape,
+  );
+}
+
+/**
+ * The edit that gives `serverRow` the values of `deviceRow`. Another device may have set
+ * the server's value since the restore, so the edit overwrites only unset fields. Any other
+ * becomes a conflict, which shows both values.
+ */
+function buildEditCalls(
+  resource: Resource,
+  deviceRow: Row,
+  serverRow: Row,
+): CommandCall[] {
+  const name = findEditCommandName(resource);
+  if (!name) return [];
+  const fields = without(
+    Object.keys(commands[name].inputSchema.shape),
+    'classIds',
+  );
+  const { was, ...changes } = buildEdit<Record<string, unknown>>(
+    serverRow,
+    pick(deviceRow, fields),
+  );
+  if (isEmpty(changes)) return [];
+  const target =
+    'newFilingIds' in deviceRow
+      ? { id: deviceRow.activityId, studentId: deviceRow.studentId }
+      : { id: deviceRow.id };
+  const input = { ...changes, ...target, was: mapValues(was, () => [null]) };
+  return [{ name, input } as CommandCall];
+}
+
+function buildEnrolmentCalls(deviceRow: Row, serverRow: Row): CommandCall[] {
+  if (!('classIds' in deviceRow && 'classIds' in serverRow)) return [];
+  return difference(deviceRow.classIds, serverRow.classIds).map(id => ({
+    name: 'enrolStudent',
+    input: { id, studentId: deviceRow.id },
+  }));
+}
+
+/** `serverRow` is undefined if the server never had the record, and null if it has removed it since. */
+function buildRestoreCalls(
+  { resource, record: deviceRow }: RecordChange,
+  serverRow: Row | null | undefined,
+): CommandCall[] {
+  if (!deviceRow || serverRow === null || isEqual(deviceRow, serverRow))
+    return [];
+  if (serverRow === undefined) {
+    const call = buildRecreateCall(resource, deviceRow);
+    return call ? [call] : [];
+  }
+  return [
+    ...buildEditCalls(resource, deviceRow, serverRow),
+    ...buildEnrolmentCalls(deviceRow, serverRow),
+  ];
+}
+
+/**
+ * Compares the snapshot with a full pull from a server that was restored from an older backup.
+ * Returns what that server lost, in dependency order, except what the outbox offers already.
+ */
+export function findLostRecords(
+  store: WorkspaceStore,
+  fullPullChanges: RecordChange[],
+): LostRecord[] {
+  const serverRows = new Map(
+    fullPullChanges.map(change => [getRecordKey(change), change.record]),
+  );
+  const offeredCalls = new Set(
+    store.entries.map(entry => JSON.stringify(entry.call)),
+  );
+  const snapshotRecords = sortBy(
+    store.listSnapshotRecords().filter(isKnownResource),
+    ({ resource }) => RESOURCES.indexOf(resource),
+  );
+  return snapshotRecords.flatMap(change =>
+    buildRestoreCalls(change, serverRows.get(getRecordKey(change)))
+      .filter(call => !offeredCalls.has(JSON.stringify(call)))
+      .map(call => ({ id: change.id, call })),
+  );
+}
