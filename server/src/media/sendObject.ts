@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import parseRange from 'range-parser';
 import { HttpError } from '../http/httpError';
@@ -42,9 +43,12 @@ export async function sendObject(
   { key, sizeBytes, contentType }: ServedObject,
 ): Promise<FastifyReply> {
   const range = selectRange(request, reply, sizeBytes);
-  const needsBody = request.method !== 'HEAD';
-  const content = needsBody ? await store.read(key, range) : undefined;
-  if (needsBody && !content) throw createMissingFileError();
+  // Fastify reads and discards the body of a response to HEAD.
+  const content =
+    request.method === 'HEAD'
+      ? Readable.from([])
+      : await store.read(key, range);
+  if (!content) throw createMissingFileError();
   if (range) {
     reply.status(206);
     reply.header(

@@ -26,3 +26,8 @@ jest.mock('expo-secure-store', () => require('./doubles/secureStore'));
 jest.mock('@react-native-community/datetimepicker', () =>
   require('./doubles/dateTimePicker'),
 );
+jest.mock('expo-video', () => require('./doubles/video'));
+jest.mock('expo-file-system', () => require('./doubles/fileSystem'));
+jest.mock('expo-image-manipulator', () =>
+  require('./doubles/imageManipulator'),
+);

@@ -1,6 +1,7 @@
 import { configure } from '@testing-library/react-native';
 import { resetAppState } from './doubles/appState';
 import { resetAsyncStorage } from './doubles/asyncStorage';
+import { resetFileSystem } from './doubles/fileSystem';
 import { resetNetInfo } from './doubles/netInfo';
 import { resetSecureStore } from './doubles/secureStore';
 import { PHONE_WINDOW, setWindowSize } from './doubles/window';
@@ -22,6 +23,7 @@ beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   resetAppState();
   resetAsyncStorage();
+  resetFileSystem();
   resetNetInfo();
   resetSecureStore();
   setWindowSize(PHONE_WINDOW);

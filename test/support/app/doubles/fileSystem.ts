@@ -1,0 +1,250 @@
+import { basename, extname } from 'node:path';
+import { Platform } from 'react-native';
+import { postMultipartFile, transferBytes } from '../../httpTransfers';
+
+const DEFAULT_CAPACITY_BYTES = 10 * 1024 ** 3;
+
+export const FileMode = { ReadOnly: 'r' };
+export const UploadType = { BINARY_CONTENT: 0, MULTIPART: 1 };
+
+/** The app's container, keyed by absolute URI. Lower `capacityBytes` to fill the disk. */
+export const fileSystemState = {
+  files: new Map<string, { bytes: Buffer; modifiedAt: number }>(),
+  directories: new Set<string>(),
+  containerUri: '',
+  capacityBytes: DEFAULT_CAPACITY_BYTES,
+  /** The most bytes that one call has read into the JavaScript heap. */
+  largestReadBytes: 0,
+};
+
+export function resetFileSystem() {
+  const containerUri = 'file:///containers/app';
+  Object.assign(fileSystemState, {
+    files: new Map(),
+    directories: new Set([
+      `${containerUri}/Documents`,
+      `${containerUri}/Caches`,
+    ]),
+    containerUri,
+    capacityBytes: DEFAULT_CAPACITY_BYTES,
+    largestReadBytes: 0,
+  });
+}
+resetFileSystem();
+
+/** Moves the container, as an iOS app update does. */
+export function relocateContainer() {
+  const { containerUri, files, directories } = fileSystemState;
+  const relocateUri = uri =>
+    uri.replace(containerUri, `${containerUri}-updated`);
+  Object.assign(fileSystemState, {
+    files: new Map([...files].map(([uri, file]) => [relocateUri(uri), file])),
+    directories: new Set([...directories].map(relocateUri)),
+    containerUri: relocateUri(containerUri),
+  });
+}
+
+function joinUri(segments) {
+  return segments
+    .map(segment => (segment.uri ?? segment).replace(/\/$/, ''))
+    .join('/');
+}
+
+function getParentUri(uri) {
+  return uri.slice(0, uri.lastIndexOf('/'));
+}
+
+function requireParentDirectory(uri) {
+  if (!fileSystemState.directories.has(getParentUri(uri)))
+    throw new Error('Destination does not exist');
+}
+
+function requireFile(uri) {
+  const file = fileSystemState.files.get(uri);
+  if (!file) throw new Error(`${uri} does not exist`);
+  return file;
+}
+
+export const Paths = {
+  get document() {
+    return new Directory(fileSystemState.containerUri, 'Documents');
+  },
+  get cache() {
+    return new Directory(fileSystemState.containerUri, 'Caches');
+  },
+  get availableDiskSpace() {
+    const { files, capacityBytes } = fileSystemState;
+    const usedBytes = [...files.values()].reduce(
+      (total, file) => total + file.bytes.length,
+      0,
+    );
+    return Math.max(0, capacityBytes - usedBytes);
+  },
+};
+
+export class Directory {
+  constructor(...segments) {
+    this.uri = `${joinUri(segments)}/`;
+  }
+
+  get exists() {
+    return fileSystemState.directories.has(joinUri([this]));
+  }
+
+  create({ intermediates = false, idempotent = false } = {}) {
+    const uri = joinUri([this]);
+    if (this.exists && !idempotent)
+      throw new Error('Unable to create: it already exists');
+    const parent = new Directory(getParentUri(uri));
+    if (intermediates && !parent.exists) parent.create({ intermediates });
+    requireParentDirectory(uri);
+    fileSystemState.directories.add(uri);
+  }
+
+  list() {
+    if (!this.exists) throw new Error(`${this.uri} does not exist`);
+    const isChild = uri => `${getParentUri(uri)}/` === this.uri;
+    return [
+      ...[...fileSystemState.directories]
+        .filter(isChild)
+        .map(uri => new Directory(uri)),
+      ...[...fileSystemState.files.keys()]
+        .filter(isChild)
+        .map(uri => new File(uri)),
+    ];
+  }
+
+  delete() {
+    for (const entry of this.list()) entry.delete();
+    fileSystemState.directories.delete(joinUri([this]));
+  }
+}
+
+export class File {
+  constructor(...segments) {
+    this.uri = joinUri(segments);
+  }
+
+  /** Rejects for a status outside 2xx, with the status only in the message. */
+  static async downloadFileAsync(
+    url,
+    destination,
+    { headers, idempotent, signal, onProgress } = {},
+  ) {
+    const { status, body } = await transferBytes(url, { headers, signal });
+    if (status >= 300)
+      throw new Error(
+        `Unable to download a file: response has status ${status}`,
+      );
+    if (destination.exists && !idempotent)
+      throw new Error('Destination already exists');
+    destination.write(body);
+    onProgress?.({ bytesWritten: body.length, totalBytes: body.length });
+    return destination;
+  }
+
+  get name() {
+    return basename(this.uri);
+  }
+
+  get extension() {
+    return extname(this.uri);
+  }
+
+  get parentDirectory() {
+    return new Directory(getParentUri(this.uri));
+  }
+
+  get exists() {
+    return fileSystemState.files.has(this.uri);
+  }
+
+  get size() {
+    return fileSystemState.files.get(this.uri)?.bytes.length ?? null;
+  }
+
+  get lastModified() {
+    return fileSystemState.files.get(this.uri)?.modifiedAt ?? null;
+  }
+
+  create({ intermediates = false, overwrite = false } = {}) {
+    if (this.exists && !overwrite)
+      throw new Error('Unable to create: it already exists');
+    if (intermediates)
+      this.parentDirectory.create({ intermediates, idempotent: true });
+    this.write('');
+  }
+
+  /** On a full disk iOS throws, and Android first writes what fits without an error. */
+  write(content, { append = false } = {}) {
+    requireParentDirectory(this.uri);
+    const addedBytes = Buffer.from(content);
+    const freeBytes = Paths.availableDiskSpace;
+    if (
+      addedBytes.length > freeBytes &&
+      (Platform.OS === 'ios' || freeBytes === 0)
+    ) {
+      throw new Error('No space left on device');
+    }
+    const keptBytes =
+      append && this.exists ? [requireFile(this.uri).bytes] : [];
+    const bytes = Buffer.concat([
+      ...keptBytes,
+      addedBytes.subarray(0, freeBytes),
+    ]);
+    fileSystemState.files.set(this.uri, { bytes, modifiedAt: Date.now() });
+  }
+
+  bytesSync() {
+    return this.open().readBytes(this.size);
+  }
+
+  open() {
+    const { bytes } = requireFile(this.uri);
+    return {
+      offset: 0,
+      readBytes(length) {
+        const block = bytes.subarray(this.offset, this.offset + length);
+        this.offset += block.length;
+        fileSystemState.largestReadBytes = Math.max(
+          fileSystemState.largestReadBytes,
+          block.length,
+        );
+        return block;
+      },
+      close() {},
+    };
+  }
+
+  delete() {
+    requireFile(this.uri);
+    fileSystemState.files.delete(this.uri);
+  }
+
+  /** `overwrite` deletes the destination even if the source is missing. */
+  async move(destination, { overwrite = false } = {}) {
+    requireParentDirectory(destination.uri);
+    if (destination.exists && !overwrite)
+      throw new Error('Destination already exists');
+    fileSystemState.files.delete(destination.uri);
+    fileSystemState.files.set(destination.uri, requireFile(this.uri));
+    this.delete();
+    this.uri = destination.uri;
+  }
+
+  async upload(
+    url,
+    { uploadType, fieldName = this.name, headers, signal, onProgress },
+  ) {
+    if (uploadType !== UploadType.MULTIPART)
+      throw new Error('This double sends only multipart bodies');
+    const { bytes } = requireFile(this.uri);
+    return postMultipartFile(url, bytes, {
+      fieldName,
+      headers,
+      signal,
+      onProgress: bytesSent =>
+        onProgress?.({ bytesSent, totalBytes: bytes.length }),
+    });
+  }
+}
