@@ -80,7 +80,12 @@ export async function createDatabase(name: string): Promise<string> {
 
 export async function dropDatabase(name: string): Promise<void> {
   assertOwnName(name);
-  await runOnServer(client =>
-    client.query(`drop database if exists "${name}" with (force)`),
-  );
+  await runOnServer(async client => {
+    // `with (force)` fails for a non-superuser whenever autovacuum is connected.
+    await client.query(
+      'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+      [name],
+    );
+    await client.query(`drop database if exists "${name}"`);
+  });
 }

@@ -1,0 +1,57 @@
+import path from 'node:path';
+import { parseSettings } from '@noticebook/server';
+import { expect, test } from 'vitest';
+
+const DATABASE_URL = 'postgresql://localhost/noticebook';
+
+test('only DATABASE_URL is required, and the defaults are safe', () => {
+  expect(parseSettings({ DATABASE_URL })).toEqual({
+    databaseUrl: DATABASE_URL,
+    host: '127.0.0.1',
+    port: 3000,
+    publicUrl: 'http://127.0.0.1:3000',
+    mediaDirectory: path.resolve('media'),
+    trustProxy: false,
+    logLevel: 'info',
+  });
+});
+
+test('an empty variable is unset', () => {
+  expect(parseSettings({ DATABASE_URL, PORT: '', TRUST_PROXY: '' })).toEqual(
+    parseSettings({ DATABASE_URL }),
+  );
+});
+
+test('PUBLIC_URL loses its trailing slash', () => {
+  expect(
+    parseSettings({ DATABASE_URL, PUBLIC_URL: 'https://school.example/' })
+      .publicUrl,
+  ).toBe('https://school.example');
+});
+
+test('TRUST_PROXY is a list of addresses and ranges', () => {
+  expect(
+    parseSettings({ DATABASE_URL, TRUST_PROXY: '::1, 10.0.0.0/8' }).trustProxy,
+  ).toEqual(['::1', '10.0.0.0/8']);
+});
+
+test('a missing DATABASE_URL is named', () => {
+  expect(() => parseSettings({})).toThrow(
+    /^DATABASE_URL is not set: expected .+$/,
+  );
+});
+
+test.each([
+  ['DATABASE_URL', 'mysql://user:secret@localhost/noticebook'],
+  ['HOST', 'http://localhost'],
+  ['PORT', 'eighty'],
+  ['PORT', '65536'],
+  ['PUBLIC_URL', 'school.example'],
+  ['PUBLIC_URL', 'https://school.example/noticebook'],
+  ['TRUST_PROXY', 'true'],
+  ['LOG_LEVEL', 'verbose'],
+])('%s=%s is refused in one line that names the variable', (name, value) => {
+  expect(() => parseSettings({ DATABASE_URL, [name]: value })).toThrow(
+    new RegExp(`^${name} is invalid: expected .+$`),
+  );
+});
