@@ -31,3 +31,9 @@ jest.mock('expo-file-system', () => require('./doubles/fileSystem'));
 jest.mock('expo-image-manipulator', () =>
   require('./doubles/imageManipulator'),
 );
+jest.mock('expo-audio', () => require('./doubles/audio'));
+jest.mock('expo-camera', () => require('./doubles/camera'));
+jest.mock('expo-haptics', () => require('./doubles/haptics'));
+jest.mock('expo-keep-awake', () => require('./doubles/keepAwake'));
+jest.mock('expo-linking', () => require('./doubles/linking'));
+beforeEach(() => require('./doubles/captureDevices').resetCaptureDevices());

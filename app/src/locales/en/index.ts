@@ -8,3 +8,7 @@ export { students } from './students';
 export { profile } from './profile';
 export { evidence } from './evidence';
 export { filing } from './filing';
+export { changes } from './changes';
+export { settings } from './settings';
+export { review } from './review';
+export { capture } from './capture';

@@ -1,1 +1,5 @@
-export const captureRoutes = {};
+import { CaptureScreen } from '@/screens/Capture/CaptureScreen';
+
+export const captureRoutes = {
+  Capture: { screen: CaptureScreen, linking: 'capture' },
+};

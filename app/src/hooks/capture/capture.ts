@@ -1,0 +1,68 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { startAudioRecorder } from '@/services/capture/audioRecorder';
+import { CaptureController } from '@/services/capture/captureController';
+import {
+  hasUnsavedCapture,
+  type CaptureState,
+} from '@/services/capture/captureState';
+import { useAppActivation } from '../appState';
+import { useServices } from '../session';
+import { useUnloadWarning } from '../unloadWarning';
+import { useWorkspace } from '../workspace';
+
+export {
+  canTakePhoto,
+  hasUnsavedCapture,
+  isRecordingState,
+} from '@/services/capture/captureState';
+
+export interface Capture {
+  state: CaptureState;
+  controller: CaptureController;
+  startAudioRecording(): void;
+}
+
+/** A recording is stopped and saved when the app leaves the foreground or the caller unmounts. */
+export function useCapture(): Capture {
+  const { media } = useWorkspace();
+  const { crashReporter } = useServices();
+  const [controller] = useState(
+    () =>
+      new CaptureController(media, error => crashReporter?.reportError(error)),
+  );
+  const state = useSyncExternalStore(
+    controller.subscribe,
+    () => controller.state,
+  );
+  useUnloadWarning(hasUnsavedCapture(state));
+
+  useEffect(() => {
+    // `inactive` counts too: the iOS app switcher can kill the app in that state, which ruins an open .m4a.
+    const subscription = AppState.addEventListener('change', appState => {
+      if (appState !== 'active') void controller.finishCapture('interrupted');
+    });
+    return () => {
+      subscription.remove();
+      void controller.finishCapture('interrupted');
+    };
+  }, [controller]);
+
+  return {
+    state,
+    controller,
+    startAudioRecording: () =>
+      controller.startRecording('audio', startAudioRecorder),
+  };
+}
+
+/** Keeps the display on while the caller is mounted. */
+export function useWakeLock(): void {
+  // A browser drops the lock when its tab is hidden. A new tag acquires it again.
+  const [activationCount, setActivationCount] = useState(0);
+  useAppActivation(() => setActivationCount(count => count + 1));
+  useKeepAwake(`capture-${activationCount}`, {
+    suppressDeactivateWarnings: true,
+  });
+}

@@ -1,0 +1,91 @@
+import type { capture as english } from '../en/capture';
+
+export const capture: typeof english = {
+  mode: 'Qué capturar',
+  takePhoto: 'Hacer foto',
+  startRecording: 'Empezar a grabar',
+  stopRecording: 'Detener la grabación',
+  pause: 'Pausar la grabación',
+  resume: 'Reanudar la grabación',
+  flipCamera: 'Cambiar de cámara',
+  torchOn: 'Encender la linterna',
+  torchOff: 'Apagar la linterna',
+  level: 'Nivel del micrófono',
+  limit: 'Hasta {{minutes, number}} minutos',
+  recording: 'Grabando',
+  paused: 'En pausa',
+  saving: 'Guardando…',
+  secondsLeft_one: 'Queda {{count, number}} segundo',
+  secondsLeft_other: 'Quedan {{count, number}} segundos',
+  silentVideo: 'El vídeo se graba sin sonido.',
+  noSound: 'Sin sonido',
+  preview: 'Vista previa',
+  retake: 'Repetir',
+  retakeTitle: '¿Eliminar esta grabación?',
+  retakeMessage: 'Dura {{duration}}. No podrás recuperarla.',
+  retakeConfirm: 'Eliminar y repetir',
+  retakeCancel: 'Conservarla',
+  saveToInbox: 'Guardar en Bandeja',
+  savedToInbox: 'Guardado en la Bandeja',
+  openSettings: 'Abrir ajustes',
+  tryAgain: 'Volver a intentarlo',
+  stopReasons: {
+    limit:
+      'La grabación se detuvo en el límite de {{duration}}. Está guardada entera.',
+    storageFull:
+      'No queda espacio y la grabación se detuvo. Lo grabado ({{duration}}) está guardado.',
+    interrupted:
+      'La grabación se interrumpió. Lo grabado ({{duration}}) está guardado.',
+  },
+  failures: {
+    storageFull: 'No queda espacio. Libera un poco y vuelve a intentarlo.',
+    photoFailed: 'No se pudo hacer la foto. Vuelve a intentarlo.',
+    recordingFailed:
+      'No se grabó nada. Si una llamada u otra aplicación usa la cámara o el micrófono, ciérrala y vuelve a intentarlo.',
+  },
+  unsaved: {
+    title: 'Aún sin guardar',
+    leaveTitle: '¿Salir antes de que se guarde?',
+    leaveMessage: 'Esta captura aún no está en tu Bandeja y podría perderse.',
+    leave: 'Salir igualmente',
+    stay: 'Quedarme',
+  },
+  note: {
+    label: 'Nota',
+    placeholder: '¿Qué has observado?',
+    required: 'Escribe primero lo que has observado',
+    restored: 'Sin terminar · {{time}}',
+    draftFailed:
+      'No queda espacio. No cierres esta pantalla hasta guardar la nota.',
+  },
+  camera: {
+    deniedTitle: 'Sin acceso a la cámara',
+    deniedMessage:
+      'Noticebook necesita la cámara para hacer fotos y vídeos. Permítela en los ajustes. Aún puedes escribir una nota con Texto.',
+    missingTitle: 'No hay ninguna cámara',
+    missingMessage:
+      'Conecta una cámara y vuelve a intentarlo, o usa Audio o Texto.',
+    unavailableTitle: 'La cámara está ocupada',
+    unavailableMessage:
+      'Puede que otra aplicación la esté usando. Ciérrala o termina la videollamada y vuelve a intentarlo.',
+    browserStep: 'Activa Cámara o elige Permitir.',
+  },
+  microphone: {
+    deniedTitle: 'Sin acceso al micrófono',
+    deniedMessage:
+      'Noticebook necesita el micrófono para grabar sonido. Permítelo en los ajustes. Aún puedes escribir una nota con Texto.',
+    missingTitle: 'No hay ningún micrófono',
+    missingMessage:
+      'Conecta un micrófono y vuelve a intentarlo, o usa Foto o Texto.',
+    unavailableTitle: 'El micrófono está ocupado',
+    unavailableMessage:
+      'Puede que otra aplicación lo esté usando. Ciérrala o termina la llamada y vuelve a intentarlo.',
+    browserStep: 'Activa Micrófono o elige Permitir.',
+  },
+  browserSteps: {
+    title: 'Permítelo en tu navegador',
+    open: 'Pulsa el icono situado a la izquierda de la dirección de esta página.',
+    return:
+      'Vuelve a esta página. Si nada cambia, da permiso también a tu navegador en los ajustes de privacidad del dispositivo.',
+  },
+};

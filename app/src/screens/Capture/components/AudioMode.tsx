@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
+import { IconButton } from '@/components/ui';
+import { isRecordingState, type Capture } from '@/hooks/capture/capture';
+import { useDeviceAccess } from '@/hooks/capture/deviceAccess';
+import { playHaptic } from '../haptics';
+import { DeviceProblem } from './DeviceProblem';
+import { LevelMeter } from './LevelMeter';
+import { ModeLayout } from './ModeLayout';
+import { RecordingTimer } from './RecordingTimer';
+import { RecordingShutter } from './Shutter';
+
+const Content = styled.View`
+  flex: 1;
+  align-items: center;
+  justify-content: center;
+  gap: ${({ theme }) => theme.space.lg}px;
+  padding: ${({ theme }) => theme.space.xl}px;
+`;
+
+const TimerSlot = styled.View`
+  align-items: center;
+  min-height: 88px;
+`;
+
+export function AudioMode({ capture }: { capture: Capture }): ReactElement {
+  const { t } = useTranslation();
+  const { access, requestAccess } = useDeviceAccess('microphone');
+  const { state, controller, startAudioRecording } = capture;
+  const isPaused = state.status === 'paused';
+
+  function togglePause(): void {
+    playHaptic('selection');
+    controller.setPaused(!isPaused);
+  }
+
+  return (
+    <ModeLayout
+      state={state}
+      problem={
+        state.status === 'idle' &&
+        access &&
+        access !== 'granted' && (
+          <DeviceProblem
+            device="microphone"
+            problem={access}
+            onRetry={requestAccess}
+          />
+        )
+      }
+      shutter={
+        <RecordingShutter
+          capture={capture}
+          onStart={access === 'granted' ? startAudioRecording : undefined}
+        />
+      }
+      trailingControl={
+        isRecordingState(state) && (
+          <IconButton
+            size="large"
+            variant={isPaused ? 'filled' : 'tinted'}
+            icon={isPaused ? 'mic' : 'pause'}
+            label={t(isPaused ? 'capture.resume' : 'capture.pause')}
+            onPress={togglePause}
+          />
+        )
+      }>
+      <Content>
+        <LevelMeter
+          isActive={state.status === 'recording'}
+          readDecibels={controller.readDecibels}
+        />
+        <TimerSlot>
+          <RecordingTimer kind="audio" state={state} />
+        </TimerSlot>
+      </Content>
+    </ModeLayout>
+  );
+}

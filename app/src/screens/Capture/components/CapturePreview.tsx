@@ -1,0 +1,117 @@
+import type { Evidence } from '@noticebook/domain';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column, Row } from '@/components/layouts';
+import { useFormatters } from '@/components/texts';
+import { Button, Notice, useAnnouncement, useConfirm } from '@/components/ui';
+import { useRecord, useWorkspace } from '@/hooks/workspace';
+import type { StopReason } from '@/services/capture/types';
+import { EvidenceViewer } from '../../shared/EvidenceViewer';
+import { useRunAction } from '../../shared/useRunAction';
+import { WorkspaceScreen } from '../../shared/WorkspaceScreen';
+import { playHaptic } from '../haptics';
+import { useIsCompactLandscape } from '../useIsCompactLandscape';
+import { ActionGroup, CapturePage } from './CapturePage';
+
+/** Retake asks before it deletes a recording of at least this duration. */
+const LONG_RECORDING_SEC = 10;
+
+interface CapturePreviewProps {
+  /** Already in the Inbox. */
+  evidence: Evidence;
+  stopReason: StopReason;
+  subtitle: string | undefined;
+  onRetake(): void;
+  onContinue(evidenceId: string): void;
+  onClose(): void;
+}
+
+function StopNotice({ message }: { message: string }): ReactElement {
+  useEffect(() => playHaptic('warning'), []);
+  useAnnouncement(message);
+  return (
+    <Column role="alert">
+      <Notice tone="warning" message={message} />
+    </Column>
+  );
+}
+
+export function CapturePreview({
+  evidence: savedEvidence,
+  stopReason,
+  subtitle,
+  onRetake,
+  onContinue,
+  onClose,
+}: CapturePreviewProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+  const { media } = useWorkspace();
+  const confirm = useConfirm();
+  const runAction = useRunAction();
+  const isLandscape = useIsCompactLandscape();
+  const evidence = useRecord('evidence', savedEvidence.id) ?? savedEvidence;
+  const durationSec = evidence.durationSec ?? 0;
+  const duration = formatDuration(durationSec);
+
+  async function retakeCapture(): Promise<void> {
+    const isConfirmed =
+      durationSec < LONG_RECORDING_SEC ||
+      (await confirm({
+        title: t('capture.retakeTitle'),
+        message: t('capture.retakeMessage', { duration }),
+        confirmLabel: t('capture.retakeConfirm'),
+        cancelLabel: t('capture.retakeCancel'),
+        destructive: true,
+      }));
+    if (!isConfirmed) return;
+    // The camera reopens without waiting for the deletion.
+    onRetake();
+    await runAction(() => media.discardCapture(evidence.id));
+  }
+
+  const SecondaryActions = isLandscape ? Column : Row;
+  const secondaryProps = {
+    grow: !isLandscape,
+    size: 'medium',
+    variant: 'secondary',
+  } as const;
+  return (
+    <WorkspaceScreen
+      title={t('capture.preview')}
+      subtitle={subtitle}
+      scroll={false}>
+      <CapturePage>
+        <Column grow gap="sm">
+          {stopReason !== 'requested' && (
+            <StopNotice
+              message={t(`capture.stopReasons.${stopReason}`, { duration })}
+            />
+          )}
+          <EvidenceViewer evidence={evidence} fill />
+        </Column>
+        <ActionGroup $isLandscape={isLandscape}>
+          {/* Continue takes the shutter's position, so a stray second tap cannot hit Retake. */}
+          <Button
+            label={t('common.continue')}
+            onPress={() => onContinue(evidence.id)}
+          />
+          <SecondaryActions gap="sm">
+            <Button
+              {...secondaryProps}
+              icon="inbox"
+              label={t('capture.saveToInbox')}
+              onPress={onClose}
+            />
+            <Button
+              {...secondaryProps}
+              icon="replay"
+              label={t('capture.retake')}
+              onPress={retakeCapture}
+            />
+          </SecondaryActions>
+        </ActionGroup>
+      </CapturePage>
+    </WorkspaceScreen>
+  );
+}

@@ -1,0 +1,61 @@
+import { EVIDENCE_KINDS, type EvidenceKind } from '@noticebook/domain';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { styled } from 'styled-components/native';
+import { Chip } from '@/components/ui';
+import { useWindowLayout } from '@/themes';
+import { evidenceKindStyles } from '../../shared/evidenceKindStyles';
+import { useIsCompactLandscape } from '../useIsCompactLandscape';
+import { CapturePage } from './CapturePage';
+
+interface ModeSwitcherProps {
+  mode: EvidenceKind;
+  onChange(mode: EvidenceKind): void;
+  children: ReactNode;
+}
+
+const Chips = styled.View<{ $isLandscape: boolean }>`
+  flex-direction: ${({ $isLandscape }) => ($isLandscape ? 'column' : 'row')};
+  flex-wrap: ${({ $isLandscape }) => ($isLandscape ? 'nowrap' : 'wrap')};
+  justify-content: center;
+  gap: ${({ theme }) => theme.space.sm}px;
+  padding: ${({ theme }) => theme.space.xs}px;
+`;
+
+/** Shows the current mode's content, with the chips that change it at the edge nearest the thumb. */
+export function ModeSwitcher({
+  mode,
+  onChange,
+  children,
+}: ModeSwitcherProps): ReactElement {
+  const { t } = useTranslation();
+  const isLandscape = useIsCompactLandscape();
+  const hasIcons = useWindowLayout().columnCount > 1;
+  return (
+    <CapturePage>
+      {children}
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        style={{ flexGrow: 0, flexShrink: 0 }}
+        contentContainerStyle={{ flexGrow: 1, justifyContent: 'center' }}>
+        <Chips
+          role="radiogroup"
+          aria-label={t('capture.mode')}
+          $isLandscape={isLandscape}>
+          {EVIDENCE_KINDS.map(kind => (
+            <Chip
+              key={kind}
+              role="radio"
+              label={t(`evidence.kinds.${kind}`)}
+              icon={hasIcons ? evidenceKindStyles[kind].icon : undefined}
+              selected={kind === mode}
+              onPress={() => onChange(kind)}
+            />
+          ))}
+        </Chips>
+      </ScrollView>
+    </CapturePage>
+  );
+}

@@ -1,0 +1,129 @@
+import { useId, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { styled, useTheme } from 'styled-components/native';
+import { Column, Row } from '@/components/layouts';
+import { Caption, useFormatters } from '@/components/texts';
+import { Button, FieldError, useToast } from '@/components/ui';
+import { FramedTextInput, InputFrame } from '@/components/ui/InputFrame';
+import { useNoteForm, useStoredNoteDraft } from '@/hooks/capture/note';
+import type { NoteDraft } from '@/services/capture/noteDraft';
+import { useConfirmDiscard } from '../../shared/useConfirmDiscard';
+import { useIsCompactLandscape } from '../useIsCompactLandscape';
+import { useSaveBeforeLeaving } from '../useSaveBeforeLeaving';
+import { ActionGroup, OrientedStack } from './CapturePage';
+
+interface TextModeProps {
+  onContinue(evidenceId: string): void;
+  onClose(): void;
+}
+
+/** In landscape the buttons are at the top, above the keyboard. */
+const Actions = styled(ActionGroup)`
+  flex-direction: ${({ $isLandscape }) => ($isLandscape ? 'column' : 'row')};
+  align-self: ${({ $isLandscape }) => ($isLandscape ? 'flex-start' : 'center')};
+  gap: ${({ theme }) => theme.space.sm}px;
+`;
+
+function NoteEditor({
+  initialDraft,
+  onContinue,
+  onClose,
+}: TextModeProps & { initialDraft: NoteDraft | null }): ReactElement {
+  const { t } = useTranslation();
+  const { typography } = useTheme();
+  const { formatRelativeDateTime } = useFormatters();
+  const showToast = useToast();
+  const confirmDiscard = useConfirmDiscard();
+  const isLandscape = useIsCompactLandscape();
+  const errorId = useId();
+  const [isFocused, setIsFocused] = useState(false);
+  const { text, capturedAt, error, hasDraftWriteFailed, changeText, saveNote } =
+    useNoteForm(initialDraft);
+  const isRestored =
+    initialDraft !== null && initialDraft.capturedAt === capturedAt;
+  const message =
+    error ?? (hasDraftWriteFailed ? t('capture.note.draftFailed') : undefined);
+
+  useSaveBeforeLeaving(capturedAt !== undefined, async () => {
+    if (await saveNote()) {
+      showToast({ message: t('capture.savedToInbox') });
+      return true;
+    }
+    const isDiscarded = await confirmDiscard();
+    if (isDiscarded) changeText('');
+    return isDiscarded;
+  });
+
+  async function submitNote(
+    onSaved: (evidenceId: string) => void,
+  ): Promise<void> {
+    const evidenceId = await saveNote();
+    if (evidenceId) onSaved(evidenceId);
+  }
+
+  const buttonProps = {
+    grow: !isLandscape,
+    size: isLandscape ? 'medium' : 'large',
+  } as const;
+  return (
+    <OrientedStack $isLandscape={isLandscape}>
+      <Column grow gap="xs">
+        <Row justify="space-between">
+          <Caption aria-hidden strong tone="heading" style={{ flexShrink: 0 }}>
+            {t('capture.note.label')}
+          </Caption>
+          {isRestored && (
+            <Caption align="right">
+              {t('capture.note.restored', {
+                time: formatRelativeDateTime(initialDraft.capturedAt),
+              })}
+            </Caption>
+          )}
+        </Row>
+        <InputFrame
+          $focused={isFocused}
+          $invalid={Boolean(error)}
+          style={{ flex: 1 }}>
+          <FramedTextInput
+            autoFocus
+            multiline
+            aria-label={t('capture.note.label')}
+            aria-invalid={Boolean(error)}
+            aria-describedby={message ? errorId : undefined}
+            accessibilityHint={message}
+            placeholder={t('capture.note.placeholder')}
+            style={{
+              lineHeight: typography.body.lineHeight,
+              textAlignVertical: 'top',
+            }}
+            value={text}
+            onChangeText={changeText}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
+          />
+        </InputFrame>
+        <FieldError id={errorId} message={message} />
+      </Column>
+      <Actions $isLandscape={isLandscape}>
+        <Button
+          {...buttonProps}
+          variant="secondary"
+          label={t('capture.saveToInbox')}
+          onPress={() => submitNote(onClose)}
+        />
+        <Button
+          {...buttonProps}
+          label={t('common.continue')}
+          onPress={() => submitNote(onContinue)}
+        />
+      </Actions>
+    </OrientedStack>
+  );
+}
+
+/** The editor is its own preview: leaving the screen saves the note to the Inbox. */
+export function TextMode(props: TextModeProps): ReactElement {
+  const draft = useStoredNoteDraft();
+  if (draft === undefined) return <Column grow />;
+  return <NoteEditor {...props} initialDraft={draft} />;
+}

@@ -1,0 +1,40 @@
+import { Camera, type PermissionResponse } from 'expo-camera';
+import { openSettings } from 'expo-linking';
+import { AppState } from 'react-native';
+import type { DeviceAccess, DevicePermissions } from './types';
+
+// expo-audio records under the same system permission as expo-camera's microphone.
+const permissionMethods = {
+  camera: {
+    get: Camera.getCameraPermissionsAsync,
+    request: Camera.requestCameraPermissionsAsync,
+  },
+  microphone: {
+    get: Camera.getMicrophonePermissionsAsync,
+    request: Camera.requestMicrophonePermissionsAsync,
+  },
+};
+
+function toAccess({ granted, canAskAgain }: PermissionResponse): DeviceAccess {
+  if (granted) return 'granted';
+  return canAskAgain ? 'denied' : 'blocked';
+}
+
+export const devicePermissions: DevicePermissions = {
+  async requestAccess(device) {
+    const { get, request } = permissionMethods[device];
+    const permission = await get();
+    return toAccess(permission.granted ? permission : await request());
+  },
+
+  // On Android a request itself leaves and re-enters the foreground, so requesting here would loop.
+  watchAccess(device, onChange) {
+    const subscription = AppState.addEventListener('change', async state => {
+      if (state === 'active')
+        onChange(toAccess(await permissionMethods[device].get()));
+    });
+    return () => subscription.remove();
+  },
+
+  openSettings,
+};

@@ -1,0 +1,14 @@
+import { randomUUID } from 'node:crypto';
+import { Directory, fileSystemState, Paths } from './fileSystem';
+
+export function createOutputUri(parent, directoryName, extension) {
+  const directory = new Directory(parent, directoryName);
+  directory.create({ idempotent: true });
+  return `${directory.uri}${randomUUID()}${extension}`;
+}
+
+export function writeOutputFile(uri, bytes) {
+  if (bytes.length > Paths.availableDiskSpace)
+    throw new Error('No space left on device');
+  fileSystemState.files.set(uri, { bytes, modifiedAt: Date.now() });
+}
