@@ -1,10 +1,12 @@
-import type {
-  Activity,
-  Evidence,
-  Filing,
-  Goal,
-  IndexedField,
-  Student,
+import {
+  compareStudents,
+  type Activity,
+  type Evidence,
+  type Filing,
+  type Goal,
+  type IndexedField,
+  type QualityMatrix,
+  type Student,
 } from '@noticebook/domain';
 import {
   compareNewestFirst,
@@ -19,29 +21,39 @@ export interface FilingDetails {
   student: Student;
   activity: Activity | undefined;
   goals: Goal[];
+  /** The matrix of the filing's rating. Undefined while it is unrated. */
+  matrix: QualityMatrix | undefined;
 }
 
-/** Newest capture first. */
+function joinFiling(
+  records: WorkspaceRecords,
+  filing: Filing,
+): FilingDetails | undefined {
+  const { evidenceId, studentId, activityId, goalIds, matrixId } = filing;
+  const evidence = records.get('evidence', evidenceId);
+  const student = records.get('students', studentId);
+  if (!evidence || !student) return undefined;
+  return {
+    filing,
+    evidence,
+    student,
+    activity: activityId ? records.get('activities', activityId) : undefined,
+    goals: goalIds.flatMap(id => records.get('goals', id) ?? []),
+    matrix: matrixId ? records.get('matrices', matrixId) : undefined,
+  };
+}
+
+/** Newest capture first, then by student. */
 export function joinFilings(
   records: WorkspaceRecords,
   filings: Filing[],
 ): FilingDetails[] {
   return filings
-    .flatMap(filing => {
-      const evidence = records.get('evidence', filing.evidenceId);
-      const student = records.get('students', filing.studentId);
-      if (!evidence || !student) return [];
-      const activity = filing.activityId
-        ? records.get('activities', filing.activityId)
-        : undefined;
-      const goals = filing.goalIds.flatMap(
-        id => records.get('goals', id) ?? [],
-      );
-      return [{ filing, evidence, student, activity, goals }];
-    })
+    .flatMap(filing => joinFiling(records, filing) ?? [])
     .sort(
       (first, second) =>
         compareNewestFirst(first.evidence, second.evidence) ||
+        compareStudents(first.student, second.student) ||
         (first.filing.id < second.filing.id ? -1 : 1),
     );
 }
@@ -54,4 +66,11 @@ export function useFilings(
   return useRecords(['filings', field, id], records =>
     joinFilings(records, records.find('filings', field, id)),
   );
+}
+
+export function useFiling(id: string): FilingDetails | undefined {
+  return useRecords(['filing', id], records => {
+    const filing = records.get('filings', id);
+    return filing && joinFiling(records, filing);
+  });
 }

@@ -4,6 +4,8 @@ import type { IconName } from '@/components/ui';
 export const destinations = [
   { route: 'Dashboard', icon: 'dashboard' },
   { route: 'Inbox', icon: 'inbox' },
+  { route: 'Review', icon: 'photo-library' },
+  { route: 'Settings', icon: 'settings' },
 ] as const satisfies {
   route: keyof ReactNavigation.RootParamList;
   icon: IconName;

@@ -10,8 +10,65 @@ export const evidence: typeof english = {
   },
   uploading: 'Subiendo',
   uploadingPercent: 'Subiendo {{percent}}',
+  uploadWaiting:
+    'Guardado en este dispositivo. Se subirá cuando haya conexión.',
+  uploadProgress: 'Progreso de la subida',
   uploadFailed: 'Error al subir',
+  uploadFailures: {
+    retriesExhausted:
+      'La conexión se ha cortado varias veces. El archivo está a salvo en este dispositivo.',
+    serverFull:
+      'El servidor del centro está lleno. El archivo está a salvo en este dispositivo.',
+    tooLarge:
+      'El archivo es demasiado grande para el servidor. Se queda en este dispositivo.',
+    unsupportedType:
+      'El servidor no admite este tipo de archivo. Se queda en este dispositivo.',
+    unreadableFile: 'No se ha podido leer el archivo de este dispositivo.',
+    refused:
+      'El servidor no ha aceptado el archivo. Se queda en este dispositivo.',
+  },
+  mediaProblems: {
+    offline: {
+      title: 'No está en este dispositivo',
+      message: 'Se abrirá cuando vuelvas a tener conexión.',
+    },
+    notUploaded: {
+      title: 'Sigue en otro dispositivo',
+      message: 'Abre Noticebook en el dispositivo que lo capturó para subirlo.',
+    },
+    unavailable: {
+      title: 'No se ha podido abrir',
+      message: 'Vuelve a intentarlo o ábrelo en otro dispositivo.',
+    },
+  },
+  openPhoto: 'Abrir la foto a pantalla completa',
+  zoomIn: 'Acercar',
+  zoomOut: 'Alejar',
+  play: 'Reproducir',
+  pause: 'Pausar',
+  position: 'Posición de reproducción',
+  positionValue: '{{position}} de {{duration}}',
+  skipBack: 'Retroceder 10 segundos',
+  skipForward: 'Avanzar 10 segundos',
+  note: 'Observación',
+  capturedAt: 'Fecha de captura',
+  editDetails: 'Editar observación o fecha',
+  detailsTitle: 'Editar detalles',
+  detailsShared:
+    'Las {{count, number}} asignaciones de esta evidencia comparten la observación y la fecha.',
+  detailsSaved: 'Cambios guardados',
+  delete: 'Eliminar evidencia',
+  deleteItem: 'Eliminar {{kind}}, {{time}}',
+  deleteTitle: '¿Eliminar esta evidencia?',
+  deleteUnfiledMessage: 'No está asignada. Esto no se puede deshacer.',
+  deleteMessage_one:
+    'También se elimina {{count, number}} asignación. Esto no se puede deshacer.',
+  deleteMessage_other:
+    'También se eliminan sus {{count, number}} asignaciones. Esto no se puede deshacer.',
+  deleted: 'Evidencia eliminada',
   inbox: 'Bandeja',
+  inboxCount_one: '{{count, number}} captura por asignar',
+  inboxCount_other: '{{count, number}} capturas por asignar',
   inboxEmptyTitle: 'Nada por asignar',
   inboxEmptyMessage: 'Aquí esperan las capturas que guardas para más tarde.',
 };

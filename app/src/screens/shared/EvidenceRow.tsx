@@ -2,7 +2,7 @@ import type { Evidence, Filing } from '@noticebook/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/layouts';
-import { useFormatters } from '@/components/texts';
+import { Caption, useFormatters } from '@/components/texts';
 import { ListRow } from '@/components/ui';
 import { EvidenceBadge } from './EvidenceBadge';
 import { EvidenceThumbnail } from './EvidenceThumbnail';
@@ -11,7 +11,12 @@ interface EvidenceRowProps {
   evidence: Evidence;
   /** Supplies the caption and the sync state. */
   filing?: Filing;
+  /** Replaces the caption or note as the title, which then moves below it. */
+  title?: string;
+  /** Shown above the badges. */
+  context?: ReactNode;
   onPress?: () => void;
+  trailing?: ReactNode;
   actions?: ReactNode;
   /** Further badges. */
   children?: ReactNode;
@@ -20,6 +25,8 @@ interface EvidenceRowProps {
 export function EvidenceRow({
   evidence,
   filing,
+  title,
+  context,
   children,
   ...rowProps
 }: EvidenceRowProps): ReactElement {
@@ -28,7 +35,7 @@ export function EvidenceRow({
   const kindName = t(`evidence.kinds.${evidence.kind}`);
   const description = filing?.caption ?? evidence.text;
   const details = [
-    description !== null && kindName,
+    (title ?? description) !== null && kindName,
     evidence.durationSec !== null && formatDuration(evidence.durationSec),
     formatRelativeDateTime(evidence.capturedAt),
   ];
@@ -36,9 +43,15 @@ export function EvidenceRow({
     <ListRow
       {...rowProps}
       leading={<EvidenceThumbnail evidence={evidence} />}
-      title={description ?? kindName}
+      title={title ?? description ?? kindName}
       titleLines={2}
       subtitle={details.filter(Boolean).join(' · ')}>
+      {title && description ? (
+        <Caption tone="body" numberOfLines={2}>
+          {description}
+        </Caption>
+      ) : null}
+      {context}
       <Row wrap gap="xs">
         {children}
         <EvidenceBadge evidence={evidence} recordId={filing?.id} />

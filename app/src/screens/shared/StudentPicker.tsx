@@ -4,10 +4,11 @@ import {
   type Student,
 } from '@noticebook/domain';
 import countBy from 'lodash/countBy';
+import unionBy from 'lodash/unionBy';
 import xor from 'lodash/xor';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Section } from '@/components/layouts';
+import { Column } from '@/components/layouts';
 import { Caption } from '@/components/texts';
 import {
   Chip,
@@ -23,6 +24,7 @@ import {
   useStudentsWithClasses,
   type StudentWithClasses,
 } from '@/hooks/students';
+import { useRecord } from '@/hooks/workspace';
 import { useClassLabel } from './useClassLabel';
 
 const MAX_MATCH_COUNT = 24;
@@ -32,6 +34,10 @@ interface StudentPickerProps {
   onChange(studentIds: string[]): void;
   /** The class whose students are offered first. */
   initialClassId?: string;
+  /** A tap replaces the selection. */
+  single?: boolean;
+  /** Once someone is selected, lists only the selection until the teacher asks for more. */
+  collapsible?: boolean;
   error?: string;
 }
 
@@ -45,14 +51,24 @@ export function StudentPicker({
   selectedIds,
   onChange,
   initialClassId,
+  single = false,
+  collapsible = false,
   error,
 }: StudentPickerProps): ReactElement {
   const { t } = useTranslation();
   const formatClassLabel = useClassLabel();
-  const classes = useActiveClasses();
-  const [chosenClassId, setChosenClassId] = useState(initialClassId);
+  const activeClasses = useActiveClasses();
+  // The initial class may be archived.
+  const initialClass = useRecord('classes', initialClassId);
+  const classes = unionBy(
+    activeClasses,
+    initialClass ? [initialClass] : [],
+    'id',
+  );
+  const [chosenClassId, setChosenClassId] = useState<string>();
   const [query, setQuery] = useState('');
-  const classId = chosenClassId ?? classes[0]?.id;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const classId = chosenClassId ?? initialClass?.id ?? classes[0]?.id;
   const roster = useRoster(classId);
   const matches = useStudentSearch(query);
   const selectedStudents = useStudentsWithClasses(selectedIds);
@@ -68,9 +84,52 @@ export function StudentPicker({
     };
   }
 
+  function toggleStudent(id: string): void {
+    // From the first tap on, a new `initialClassId` no longer switches the roster.
+    setChosenClassId(classId);
+    onChange(single ? [id] : xor(selectedIds, [id]));
+    if (single) setIsExpanded(false);
+  }
+
+  function buildOption(student: Student): StudentOption {
+    return { student, label: formatStudentName(student) };
+  }
+
+  function renderChips(options: StudentOption[]): ReactElement[] {
+    const countByLabel = countBy(options, option => option.label);
+    return options.map(({ student: { id, externalId }, label }) => (
+      <Chip
+        key={id}
+        role={single ? 'radio' : 'checkbox'}
+        label={
+          countByLabel[label] !== 1 && externalId
+            ? `${label} · ${externalId}`
+            : label
+        }
+        selected={selectedIds.includes(id)}
+        onPress={() => toggleStudent(id)}
+      />
+    ));
+  }
+
+  if (collapsible && !isExpanded && !error && selectedStudents.length > 0) {
+    return (
+      <ChipRow label={t('students.title')}>
+        {renderChips(
+          selectedStudents.map(({ student }) => buildOption(student)),
+        )}
+        <Chip
+          icon={single ? 'swap-horiz' : 'add'}
+          label={single ? t('filing.changeStudent') : t('filing.addStudents')}
+          onPress={() => setIsExpanded(true)}
+        />
+      </ChipRow>
+    );
+  }
+
   const listedOptions = isSearching
     ? matches.slice(0, MAX_MATCH_COUNT).map(buildOptionWithClasses)
-    : roster.map(student => ({ student, label: formatStudentName(student) }));
+    : roster.map(buildOption);
   // A selected student always stays visible, so that nothing is filed to someone unseen.
   const unlistedOptions = selectedStudents
     .filter(
@@ -78,45 +137,28 @@ export function StudentPicker({
         !listedOptions.some(option => option.student.id === student.id),
     )
     .map(buildOptionWithClasses);
-  const options = [...unlistedOptions, ...listedOptions];
-  const countByLabel = countBy(options, option => option.label);
 
   return (
-    <Section
-      title={
-        selectedIds.length > 0
-          ? t('students.pickerTitleWithCount', { count: selectedIds.length })
-          : t('students.title')
-      }>
+    <Column gap="sm">
       <SearchField
         label={t('students.searchAllClasses')}
-        placeholder={t('students.searchAllClasses')}
         value={query}
         onChangeText={setQuery}
       />
       {!isSearching && classId && classes.length > 1 ? (
         <TabBar
           label={t('students.classTabs')}
-          tabs={classes.map(({ id, name }) => ({ value: id, label: name }))}
+          tabs={classes.map(schoolClass => ({
+            value: schoolClass.id,
+            label: formatClassLabel([schoolClass]),
+          }))}
           value={classId}
           onChange={setChosenClassId}
         />
       ) : null}
-      {error ? <FieldError message={error} /> : null}
+      <FieldError message={error} />
       <ChipRow label={t('students.title')}>
-        {options.map(({ student, label }) => (
-          <Chip
-            key={student.id}
-            role="checkbox"
-            label={
-              countByLabel[label] !== 1 && student.externalId
-                ? `${label} · ${student.externalId}`
-                : label
-            }
-            selected={selectedIds.includes(student.id)}
-            onPress={() => onChange(xor(selectedIds, [student.id]))}
-          />
-        ))}
+        {renderChips([...unlistedOptions, ...listedOptions])}
       </ChipRow>
       {listedOptions.length === 0 && (
         <Caption>
@@ -126,6 +168,6 @@ export function StudentPicker({
       {isSearching && matches.length > MAX_MATCH_COUNT && (
         <Caption>{t('students.moreMatches')}</Caption>
       )}
-    </Section>
+    </Column>
   );
 }

@@ -1,0 +1,80 @@
+import {
+  compareStudents,
+  compareText,
+  type Activity,
+  type Goal,
+  type QualityMatrix,
+  type SchoolClass,
+  type Student,
+} from '@noticebook/domain';
+import orderBy from 'lodash/orderBy';
+import uniq from 'lodash/uniq';
+import type { WorkspaceRecords } from '@/services/store/workspaceRecords';
+import { compareClasses } from './classes';
+import { useRecords } from './workspace';
+
+function listGoals(records: WorkspaceRecords, studentId: string): Goal[] {
+  return records
+    .find('goals', 'studentId', studentId)
+    .sort((first, second) => compareText(first.title, second.title));
+}
+
+/** Active classes first, then by name. */
+export function useClassOptions(): SchoolClass[] {
+  return useRecords(['classOptions'], records =>
+    [false, true].flatMap(archived =>
+      records.find('classes', 'archived', archived).sort(compareClasses),
+    ),
+  );
+}
+
+/** In the order of `classIds`, and newest first within a class. */
+export function useActivityOptions(
+  classIds: string[],
+): { activity: Activity; schoolClass: SchoolClass }[] {
+  return useRecords(['activityOptions', classIds], records =>
+    uniq(classIds)
+      .flatMap(id => records.get('classes', id) ?? [])
+      .flatMap(schoolClass =>
+        orderBy(
+          records.find('activities', 'classId', schoolClass.id),
+          ['createdAt', 'id'],
+          'desc',
+        ).map(activity => ({ activity, schoolClass })),
+      ),
+  );
+}
+
+/** One student's goals by title, closed ones included. */
+export function useStudentGoalOptions(studentId: string): Goal[] {
+  return useRecords(['studentGoalOptions', studentId], records =>
+    listGoals(records, studentId),
+  );
+}
+
+/** The goals of `studentId` if it is set, and otherwise of everyone in `classIds`. By student, then by title. */
+export function useGoalOptions(
+  classIds: string[],
+  studentId: string | undefined,
+): { goal: Goal; student: Student }[] {
+  return useRecords(['goalOptions', classIds, studentId], records => {
+    const students = studentId
+      ? [studentId].flatMap(id => records.get('students', id) ?? [])
+      : uniq(classIds.flatMap(id => records.find('students', 'classIds', id)));
+    return students
+      .sort(compareStudents)
+      .flatMap(student =>
+        listGoals(records, student.id).map(goal => ({ goal, student })),
+      );
+  });
+}
+
+/** The matrices that are not archived, by name. */
+export function useMatrixOptions(): QualityMatrix[] {
+  return useRecords(['matrixOptions'], records =>
+    records
+      .list('matrices')
+      .filter(matrix => !matrix.archived)
+      .sort((first, second) => compareText(first.name, second.name)),
+  );
+}

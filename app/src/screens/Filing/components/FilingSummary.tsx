@@ -1,0 +1,70 @@
+import { formatStudentName } from '@noticebook/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
+import { Separator } from '@/components/layouts';
+import { Body } from '@/components/texts';
+import { Avatar, Card, ListRow, StatusDisc } from '@/components/ui';
+import type { FilingDetails } from '@/hooks/filings';
+import { useStackNavigation } from '@/hooks/navigation';
+import { useRecord } from '@/hooks/workspace';
+import { TrialBadge } from '../../shared/FilingLabels';
+import { filingPurposeIcons } from '../../shared/filingPurposeIcons';
+import { SyncBadge } from '../../shared/SyncBadge';
+import { useClassLabel } from '../../shared/useClassLabel';
+
+const CaptionText = styled(Body)`
+  padding: ${({ theme }) => theme.space.sm}px ${({ theme }) => theme.space.xs}px;
+`;
+
+/** Whom the evidence is filed to, as what, and with which caption. */
+export function FilingSummary({
+  details,
+}: {
+  details: FilingDetails;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const formatClassLabel = useClassLabel();
+  const { filing, student, activity, goals } = details;
+  const schoolClass = useRecord('classes', filing.classId);
+  const name = formatStudentName(student);
+  const purposeName = t(`filing.purposes.${filing.purpose}`);
+  const linkedTitle =
+    activity?.title ?? goals.map(goal => goal.title).join('\n');
+  return (
+    <Card gap="xs" padding="md">
+      <ListRow
+        variant="plain"
+        leading={<Avatar name={name} seed={student.id} />}
+        title={name}
+        subtitle={schoolClass && formatClassLabel([schoolClass])}
+        actions={<SyncBadge recordId={filing.id} />}
+        onPress={() =>
+          navigation.navigate('StudentProfile', { studentId: student.id })
+        }
+      />
+      <Separator />
+      <ListRow
+        variant="plain"
+        leading={
+          <StatusDisc
+            icon={filingPurposeIcons[filing.purpose]}
+            tone="primary"
+          />
+        }
+        title={linkedTitle || purposeName}
+        subtitle={linkedTitle && purposeName}
+        trailing={
+          filing.trialMet !== null && <TrialBadge isMet={filing.trialMet} />
+        }
+      />
+      {filing.caption !== null && (
+        <>
+          <Separator />
+          <CaptionText selectable>{filing.caption}</CaptionText>
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,46 @@
+import { formatStudentName, type Filing } from '@noticebook/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row, Section } from '@/components/layouts';
+import { Avatar, ListRow } from '@/components/ui';
+import { useFilings } from '@/hooks/filings';
+import {
+  FilingPurposeLabel,
+  FilingResultBadges,
+} from '../../shared/FilingLabels';
+
+interface OtherFilingsProps {
+  filing: Filing;
+  onOpen(filingId: string): void;
+}
+
+/** The other filings of the same evidence. */
+export function OtherFilings({
+  filing,
+  onOpen,
+}: OtherFilingsProps): ReactElement | null {
+  const { t } = useTranslation();
+  const otherFilings = useFilings('evidenceId', filing.evidenceId).filter(
+    details => details.filing.id !== filing.id,
+  );
+  if (otherFilings.length === 0) return null;
+  return (
+    <Section title={t('filing.alsoFiledTo')}>
+      {otherFilings.map(details => {
+        const name = formatStudentName(details.student);
+        return (
+          <ListRow
+            key={details.filing.id}
+            leading={<Avatar name={name} seed={details.student.id} />}
+            title={name}
+            onPress={() => onOpen(details.filing.id)}>
+            <Row wrap gap="sm">
+              <FilingPurposeLabel {...details} />
+              <FilingResultBadges {...details} />
+            </Row>
+          </ListRow>
+        );
+      })}
+    </Section>
+  );
+}

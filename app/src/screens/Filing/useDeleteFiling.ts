@@ -1,0 +1,41 @@
+import { formatStudentName } from '@noticebook/domain';
+import { useTranslation } from 'react-i18next';
+import { useConfirm, useToast } from '@/components/ui';
+import type { FilingDetails } from '@/hooks/filings';
+import { useCommand, useWorkspace } from '@/hooks/workspace';
+import { useRunAction } from '../shared/useRunAction';
+
+/** Returns a function that deletes a filing after a confirmation that says what happens to its evidence. */
+export function useDeleteFiling(): (
+  details: FilingDetails,
+  onDeleted: () => void,
+) => Promise<void> {
+  const { t } = useTranslation();
+  const { store } = useWorkspace();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const runAction = useRunAction();
+  const deleteFiling = useCommand('deleteFiling');
+
+  return ({ filing, student }, onDeleted) =>
+    runAction(async () => {
+      const name = formatStudentName(student);
+      const otherFilingCount =
+        store.records.count('filings', 'evidenceId', filing.evidenceId) - 1;
+      const isLast = otherFilingCount === 0;
+      const isConfirmed = await confirm({
+        title: t('filing.deleteTitle'),
+        message: isLast
+          ? t('filing.deleteLastMessage', { name })
+          : t('filing.deleteMessage', { name, count: otherFilingCount }),
+        confirmLabel: t('common.delete'),
+        destructive: true,
+      });
+      if (!isConfirmed) return;
+      await deleteFiling({ id: filing.id });
+      showToast({
+        message: isLast ? t('filing.deletedLast') : t('filing.deleted'),
+      });
+      onDeleted();
+    });
+}

@@ -1,0 +1,85 @@
+import { buildEdit } from '@noticebook/domain';
+import type { StaticScreenProps } from '@react-navigation/native';
+import isEmpty from 'lodash/isEmpty';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Notice, useToast } from '@/components/ui';
+import { useFiling, type FilingDetails } from '@/hooks/filings';
+import { useStackNavigation } from '@/hooks/navigation';
+import { useCommand, useWorkspace } from '@/hooks/workspace';
+import { FilingFormLayout } from '../shared/filingForm/FilingFormLayout';
+import {
+  buildFilingDrafts,
+  buildFormValues,
+  filingFormSchema,
+  type FilingFormValues,
+} from '../shared/filingForm/filingFormValues';
+import { MissingRecordScreen } from '../shared/MissingRecordScreen';
+import { SaveFooter } from '../shared/SaveFooter';
+import { useEditorForm } from '../shared/useEditorForm';
+
+function FilingEditorForm({
+  details,
+}: {
+  details: FilingDetails;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const showToast = useToast();
+  const { store } = useWorkspace();
+  const updateFiling = useCommand('updateFiling');
+  // The edit is made against the values that the teacher saw, so that a change from another device is a conflict.
+  const [{ filing, matrix }] = useState(details);
+
+  async function saveFiling(values: FilingFormValues): Promise<void> {
+    const [draft] = buildFilingDrafts(values);
+    if (!draft) return;
+    const edit = buildEdit(filing, draft);
+    // Without `ratings`, a new matrix clears the rating, even if its cell ids happen to be the same.
+    if (edit.matrixId) edit.ratings = draft.ratings;
+    if (!isEmpty(edit.was)) await updateFiling({ id: filing.id, ...edit });
+  }
+
+  const { form, submit, formError } = useEditorForm({
+    schema: filingFormSchema,
+    defaultValues: buildFormValues(store.records, [filing]),
+    save: saveFiling,
+    onSaved() {
+      showToast({ message: t('filing.saved') });
+      navigation.goBack();
+    },
+  });
+  const matrixId = useWatch({ control: form.control, name: 'matrixId' });
+
+  return (
+    <FilingFormLayout
+      title={t('filing.moveTitle')}
+      form={form}
+      evidence={details.evidence}
+      classId={filing.classId ?? undefined}
+      singleStudent
+      footer={
+        <>
+          {matrix && matrix.id !== matrixId && (
+            <Notice
+              tone="warning"
+              message={t('filing.ratingReplaced', { name: matrix.name })}
+            />
+          )}
+          <SaveFooter onSave={submit} error={formError} />
+        </>
+      }
+    />
+  );
+}
+
+/** Moves a filing to another student or purpose. */
+export function FilingEditorScreen({
+  route,
+}: StaticScreenProps<{ filingId: string }>): ReactElement {
+  const { t } = useTranslation();
+  const details = useFiling(route.params.filingId);
+  if (!details) return <MissingRecordScreen title={t('filing.moveTitle')} />;
+  return <FilingEditorForm key={details.filing.id} details={details} />;
+}

@@ -1,0 +1,98 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { List } from '@/components/layouts';
+import { EmptyState } from '@/components/ui';
+import {
+  useReviewItems,
+  type FilingFilter,
+  type ReviewFilter,
+} from '@/hooks/review';
+import { useCompleteness } from '@/hooks/workspace';
+import { useWindowLayout } from '@/themes';
+import { CaptureButton } from '../shared/CaptureButton';
+import { RecordsLoading } from '../shared/RecordsLoading';
+import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+import { FilterChips } from './components/FilterChips';
+import { ReviewCard } from './components/ReviewCard';
+import { resolveDateFilter } from './dateFilter';
+import type { ReviewSelection } from './reviewSelection';
+
+function ReviewGrid({
+  filter,
+  empty,
+}: {
+  filter: ReviewFilter;
+  empty: ReactElement;
+}): ReactElement {
+  const { items, loadMore } = useReviewItems(filter);
+  const { fontScale } = useWindowDimensions();
+  // Media cards are narrower than other cards, unless the text is enlarged.
+  const columnCount = Math.max(
+    1,
+    Math.round((useWindowLayout().columnCount + 1) / Math.max(1, fontScale)),
+  );
+  return (
+    <List
+      layout="grid"
+      columnCount={columnCount}
+      gap={columnCount > 2 ? 'xl' : 'md'}
+      data={items}
+      keyExtractor={({ details }) => details.evidence.id}
+      getItemType={({ details }) =>
+        details.evidence.kind === 'text' ? 'note' : 'media'
+      }
+      renderItem={({ item }) => <ReviewCard {...item} />}
+      onEndReached={loadMore}
+      empty={empty}
+    />
+  );
+}
+
+/** The route's parameters are the initial filters. */
+export function ReviewScreen({
+  route,
+}: StaticScreenProps<FilingFilter | undefined>): ReactElement {
+  const { t } = useTranslation();
+  const isLoaded = useCompleteness() === 'all';
+  const [selection, setSelection] = useState<ReviewSelection>(
+    route.params ?? {},
+  );
+  const { date = {}, ...otherFilters } = selection;
+  const filter = { ...otherFilters, ...resolveDateFilter(date, new Date()) };
+
+  const emptyState = Object.values(selection).some(Boolean) ? (
+    <EmptyState
+      icon="search-off"
+      title={t('review.noMatchTitle')}
+      message={t('review.noMatchMessage')}
+      secondaryAction={{
+        label: t('review.showAll'),
+        onPress: () => setSelection({}),
+      }}
+    />
+  ) : (
+    <EmptyState
+      icon="photo-library"
+      title={t('review.emptyTitle')}
+      message={t('review.emptyMessage')}
+    />
+  );
+
+  return (
+    <WorkspaceScreen
+      isDestination
+      title={t('review.title')}
+      scroll={false}
+      toolbar={<FilterChips selection={selection} onChange={setSelection} />}
+      floatingAction={<CaptureButton />}>
+      {/* The key resets the scroll position and the paging. */}
+      <ReviewGrid
+        key={JSON.stringify(filter)}
+        filter={filter}
+        empty={isLoaded ? emptyState : <RecordsLoading />}
+      />
+    </WorkspaceScreen>
+  );
+}

@@ -1,0 +1,112 @@
+import { formatStudentName } from '@noticebook/domain';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { styled } from 'styled-components/native';
+import { Row } from '@/components/layouts';
+import { Body, Caption, Typography, useFormatters } from '@/components/texts';
+import { Card, Icon } from '@/components/ui';
+import { useStackNavigation } from '@/hooks/navigation';
+import type { ReviewItem } from '@/hooks/review';
+import { EvidenceBadge } from '../../shared/EvidenceBadge';
+import { evidenceKindStyles } from '../../shared/evidenceKindStyles';
+import { EvidenceThumbnail } from '../../shared/EvidenceThumbnail';
+import {
+  FilingPurposeLabel,
+  FilingResultBadges,
+} from '../../shared/FilingLabels';
+
+const NOTE_LINE_COUNT = 4;
+
+const NotePreview = styled.View`
+  justify-content: center;
+  overflow: hidden;
+  aspect-ratio: 1.333;
+  padding: ${({ theme }) => theme.space.sm}px ${({ theme }) => theme.space.md}px;
+  border-radius: ${({ theme }) => theme.radii.media}px;
+  background-color: ${({ theme }) => theme.tones[evidenceKindStyles.text.tone].tint};
+`;
+
+const DurationPill = styled.View`
+  position: absolute;
+  bottom: 6px;
+  left: 6px;
+  flex-direction: row;
+  align-items: center;
+  padding: 1px 8px 1px 4px;
+  border-radius: ${({ theme }) => theme.radii.pill}px;
+  background-color: ${({ theme }) => theme.colors.media};
+`;
+
+const Details = styled.View`
+  gap: 2px;
+  padding: 0px ${({ theme }) => theme.space.xs}px
+    ${({ theme }) => theme.space.xs}px;
+`;
+
+export const ReviewCard = memo(function ReviewCard({
+  details,
+  filingCount,
+  studentCount,
+}: ReviewItem): ReactElement {
+  const { t } = useTranslation();
+  const { formatDuration, formatRelativeDate } = useFormatters();
+  const navigation = useStackNavigation();
+  const { filing, evidence, student } = details;
+  const name = formatStudentName(student);
+  const isNote = evidence.kind === 'text';
+  const description = filing.caption ?? (isNote ? null : evidence.text);
+  return (
+    <Card
+      padding="sm"
+      gap="sm"
+      onPress={() => navigation.navigate('Filing', { filingId: filing.id })}>
+      {isNote ? (
+        <NotePreview>
+          <Caption tone="body" numberOfLines={NOTE_LINE_COUNT}>
+            {evidence.text}
+          </Caption>
+        </NotePreview>
+      ) : (
+        <View>
+          <EvidenceThumbnail evidence={evidence} size="large" />
+          {evidence.durationSec !== null && (
+            <DurationPill>
+              <Icon name="play-arrow" tone="onMedia" size={16} />
+              <Typography variant="small" tone="onMedia">
+                {formatDuration(evidence.durationSec)}
+              </Typography>
+            </DurationPill>
+          )}
+        </View>
+      )}
+      <Details>
+        <Row gap="xs">
+          <Body strong numberOfLines={1}>
+            {name}
+          </Body>
+          {studentCount > 1 && (
+            <Caption strong tone="primary" style={{ flexShrink: 0 }}>
+              {t('review.moreStudents', { count: studentCount - 1 })}
+            </Caption>
+          )}
+        </Row>
+        {description !== null && (
+          <Caption tone="body" numberOfLines={2}>
+            {description}
+          </Caption>
+        )}
+        <FilingPurposeLabel {...details} />
+        <Caption
+          numberOfLines={
+            1
+          }>{`${t(`evidence.kinds.${evidence.kind}`)} · ${formatRelativeDate(evidence.capturedAt)}`}</Caption>
+        <Row wrap gap="xs">
+          {/* With several filings, one result would read as everyone's. */}
+          {filingCount === 1 && <FilingResultBadges {...details} />}
+          <EvidenceBadge evidence={evidence} recordId={filing.id} />
+        </Row>
+      </Details>
+    </Card>
+  );
+});

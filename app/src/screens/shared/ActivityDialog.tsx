@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '@/components/texts';
+import { useActivityOptions } from '@/hooks/filingOptions';
+import { OptionDialog, type OptionDialogProps } from './OptionDialog';
+import { useClassLabel } from './useClassLabel';
+
+interface ActivityDialogProps extends Omit<
+  OptionDialogProps<string>,
+  'options' | 'emptyMessage'
+> {
+  /** The classes whose activities are listed, in this order. */
+  classIds: string[];
+  assignmentsOnly?: boolean;
+}
+
+export function ActivityDialog({
+  classIds,
+  assignmentsOnly = false,
+  ...dialogProps
+}: ActivityDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const formatClassLabel = useClassLabel();
+  const options = useActivityOptions(classIds)
+    .filter(
+      ({ activity }) => !assignmentsOnly || activity.type === 'assignment',
+    )
+    .map(({ activity: { id, title, dueAt }, schoolClass }) => ({
+      value: id,
+      label: title,
+      description: [
+        formatClassLabel([schoolClass]),
+        dueAt && t('filing.due', { date: formatDate(dueAt) }),
+      ]
+        .filter(Boolean)
+        .join(' · '),
+    }));
+  return (
+    <OptionDialog
+      {...dialogProps}
+      options={options}
+      emptyMessage={
+        assignmentsOnly ? t('filing.noAssignments') : t('filing.noActivities')
+      }
+    />
+  );
+}

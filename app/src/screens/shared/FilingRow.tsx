@@ -1,0 +1,37 @@
+import { formatStudentName } from '@noticebook/domain';
+import type { ReactElement } from 'react';
+import type { FilingDetails } from '@/hooks/filings';
+import { useStackNavigation } from '@/hooks/navigation';
+import { EvidenceRow } from './EvidenceRow';
+import { FilingPurposeLabel, FilingResultBadges } from './FilingLabels';
+
+interface FilingRowProps {
+  details: FilingDetails;
+  showStudent?: boolean;
+  /** Pass false in a list of one activity's filings. */
+  showActivity?: boolean;
+  /** Pass false in a list of one goal's trials. */
+  showGoals?: boolean;
+}
+
+/** Evidence with what it is filed as. Opens the filing. */
+export function FilingRow({
+  details,
+  showStudent = false,
+  showActivity = true,
+  showGoals = true,
+}: FilingRowProps): ReactElement {
+  const navigation = useStackNavigation();
+  const { filing, evidence, student } = details;
+  const showPurpose = filing.purpose === 'goalTrial' ? showGoals : showActivity;
+  return (
+    <EvidenceRow
+      evidence={evidence}
+      filing={filing}
+      title={showStudent ? formatStudentName(student) : undefined}
+      context={showPurpose && <FilingPurposeLabel {...details} />}
+      onPress={() => navigation.navigate('Filing', { filingId: filing.id })}>
+      <FilingResultBadges {...details} />
+    </EvidenceRow>
+  );
+}

@@ -1,0 +1,53 @@
+import type { Activity } from '@noticebook/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useActiveClasses } from '@/hooks/classes';
+import { useWorkspace } from '@/hooks/workspace';
+import { ActivityDialog } from '../ActivityDialog';
+import { PickerField } from './PickerField';
+
+interface ActivityPickerProps {
+  value: Activity | undefined;
+  onChange(activity: Activity | undefined): void;
+  isSubmission: boolean;
+  /** Their activities are listed before those of the other active classes. */
+  preferredClassIds: string[];
+  isInvalid: boolean;
+}
+
+export function ActivityPicker({
+  value,
+  onChange,
+  isSubmission,
+  preferredClassIds,
+  isInvalid,
+}: ActivityPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const { store } = useWorkspace();
+  const activeClassIds = useActiveClasses().map(({ id }) => id);
+  const label = isSubmission ? t('filing.assignment') : t('filing.activity');
+  return (
+    <PickerField
+      label={label}
+      hideLabel
+      valueLabel={value?.title}
+      placeholder={
+        isSubmission ? t('filing.chooseAssignment') : t('filing.chooseActivity')
+      }
+      error={isInvalid ? t('filing.assignmentRequired') : undefined}
+      renderDialog={onClose => (
+        <ActivityDialog
+          title={label}
+          classIds={[...preferredClassIds, ...activeClassIds]}
+          assignmentsOnly={isSubmission}
+          noneLabel={isSubmission ? undefined : t('filing.noActivity')}
+          value={value?.id}
+          onChange={id =>
+            onChange(id ? store.records.get('activities', id) : undefined)
+          }
+          onClose={onClose}
+        />
+      )}
+    />
+  );
+}

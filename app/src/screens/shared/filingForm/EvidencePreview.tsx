@@ -1,0 +1,34 @@
+import type { Evidence } from '@noticebook/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Caption } from '@/components/texts';
+import { useWindowLayout } from '@/themes';
+import { EvidenceRow } from '../EvidenceRow';
+import { EvidenceViewer } from '../EvidenceViewer';
+
+/** The viewer on a wide window. On a phone, one row that expands into it. */
+export function EvidencePreview({
+  evidence,
+}: {
+  evidence: Evidence;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { isWide } = useWindowLayout();
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <>
+      {!isWide && (
+        <EvidenceRow
+          evidence={evidence}
+          onPress={() => setIsExpanded(!isExpanded)}
+          trailing={
+            <Caption strong tone="primary">
+              {isExpanded ? t('filing.hideEvidence') : t('filing.showEvidence')}
+            </Caption>
+          }
+        />
+      )}
+      {(isWide || isExpanded) && <EvidenceViewer evidence={evidence} />}
+    </>
+  );
+}

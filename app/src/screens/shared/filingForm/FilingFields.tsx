@@ -1,0 +1,162 @@
+import {
+  hasRatings,
+  type Activity,
+  type FilingPurpose,
+} from '@noticebook/domain';
+import { useState, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
+import { FormTextField } from '@/components/forms';
+import { Column, Section } from '@/components/layouts';
+import { useStudentsWithClasses } from '@/hooks/students';
+import { useRecord } from '@/hooks/workspace';
+import { StudentPicker } from '../StudentPicker';
+import { ActivityPicker } from './ActivityPicker';
+import type { FilingForm } from './filingFormValues';
+import { PurposePicker } from './PurposePicker';
+import { RatingPicker } from './RatingPicker';
+import { ScrollTarget } from './ScrollTarget';
+import { TrialCard } from './TrialCard';
+
+export interface FilingFieldsProps {
+  form: FilingForm;
+  /** The class whose students and activities are offered first. */
+  classId: string | undefined;
+  /** Allows exactly one student. */
+  singleStudent?: boolean;
+  scrollIntoView(view: View): void;
+}
+
+export function FilingFields({
+  form: { control },
+  classId,
+  singleStudent = false,
+  scrollIntoView,
+}: FilingFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const purpose = useController({ control, name: 'purpose' }).field;
+  const activityId = useController({ control, name: 'activityId' });
+  const studentIds = useController({ control, name: 'studentIds' });
+  const trials = useController({ control, name: 'trialsByStudentId' });
+  const matrixId = useController({ control, name: 'matrixId' }).field;
+  const ratingsByMatrixId = useController({
+    control,
+    name: 'ratingsByMatrixId',
+  }).field;
+
+  const isTrial = purpose.value === 'goalTrial';
+  const isSubmission = purpose.value === 'submission';
+  const activity = useRecord('activities', activityId.field.value);
+  const students = useStudentsWithClasses(studentIds.field.value);
+  const [hasPreselectedStudent] = useState(students.length > 0);
+  const ratings =
+    (matrixId.value && ratingsByMatrixId.value[matrixId.value]) || {};
+  const studentClassIds = students.flatMap(({ classes }) =>
+    classes.filter(({ archived }) => !archived).map(({ id }) => id),
+  );
+  const preferredClassIds = [
+    activity?.classId,
+    classId,
+    ...studentClassIds,
+  ].filter(id => id !== undefined);
+
+  function changeActivity(nextActivity: Activity | undefined): void {
+    activityId.field.onChange(nextActivity?.id ?? null);
+    matrixId.onChange(
+      nextActivity?.matrixId ?? (hasRatings(ratings) ? matrixId.value : null),
+    );
+  }
+
+  function changePurpose(nextPurpose: FilingPurpose): void {
+    purpose.onChange(nextPurpose);
+    if (nextPurpose === 'submission' && activity?.type === 'activity')
+      changeActivity(undefined);
+  }
+
+  function getStudentsTitle(): string {
+    if (singleStudent) return t('filing.student');
+    return students.length > 0
+      ? t('students.pickerTitleWithCount', { count: students.length })
+      : t('students.title');
+  }
+
+  const studentsError = studentIds.fieldState.error;
+  return (
+    <>
+      <Column gap="sm">
+        <PurposePicker value={purpose.value} onChange={changePurpose} />
+        {!isTrial && (
+          <ScrollTarget
+            field={activityId.field}
+            scrollIntoView={scrollIntoView}>
+            <ActivityPicker
+              value={activity}
+              onChange={changeActivity}
+              isSubmission={isSubmission}
+              preferredClassIds={preferredClassIds}
+              isInvalid={isSubmission && activityId.fieldState.invalid}
+            />
+          </ScrollTarget>
+        )}
+      </Column>
+      <ScrollTarget field={studentIds.field} scrollIntoView={scrollIntoView}>
+        <Section title={getStudentsTitle()}>
+          <StudentPicker
+            selectedIds={students.map(({ student }) => student.id)}
+            onChange={studentIds.field.onChange}
+            initialClassId={preferredClassIds[0]}
+            single={singleStudent}
+            collapsible={isTrial || hasPreselectedStudent}
+            error={
+              studentsError?.type === 'too_small'
+                ? t('filing.noStudents')
+                : studentsError?.message
+            }
+          />
+        </Section>
+      </ScrollTarget>
+      {isTrial && students.length > 0 && (
+        <ScrollTarget field={trials.field} scrollIntoView={scrollIntoView}>
+          <Column>
+            {students.map(({ student }) => (
+              <TrialCard
+                key={student.id}
+                student={student}
+                trial={trials.field.value[student.id]}
+                onChange={trial =>
+                  trials.field.onChange({
+                    ...trials.field.value,
+                    [student.id]: trial,
+                  })
+                }
+                showErrors={trials.fieldState.invalid}
+              />
+            ))}
+          </Column>
+        </ScrollTarget>
+      )}
+      <FormTextField
+        control={control}
+        name="caption"
+        label={t('filing.caption')}
+        optional
+        multiline
+        minLines={2}
+      />
+      <RatingPicker
+        matrixId={matrixId.value}
+        onChangeMatrix={
+          !isTrial && activity?.matrixId ? undefined : matrixId.onChange
+        }
+        ratings={ratings}
+        onChangeRatings={(id, nextRatings) =>
+          ratingsByMatrixId.onChange({
+            ...ratingsByMatrixId.value,
+            [id]: nextRatings,
+          })
+        }
+      />
+    </>
+  );
+}

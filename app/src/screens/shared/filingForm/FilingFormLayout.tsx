@@ -1,0 +1,71 @@
+import type { Evidence } from '@noticebook/domain';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { EvidenceColumns } from '../EvidenceColumns';
+import { WorkspaceScreen } from '../WorkspaceScreen';
+import { EvidencePreview } from './EvidencePreview';
+import { FilingFields, type FilingFieldsProps } from './FilingFields';
+
+interface FilingFormLayoutProps extends Omit<
+  FilingFieldsProps,
+  'scrollIntoView'
+> {
+  title: string;
+  evidence: Evidence;
+  /** Shown below the evidence. */
+  hint?: ReactNode;
+  headerActions?: ReactNode;
+  footer: ReactNode;
+}
+
+/** The screen for filing evidence and for moving a filing. */
+export function FilingFormLayout({
+  title,
+  evidence,
+  hint,
+  headerActions,
+  footer,
+  ...fieldsProps
+}: FilingFormLayoutProps): ReactElement {
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
+  const { form } = fieldsProps;
+
+  // A refusal, such as a class mismatch, describes the values that were submitted.
+  const isRefused = form.formState.errors.root !== undefined;
+  useEffect(() => {
+    if (!isRefused) return;
+    const subscription = form.watch((_values, { type }) => {
+      if (type === 'change') form.clearErrors('root');
+    });
+    return () => subscription.unsubscribe();
+  }, [form, isRefused]);
+
+  function scrollIntoView(view: View): void {
+    if (!contentRef.current) return;
+    view.measureLayout(contentRef.current, (_x, y) =>
+      scrollRef.current?.scrollTo({ y }),
+    );
+  }
+
+  return (
+    <WorkspaceScreen
+      title={title}
+      headerActions={headerActions}
+      footer={footer}
+      scrollRef={scrollRef}>
+      <View ref={contentRef} collapsable={false}>
+        <EvidenceColumns
+          evidence={
+            <>
+              <EvidencePreview evidence={evidence} />
+              {hint}
+            </>
+          }>
+          <FilingFields {...fieldsProps} scrollIntoView={scrollIntoView} />
+        </EvidenceColumns>
+      </View>
+    </WorkspaceScreen>
+  );
+}

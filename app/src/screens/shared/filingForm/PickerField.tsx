@@ -1,0 +1,60 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { styled } from 'styled-components/native';
+import { Body } from '@/components/texts';
+import { Field, Icon, Touchable } from '@/components/ui';
+import type { FieldProps } from '@/components/ui/Field';
+import { InputFrame } from '@/components/ui/InputFrame';
+
+const Trigger = styled(Touchable)`
+  flex: 1;
+  flex-direction: row;
+  align-items: center;
+  justify-content: space-between;
+  gap: ${({ theme }) => theme.space.sm}px;
+  padding: 12px 10px 12px 14px;
+  border-radius: ${({ theme }) => theme.radii.field}px;
+`;
+
+interface PickerFieldProps extends FieldProps {
+  valueLabel: string | undefined;
+  placeholder: string;
+  renderDialog(onClose: () => void): ReactElement;
+}
+
+/** A field that shows its value and opens a dialog to change it. */
+export function PickerField({
+  valueLabel,
+  placeholder,
+  renderDialog,
+  ...fieldProps
+}: PickerFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const text = valueLabel ?? placeholder;
+
+  function openDialog(): void {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
+  return (
+    <Field {...fieldProps}>
+      <InputFrame $invalid={Boolean(fieldProps.error)}>
+        <Trigger
+          aria-label={t('filing.pickerValue', {
+            label: fieldProps.label,
+            value: text,
+          })}
+          onPress={openDialog}>
+          <Body tone={valueLabel ? 'heading' : 'secondary'} numberOfLines={2}>
+            {text}
+          </Body>
+          <Icon name="expand-more" tone="secondary" />
+        </Trigger>
+        {isOpen && renderDialog(() => setIsOpen(false))}
+      </InputFrame>
+    </Field>
+  );
+}

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { useConfirm, useToast } from '@/components/ui';
+import { useCommand, useWorkspace } from '@/hooks/workspace';
+import { useRunAction } from './useRunAction';
+
+/** Returns a function that deletes evidence after a confirmation that counts its filings. */
+export function useDeleteEvidence(): (
+  evidenceId: string,
+  onDeleted?: () => void,
+) => Promise<void> {
+  const { t } = useTranslation();
+  const { store } = useWorkspace();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const runAction = useRunAction();
+  const deleteEvidence = useCommand('deleteEvidence');
+
+  return (id, onDeleted) =>
+    runAction(async () => {
+      const confirmedIds = store.records
+        .find('filings', 'evidenceId', id)
+        .map(filing => filing.id);
+      const count = confirmedIds.length;
+      const isConfirmed = await confirm({
+        title: t('evidence.deleteTitle'),
+        message:
+          count > 0
+            ? t('evidence.deleteMessage', { count })
+            : t('evidence.deleteUnfiledMessage'),
+        confirmLabel: t('common.delete'),
+        destructive: true,
+      });
+      if (!isConfirmed) return;
+      await deleteEvidence({ id, confirmedIds });
+      showToast({ message: t('evidence.deleted') });
+      onDeleted?.();
+    });
+}

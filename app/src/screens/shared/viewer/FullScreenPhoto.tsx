@@ -1,0 +1,107 @@
+import { Image } from 'expo-image';
+import { StatusBar } from 'expo-status-bar';
+import clamp from 'lodash/clamp';
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  fitContainer,
+  ResumableZoom,
+  type ResumableZoomRefType,
+  type Vector,
+} from 'react-native-zoom-toolkit';
+import { styled, useTheme } from 'styled-components/native';
+import { IconButton } from '@/components/ui';
+import { ModalLayer } from '@/components/ui/ModalLayer';
+import { useWheelZoom } from './wheelZoom';
+
+const MAX_SCALE = 4;
+const BUTTON_ZOOM_FACTOR = 2;
+const CENTER = { x: 0, y: 0 };
+
+const Controls = styled.View`
+  position: absolute;
+  align-self: center;
+  flex-direction: row;
+  gap: ${({ theme }) => theme.space.lg}px;
+`;
+
+interface FullScreenPhotoProps {
+  uri: string;
+  aspectRatio: number;
+  onClose(): void;
+}
+
+export function FullScreenPhoto({
+  uri,
+  aspectRatio,
+  onClose,
+}: FullScreenPhotoProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors, space } = useTheme();
+  const insets = useSafeAreaInsets();
+  const windowSize = useWindowDimensions();
+  const zoomRef = useRef<ResumableZoomRefType>(null);
+
+  function zoomBy(factor: number, focus: Vector<number>): void {
+    if (!zoomRef.current) return;
+    const { scale, translateX, translateY } = zoomRef.current.getState();
+    const nextScale = clamp(scale * factor, 1, MAX_SCALE);
+    const ratio = nextScale / scale;
+    zoomRef.current.setTransformState(
+      {
+        scale: nextScale,
+        translateX: focus.x + (translateX - focus.x) * ratio,
+        translateY: focus.y + (translateY - focus.y) * ratio,
+      },
+      false,
+    );
+  }
+  useWheelZoom(zoomBy);
+
+  return (
+    <ModalLayer label={t('evidence.kinds.photo')} onRequestClose={onClose}>
+      <StatusBar style="light" />
+      {/* An Android Modal is a window of its own, outside the app's gesture root. */}
+      <GestureHandlerRootView
+        onAccessibilityEscape={onClose}
+        style={{ flex: 1, overflow: 'hidden', backgroundColor: colors.media }}>
+        <ResumableZoom ref={zoomRef} maxScale={MAX_SCALE} extendGestures>
+          <Image
+            source={{ uri }}
+            alt={t('evidence.kinds.photo')}
+            cachePolicy="memory"
+            allowDownscaling={false}
+            draggable={false}
+            style={fitContainer(aspectRatio, windowSize)}
+          />
+        </ResumableZoom>
+        <Controls style={{ bottom: insets.bottom + space.xxl }}>
+          <IconButton
+            variant="overlay"
+            size="large"
+            icon="zoom-out"
+            label={t('evidence.zoomOut')}
+            onPress={() => zoomBy(1 / BUTTON_ZOOM_FACTOR, CENTER)}
+          />
+          <IconButton
+            variant="overlay"
+            size="large"
+            icon="zoom-in"
+            label={t('evidence.zoomIn')}
+            onPress={() => zoomBy(BUTTON_ZOOM_FACTOR, CENTER)}
+          />
+          <IconButton
+            variant="filled"
+            size="large"
+            icon="close"
+            label={t('common.close')}
+            onPress={onClose}
+          />
+        </Controls>
+      </GestureHandlerRootView>
+    </ModalLayer>
+  );
+}

@@ -1,0 +1,61 @@
+import { Image } from 'expo-image';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { styled } from 'styled-components/native';
+import { Icon, Touchable } from '@/components/ui';
+import { useThumbnailUri } from '@/hooks/media';
+import { FullScreenPhoto } from './FullScreenPhoto';
+import { MediaFrame } from './MediaFrame';
+import type { MediaViewProps } from './mediaViewProps';
+
+const ExpandHint = styled.View`
+  position: absolute;
+  right: ${({ theme }) => theme.space.sm}px;
+  bottom: ${({ theme }) => theme.space.sm}px;
+  padding: ${({ theme }) => theme.space.sm}px;
+  border-radius: ${({ theme }) => theme.radii.pill}px;
+  background-color: ${({ theme }) => theme.colors.mediaOverlay};
+`;
+
+export function PhotoView({
+  evidence,
+  uri,
+  fill,
+  onError,
+}: MediaViewProps): ReactElement {
+  const { t } = useTranslation();
+  const thumbnailUri = useThumbnailUri(evidence);
+  const [aspectRatio, setAspectRatio] = useState(1);
+  const [isFullScreen, setIsFullScreen] = useState(false);
+  return (
+    <MediaFrame $fill={fill}>
+      <Touchable
+        aria-label={t('evidence.openPhoto')}
+        onPress={() => setIsFullScreen(true)}
+        style={{ flex: 1, outlineOffset: -4 }}>
+        <Image
+          source={{ uri }}
+          placeholder={thumbnailUri ? { uri: thumbnailUri } : undefined}
+          contentFit="contain"
+          placeholderContentFit="contain"
+          cachePolicy="memory"
+          alt=""
+          onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+          onError={onError}
+          style={StyleSheet.absoluteFill}
+        />
+        <ExpandHint>
+          <Icon name="open-in-full" tone="onMedia" size={18} />
+        </ExpandHint>
+      </Touchable>
+      {isFullScreen && (
+        <FullScreenPhoto
+          uri={uri}
+          aspectRatio={aspectRatio}
+          onClose={() => setIsFullScreen(false)}
+        />
+      )}
+    </MediaFrame>
+  );
+}
