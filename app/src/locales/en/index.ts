@@ -12,3 +12,4 @@ export { changes } from './changes';
 export { settings } from './settings';
 export { review } from './review';
 export { capture } from './capture';
+export { matrices } from './matrices';

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import type { BindingProps } from '../forms/bindingProps';
+import { Column } from '../layouts';
+import { FieldError } from '../ui';
+import type { RatingProps } from './LevelCell';
+import { MatrixGrid } from './MatrixGrid';
+
+interface GridProps extends Pick<RatingProps, 'matrix'> {
+  /** Called with the new ratings while the form still holds the previous ones. */
+  onBeforeChange?: RatingProps['onChange'];
+}
+
+export function FormMatrixGrid<Values extends FieldValues, Output>({
+  control,
+  name,
+  matrix,
+  onBeforeChange,
+}: BindingProps<GridProps, Values, Output>): ReactElement {
+  const {
+    field: { value, onChange },
+    fieldState: { error },
+  } = useController({ control, name });
+  return (
+    <Column gap="sm">
+      <MatrixGrid
+        matrix={matrix}
+        ratings={value}
+        onChange={ratings => {
+          onBeforeChange?.(ratings);
+          onChange(ratings);
+        }}
+      />
+      <FieldError message={error?.message} />
+    </Column>
+  );
+}

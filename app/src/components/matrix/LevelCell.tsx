@@ -1,0 +1,139 @@
+import type { Criterion, Level, Ratings } from '@noticebook/domain';
+import omit from 'lodash/omit';
+import { useId, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { styled } from 'styled-components/native';
+import { Column, Row } from '../layouts';
+import { Caption, Typography, useFormatters } from '../texts';
+import { Touchable } from '../ui';
+import type { MatrixAxes } from './gridLayout';
+import { LevelMarker } from './LevelMarker';
+
+export interface RatingProps {
+  matrix: MatrixAxes;
+  ratings: Ratings;
+  /** Omit for a read-only grid. */
+  onChange?: (ratings: Ratings) => void;
+}
+
+/** `tile` omits the descriptor, `table` omits the label and points, and `row` shows all three. */
+type CellVariant = 'tile' | 'row' | 'table';
+
+interface LevelCellProps extends RatingProps {
+  criterion: Criterion;
+  level: Level;
+  variant: CellVariant;
+}
+
+const PADDINGS = { tile: '7px 2px', row: '10px 12px', table: '10px 6px' };
+
+const Cell = styled(Touchable)<{ $variant: CellVariant; $selected: boolean }>`
+  flex: 1;
+  flex-direction: ${({ $variant }) => ($variant === 'row' ? 'row' : 'column')};
+  align-items: ${({ $variant }) => ($variant === 'row' ? 'flex-start' : 'center')};
+  gap: ${({ $variant }) => ($variant === 'row' ? 10 : 4)}px;
+  min-height: ${({ theme }) => theme.sizes.touchTarget}px;
+  padding: ${({ $variant }) => PADDINGS[$variant]};
+  border-width: 2px;
+  border-color: ${({ theme, $selected }) => ($selected ? theme.tones.primary.fill : theme.colors.subtle)};
+  border-radius: ${({ theme }) => theme.radii.media}px;
+  background-color: ${({ theme, $selected }) => ($selected ? theme.tones.primary.tint : theme.colors.subtle)};
+`;
+
+/** One level of one criterion. Pressing the selected level clears it. */
+export function LevelCell({
+  matrix,
+  ratings,
+  onChange,
+  criterion,
+  level,
+  variant,
+}: LevelCellProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const descriptorId = useId();
+  const selectedLevelId = ratings[criterion.id];
+  const isSelected = selectedLevelId === level.id;
+  const isTabStop = level.id === (selectedLevelId ?? matrix.levels[0]?.id);
+  const descriptor = criterion.descriptors?.[level.id];
+  const highestPoints = Math.max(...matrix.levels.map(({ points }) => points));
+  const tone = isSelected ? 'primary' : 'heading';
+
+  function toggleLevel(): void {
+    onChange?.(
+      isSelected
+        ? omit(ratings, criterion.id)
+        : { ...ratings, [criterion.id]: level.id },
+    );
+  }
+
+  const marker = (
+    <LevelMarker
+      ratio={highestPoints > 0 ? level.points / highestPoints : 0}
+      isSelected={isSelected}
+    />
+  );
+  const pointsText = (
+    <Caption strong tone={tone}>
+      {formatNumber(level.points)}
+    </Caption>
+  );
+  const descriptorText =
+    descriptor && variant !== 'tile' ? (
+      <Caption
+        id={descriptorId}
+        tone="body"
+        align={variant === 'table' ? 'center' : 'auto'}>
+        {descriptor}
+      </Caption>
+    ) : null;
+
+  return (
+    <Cell
+      $variant={variant}
+      $selected={isSelected}
+      role="radio"
+      aria-label={t('matrices.levelWithPoints', {
+        label: level.label,
+        count: level.points,
+      })}
+      aria-checked={isSelected}
+      aria-describedby={descriptorText ? descriptorId : undefined}
+      accessibilityHint={descriptor}
+      // In a browser, Tab moves between criteria and the arrow keys between levels.
+      tabIndex={Platform.OS === 'web' && !isTabStop ? -1 : undefined}
+      disabled={!onChange}
+      onPress={toggleLevel}>
+      {variant === 'tile' && (
+        <>
+          <Row gap="xs" wrap justify="center">
+            {marker}
+            {pointsText}
+          </Row>
+          <Typography variant="small" tone={tone} align="center">
+            {level.label}
+          </Typography>
+        </>
+      )}
+      {variant === 'row' && (
+        <>
+          {marker}
+          <Column grow gap="none">
+            <Caption strong tone={tone}>
+              {level.label}
+            </Caption>
+            {descriptorText}
+          </Column>
+          {pointsText}
+        </>
+      )}
+      {variant === 'table' && (
+        <>
+          {marker}
+          {descriptorText}
+        </>
+      )}
+    </Cell>
+  );
+}

@@ -1,0 +1,63 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
+import { useWindowLayout } from '@/themes';
+import { Row, Separator } from '../layouts';
+import { Button, Card } from '../ui';
+import { CriterionTiles } from './CriterionTiles';
+import { fitsAsTable, getTileColumnCount, hasDescriptors } from './gridLayout';
+import type { RatingProps } from './LevelCell';
+import { MatrixTable } from './MatrixTable';
+import { RatingTotal } from './RatingTotal';
+
+/** Rates with one tap per criterion and shows the total. It is a table where one fits, and tiles otherwise. */
+export function MatrixGrid(ratingProps: RatingProps): ReactElement {
+  const { matrix } = ratingProps;
+  const { t } = useTranslation();
+  const { sizes, space } = useTheme();
+  const window = useWindowDimensions();
+  const isPhonePortrait = useWindowLayout().columnCount === 1;
+  const [measuredWidth, setMeasuredWidth] = useState<number>();
+  const [showsDescriptors, setShowsDescriptors] = useState(false);
+
+  // A screen that is covered by another one measures 0 in a browser.
+  const width =
+    measuredWidth || window.width - 2 * (sizes.pageMargin + space.md);
+  const unscaledWidth = width / window.fontScale;
+  const isTable = !isPhonePortrait && fitsAsTable(matrix, unscaledWidth);
+  const columnCount = getTileColumnCount(matrix, unscaledWidth);
+  const canExpand = !isTable && columnCount > 1 && hasDescriptors(matrix);
+
+  return (
+    <Card padding="md">
+      <View
+        onLayout={event => setMeasuredWidth(event.nativeEvent.layout.width)}>
+        {isTable ? (
+          <MatrixTable {...ratingProps} />
+        ) : (
+          <CriterionTiles
+            {...ratingProps}
+            columnCount={canExpand && showsDescriptors ? 1 : columnCount}
+          />
+        )}
+      </View>
+      <Separator />
+      <Row justify="space-between" wrap>
+        <RatingTotal {...ratingProps} />
+        {canExpand && (
+          <Button
+            variant="tertiary"
+            size="small"
+            label={
+              showsDescriptors
+                ? t('matrices.hideDescriptors')
+                : t('matrices.showDescriptors')
+            }
+            onPress={() => setShowsDescriptors(!showsDescriptors)}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}

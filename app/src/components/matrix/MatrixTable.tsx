@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column, Row } from '../layouts';
+import { Caption, Typography } from '../texts';
+import { LevelCell, type RatingProps } from './LevelCell';
+
+/** Relative to the width of one level. */
+const criterionColumnStyle = { flex: 1.1, minWidth: 108 };
+
+/** The wide layout: a row per criterion and a column per level. */
+export function MatrixTable(ratingProps: RatingProps): ReactElement {
+  const { t } = useTranslation();
+  const { criteria, levels } = ratingProps.matrix;
+  const levelColumnsStyle = { flex: levels.length };
+  return (
+    <Column gap="xs">
+      {/* Each radio's accessible name repeats its column heading. */}
+      <Row aria-hidden>
+        <Column style={criterionColumnStyle} />
+        <Row gap="xs" align="flex-end" style={levelColumnsStyle}>
+          {levels.map(level => (
+            <Column key={level.id} grow gap="none">
+              <Typography variant="small" tone="heading" align="center">
+                {level.label}
+              </Typography>
+              <Caption align="center">
+                {t('matrices.pointCount', { count: level.points })}
+              </Caption>
+            </Column>
+          ))}
+        </Row>
+      </Row>
+      {criteria.map(criterion => (
+        <Row key={criterion.id} align="stretch">
+          <Column justify="center" style={criterionColumnStyle}>
+            <Caption strong tone="heading">
+              {criterion.label}
+            </Caption>
+          </Column>
+          <Row
+            role="radiogroup"
+            aria-label={criterion.label}
+            gap="xs"
+            align="stretch"
+            style={levelColumnsStyle}>
+            {levels.map(level => (
+              <LevelCell
+                {...ratingProps}
+                key={level.id}
+                criterion={criterion}
+                level={level}
+                variant="table"
+              />
+            ))}
+          </Row>
+        </Row>
+      ))}
+    </Column>
+  );
+}

@@ -1,0 +1,2 @@
+export { FormMatrixGrid } from './FormMatrixGrid';
+export { MatrixGrid } from './MatrixGrid';
