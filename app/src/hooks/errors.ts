@@ -21,6 +21,10 @@ export function useDescribeRefusal(): (
   return ({ code, field, ids = [], limit }) => {
     if (code === 'conflict' && field === 'confirmedIds')
       return t('errors.deleteConflict');
+    if (code === 'notFound')
+      return t(`errors.deletedReferences.${field}`, {
+        defaultValue: t('errors.refusals.notFound'),
+      });
     if (!i18n.exists(`errors.refusals.${code}`))
       return t('errors.refusals.invalid');
     const students = ids.flatMap(

@@ -38,6 +38,17 @@ export function useRecordSyncState(recordId: string): RecordSyncState {
   );
 }
 
+export function useFailedUploadCount(): number {
+  const { media } = useWorkspace();
+  return useSyncExternalStore(
+    media.subscribe,
+    () =>
+      media
+        .getPendingUploads()
+        .filter(({ status }) => status.state === 'failed').length,
+  );
+}
+
 export function useOutboxEntries(): readonly OutboxEntry[] {
   const { store } = useWorkspace();
   return useSyncExternalStore(store.subscribe, () => store.entries);
@@ -96,19 +107,25 @@ export function useRefusedCommand<Name extends CommandName>(
   };
 }
 
+/** Returns a function that tries waiting uploads at once, and resolves after a sync pass. */
+export function useSyncNow(): () => Promise<void> {
+  const { sync, media } = useWorkspace();
+  return () => {
+    media.resume();
+    return sync.requestSync();
+  };
+}
+
 /** Syncs at launch, on a timer, when the network changes and on returning to the app. */
 export function useSyncTriggers(): void {
   const { watchConnectivity } = useServices();
   const { api, sync, media } = useWorkspace();
+  const syncNow = useSyncNow();
 
-  function resumeTransfers(): void {
-    void sync.requestSync();
-    media.resume();
-  }
-  useAppActivation(resumeTransfers);
+  useAppActivation(() => void syncNow());
 
   const handleConnectivityChange = useEffectEvent((isConnected: boolean) => {
-    if (isConnected) resumeTransfers();
+    if (isConnected) void syncNow();
     // Only a failed request marks the workspace as offline.
     else void sync.requestSync();
   });

@@ -1,6 +1,8 @@
 export const changes = {
   attention_one: '{{count, number}} change needs attention',
   attention_other: '{{count, number}} changes need attention',
+  failedUploads_one: '{{count, number}} upload needs attention',
+  failedUploads_other: '{{count, number}} uploads need attention',
   view: 'View',
   title: 'Needs attention',
   failed:
@@ -32,7 +34,10 @@ export const changes = {
   },
   choiceLabel: '{{choice}}: {{value}}',
   choiceRequired: 'Choose one',
-  fileAgain: 'Change students or purpose',
+  conflictSummary:
+    '{{label}}: you entered “{{submitted}}”, but “{{stored}}” was saved in the meantime.',
+  waitingReason: 'This needs an earlier change that could not be sent.',
+  actionLabel: '{{action}}: {{title}}',
   deleteAnyway: 'Delete anyway',
   deleteAnywayTitle: 'Delete it anyway?',
   deleteAnywayMessage_one:
@@ -40,6 +45,7 @@ export const changes = {
   deleteAnywayMessage_other:
     'This also affects {{count, number}} filings or marks that were added after you confirmed. It cannot be undone.',
   queued: 'Saved. It will be sent again.',
+  discard: 'Discard this change',
   discardTitle_one: 'Discard this change?',
   discardTitle_other: 'Discard {{count, number}} changes?',
   discardMessage_one: 'It will never be sent, and cannot be brought back.',

@@ -11,6 +11,15 @@ export const errors = {
   unexpected: 'Something went wrong. Please try again.',
   deleteConflict:
     'Evidence or marks were added since you confirmed, so nothing was deleted.',
+  deletedReferences: {
+    studentId: 'A student in this change has been deleted.',
+    classId: 'The class has been deleted.',
+    activityId: 'The activity has been deleted.',
+    goalIds: 'A goal in this change has been deleted.',
+    evidenceId: 'The evidence has been deleted.',
+    matrixId: 'The quality matrix has been deleted.',
+    moduleId: 'The module has been deleted.',
+  },
   refusals: {
     invalid: 'Something in this change is not valid.',
     required: 'Something that is needed is missing.',

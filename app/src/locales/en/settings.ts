@@ -21,17 +21,7 @@ export const settings = {
   groupWithCount: '{{title}} · {{count, number}}',
   megabytes: '{{size}} MB',
   uploadWaiting: 'Waiting to upload',
-  uploadProgress: 'Upload progress',
   retryUpload: 'Retry upload: {{name}}',
-  uploadFailures: {
-    retriesExhausted:
-      'The upload kept failing. The file is safe on this device.',
-    serverFull: 'Your school’s server is out of space. Tell whoever runs it.',
-    tooLarge: 'The file is too large for your school’s server.',
-    unsupportedType: 'Your school’s server does not accept this type of file.',
-    unreadableFile: 'The file could not be read on this device.',
-    refused: 'Your school’s server did not accept the file.',
-  },
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
   signOutMessage:

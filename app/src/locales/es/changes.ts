@@ -3,6 +3,8 @@ import type { changes as english } from '../en/changes';
 export const changes: typeof english = {
   attention_one: '{{count, number}} cambio requiere atención',
   attention_other: '{{count, number}} cambios requieren atención',
+  failedUploads_one: '{{count, number}} subida requiere atención',
+  failedUploads_other: '{{count, number}} subidas requieren atención',
   view: 'Ver',
   title: 'Requiere atención',
   failed:
@@ -35,14 +37,18 @@ export const changes: typeof english = {
   },
   choiceLabel: '{{choice}}: {{value}}',
   choiceRequired: 'Elige una opción',
-  fileAgain: 'Cambiar estudiantes o finalidad',
+  conflictSummary:
+    '{{label}}: introdujiste «{{submitted}}», pero mientras tanto se guardó «{{stored}}».',
+  waitingReason: 'Depende de un cambio anterior que no se ha podido enviar.',
+  actionLabel: '{{action}}: {{title}}',
   deleteAnyway: 'Eliminar igualmente',
   deleteAnywayTitle: '¿Eliminarlo igualmente?',
   deleteAnywayMessage_one:
-    'También afecta a {{count, number}} evidencia o nota añadida después de tu confirmación. No se puede deshacer.',
+    'También afecta a {{count, number}} asignación o nota añadida después de tu confirmación. No se puede deshacer.',
   deleteAnywayMessage_other:
-    'También afecta a {{count, number}} evidencias o notas añadidas después de tu confirmación. No se puede deshacer.',
+    'También afecta a {{count, number}} asignaciones o notas añadidas después de tu confirmación. No se puede deshacer.',
   queued: 'Guardado. Se volverá a enviar.',
+  discard: 'Descartar este cambio',
   discardTitle_one: '¿Descartar este cambio?',
   discardTitle_other: '¿Descartar {{count, number}} cambios?',
   discardMessage_one: 'No se enviará y no se podrá recuperar.',
@@ -70,7 +76,7 @@ export const changes: typeof english = {
       photo: 'Hiciste una foto',
       video: 'Grabaste un vídeo',
       audio: 'Grabaste un audio',
-      text: 'Escribiste una nota',
+      text: 'Escribiste una observación',
     },
     file: 'Asignaste {{subject}} a {{student}}',
     fileToGroup_one:
@@ -105,7 +111,7 @@ export const changes: typeof english = {
     photo: 'una foto',
     video: 'un vídeo',
     audio: 'un audio',
-    text: 'una nota',
+    text: 'una observación',
   },
   fields: {
     name: 'Nombre',
@@ -122,7 +128,7 @@ export const changes: typeof english = {
     classId: 'Clase',
     classIds: 'Clases',
     studentId: 'Estudiante',
-    text: 'Nota',
+    text: 'Observación',
     capturedAt: 'Fecha de captura',
     purpose: 'Finalidad',
     activityId: 'Actividad',

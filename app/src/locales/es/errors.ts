@@ -13,6 +13,15 @@ export const errors: typeof english = {
   unexpected: 'Algo ha salido mal. Vuelve a intentarlo.',
   deleteConflict:
     'Se añadieron evidencias o notas después de tu confirmación, así que no se ha eliminado nada.',
+  deletedReferences: {
+    studentId: 'Se ha eliminado a un estudiante de este cambio.',
+    classId: 'La clase se ha eliminado.',
+    activityId: 'La actividad se ha eliminado.',
+    goalIds: 'Se ha eliminado un objetivo de este cambio.',
+    evidenceId: 'La evidencia se ha eliminado.',
+    matrixId: 'La rúbrica se ha eliminado.',
+    moduleId: 'El módulo se ha eliminado.',
+  },
   refusals: {
     invalid: 'Hay algo en este cambio que no es válido.',
     required: 'Falta un dato necesario.',

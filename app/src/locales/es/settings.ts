@@ -24,18 +24,7 @@ export const settings: typeof english = {
   groupWithCount: '{{title}} · {{count, number}}',
   megabytes: '{{size}} MB',
   uploadWaiting: 'Esperando para subir',
-  uploadProgress: 'Progreso de la subida',
   retryUpload: 'Reintentar la subida: {{name}}',
-  uploadFailures: {
-    retriesExhausted:
-      'La subida ha fallado varias veces. El archivo está a salvo en este dispositivo.',
-    serverFull:
-      'El servidor del centro se ha quedado sin espacio. Avisa a quien lo administra.',
-    tooLarge: 'El archivo es demasiado grande para el servidor del centro.',
-    unsupportedType: 'El servidor del centro no admite este tipo de archivo.',
-    unreadableFile: 'No se ha podido leer el archivo en este dispositivo.',
-    refused: 'El servidor del centro no ha aceptado el archivo.',
-  },
   signOut: 'Cerrar sesión',
   signOutTitle: '¿Cerrar sesión?',
   signOutMessage:

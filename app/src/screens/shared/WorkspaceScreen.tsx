@@ -4,30 +4,51 @@ import { useTranslation } from 'react-i18next';
 import { Screen, type ScreenProps } from '@/components/layouts';
 import { IconButton } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
+import { useSyncProblems } from '@/hooks/sync';
+import { concernsRecords } from '@/services/store/problems';
 import { useWindowLayout } from '@/themes';
+import { ProblemNotice } from './changes/ProblemNotice';
 import { SyncBanner } from './SyncBanner';
 
 export interface WorkspaceScreenProps extends Omit<ScreenProps, 'banner'> {
   /** A destination of the drawer: on a phone its header has the menu button. */
   isDestination?: boolean;
+  /** The records that the screen is about. The oldest refused change of one of them shows at the top. */
+  recordIds?: string[];
+  /** The screen presents refused changes itself, so no strip points to them. */
+  showsProblems?: boolean;
 }
 
-/** The layout of every signed-in screen: Back, the menu button and the sync banner. */
+/** The layout of every signed-in screen: Back, the menu button, the sync banner and refused changes. */
 export function WorkspaceScreen({
   isDestination = false,
+  recordIds = [],
+  showsProblems = false,
   headerActions,
+  toolbar,
+  children,
   ...screenProps
 }: WorkspaceScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const route = useRoute();
   const { isWide } = useWindowLayout();
+  const problems = useSyncProblems();
   const hasBackButton =
     route.name !== 'Dashboard' && !(isDestination && isWide);
+
+  const ownProblem = problems.find(problem =>
+    concernsRecords(problem, recordIds),
+  );
+  const otherProblems = problems.filter(problem => problem !== ownProblem);
+  const notice = ownProblem && <ProblemNotice problem={ownProblem} />;
+  // A page that does not scroll has no margins, so its notice goes in the toolbar.
+  const toolbarNotice = screenProps.scroll === false ? notice : undefined;
+
   return (
     <Screen
       onBack={hasBackButton ? () => navigation.goBack() : undefined}
-      banner={<SyncBanner />}
+      banner={<SyncBanner problems={showsProblems ? null : otherProblems} />}
       headerActions={
         <>
           {headerActions}
@@ -40,7 +61,17 @@ export function WorkspaceScreen({
           )}
         </>
       }
-      {...screenProps}
-    />
+      toolbar={
+        (toolbarNotice ?? toolbar) ? (
+          <>
+            {toolbarNotice}
+            {toolbar}
+          </>
+        ) : undefined
+      }
+      {...screenProps}>
+      {!toolbarNotice && notice}
+      {children}
+    </Screen>
   );
 }

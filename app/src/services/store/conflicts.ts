@@ -9,14 +9,13 @@ import {
 } from '@noticebook/domain';
 import type { OutboxEntry } from './outboxEntry';
 import { listProblemEntries, type SyncProblem } from './problems';
+import type { CallEditor } from './retryPlan';
 import { getSeenValues, hasSameTarget } from './seenValues';
 import type { WorkspaceStore } from './workspaceStore';
 
 export type ConflictChoice = 'submitted' | 'stored';
 
-export interface ResolvedConflict extends FieldConflict {
-  choice: ConflictChoice;
-}
+export type ConflictChoices = Record<string, ConflictChoice | undefined>;
 
 type FieldValues = Record<string, unknown>;
 
@@ -71,20 +70,36 @@ export function listConflicts(
 }
 
 /** Returns the edit with each conflicting field either left out or allowed to overwrite. Its other fields stay. */
-export function resolveConflicts(
+function resolveConflicts(
   call: CommandCall,
-  conflicts: ResolvedConflict[],
+  conflicts: FieldConflict[],
+  choices: ConflictChoices,
 ): CommandCall {
   if (conflicts.length === 0) return call;
   const input: FieldValues = { ...call.input };
   const was = { ...getSeenValues(call) };
-  for (const { field, storedValue, choice } of conflicts) {
-    if (choice === 'stored') {
+  for (const { field, storedValue } of conflicts) {
+    if (choices[field] === 'stored') {
       delete input[field];
       delete was[field];
-    } else if (field in input) {
+    } else if (choices[field] === 'submitted' && field in input) {
       was[field] = [storedValue, ...(was[field] ?? [])];
     }
   }
   return { name: call.name, input: { ...input, was } } as CommandCall;
+}
+
+/** Replaces the problem's first call with `editedCall`, and applies `choices` to every edit of the same record. */
+export function createConflictResolver(
+  problem: SyncProblem,
+  editedCall: CommandCall,
+  conflicts: FieldConflict[],
+  choices: ConflictChoices,
+): CallEditor {
+  return entry => {
+    const call = entry.id === problem.entry.id ? editedCall : entry.call;
+    return hasSameTarget(call, editedCall)
+      ? resolveConflicts(call, conflicts, choices)
+      : call;
+  };
 }

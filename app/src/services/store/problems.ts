@@ -13,6 +13,15 @@ export function listProblemEntries({
   return [entry, ...dependentEntries];
 }
 
+export function concernsRecords(
+  problem: SyncProblem,
+  recordIds: string[],
+): boolean {
+  return listProblemEntries(problem).some(entry =>
+    recordIds.some(id => entry.recordIds.includes(id)),
+  );
+}
+
 /** Groups the set-aside entries, oldest first. All records that a restored server lost form one problem. */
 export function groupProblems(entries: readonly OutboxEntry[]): SyncProblem[] {
   const problems: SyncProblem[] = [];

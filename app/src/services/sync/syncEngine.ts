@@ -19,7 +19,7 @@ export interface SyncStatus {
   pullProgress: number | null;
   /** When the last complete pass since launch ended, in epoch milliseconds. */
   lastSyncedAt: number | null;
-  /** The server was restored from a backup, and the teacher has not dismissed the notice yet. */
+  /** True, until dismissed, after a server restore that lost no record. Lost records are announced as a problem instead. */
   wasServerRestored: boolean;
 }
 
@@ -90,22 +90,28 @@ export class SyncEngine extends Emitter {
   }
 
   private async runPass(): Promise<void> {
-    if ((await this.sendAndPull()) === 'serverRestored')
-      await this.recoverFromRestore();
+    if ((await this.sendAndPull()) !== 'serverRestored') return;
+    const outcome = await this.recoverFromRestore();
+    const hasLostRecords = this.store.entries.some(
+      ({ state }) => state.type === 'lost',
+    );
+    this.updateStatus({
+      wasServerRestored: outcome === 'completed' && !hasLostRecords,
+    });
   }
 
   /** Each step is safe to repeat after a kill. */
-  private async recoverFromRestore(): Promise<void> {
+  private async recoverFromRestore(): Promise<StepOutcome> {
     const { store } = this;
-    this.updateStatus({ wasServerRestored: true });
     await store.requeueAcknowledgedEntries();
     // Requests now carry the snapshot's stamp. If the backup includes it, only those entries were lost.
-    if ((await this.sendAndPull()) !== 'serverRestored') return;
+    const outcome = await this.sendAndPull();
+    if (outcome !== 'serverRestored') return outcome;
     const result = await this.fetchChangesWithProgress(undefined, null);
-    if (result.kind !== 'ok') return;
+    if (result.kind !== 'ok') return 'interrupted';
     await store.addLostRecords(findLostRecords(store, result.pull.changes));
     await store.applyPull(result.pull);
-    await this.sendAndPull();
+    return this.sendAndPull();
   }
 
   private async sendAndPull(): Promise<StepOutcome> {

@@ -1,0 +1,63 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { List } from '@/components/layouts';
+import { Button, Notice } from '@/components/ui';
+import { useStackNavigation } from '@/hooks/navigation';
+import { useSyncProblem } from '@/hooks/sync';
+import {
+  listProblemEntries,
+  type SyncProblem,
+} from '@/services/store/problems';
+import { ChangeRow } from '../shared/changes/ChangeRow';
+import { SettledChangeScreen } from '../shared/changes/SettledChangeScreen';
+import { useOpenChangeEditor } from '../shared/changes/useOpenChangeEditor';
+import { useProblemActions } from '../shared/changes/useProblemActions';
+import { useProblemText } from '../shared/changes/useProblemText';
+import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+
+function ChangeGroup({ problem }: { problem: SyncProblem }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const openEditor = useOpenChangeEditor();
+  const { title, summary } = useProblemText(problem);
+  const { retry, discard } = useProblemActions(problem, () =>
+    navigation.goBack(),
+  );
+  const isLost = problem.entry.state.type === 'lost';
+  return (
+    <WorkspaceScreen
+      showsProblems
+      width="form"
+      scroll={false}
+      title={t(isLost ? 'changes.lostItems' : 'changes.dependents')}
+      footer={
+        isLost && (
+          <>
+            {retry && <Button {...retry} />}
+            <Button {...discard} variant="destructiveTertiary" size="medium" />
+          </>
+        )
+      }>
+      <List
+        header={<Notice tone="error" title={title} message={summary} />}
+        data={isLost ? listProblemEntries(problem) : problem.dependentEntries}
+        keyExtractor={entry => entry.id}
+        renderItem={({ item }) => (
+          <ChangeRow
+            entry={item}
+            onPress={isLost ? undefined : () => openEditor(item)}
+          />
+        )}
+      />
+    </WorkspaceScreen>
+  );
+}
+
+/** Lists what a restored server lost, or the entries that were refused in the wake of one. */
+export function ChangeGroupScreen({
+  route,
+}: StaticScreenProps<{ entryId: string }>): ReactElement {
+  const problem = useSyncProblem(route.params.entryId);
+  return problem ? <ChangeGroup problem={problem} /> : <SettledChangeScreen />;
+}

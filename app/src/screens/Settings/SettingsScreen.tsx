@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column, Row } from '@/components/layouts';
+import { useWindowLayout } from '@/themes';
+import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+import { AccountSection } from './components/AccountSection';
+import { LanguageSection } from './components/LanguageSection';
+import { SignOutButton } from './components/SignOutButton';
+import { SyncSections } from './components/SyncSections';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { isWide } = useWindowLayout();
+  const Columns = isWide ? Row : Column;
+  return (
+    <WorkspaceScreen isDestination showsProblems title={t('settings.title')}>
+      <Columns gap="xxl" align="stretch">
+        <Column gap="xxl" grow={isWide}>
+          <SyncSections />
+        </Column>
+        <Column gap="xxl" grow={isWide}>
+          <AccountSection />
+          <LanguageSection />
+          <SignOutButton />
+        </Column>
+      </Columns>
+    </WorkspaceScreen>
+  );
+}

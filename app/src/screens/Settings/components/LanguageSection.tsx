@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Section } from '@/components/layouts';
+import { LanguageChips } from '../../shared/LanguageChips';
+
+export function LanguageSection(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('shell.language')}>
+      <LanguageChips />
+    </Section>
+  );
+}

@@ -1,0 +1,92 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column } from '@/components/layouts';
+import { Body } from '@/components/texts';
+import { Button, Dialog } from '@/components/ui';
+import { useSessionController } from '@/hooks/session';
+import { UnsyncedItemRow } from '../../shared/changes/UnsyncedItemRow';
+import { useUnsyncedItems } from '../../shared/changes/unsyncedItems';
+import { UnsyncedList } from '../../shared/changes/UnsyncedList';
+
+/** Up to this many items the dialog fits its content. A longer list is virtualised. */
+const MAX_INLINE_COUNT = 4;
+
+function SignOutDialog({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const controller = useSessionController();
+  const items = useUnsyncedItems().all;
+  const signOutMutation = useMutation({
+    mutationFn: () => controller.signOut(),
+  });
+  const hasUnsentWork = items.length > 0;
+  const isInline = items.length <= MAX_INLINE_COUNT;
+  const message = (
+    <Body>
+      {t(
+        hasUnsentWork
+          ? 'settings.signOutUnsentMessage'
+          : 'settings.signOutMessage',
+      )}
+    </Body>
+  );
+  return (
+    <Dialog
+      visible
+      scroll={isInline}
+      title={
+        hasUnsentWork
+          ? t('settings.signOutUnsentTitle', { count: items.length })
+          : t('settings.signOutTitle')
+      }
+      onClose={onClose}
+      footer={
+        <>
+          <Button
+            variant={hasUnsentWork ? 'destructive' : 'primary'}
+            label={t(
+              hasUnsentWork ? 'settings.signOutAnyway' : 'settings.signOut',
+            )}
+            loading={signOutMutation.isPending}
+            onPress={() => signOutMutation.mutate()}
+          />
+          <Button
+            variant="tertiary"
+            label={t('settings.staySignedIn')}
+            onPress={onClose}
+          />
+        </>
+      }>
+      {isInline ? (
+        <>
+          {message}
+          {hasUnsentWork && (
+            <Column gap="sm">
+              {items.map(item => (
+                <UnsyncedItemRow key={item.key} item={item} />
+              ))}
+            </Column>
+          )}
+        </>
+      ) : (
+        <UnsyncedList items={items} header={message} />
+      )}
+    </Dialog>
+  );
+}
+
+export function SignOutButton(): ReactElement {
+  const { t } = useTranslation();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon="logout"
+        label={t('settings.signOut')}
+        onPress={() => setIsDialogOpen(true)}
+      />
+      {isDialogOpen && <SignOutDialog onClose={() => setIsDialogOpen(false)} />}
+    </>
+  );
+}

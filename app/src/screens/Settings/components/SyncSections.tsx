@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Section } from '@/components/layouts';
+import { Button, Notice } from '@/components/ui';
+import { useStackNavigation } from '@/hooks/navigation';
+import { useSyncStatus } from '@/hooks/sync';
+import { useWorkspace } from '@/hooks/workspace';
+import { UnsyncedItemRow } from '../../shared/changes/UnsyncedItemRow';
+import {
+  UNSYNCED_GROUPS,
+  useUnsyncedItems,
+  type UnsyncedGroup,
+  type UnsyncedItem,
+} from '../../shared/changes/unsyncedItems';
+import { SyncStatusSection } from './SyncStatusSection';
+
+const PREVIEW_COUNT = 3;
+
+function RestoreNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const { sync } = useWorkspace();
+  const wasServerRestored = useSyncStatus('wasServerRestored');
+  if (!wasServerRestored) return null;
+  return (
+    <Notice
+      title={t('changes.restoredTitle')}
+      message={t('changes.restoredNothingLost')}
+      actions={[
+        {
+          label: t('common.close'),
+          onPress: () => sync.dismissRestoreNotice(),
+        },
+      ]}
+    />
+  );
+}
+
+interface UnsyncedSectionProps {
+  group: UnsyncedGroup;
+  items: UnsyncedItem[];
+}
+
+function UnsyncedSection({
+  group,
+  items,
+}: UnsyncedSectionProps): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  if (items.length === 0) return null;
+  const title = t(`settings.groups.${group}`);
+  const showAllLabel = t('changes.showAll', { count: items.length });
+  return (
+    <Section
+      title={t('settings.groupWithCount', { title, count: items.length })}>
+      {items.slice(0, PREVIEW_COUNT).map(item => (
+        <UnsyncedItemRow key={item.key} item={item} />
+      ))}
+      {items.length > PREVIEW_COUNT && (
+        <Button
+          variant="tertiary"
+          size="medium"
+          label={showAllLabel}
+          aria-label={t('changes.actionLabel', { action: showAllLabel, title })}
+          onPress={() => navigation.navigate('Unsynced', { group })}
+        />
+      )}
+    </Section>
+  );
+}
+
+export function SyncSections(): ReactElement {
+  const items = useUnsyncedItems();
+  return (
+    <>
+      <RestoreNotice />
+      <SyncStatusSection items={items} />
+      {UNSYNCED_GROUPS.map(group => (
+        <UnsyncedSection key={group} group={group} items={items[group]} />
+      ))}
+    </>
+  );
+}

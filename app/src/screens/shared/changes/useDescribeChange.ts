@@ -1,0 +1,181 @@
+import {
+  formatStudentName,
+  type CommandCall,
+  type CommandInput,
+  type CommandName,
+} from '@noticebook/domain';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import {
+  getRecordName,
+  useFindRecord,
+  type FindRecord,
+  type NamedResource,
+} from './recordLookup';
+
+type Id = string | null | undefined;
+
+/** A command without a description fails the type check. */
+type Descriptions = {
+  [Name in CommandName]: (input: CommandInput<Name>) => string;
+};
+
+function createDescriptions(
+  t: TFunction,
+  findRecord: FindRecord,
+): Descriptions {
+  function formatName(
+    resource: NamedResource,
+    name: string | undefined,
+  ): string {
+    return name
+      ? t(`changes.namedRecords.${resource}`, { name })
+      : t(`changes.unnamedRecords.${resource}`);
+  }
+
+  function formatRecord(resource: NamedResource | 'evidence', id: Id): string {
+    if (resource === 'evidence')
+      return t(
+        `changes.unnamedRecords.${findRecord(resource, id)?.kind ?? resource}`,
+      );
+    const record = findRecord(resource, id);
+    return formatName(resource, record && getRecordName(record));
+  }
+
+  function describeCreate(resource: NamedResource, name: string): string {
+    return t('changes.actions.create', { subject: formatName(resource, name) });
+  }
+
+  function describeUpdate(resource: NamedResource | 'evidence') {
+    return ({ id, archived }: { id: string; archived?: boolean }): string => {
+      const subject = formatRecord(resource, id);
+      if (archived === undefined)
+        return t('changes.actions.update', { subject });
+      return t(`changes.actions.${archived ? 'archive' : 'unarchive'}`, {
+        subject,
+      });
+    };
+  }
+
+  function describeDelete(resource: NamedResource | 'evidence') {
+    return ({ id }: { id: string }): string =>
+      t('changes.actions.delete', { subject: formatRecord(resource, id) });
+  }
+
+  function formatParticipants(
+    resource: NamedResource | 'evidence',
+    id: Id,
+    studentId: Id,
+  ) {
+    return {
+      subject: formatRecord(resource, id),
+      student: formatRecord('students', studentId),
+    };
+  }
+
+  function formatFiling(id: string, newStudentId?: string) {
+    const filing = findRecord('filings', id);
+    return formatParticipants(
+      'evidence',
+      filing?.evidenceId,
+      newStudentId ?? filing?.studentId,
+    );
+  }
+
+  return {
+    createClass: ({ name }) => describeCreate('classes', name),
+    updateClass: describeUpdate('classes'),
+    deleteClass: describeDelete('classes'),
+    createStudent: ({ firstName, lastName }) =>
+      t('changes.actions.createStudent', {
+        student: formatStudentName({
+          firstName: firstName ?? '',
+          lastName: lastName ?? '',
+        }),
+      }),
+    updateStudent: ({ id }) =>
+      t('changes.actions.updateStudent', {
+        student: formatRecord('students', id),
+      }),
+    deleteStudent: ({ id }) =>
+      t('changes.actions.deleteStudent', {
+        student: formatRecord('students', id),
+      }),
+    enrolStudent: ({ id, studentId }) =>
+      t(
+        'changes.actions.enrolStudent',
+        formatParticipants('classes', id, studentId),
+      ),
+    unenrolStudent: ({ id, studentId }) =>
+      t(
+        'changes.actions.unenrolStudent',
+        formatParticipants('classes', id, studentId),
+      ),
+    createEvidence: ({ kind }) => t(`changes.actions.capture.${kind}`),
+    updateEvidence: describeUpdate('evidence'),
+    deleteEvidence: describeDelete('evidence'),
+    createFilings({ items: [firstItem, ...otherItems] }) {
+      const names = formatParticipants(
+        'evidence',
+        firstItem?.evidenceId,
+        firstItem?.studentId,
+      );
+      return otherItems.length === 0
+        ? t('changes.actions.file', names)
+        : t('changes.actions.fileToGroup', {
+            ...names,
+            count: otherItems.length,
+          });
+    },
+    updateFiling: ({ id, studentId }) =>
+      t(
+        `changes.actions.${studentId ? 'moveFiling' : 'updateFiling'}`,
+        formatFiling(id, studentId),
+      ),
+    deleteFiling: ({ id }) =>
+      t('changes.actions.deleteFiling', formatFiling(id)),
+    createActivity: ({ title }) => describeCreate('activities', title),
+    updateActivity: describeUpdate('activities'),
+    deleteActivity: describeDelete('activities'),
+    saveGrade: ({ id, studentId }) =>
+      t(
+        'changes.actions.saveGrade',
+        formatParticipants('activities', id, studentId),
+      ),
+    createMatrix: ({ name }) => describeCreate('matrices', name),
+    updateMatrix: describeUpdate('matrices'),
+    deleteMatrix: describeDelete('matrices'),
+    createGoal: ({ title, studentId }) =>
+      t('changes.actions.createGoal', {
+        subject: formatName('goals', title),
+        student: formatRecord('students', studentId),
+      }),
+    updateGoal: describeUpdate('goals'),
+    deleteGoal: describeDelete('goals'),
+    createModule: ({ title }) => describeCreate('modules', title),
+    updateModule: describeUpdate('modules'),
+    deleteModule: describeDelete('modules'),
+    reorderModules: ({ id }) =>
+      t('changes.actions.reorderModules', {
+        subject: formatRecord('classes', id),
+      }),
+    createAnnouncement: ({ title }) => describeCreate('announcements', title),
+    updateAnnouncement: describeUpdate('announcements'),
+    deleteAnnouncement: describeDelete('announcements'),
+  };
+}
+
+function describeCall<Name extends CommandName>(
+  descriptions: Descriptions,
+  name: Name,
+  input: CommandInput<Name>,
+): string {
+  return descriptions[name](input);
+}
+
+/** Returns a function that words a command call for the teacher, such as "Filed a photo to Ana Ruiz". */
+export function useDescribeChange(): (call: CommandCall) => string {
+  const { t } = useTranslation();
+  const descriptions = createDescriptions(t, useFindRecord());
+  return ({ name, input }) => describeCall(descriptions, name, input);
+}
