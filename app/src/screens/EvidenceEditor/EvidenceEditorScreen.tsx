@@ -9,6 +9,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import isEmpty from 'lodash/isEmpty';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { FormDateTimeField, FormTextField } from '@/components/forms';
 import { Notice, useToast } from '@/components/ui';
 import { useFilings } from '@/hooks/filings';
@@ -21,6 +22,10 @@ import { WorkspaceScreen } from '../shared/WorkspaceScreen';
 
 const detailsSchema = evidenceFieldsSchema.extend({
   caption: filingFieldsSchema.shape.caption,
+});
+
+const noteDetailsSchema = detailsSchema.extend({
+  text: evidenceFieldsSchema.shape.text.pipe(z.string()),
 });
 
 interface EvidenceEditorFormProps {
@@ -37,6 +42,7 @@ function EvidenceEditorForm({
   const showToast = useToast();
   const updateEvidence = useCommand('updateEvidence');
   const updateFiling = useCommand('updateFiling');
+  const isNote = evidence.kind === 'text';
   const filingCount = useFilings('evidenceId', evidence.id).length;
   // Edits are made against the values that the teacher saw, so that a change from another device is a conflict.
   const seenValuesRef = useRef({
@@ -45,7 +51,7 @@ function EvidenceEditorForm({
   });
 
   const { form, submit, formError } = useEditorForm({
-    schema: detailsSchema,
+    schema: isNote ? noteDetailsSchema : detailsSchema,
     defaultValues: {
       caption: filing?.caption ?? '',
       text: evidence.text ?? '',
@@ -66,7 +72,6 @@ function EvidenceEditorForm({
     },
   });
 
-  const isNote = evidence.kind === 'text';
   return (
     <WorkspaceScreen
       width="form"

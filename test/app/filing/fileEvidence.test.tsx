@@ -1,0 +1,207 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { renderSignedInApp, setOnline } from '../../support/app/renderApp';
+import { listFilings, seedFilingRecords } from '../../support/filingRecords';
+import {
+  expectFilings,
+  expectRecord,
+  openDestination,
+  pickOption,
+  press,
+  pressText,
+  runMenuAction,
+  selectResult,
+} from './steps';
+
+const NOTE = 'Measured the shoot';
+
+async function openInbox() {
+  const records = await renderSignedInApp(async api => ({
+    ...(await seedFilingRecords(api)),
+    evidence: await api.create('/evidence', { kind: 'text', text: NOTE }),
+  }));
+  await openDestination('Inbox');
+  return records;
+}
+
+async function openFileEvidence() {
+  const records = await openInbox();
+  await pressText(NOTE);
+  return records;
+}
+
+async function submitWithClassMismatch() {
+  const records = await openFileEvidence();
+  await press('checkbox', 'Ada Okafor');
+  fireEvent.changeText(screen.getByLabelText('Search all classes'), 'cl');
+  await press('checkbox', /^Cleo Park/);
+  await press('radio', 'Assignment submission');
+  await pickOption('Assignment', 'Bean diary');
+  await press('button', 'Save');
+  return records;
+}
+
+describe('File evidence', () => {
+  it('files an artifact with one name and Save', async () => {
+    const { api, ada } = await openFileEvidence();
+    await press('checkbox', 'Ada Okafor');
+    await press('button', 'Save');
+    expect(await screen.findByText('Filed to Ada Okafor')).toBeOnTheScreen();
+    await expectFilings(api, [
+      {
+        studentId: ada.id,
+        purpose: 'artifact',
+        activityId: null,
+        caption: null,
+      },
+    ]);
+  });
+
+  it('creates one submission per student', async () => {
+    const { api, ada, ben, beanDiary } = await openFileEvidence();
+    await press('checkbox', 'Ada Okafor');
+    await press('checkbox', 'Ben Hill');
+    await press('radio', 'Assignment submission');
+    await pickOption('Assignment', 'Bean diary');
+    fireEvent.changeText(screen.getByLabelText('Caption'), ' Day 4 ');
+    await press('button', 'Save');
+    const fields = {
+      purpose: 'submission',
+      activityId: beanDiary.id,
+      caption: 'Day 4',
+    };
+    await expectFilings(api, [
+      { ...fields, studentId: ada.id },
+      { ...fields, studentId: ben.id },
+    ]);
+  });
+
+  it('requires an assignment for a submission, not a plain activity', async () => {
+    await openFileEvidence();
+    await press('checkbox', 'Ada Okafor');
+    await pickOption('Activity', 'Pond walk');
+    await press('radio', 'Assignment submission');
+    await press('button', 'Save');
+    expect(
+      await screen.findByText('A submission needs an assignment'),
+    ).toBeOnTheScreen();
+  });
+
+  it('blocks the whole save on a class mismatch and names the student', async () => {
+    const { api } = await submitWithClassMismatch();
+    expect(
+      await screen.findByText('Not in this activity’s class: Cleo Park.'),
+    ).toBeOnTheScreen();
+    expect(await listFilings(api)).toEqual([]);
+  });
+
+  it('saves once the mismatched student is deselected', async () => {
+    const { api, ada } = await submitWithClassMismatch();
+    await screen.findByText(/^Not in this activity’s class/);
+    await press('checkbox', /^Cleo Park/);
+    expect(
+      screen.queryByText(/^Not in this activity’s class/),
+    ).not.toBeOnTheScreen();
+    await press('button', 'Save');
+    await expectFilings(api, [{ studentId: ada.id }]);
+  });
+
+  it('files each student’s own goal and result', async () => {
+    const { api, ada, ben, countingGoal, turnsGoal } = await openFileEvidence();
+    await press('checkbox', 'Ada Okafor');
+    await press('checkbox', 'Ben Hill');
+    await press('radio', 'Goal trial');
+    await selectResult('Ada Okafor', 'Met');
+    await press('checkbox', 'Take turns');
+    await selectResult('Ben Hill', 'Not met');
+    await press('button', 'Save');
+    await expectFilings(api, [
+      { studentId: ada.id, goalIds: [countingGoal.id], trialMet: true },
+      { studentId: ben.id, goalIds: [turnsGoal.id], trialMet: false },
+    ]);
+  });
+
+  it('offers only open goals', async () => {
+    await openFileEvidence();
+    await press('radio', 'Goal trial');
+    await press('checkbox', 'Ada Okafor');
+    expect(
+      await screen.findByRole('checkbox', { name: 'Count to twenty' }),
+    ).toBeChecked();
+    expect(screen.queryByText('Hold a pencil')).not.toBeOnTheScreen();
+  });
+
+  it('says what each incomplete trial lacks', async () => {
+    await openFileEvidence();
+    await press('checkbox', 'Ada Okafor');
+    await press('checkbox', 'Ben Hill');
+    await press('radio', 'Goal trial');
+    await selectResult('Ben Hill', 'Met');
+    await press('button', 'Save');
+    expect(
+      await screen.findByText('Choose Met or Not met for Ada Okafor'),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('Choose a goal for Ben Hill')).toBeOnTheScreen();
+  });
+
+  it('asks before discarding a selection', async () => {
+    await openFileEvidence();
+    await press('checkbox', 'Ada Okafor');
+    await press('button', 'Back');
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('keeps the selection while the note is edited', async () => {
+    const { api, evidence } = await openFileEvidence();
+    await press('checkbox', 'Ada Okafor');
+    await runMenuAction('Edit note or date');
+    fireEvent.changeText(await screen.findByLabelText('Note'), 'Measured 4 cm');
+    await press('button', 'Save');
+    await expectRecord(api, `/evidence/${evidence.id}`, {
+      text: 'Measured 4 cm',
+    });
+    expect(
+      await screen.findByRole('checkbox', { name: 'Ada Okafor' }),
+    ).toBeChecked();
+  });
+
+  it('corrects a filing that the server refused', async () => {
+    const { api, ada, ben, science, pondWalk } = await openFileEvidence();
+    await setOnline(false);
+    await api.delete(`/classes/${science.id}/students/${ben.id}`);
+    await press('checkbox', 'Ada Okafor');
+    await press('checkbox', 'Ben Hill');
+    await pickOption('Activity', 'Pond walk');
+    fireEvent.changeText(screen.getByLabelText('Caption'), 'By the reeds');
+    await press('button', 'Save');
+    await screen.findByText('Nothing to file');
+    await setOnline(true);
+
+    await openDestination('Settings');
+    await press('button', /^Edit/);
+    await press('checkbox', 'Ben Hill');
+    await press('button', 'Save');
+    await expectFilings(api, [
+      { studentId: ada.id, activityId: pondWalk.id, caption: 'By the reeds' },
+    ]);
+  });
+});
+
+describe('Inbox', () => {
+  it('deletes an item after a confirmation', async () => {
+    const { api } = await openInbox();
+    await press('button', /^Delete Text/);
+    await press('button', 'Delete');
+    expect(await screen.findByText('Nothing to file')).toBeOnTheScreen();
+    await expectRecord(api, '/evidence', { items: [] });
+  });
+
+  it('keeps an item when the confirmation is cancelled', async () => {
+    await openInbox();
+    await press('button', /^Delete Text/);
+    await press('button', 'Cancel');
+    await pressText(NOTE);
+    expect(
+      await screen.findByRole('radio', { name: 'Artifact' }),
+    ).toBeOnTheScreen();
+  });
+});

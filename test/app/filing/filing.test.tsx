@@ -1,0 +1,206 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { pickDate } from '../../support/app/pickDate';
+import { renderSignedInApp, setOnline } from '../../support/app/renderApp';
+import {
+  createFiledNote,
+  listFilings,
+  seedFilingRecords,
+} from '../../support/filingRecords';
+import { MATRIX_FIELDS, RATINGS_WORTH_5 } from '../../support/memoryWorkspace';
+import {
+  expectFilings,
+  expectRecord,
+  openDestination,
+  pickOption,
+  press,
+  pressText,
+  runMenuAction,
+  selectResult,
+} from './steps';
+
+const NOTE = 'Measured the shoot';
+
+/** Opens Ada's filing. `getFields` returns its fields, and optionally all of the `students`. */
+async function openFiling(getFields = _records => ({})) {
+  const result = await renderSignedInApp(async api => {
+    const records = await seedFilingRecords(api);
+    await api.create('/matrices', { ...MATRIX_FIELDS, name: 'Teamwork' });
+    const { students = [records.ada], ...fields } = getFields(records);
+    return {
+      ...records,
+      ...(await createFiledNote(api, NOTE, students, fields)),
+    };
+  });
+  await openDestination('Review');
+  await pressText(NOTE);
+  return result;
+}
+
+function openGroupFiling() {
+  return openFiling(({ ada, ben }) => ({ students: [ada, ben] }));
+}
+
+function openRatedFiling() {
+  return openFiling(({ matrix }) => ({
+    matrixId: matrix.id,
+    ratings: RATINGS_WORTH_5,
+  }));
+}
+
+describe('editing a filing', () => {
+  it('changes the caption for one student only', async () => {
+    const { api, ada, ben } = await openGroupFiling();
+    await pressText('Ben Hill');
+    await press('button', 'Edit');
+    fireEvent.changeText(
+      await screen.findByLabelText('Caption'),
+      'Held the ruler',
+    );
+    await press('button', 'Save');
+    await expectFilings(api, [
+      { studentId: ada.id, caption: null },
+      { studentId: ben.id, caption: 'Held the ruler' },
+    ]);
+  });
+
+  it('changes the capture date', async () => {
+    const { api, evidence } = await openFiling();
+    const date = new Date(2026, 10, 3, 9, 30);
+    await press('button', 'Edit');
+    await pickDate('Captured', date);
+    await press('button', 'Save');
+    await expectRecord(api, `/evidence/${evidence.id}`, {
+      capturedAt: date.toISOString(),
+    });
+  });
+
+  it('refuses to empty a text note', async () => {
+    await openFiling();
+    await press('button', 'Edit');
+    fireEvent.changeText(await screen.findByLabelText('Note'), ' ');
+    await press('button', 'Save');
+    expect(await screen.findByText('Fill this in')).toBeOnTheScreen();
+  });
+});
+
+describe('moving a filing', () => {
+  it('moves a submission to another student', async () => {
+    const { api, ben, beanDiary } = await openFiling(({ beanDiary }) => ({
+      purpose: 'submission',
+      activityId: beanDiary.id,
+    }));
+    await press('button', 'Move');
+    await press('button', 'Change student');
+    await press('radio', 'Ben Hill');
+    await press('button', 'Save');
+    await expectFilings(api, [
+      { studentId: ben.id, purpose: 'submission', activityId: beanDiary.id },
+    ]);
+  });
+
+  it('drops the activity when a submission becomes a trial', async () => {
+    const { api, countingGoal } = await openFiling(({ beanDiary }) => ({
+      purpose: 'submission',
+      activityId: beanDiary.id,
+    }));
+    await press('button', 'Move');
+    await press('radio', 'Goal trial');
+    await selectResult('Ada Okafor', 'Met');
+    await press('button', 'Save');
+    await expectFilings(api, [
+      { purpose: 'goalTrial', activityId: null, goalIds: [countingGoal.id] },
+    ]);
+  });
+
+  it('asks for one of the new student’s goals when a trial moves', async () => {
+    await openFiling(({ countingGoal }) => ({
+      purpose: 'goalTrial',
+      goalIds: [countingGoal.id],
+      trialMet: true,
+    }));
+    await press('button', 'Move');
+    await press('button', 'Change student');
+    await press('radio', 'Ben Hill');
+    await press('button', 'Save');
+    expect(
+      await screen.findByText('Choose a goal for Ben Hill'),
+    ).toBeOnTheScreen();
+  });
+
+  it('corrects the result of a trial whose goal is closed', async () => {
+    const { api, closedGoal } = await openFiling(({ closedGoal }) => ({
+      purpose: 'goalTrial',
+      goalIds: [closedGoal.id],
+      trialMet: true,
+    }));
+    await press('button', 'Move');
+    await selectResult('Ada Okafor', 'Not met');
+    await press('button', 'Save');
+    await expectFilings(api, [{ goalIds: [closedGoal.id], trialMet: false }]);
+  });
+
+  it('warns that another matrix removes the rating', async () => {
+    await openRatedFiling();
+    await press('button', 'Move');
+    await pickOption('Quality matrix', 'Teamwork');
+    expect(
+      await screen.findByText(
+        'The rating made with “Investigation” is removed when you save.',
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it('files the same evidence again', async () => {
+    const { api, ada, ben, evidence } = await openFiling();
+    await press('button', 'File again');
+    await press('checkbox', 'Ben Hill');
+    await press('button', 'Save');
+    await expectFilings(api, [
+      { evidenceId: evidence.id, studentId: ada.id },
+      { evidenceId: evidence.id, studentId: ben.id },
+    ]);
+  });
+});
+
+describe('deleting', () => {
+  it('returns evidence to the Inbox with its last filing', async () => {
+    await openFiling();
+    await runMenuAction('Delete filing');
+    await press('button', 'Delete');
+    await screen.findByText('Nothing filed yet');
+    await openDestination('Inbox');
+    expect(await screen.findByText(NOTE)).toBeOnTheScreen();
+  });
+
+  it('keeps the other students’ filings', async () => {
+    const { api, ben } = await openGroupFiling();
+    await runMenuAction('Delete filing');
+    await press('button', 'Delete');
+    await expectFilings(api, [{ studentId: ben.id }]);
+  });
+
+  it('counts the filings and deletes them with the evidence', async () => {
+    const { api } = await openGroupFiling();
+    await runMenuAction('Delete evidence');
+    expect(
+      await screen.findByText(/^All 2 filings are deleted/),
+    ).toBeOnTheScreen();
+    await press('button', 'Delete');
+    await expectFilings(api, []);
+  });
+
+  it('deletes nothing if another device has added a filing', async () => {
+    const { api, ben, evidence } = await openFiling();
+    await setOnline(false);
+    await api.create('/filings', {
+      evidenceId: evidence.id,
+      studentId: ben.id,
+    });
+    await runMenuAction('Delete evidence');
+    await press('button', 'Delete');
+    await screen.findByText('Nothing filed yet');
+    await setOnline(true);
+    expect(await screen.findByText('Needs attention')).toBeOnTheScreen();
+    expect(await listFilings(api)).toHaveLength(2);
+  });
+});
