@@ -206,11 +206,19 @@ export default defineConfig(
     rules: restrictSyntax(ENVIRONMENT_BRANCH_SYNTAX),
   },
   restrictAppImports(APP_FILES),
-  restrictAppImports('app/src/screens/**/*.{ts,tsx}', {
-    ...forbidLayers('navigation'),
-    // A screen's props are typed by its route's parameters.
-    allowTypeImports: true,
-  }),
+  restrictAppImports(
+    'app/src/screens/**/*.{ts,tsx}',
+    {
+      ...forbidLayers('navigation'),
+      // A screen's props are typed by its route's parameters.
+      allowTypeImports: true,
+    },
+    {
+      ...forbidLayers('services'),
+      message: 'A screen reaches a service through a hook.',
+      allowTypeImports: true,
+    },
+  ),
   restrictAppImports(
     'app/src/hooks/**/*.{ts,tsx}',
     forbidLayers('navigation', 'screens'),
