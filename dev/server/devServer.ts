@@ -17,7 +17,7 @@ function registerAppRedirects(server: FastifyInstance, appUrl: string): void {
   const routeOptions = { config: { isPublic: true }, schema: { hide: true } };
   for (const url of ['/', '/app', '/app/*']) {
     server.get(url, routeOptions, (request, reply) =>
-      reply.redirect(appUrl + request.url.replace(/^\/app/, '')),
+      reply.redirect(appUrl + request.url),
     );
   }
 }

@@ -71,7 +71,7 @@ test('a link to the browser app redirects to Expo', async () => {
   const response = await fetch(`${serverUrl}/app/inbox`, {
     redirect: 'manual',
   });
-  expect(response.headers.get('location')).toBe(`${options.appUrl}/inbox`);
+  expect(response.headers.get('location')).toBe(`${options.appUrl}/app/inbox`);
 });
 
 test('a restart keeps the records', async () => {
