@@ -3,7 +3,7 @@ import { errorResponseSchema } from '@noticebook/domain';
 import type { FastifyInstance, FastifySchema } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import serverPackage from '../../package.json';
+import serverPackage from '../../package.json' with { type: 'json' };
 
 /** Documents every route that is registered after this call. */
 export async function registerOpenApi(app: FastifyInstance): Promise<void> {
