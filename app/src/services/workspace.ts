@@ -5,11 +5,8 @@ import { getSessionScope, type Session } from './auth/session';
 import { createMediaService } from './media/mediaService';
 import type { MediaService } from './media/types';
 import { createQueryClient } from './queryClient';
-import {
-  guardStorage,
-  scopeStorage,
-  type KeyValueStorage,
-} from './storage/keyValueStorage';
+import { scopeStorage, type KeyValueStorage } from './storage/keyValueStorage';
+import { WriteGuard } from './storage/writeGuard';
 import { Outbox, OUTBOX_SCOPE, prioritizeWrites } from './store/outbox';
 import { Snapshot, SNAPSHOT_SCOPE } from './store/snapshot';
 import { WorkspaceStore } from './store/workspaceStore';
@@ -20,6 +17,8 @@ import type { AppServices } from './types';
 export interface Workspace {
   api: ApiClient;
   store: WorkspaceStore;
+  /** Resolves when the saved history has been read. */
+  historyLoaded: Promise<void>;
   sync: SyncEngine;
   media: MediaService;
   queryClient: QueryClient;
@@ -47,26 +46,26 @@ export async function openWorkspace(
 ): Promise<Workspace> {
   const { generateId, crashReporter } = services;
   const scope = getSessionScope(session);
-  const lifetime = new AbortController();
+  const writeGuard = new WriteGuard();
   const snapshot = new Snapshot(
-    guardStorage(
+    writeGuard.wrapStorage(
       scopeStorage(
         selectSnapshotStorage(services, session),
         `${scope}/${SNAPSHOT_SCOPE}`,
       ),
-      lifetime.signal,
     ),
   );
   const storage = prioritizeWrites(
-    guardStorage(scopeStorage(services.storage, scope), lifetime.signal),
+    writeGuard.wrapStorage(scopeStorage(services.storage, scope)),
     () => snapshot.evict(),
   );
   const outbox = new Outbox(scopeStorage(storage, OUTBOX_SCOPE), generateId);
   const store = new WorkspaceStore(snapshot, outbox);
   await store.loadRosters();
+  const historyLoaded = store.loadHistory();
 
   function reportError(error: unknown): void {
-    if (!lifetime.signal.aborted) crashReporter?.reportError(error);
+    if (!writeGuard.isClosed) crashReporter?.reportError(error);
   }
 
   const api = new ApiClient({ ...session, onUnauthorized });
@@ -75,7 +74,7 @@ export async function openWorkspace(
     store,
     api,
     queryClient,
-    historyLoaded: store.loadHistory(),
+    historyLoaded,
     onError: reportError,
   });
   const media = createMediaService({
@@ -95,13 +94,14 @@ export async function openWorkspace(
   return {
     api,
     store,
+    historyLoaded,
     sync,
     media,
     queryClient,
     storage,
     async close() {
       api.close();
-      await media.stop().finally(() => lifetime.abort());
+      await media.stop().finally(() => writeGuard.close());
     },
   };
 }

@@ -25,25 +25,6 @@ export function scopeStorage(
   };
 }
 
-/** A view that rejects writes once `signal` aborts, so that a closed workspace cannot overwrite its successor's data. */
-export function guardStorage(
-  storage: KeyValueStorage,
-  signal: AbortSignal,
-): KeyValueStorage {
-  const rejectWrite = (): Promise<void> =>
-    Promise.reject(
-      new Error('Storage write rejected: the workspace is closed'),
-    );
-  return {
-    getItem: key => storage.getItem(key),
-    setItem: (key, json) =>
-      signal.aborted ? rejectWrite() : storage.setItem(key, json),
-    removeItems: keys =>
-      signal.aborted ? rejectWrite() : storage.removeItems(keys),
-    listKeys: prefix => storage.listKeys(prefix),
-  };
-}
-
 export async function clearStorage(storage: KeyValueStorage): Promise<void> {
   await storage.removeItems(await storage.listKeys(''));
 }

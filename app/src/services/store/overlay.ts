@@ -6,8 +6,8 @@ import {
   type CommandCall,
   type RecordChange,
   type RecordReader,
-  type RefusalCode,
 } from '@noticebook/domain';
+import isEqual from 'lodash/isEqual';
 import {
   isCoveredBy,
   isDelete,
@@ -38,13 +38,16 @@ export async function executeCall(
   return changes;
 }
 
+/** `redundant`: the snapshot already holds what the entry writes. `stale`: the entry no longer applies. */
+type ReplayOutcome = 'applied' | 'redundant' | 'stale';
+
 /** Keeps `records` equal to the snapshot with the outbox replayed on top. */
 export class Overlay {
   records = new WorkspaceRecords();
   /** Increases whenever the content of `records` may have changed. */
   revision = 0;
-  /** For each entry that did not apply in the last rebuild, by entry id, the reason. */
-  refusalCodes = new Map<string, RefusalCode>();
+  /** The outcome of each entry in the last rebuild, by entry id. */
+  outcomes = new Map<string, ReplayOutcome>();
   private readonly snapshot: Snapshot;
   /** Where `records` differs from the snapshot. */
   private changes: RecordChange[] = [];
@@ -68,9 +71,9 @@ export class Overlay {
   ): Promise<void> {
     const base = this.revertChanges(records);
     base.applyChanges(snapshotChanges.filter(isKnownResource));
-    const { transaction, refusalCodes } = await this.replay(base, entries);
+    const { transaction, outcomes } = await this.replay(base, entries);
     this.changes = transaction.getChanges();
-    this.refusalCodes = refusalCodes;
+    this.outcomes = outcomes;
     records.applyChanges(base.getChanges());
     records.applyChanges(this.changes);
     this.records = records;
@@ -97,19 +100,32 @@ export class Overlay {
 
   private async replay(base: RecordReader, entries: readonly OutboxEntry[]) {
     const transaction = new RecordTransaction(base);
-    const refusalCodes = new Map<string, RefusalCode>();
+    const outcomes = new Map<string, ReplayOutcome>();
     for (const entry of entries) {
       if (isCoveredBy(entry, this.snapshot.cursor?.version)) continue;
       // A delete that was set aside must leave its item visible, so that the problem can be shown on it.
       if (isSetAside(entry) && isDelete(entry)) continue;
-      try {
-        transaction.applyChanges(await executeCall(transaction, entry));
-      } catch (error) {
-        // One entry that throws must not keep the workspace from opening. The server decides on it.
-        const code = error instanceof Refusal ? error.code : 'invalid';
-        refusalCodes.set(entry.id, code);
-      }
+      outcomes.set(entry.id, await this.replayEntry(transaction, entry));
     }
-    return { transaction, refusalCodes };
+    return { transaction, outcomes };
+  }
+
+  private async replayEntry(
+    transaction: RecordTransaction,
+    entry: OutboxEntry,
+  ): Promise<ReplayOutcome> {
+    try {
+      const changes = await executeCall(transaction, entry);
+      transaction.applyChanges(changes);
+      const isStored = changes.every(({ resource, id, record }) =>
+        isEqual(record, this.snapshot.get(resource, id)),
+      );
+      return isStored ? 'redundant' : 'applied';
+    } catch (error) {
+      // No error of one entry may keep the workspace from opening. The server decides on the entry.
+      const isStored =
+        error instanceof Refusal && error.code === 'alreadyExists';
+      return isStored ? 'redundant' : 'stale';
+    }
   }
 }

@@ -1,4 +1,6 @@
 import type { CommandCall } from '@noticebook/domain';
+import differenceBy from 'lodash/differenceBy';
+import intersectionBy from 'lodash/intersectionBy';
 import type { Outbox } from './outbox';
 import { isSetAside, type OutboxEntry } from './outboxEntry';
 import { executeCall, type Overlay } from './overlay';
@@ -20,24 +22,14 @@ async function validateEntry(
   return { ...entry, recordIds: changes.map(change => change.id) };
 }
 
-/**
- * Returns the pending entries that replace a problem's set-aside ones. They keep their
- * position, unless an edit of the first needs a later entry: then they move to the end.
- * Throws a `Refusal` if that edit applies in neither position.
- */
-export async function planRetry(
+/** Keeps the entries' position if the first applies there, and otherwise moves them to the end. Throws if it applies in neither. */
+async function positionRetries(
   outbox: Outbox,
   overlay: Overlay,
-  problem: SyncProblem,
-  editCall: CallEditor | undefined,
+  retries: OutboxEntry[],
 ): Promise<OutboxEntry[]> {
-  const retries = listProblemEntries(problem)
-    .flatMap(({ id }) => outbox.find(id) ?? [])
-    .filter(isSetAside)
-    .map(entry => outbox.createRetry(entry, editCall?.(entry)));
   const [firstRetry, ...laterRetries] = retries;
-  if (!firstRetry || !editCall) return retries;
-
+  if (!firstRetry) return [];
   try {
     const earlierEntries = outbox.entries.filter(
       ({ sequence }) => sequence < firstRetry.sequence,
@@ -45,12 +37,36 @@ export async function planRetry(
     const validRetry = await validateEntry(overlay, firstRetry, earlierEntries);
     return [validRetry, ...laterRetries];
   } catch {
-    const retryIds = new Set(retries.map(({ id }) => id));
-    const otherEntries = outbox.entries.filter(({ id }) => !retryIds.has(id));
+    const otherEntries = differenceBy(outbox.entries, retries, 'id');
     const validRetry = await validateEntry(overlay, firstRetry, otherEntries);
     return [validRetry, ...laterRetries].map((entry, index) => ({
       ...entry,
       sequence: outbox.nextSequence + index,
     }));
+  }
+}
+
+/**
+ * Returns the pending entries that replace a problem's set-aside ones. An edit that does not
+ * apply on this device throws a `Refusal`. An unedited entry is left for the server to judge.
+ */
+export async function planRetry(
+  outbox: Outbox,
+  overlay: Overlay,
+  problem: SyncProblem,
+  editCall: CallEditor | undefined,
+): Promise<OutboxEntry[]> {
+  const retries = intersectionBy(
+    outbox.entries,
+    listProblemEntries(problem),
+    'id',
+  )
+    .filter(isSetAside)
+    .map(entry => outbox.createRetry(entry, editCall?.(entry)));
+  try {
+    return await positionRetries(outbox, overlay, retries);
+  } catch (error) {
+    if (editCall) throw error;
+    return retries;
   }
 }

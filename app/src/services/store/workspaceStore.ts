@@ -104,7 +104,7 @@ export class WorkspaceStore extends Emitter {
   getRecordSyncState(recordId: string): RecordSyncState {
     // Without the history, entries fail to replay although nothing is wrong with them.
     const isStale = ({ id }: OutboxEntry): boolean =>
-      this.completeness === 'all' && this.overlay.refusalCodes.has(id);
+      this.completeness === 'all' && this.overlay.outcomes.get(id) === 'stale';
     this.recordSyncStates ??= mapRecordSyncStates(this.entries, isStale);
     return this.recordSyncStates.get(recordId) ?? 'synced';
   }
@@ -215,11 +215,16 @@ export class WorkspaceStore extends Emitter {
     });
   }
 
-  /** Shows the pull, saves it, and then removes the entries that it covers. Calls must not overlap. */
+  /** Shows the pull and saves it. Must not overlap with another call, or with `saveSnapshot`. */
   async applyPull(pull: Pull): Promise<void> {
     if (pull.isFull || pull.cursor.version !== this.cursor?.version)
       await this.showPull(pull);
-    // With storage full, the acknowledged entries stay, and the next pull saves again.
+    await this.saveSnapshot();
+  }
+
+  /** Saves what is unsaved of the snapshot, and then removes the entries that it covers. */
+  async saveSnapshot(): Promise<void> {
+    // With storage full, the acknowledged entries stay until a later call succeeds.
     await this.snapshot.save().catch(noop);
     const obsoleteEntries = this.entries.filter(
       entry =>
@@ -249,8 +254,7 @@ export class WorkspaceStore extends Emitter {
 
   private isRestoredElsewhere({ id, state }: OutboxEntry): boolean {
     return (
-      state.type === 'lost' &&
-      this.overlay.refusalCodes.get(id) === 'alreadyExists'
+      state.type === 'lost' && this.overlay.outcomes.get(id) === 'redundant'
     );
   }
 

@@ -90,14 +90,18 @@ export class SyncEngine extends Emitter {
   }
 
   private async runPass(): Promise<void> {
-    if ((await this.sendAndPull()) !== 'serverRestored') return;
-    const outcome = await this.recoverFromRestore();
-    const hasLostRecords = this.store.entries.some(
-      ({ state }) => state.type === 'lost',
-    );
-    this.updateStatus({
-      wasServerRestored: outcome === 'completed' && !hasLostRecords,
-    });
+    let outcome = await this.sendAndPull();
+    if (outcome === 'serverRestored') {
+      outcome = await this.recoverFromRestore();
+      const hasLostRecords = this.store.entries.some(
+        ({ state }) => state.type === 'lost',
+      );
+      this.updateStatus({
+        wasServerRestored: outcome === 'completed' && !hasLostRecords,
+      });
+    }
+    // A snapshot that was evicted for lack of space must not wait for a connection to be saved again.
+    if (outcome !== 'completed') await this.store.saveSnapshot();
   }
 
   /** Each step is safe to repeat after a kill. */

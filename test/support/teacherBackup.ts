@@ -1,0 +1,60 @@
+import { queryDatabase } from './database';
+
+/** The tables that hold a teacher's records and history, each with its writable columns. */
+function listTeacherTables(databaseUrl) {
+  return queryDatabase(
+    databaseUrl,
+    `select quote_ident(table_name) as name, string_agg(quote_ident(column_name), ', ') as columns
+     from information_schema.columns
+     where table_schema = 'public' and table_name <> 'sessions' and is_generated = 'NEVER'
+     group by table_name
+     having bool_or(column_name = 'teacher_id')`,
+  );
+}
+
+/** Runs the statements as one, so that foreign keys are checked only at its end. */
+function executeTogether(databaseUrl, statements, values) {
+  const expressions = statements.map(
+    (statement, index) => `statement_${index} as (${statement})`,
+  );
+  return queryDatabase(
+    databaseUrl,
+    `with ${expressions.join(', ')} select`,
+    values,
+  );
+}
+
+/** Copies one teacher's rows. `restore` puts them back, as restoring a backup would. Sessions stay valid. */
+export async function backUpTeacher(databaseUrl, teacherId) {
+  const tables = await listTeacherTables(databaseUrl);
+  const [{ version, stamp, rowsByTable }] = await queryDatabase(
+    databaseUrl,
+    `select version, stamp, array[${tables.map(
+      ({ name }) =>
+        `(select coalesce(json_agg(saved), '[]')::text from ${name} saved where teacher_id = $1)`,
+    )}] as "rowsByTable" from teachers where id = $1`,
+    [teacherId],
+  );
+  return {
+    async restore() {
+      await executeTogether(
+        databaseUrl,
+        [
+          ...tables.map(
+            ({ name }) => `delete from ${name} where teacher_id = $1`,
+          ),
+          'update teachers set version = $2, stamp = $3 where id = $1',
+        ],
+        [teacherId, version, stamp],
+      );
+      await executeTogether(
+        databaseUrl,
+        tables.map(
+          ({ name, columns }, index) =>
+            `insert into ${name} (${columns}) select ${columns} from json_populate_recordset(null::${name}, $${index + 1})`,
+        ),
+        rowsByTable,
+      );
+    },
+  };
+}
