@@ -22,9 +22,6 @@ import { TextMode } from './components/TextMode';
 import { playHaptic } from './haptics';
 import { useSaveBeforeLeaving } from './useSaveBeforeLeaving';
 
-/** How long leaving waits for a camera that does not answer. */
-const FINISH_TIMEOUT_MS = 8000;
-
 export function CaptureScreen({
   route,
 }: StaticScreenProps<FilingTarget | undefined>): ReactElement {
@@ -45,13 +42,7 @@ export function CaptureScreen({
 
   /** Leaves the current capture in the Inbox. Resolves to false if it is not saved. */
   async function finishCapture(): Promise<boolean> {
-    await new Promise<void>(resolve => {
-      const timer = setTimeout(resolve, FINISH_TIMEOUT_MS);
-      void controller.finishCapture('requested').then(() => {
-        clearTimeout(timer);
-        resolve();
-      });
-    });
+    await controller.finishCapture('requested');
     const result = controller.state;
     if (result.status === 'saved')
       showToast({ message: t('capture.savedToInbox') });
@@ -117,7 +108,10 @@ export function CaptureScreen({
           tone="error"
           title={t('capture.unsaved.title')}
           message={t('errors.storageFull')}
-          action={{ label: t('capture.tryAgain'), onPress: state.retrySave }}
+          action={{
+            label: t('capture.tryAgain'),
+            onPress: () => controller.retrySave(),
+          }}
         />
       </WorkspaceScreen>
     );

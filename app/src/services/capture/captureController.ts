@@ -3,6 +3,7 @@ import { Emitter } from '../emitter';
 import type { CaptureMarker, MediaService } from '../media/types';
 import {
   canTakePhoto,
+  hasUnsavedCapture,
   IDLE_STATE,
   reduceCaptureState,
   type CaptureEvent,
@@ -12,6 +13,8 @@ import { RecordingSession } from './recordingSession';
 import type { RecordingKind, StartRecorder, StopReason } from './types';
 
 const DOUBLE_TAP_INTERVAL_MS = 500;
+/** A camera that never answers must not prevent leaving the screen. */
+const FINISH_TIMEOUT_MS = 8000;
 
 /**
  * Takes a capture from the shutter to the Inbox. It holds no reference to the screen,
@@ -22,7 +25,8 @@ export class CaptureController extends Emitter {
   private readonly media: MediaService;
   private readonly reportError: (error: unknown) => void;
   private session: RecordingSession | undefined;
-  private latestOutcome: Promise<CaptureEvent> | undefined;
+  private pendingWork: Promise<unknown> = Promise.resolve();
+  private readonly saveRetries: (() => Promise<CaptureEvent>)[] = [];
   private isStopRequested = false;
   private lastPhotoTime = -Infinity;
 
@@ -67,12 +71,23 @@ export class CaptureController extends Emitter {
     this.session?.setPaused(isPaused);
   }
 
-  /** Stops any recording, and resolves once what was captured is saved or has failed to save. */
+  /** Stops any recording, and waits until what was captured is saved. Read `state` for the outcome. */
   async finishCapture(reason: StopReason): Promise<void> {
     this.isStopRequested = true;
     this.session?.stop(reason);
-    // A recorder that is starting holds nothing, and may be waiting for a browser prompt.
-    if (this.state.status !== 'starting') await this.latestOutcome;
+    if (!hasUnsavedCapture(this.state)) return;
+    await new Promise<void>(resolve => {
+      const timer = setTimeout(resolve, FINISH_TIMEOUT_MS);
+      void this.pendingWork.then(() => {
+        clearTimeout(timer);
+        resolve();
+      });
+    });
+  }
+
+  async retrySave(): Promise<void> {
+    const retries = this.saveRetries.splice(0);
+    await Promise.all(retries.map(retry => this.publishOutcome(retry())));
   }
 
   /** Clears the preview or the failure. Saved evidence stays in the Inbox. */
@@ -92,15 +107,11 @@ export class CaptureController extends Emitter {
 
   /** Photos can overlap. Only the latest is previewed, unless an earlier one failed to save. */
   private async publishOutcome(outcome: Promise<CaptureEvent>): Promise<void> {
-    const combinedOutcome = Promise.all([this.latestOutcome, outcome]).then(
-      ([earlier, latest]) =>
-        earlier?.type === 'saveFailed' ? earlier : latest,
-    );
-    this.latestOutcome = combinedOutcome;
-    const event = await combinedOutcome;
-    if (this.latestOutcome !== combinedOutcome) return;
-    this.latestOutcome = undefined;
-    this.dispatch(event);
+    const work = this.pendingWork.then(() => outcome);
+    this.pendingWork = work;
+    const event = await work;
+    if (this.pendingWork !== work) return;
+    this.dispatch(this.saveRetries.length > 0 ? { type: 'saveFailed' } : event);
   }
 
   /** Saves a marker around `capture`, which throws only if it has produced no file. */
@@ -178,11 +189,10 @@ export class CaptureController extends Emitter {
       return this.diagnoseFailure(kind);
     } catch (error) {
       this.reportError(error);
-      return {
-        type: 'saveFailed',
-        retrySave: () =>
-          this.publishOutcome(this.saveCapture(kind, stopReason, storeFile)),
-      };
+      this.saveRetries.push(() =>
+        this.saveCapture(kind, stopReason, storeFile),
+      );
+      return { type: 'saveFailed' };
     }
   }
 

@@ -18,8 +18,8 @@ export type CaptureState =
   | RecordingState
   | { status: 'saving'; kind: MediaKind }
   | { status: 'saved'; evidence: Evidence; stopReason: StopReason }
-  /** The file exists, and `retrySave` tries to store it again. */
-  | { status: 'saveFailed'; retrySave(): Promise<void> };
+  /** The file exists, and storing it can be retried. */
+  | { status: 'saveFailed' };
 
 export type CaptureEvent =
   | { type: 'photoRequested' | 'photoTaken' }
@@ -28,8 +28,7 @@ export type CaptureEvent =
   | { type: 'progressed'; elapsedSec: number }
   | { type: 'failed'; failure: CaptureFailure }
   | { type: 'saved'; evidence: Evidence; stopReason: StopReason }
-  | { type: 'saveFailed'; retrySave(): Promise<void> }
-  | { type: 'cancelled' | 'dismissed' };
+  | { type: 'saveFailed' | 'cancelled' | 'dismissed' };
 
 export const IDLE_STATE: CaptureState = { status: 'idle' };
 
@@ -91,7 +90,7 @@ export function reduceCaptureState(
         stopReason: event.stopReason,
       };
     case 'saveFailed':
-      return { status: 'saveFailed', retrySave: event.retrySave };
+      return { status: 'saveFailed' };
     case 'dismissed':
       if (state.status !== 'saved' && state.status !== 'idle') return state;
       return IDLE_STATE;

@@ -1,153 +1,40 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { styled } from 'styled-components/native';
-import { IconButton } from '@/components/ui';
 import type { Capture } from '@/hooks/capture/capture';
 import { useDeviceAccess } from '@/hooks/capture/deviceAccess';
-import type {
-  CameraOptions,
-  DeviceAccess,
-  DeviceFault,
-  OpenCamera,
-} from '@/services/capture/types';
-import { DeviceProblem } from './DeviceProblem';
-import { ModeLayout } from './ModeLayout';
-import { RecordingTimer } from './RecordingTimer';
-import { PhotoShutter, RecordingShutter } from './Shutter';
-import { SilentVideoNotice } from './SilentVideoNotice';
-import { Viewfinder } from './Viewfinder';
+import type { CameraOptions } from '@/services/capture/types';
+import { CameraSession } from './CameraSession';
 
 interface CameraModeProps extends Pick<CameraOptions, 'mode' | 'facing'> {
   capture: Capture;
   onFacingChange(facing: CameraOptions['facing']): void;
 }
 
-interface CameraSessionProps extends CameraModeProps {
-  cameraAccess: DeviceAccess | undefined;
-  microphoneAccess: DeviceAccess | undefined;
-  onRetry(): void;
-}
-
-const TimerOverlay = styled.View`
-  position: absolute;
-  top: ${({ theme }) => theme.space.md}px;
-  align-self: center;
-`;
-
-/** One opening of the camera, with its controls. */
-function CameraSession({
+/** Photo and Video. Each change of configuration remounts the camera, because iOS reports readiness only once. */
+export function CameraMode({
   mode,
   facing,
   capture,
-  cameraAccess,
-  microphoneAccess,
   onFacingChange,
-  onRetry,
-}: CameraSessionProps): ReactElement {
-  const { t } = useTranslation();
-  const { state, controller } = capture;
-  const [{ camera, fault }, setOpenResult] = useState<{
-    camera?: OpenCamera;
-    fault?: DeviceFault;
-  }>({});
-  const [isTorchOn, setIsTorchOn] = useState(false);
-  const [hasMicrophoneFault, setHasMicrophoneFault] = useState(false);
-
-  const isVideo = mode === 'video';
-  const isIdle = state.status === 'idle';
-  const canOpen =
-    cameraAccess === 'granted' && (!isVideo || microphoneAccess !== undefined);
-  const problem = cameraAccess === 'granted' ? fault : cameraAccess;
-  const soundAccess = hasMicrophoneFault ? 'unavailable' : microphoneAccess;
-
-  function handleFault(nextFault: DeviceFault): void {
-    // Some tablets and Chromebooks have only a front camera.
-    if (nextFault === 'missing' && facing === 'back') onFacingChange('front');
-    else setOpenResult({ fault: nextFault });
-  }
-
-  function startRecording({ startRecorder }: OpenCamera): void {
-    setHasMicrophoneFault(false);
-    controller.startRecording('video', startRecorder);
-  }
-
-  return (
-    <ModeLayout
-      state={state}
-      problem={
-        isIdle &&
-        problem && (
-          <DeviceProblem device="camera" problem={problem} onRetry={onRetry} />
-        )
-      }
-      notice={
-        soundAccess &&
-        soundAccess !== 'granted' && (
-          <SilentVideoNotice problem={soundAccess} isCompact={!isIdle} />
-        )
-      }
-      shutter={
-        isVideo ? (
-          <RecordingShutter
-            capture={capture}
-            onStart={camera && (() => startRecording(camera))}
-          />
-        ) : (
-          <PhotoShutter capture={capture} camera={camera} />
-        )
-      }
-      leadingControl={
-        camera?.hasTorch && (
-          <IconButton
-            size="large"
-            variant={isTorchOn ? 'filled' : 'tinted'}
-            icon={isTorchOn ? 'flashlight-on' : 'flashlight-off'}
-            label={t(isTorchOn ? 'capture.torchOff' : 'capture.torchOn')}
-            onPress={() => setIsTorchOn(!isTorchOn)}
-          />
-        )
-      }
-      trailingControl={
-        camera?.canFlip && (
-          <IconButton
-            size="large"
-            variant="tinted"
-            icon="flip-camera-android"
-            label={t('capture.flipCamera')}
-            disabled={!isIdle}
-            onPress={() => onFacingChange(facing === 'back' ? 'front' : 'back')}
-          />
-        )
-      }>
-      {canOpen && (
-        <Viewfinder
-          mode={mode}
-          facing={facing}
-          isMuted={microphoneAccess !== 'granted'}
-          isTorchOn={isTorchOn}
-          onOpen={openCamera => setOpenResult({ camera: openCamera })}
-          onFault={handleFault}
-          onMicrophoneFault={() => setHasMicrophoneFault(true)}
-        />
-      )}
-      {isVideo && (
-        <TimerOverlay>
-          <RecordingTimer kind="video" state={state} />
-        </TimerOverlay>
-      )}
-    </ModeLayout>
-  );
-}
-
-/** Photo and Video. Each change of configuration remounts the camera, because iOS reports readiness only once. */
-export function CameraMode(props: CameraModeProps): ReactElement {
+}: CameraModeProps): ReactElement {
   const [retryCount, setRetryCount] = useState(0);
+  const [isOtherCameraMissing, setIsOtherCameraMissing] = useState(false);
   const camera = useDeviceAccess('camera');
   // The system shows one permission prompt at a time.
   const microphone = useDeviceAccess(
     'microphone',
-    props.mode === 'video' && camera.access === 'granted',
+    mode === 'video' && camera.access === 'granted',
   );
+
+  function flipCamera(): void {
+    onFacingChange(facing === 'back' ? 'front' : 'back');
+  }
+
+  // Some tablets and Chromebooks have only one camera.
+  function tryOtherCamera(): void {
+    if (isOtherCameraMissing) return;
+    setIsOtherCameraMissing(true);
+    flipCamera();
+  }
 
   function retryCamera(): void {
     if (camera.access === 'granted') setRetryCount(retryCount + 1);
@@ -157,14 +44,18 @@ export function CameraMode(props: CameraModeProps): ReactElement {
   return (
     <CameraSession
       key={[
-        props.facing,
+        facing,
         camera.access,
         microphone.access === 'granted',
         retryCount,
       ].join()}
-      {...props}
+      mode={mode}
+      facing={facing}
+      capture={capture}
       cameraAccess={camera.access}
       microphoneAccess={microphone.access}
+      onFlip={isOtherCameraMissing ? undefined : flipCamera}
+      onMissing={tryOtherCamera}
       onRetry={retryCamera}
     />
   );

@@ -1,0 +1,139 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
+import { IconButton } from '@/components/ui';
+import type { Capture } from '@/hooks/capture/capture';
+import type {
+  CameraOptions,
+  DeviceAccess,
+  DeviceFault,
+  OpenCamera,
+} from '@/services/capture/types';
+import { DeviceProblem } from './DeviceProblem';
+import { ModeLayout } from './ModeLayout';
+import { RecordingTimer } from './RecordingTimer';
+import { PhotoShutter, RecordingShutter } from './Shutter';
+import { SilentVideoNotice } from './SilentVideoNotice';
+import { Viewfinder } from './Viewfinder';
+
+interface CameraSessionProps extends Pick<CameraOptions, 'mode' | 'facing'> {
+  capture: Capture;
+  cameraAccess: DeviceAccess | undefined;
+  microphoneAccess: DeviceAccess | undefined;
+  /** Undefined when the other camera is known to be missing. */
+  onFlip: (() => void) | undefined;
+  onMissing(): void;
+  onRetry(): void;
+}
+
+const TimerOverlay = styled.View`
+  position: absolute;
+  top: ${({ theme }) => theme.space.md}px;
+  align-self: center;
+`;
+
+/** One opening of the camera, with its controls. */
+export function CameraSession({
+  mode,
+  facing,
+  capture,
+  cameraAccess,
+  microphoneAccess,
+  onFlip,
+  onMissing,
+  onRetry,
+}: CameraSessionProps): ReactElement {
+  const { t } = useTranslation();
+  const { state, controller } = capture;
+  const [{ camera, fault }, setOpenResult] = useState<{
+    camera?: OpenCamera;
+    fault?: DeviceFault;
+  }>({});
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const [hasMicrophoneFault, setHasMicrophoneFault] = useState(false);
+
+  const isVideo = mode === 'video';
+  const isIdle = state.status === 'idle';
+  const canOpen =
+    cameraAccess === 'granted' && (!isVideo || microphoneAccess !== undefined);
+  const problem = cameraAccess === 'granted' ? fault : cameraAccess;
+  const soundAccess = hasMicrophoneFault ? 'unavailable' : microphoneAccess;
+
+  function handleFault(nextFault: DeviceFault): void {
+    setOpenResult({ fault: nextFault });
+    if (nextFault === 'missing') onMissing();
+  }
+
+  function startRecording({ startRecorder }: OpenCamera): void {
+    setHasMicrophoneFault(false);
+    controller.startRecording('video', startRecorder);
+  }
+
+  return (
+    <ModeLayout
+      state={state}
+      problem={
+        isIdle &&
+        problem && (
+          <DeviceProblem device="camera" problem={problem} onRetry={onRetry} />
+        )
+      }
+      notice={
+        soundAccess &&
+        soundAccess !== 'granted' && (
+          <SilentVideoNotice problem={soundAccess} isCompact={!isIdle} />
+        )
+      }
+      shutter={
+        isVideo ? (
+          <RecordingShutter
+            capture={capture}
+            onStart={camera && (() => startRecording(camera))}
+          />
+        ) : (
+          <PhotoShutter capture={capture} camera={camera} />
+        )
+      }
+      leadingControl={
+        camera?.hasTorch && (
+          <IconButton
+            size="large"
+            variant={isTorchOn ? 'filled' : 'tinted'}
+            icon={isTorchOn ? 'flashlight-on' : 'flashlight-off'}
+            label={t(isTorchOn ? 'capture.torchOff' : 'capture.torchOn')}
+            onPress={() => setIsTorchOn(!isTorchOn)}
+          />
+        )
+      }
+      trailingControl={
+        camera?.canFlip &&
+        onFlip && (
+          <IconButton
+            size="large"
+            variant="tinted"
+            icon="flip-camera-android"
+            label={t('capture.flipCamera')}
+            disabled={!isIdle}
+            onPress={onFlip}
+          />
+        )
+      }>
+      {canOpen && (
+        <Viewfinder
+          mode={mode}
+          facing={facing}
+          isMuted={microphoneAccess !== 'granted'}
+          isTorchOn={isTorchOn}
+          onOpen={openCamera => setOpenResult({ camera: openCamera })}
+          onFault={handleFault}
+          onMicrophoneFault={() => setHasMicrophoneFault(true)}
+        />
+      )}
+      {isVideo && (
+        <TimerOverlay>
+          <RecordingTimer kind="video" state={state} />
+        </TimerOverlay>
+      )}
+    </ModeLayout>
+  );
+}
