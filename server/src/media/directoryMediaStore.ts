@@ -15,7 +15,7 @@ import {
 const STAGING_PREFIX = 'staging';
 const DIRECTORY_OPTIONS = { recursive: true, mode: 0o700 };
 const FILE_MODE = 0o600;
-const WRITE_BUFFER_BYTES = 1024 * 1024;
+const STREAM_BUFFER_BYTES = 1024 * 1024;
 
 function hasErrorCode(error: unknown, codes: string[]): boolean {
   return codes.includes((error as NodeJS.ErrnoException).code ?? '');
@@ -46,7 +46,10 @@ async function openReadStream(
   path: string,
   range?: ByteRange,
 ): Promise<Readable> {
-  return (await open(path, 'r')).createReadStream(range);
+  return (await open(path, 'r')).createReadStream({
+    ...range,
+    highWaterMark: STREAM_BUFFER_BYTES,
+  });
 }
 
 async function writeNewFile(
@@ -57,7 +60,7 @@ async function writeNewFile(
   const output = createWriteStream(path, {
     flags: 'wx',
     mode: FILE_MODE,
-    highWaterMark: WRITE_BUFFER_BYTES,
+    highWaterMark: STREAM_BUFFER_BYTES,
   });
   // A failed pipeline may settle before the stream has created its file.
   const closed = finished(output).catch(() => undefined);

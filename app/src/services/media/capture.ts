@@ -24,10 +24,13 @@ export interface Capture {
   /** Its files in the `unsent` directory. */
   files: Partial<Record<FileRole, StoredFile>>;
   /**
-   * `open`: a screen is still capturing. `stored`: the file awaits resizing and its thumbnail.
-   * `ready`: it can be uploaded. `sent`: the server has it, and no pull has shown that yet.
+   * - `open`: a screen is still capturing.
+   * - `captured`: the recorder has finished, and its file is not in app storage yet.
+   * - `stored`: the file awaits resizing and its thumbnail.
+   * - `ready`: it can be uploaded.
+   * - `sent`: the server has it, and no pull has shown that yet.
    */
-  phase: 'open' | 'stored' | 'ready' | 'sent';
+  phase: 'open' | 'captured' | 'stored' | 'ready' | 'sent';
   /** The bytes sent, those in flight included, while the upload is running. */
   transferredBytes: number | null;
 }

@@ -13,6 +13,10 @@ function normalizeDuration(kind: MediaKind, durationSec = NaN): number | null {
   return clamp(durationSec, 0, LIMITS.recordingSeconds[kind]);
 }
 
+function isInIntake({ phase }: Capture): boolean {
+  return phase === 'open' || phase === 'captured';
+}
+
 /** Takes a capture from the camera's or the recorder's output to a file in app storage with an evidence record. */
 export class CaptureIntake {
   constructor(
@@ -30,22 +34,19 @@ export class CaptureIntake {
     marker: CaptureMarker,
     { uri, durationSec }: CapturedFile,
   ): Promise<Evidence> {
-    const existingEvidence = this.store.records.get(
-      'evidence',
-      marker.evidenceId,
-    );
+    const existingEvidence = this.getEvidence(marker);
     if (existingEvidence) return existingEvidence;
     const capture = this.getCapture(marker);
     if (getSizeBytes(capture) === 0) {
+      this.registry.update(capture, { phase: 'captured' });
       await this.registry.saveMarker(capture, {
         sourceName: this.recorderOutput.getSourceName(uri),
         durationSec: normalizeDuration(marker.kind, durationSec),
       });
       await this.storeFile(capture, uri);
     }
-    if (getSizeBytes(capture) === 0)
-      throw new Error(`The file of capture ${marker.evidenceId} is empty`);
-    return this.closeCapture(capture);
+    if (getSizeBytes(capture) > 0) return this.closeCapture(capture);
+    throw new Error(`The file of capture ${marker.evidenceId} is empty`);
   }
 
   async recoverCapture(
@@ -53,21 +54,22 @@ export class CaptureIntake {
     durationSec?: number,
   ): Promise<Evidence | undefined> {
     const capture = this.registry.get(marker.evidenceId);
-    if (capture?.phase !== 'open')
-      return this.store.records.get('evidence', marker.evidenceId);
-    await this.registry.saveMarker(capture, {
-      durationSec:
-        capture.marker.durationSec ??
-        normalizeDuration(marker.kind, durationSec),
-    });
-    return (await this.recoverFile(capture))
-      ? this.closeCapture(capture)
-      : undefined;
+    if (!capture) return this.getEvidence(marker);
+    if (isInIntake(capture)) {
+      this.registry.update(capture, { phase: 'captured' });
+      await this.registry.saveMarker(capture, {
+        durationSec:
+          capture.marker.durationSec ??
+          normalizeDuration(marker.kind, durationSec),
+      });
+      if (!(await this.recoverFile(capture))) return undefined;
+    }
+    return this.closeCapture(capture);
   }
 
   async cancelCapture(marker: CaptureMarker): Promise<void> {
     const capture = this.registry.get(marker.evidenceId);
-    if (!capture || getSizeBytes(capture) > 0) return;
+    if (capture?.phase !== 'open') return;
     await this.recorderOutput.releaseFile(capture.marker);
     await this.registry.remove(capture);
   }
@@ -92,37 +94,48 @@ export class CaptureIntake {
   }
 
   /** Whether the capture has a file that no record or outbox entry names. Only a complete snapshot can tell. */
-  isOrphan({ phase, marker: { evidenceId } }: Capture): boolean {
-    const { completeness, records, entries } = this.store;
+  isOrphan(capture: Capture): boolean {
+    const { store } = this;
+    const { evidenceId } = capture.marker;
     return (
-      phase !== 'open' &&
-      completeness === 'all' &&
-      !records.get('evidence', evidenceId) &&
-      !this.store.getSnapshotRecord('evidence', evidenceId) &&
-      !entries.some(entry => entry.recordIds.includes(evidenceId))
+      !isInIntake(capture) &&
+      store.completeness === 'all' &&
+      !store.records.get('evidence', evidenceId) &&
+      !store.getSnapshotRecord('evidence', evidenceId) &&
+      !store.entries.some(entry => entry.recordIds.includes(evidenceId))
     );
   }
 
-  async createEvidence({ marker }: Capture): Promise<void> {
+  async createEvidence({ marker }: Capture): Promise<Evidence> {
     const { evidenceId: id, kind, capturedAt, durationSec } = marker;
-    await this.store.execute({
-      name: 'createEvidence',
-      input: { id, kind, capturedAt, durationSec },
-    });
+    const error: unknown = await this.store
+      .execute({
+        name: 'createEvidence',
+        input: { id, kind, capturedAt, durationSec },
+      })
+      .catch((cause: unknown) => cause);
+    // A repeated `completeCapture` is refused if adoption created the record first, which is a success.
+    const evidence = this.getEvidence(marker);
+    if (evidence) return evidence;
+    throw error;
   }
 
   private getCapture(marker: CaptureMarker): Capture {
     return this.registry.get(marker.evidenceId) ?? this.registry.add(marker);
   }
 
+  private getEvidence({ evidenceId }: CaptureMarker): Evidence | undefined {
+    return this.store.records.get('evidence', evidenceId);
+  }
+
+  /** If the record cannot be saved, the capture becomes an orphan, and adoption keeps trying. */
   private async closeCapture(capture: Capture): Promise<Evidence> {
-    const { evidenceId } = capture.marker;
-    await this.createEvidence(capture);
-    this.registry.update(capture, { phase: 'stored' });
-    const evidence = this.store.records.get('evidence', evidenceId);
-    if (!evidence)
-      throw new Error(`Evidence ${evidenceId} is missing after createEvidence`);
-    return evidence;
+    try {
+      return await this.createEvidence(capture);
+    } finally {
+      if (isInIntake(capture))
+        this.registry.update(capture, { phase: 'stored' });
+    }
   }
 
   private async storeFile(capture: Capture, uri: string): Promise<void> {

@@ -62,7 +62,7 @@ export interface MediaService {
   setRecordingUri(marker: CaptureMarker, uri: string): Promise<void>;
   /**
    * Moves the file into app storage and records unfiled evidence. Resizing and the thumbnail
-   * follow in the background. After a rejection it may be called again with the same arguments.
+   * follow in the background. After a rejection the file is kept, and the call may be repeated.
    */
   completeCapture(marker: CaptureMarker, file: CapturedFile): Promise<Evidence>;
   /** Saves what a failed recorder left behind. If it left nothing, removes the marker and returns undefined. */
@@ -70,7 +70,7 @@ export interface MediaService {
     marker: CaptureMarker,
     durationSec?: number,
   ): Promise<Evidence | undefined>;
-  /** Removes the marker of a capture that produced no file. Has no effect once a file is stored. */
+  /** Abandons a capture and what its recorder wrote. Has no effect after `completeCapture` or `recoverCapture`, even a failed one. */
   cancelCapture(marker: CaptureMarker): Promise<void>;
   /** Deletes the evidence and its files, as for Retake. */
   discardCapture(evidenceId: string): Promise<void>;
