@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { assessmentRoutes } from './routes/assessment';
 import { captureRoutes } from './routes/capture';
 import { classRoutes } from './routes/classes';
 import { evidenceRoutes } from './routes/evidence';
@@ -14,6 +15,7 @@ export const WorkspaceStack = createNativeStackNavigator({
     ...studentRoutes,
     ...captureRoutes,
     ...evidenceRoutes,
+    ...assessmentRoutes,
     ...settingsRoutes,
   },
 });

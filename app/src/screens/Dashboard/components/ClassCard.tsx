@@ -26,7 +26,7 @@ export function ClassCard({
   return (
     <Card
       onPress={() => navigation.navigate('Class', { classId: schoolClass.id })}>
-      <Row gap="lg" align="stretch" grow>
+      <Row gap="lg" align="stretch" style={{ flexGrow: 1 }}>
         <ColorBar $color={schoolClass.colour} />
         <Column grow justify="space-between">
           <Column gap="xs">
