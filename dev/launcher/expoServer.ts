@@ -37,13 +37,12 @@ export function buildExpoCommand(options: DevOptions): {
   };
 }
 
-/** Expo shares the terminal, for its QR code and keys. It then receives Ctrl-C itself, and exits. */
 export function startExpoServer(options: DevOptions): ExpoServer {
   const { args, environment } = buildExpoCommand(options);
   const child = spawn(process.execPath, [EXPO_CLI_PATH, ...args], {
     cwd: DEV_DIRECTORY,
     env: { ...process.env, ...environment },
-    stdio: 'inherit',
+    stdio: ['ignore', 'inherit', 'inherit'],
   });
   const exitCode = once(child, 'exit').then(() => child.exitCode);
   return {

@@ -1,3 +1,4 @@
+import { renderUnicodeCompact } from 'uqr';
 import { EMPTY_TEACHER, SAMPLE_TEACHER } from '../testLogins';
 import { LOOPBACK_ADDRESS, type DevOptions } from './options';
 
@@ -12,7 +13,10 @@ export function formatSummary({
   const phoneHint = isLan
     ? `${phoneUrl} in Expo Go (gallery: ${phoneUrl}/--/gallery)`
     : 'npm run dev -- --lan';
-  return `
+  const qrCode = isLan
+    ? `\n${renderUnicodeCompact(phoneUrl, { border: 2 })}\n`
+    : '';
+  return `${qrCode}
 Noticebook is ready.
 
   App            ${appUrl}
