@@ -3,7 +3,6 @@ import {
   compareText,
   type Activity,
   type Goal,
-  type QualityMatrix,
   type SchoolClass,
   type Student,
 } from '@noticebook/domain';
@@ -67,14 +66,4 @@ export function useGoalOptions(
         listGoals(records, student.id).map(goal => ({ goal, student })),
       );
   });
-}
-
-/** The matrices that are not archived, by name. */
-export function useMatrixOptions(): QualityMatrix[] {
-  return useRecords(['matrixOptions'], records =>
-    records
-      .list('matrices')
-      .filter(matrix => !matrix.archived)
-      .sort((first, second) => compareText(first.name, second.name)),
-  );
 }

@@ -4,6 +4,7 @@ import { listFilings, seedFilingRecords } from '../../support/filingRecords';
 import {
   expectFilings,
   expectRecord,
+  findLevel,
   openDestination,
   pickOption,
   press,
@@ -141,6 +142,28 @@ describe('File evidence', () => {
       await screen.findByText('Choose Met or Not met for Ada Okafor'),
     ).toBeOnTheScreen();
     expect(screen.getByText('Choose a goal for Ben Hill')).toBeOnTheScreen();
+  });
+
+  it('rates with a picked matrix', async () => {
+    const { api, matrix } = await openFileEvidence();
+    await press('checkbox', 'Ada Okafor');
+    await pickOption('Quality matrix', 'Investigation');
+    fireEvent.press(await findLevel('Method', 'Extending'));
+    fireEvent.press(await findLevel('Result', 'Secure'));
+    await press('button', 'Save');
+    await expectFilings(api, [{ matrixId: matrix.id, ratingTotal: 5 }]);
+  });
+
+  it('says so when the chosen activity was deleted on another device', async () => {
+    const { api, pondWalk } = await openFileEvidence();
+    await press('checkbox', 'Ada Okafor');
+    await pickOption('Activity', 'Pond walk');
+    await setOnline(false);
+    await api.delete(`/activities/${pondWalk.id}`);
+    await setOnline(true);
+    await screen.findByText('Link an activity (optional)');
+    await press('button', 'Save');
+    expect(await screen.findByText(/has been deleted/)).toBeOnTheScreen();
   });
 
   it('asks before discarding a selection', async () => {

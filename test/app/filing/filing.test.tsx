@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { asyncStorageState } from '../../support/app/doubles/asyncStorage';
 import { pickDate } from '../../support/app/pickDate';
 import { renderSignedInApp, setOnline } from '../../support/app/renderApp';
 import {
@@ -10,6 +11,7 @@ import { MATRIX_FIELDS, RATINGS_WORTH_5 } from '../../support/memoryWorkspace';
 import {
   expectFilings,
   expectRecord,
+  findLevel,
   openDestination,
   pickOption,
   press,
@@ -159,6 +161,66 @@ describe('moving a filing', () => {
       { evidenceId: evidence.id, studentId: ada.id },
       { evidenceId: evidence.id, studentId: ben.id },
     ]);
+  });
+});
+
+describe('evaluating', () => {
+  function openSubmission() {
+    return openFiling(({ beanDiary }) => ({
+      purpose: 'submission',
+      activityId: beanDiary.id,
+    }));
+  }
+
+  it('saves a partial rating at once and shows Incomplete', async () => {
+    const { api } = await openSubmission();
+    fireEvent.press(await findLevel('Method', 'Extending'));
+    await expectFilings(api, [
+      { ratings: { method: 'high' }, ratingTotal: null },
+    ]);
+    expect(screen.getByText('Incomplete')).toBeOnTheScreen();
+  });
+
+  it('keeps both of two taps that come faster than a save', async () => {
+    const { api } = await openSubmission();
+    const levels = [
+      await findLevel('Method', 'Extending'),
+      await findLevel('Result', 'Secure'),
+    ];
+    levels.forEach(level => fireEvent.press(level));
+    await expectFilings(api, [{ ratings: RATINGS_WORTH_5, ratingTotal: 5 }]);
+  });
+
+  it('reverts a tap that could not be saved, and says so', async () => {
+    await openSubmission();
+    const level = await findLevel('Method', 'Extending');
+    asyncStorageState.capacityBytes = 0;
+    fireEvent.press(level);
+    expect(
+      await screen.findByText(/could not be saved on your device/),
+    ).toBeOnTheScreen();
+    expect(level).not.toBeChecked();
+  });
+
+  it('rates again with another matrix after a confirmation', async () => {
+    const { api, matrix } = await openRatedFiling();
+    await pickOption('Quality matrix', 'Teamwork');
+    await press('button', 'Remove');
+    await screen.findByRole('button', { name: 'Quality matrix: Teamwork' });
+    fireEvent.press(await findLevel('Method', 'Emerging'));
+    await expectFilings(api, [
+      {
+        ratings: { method: 'low' },
+        matrixId: expect.not.stringMatching(matrix.id),
+      },
+    ]);
+  });
+
+  it('clears a rating', async () => {
+    const { api } = await openRatedFiling();
+    await press('button', 'Clear rating');
+    await press('button', 'Remove');
+    await expectFilings(api, [{ matrixId: null, ratingTotal: null }]);
   });
 });
 

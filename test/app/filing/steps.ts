@@ -39,6 +39,12 @@ export async function selectResult(studentName, result) {
   );
 }
 
+export async function findLevel(criterion, level) {
+  return within(await screen.findByLabelText(criterion)).getByRole('radio', {
+    name: new RegExp(`^${level}`),
+  });
+}
+
 /** Waits until the server holds exactly these filings, in any order. */
 export function expectFilings(api, expectedFilings) {
   return waitFor(async () => {

@@ -39,6 +39,17 @@ export async function selectMatrix(page: Page, name: string) {
   await selectOption(page, name);
 }
 
+export async function rateCriterion(
+  page: Page,
+  criterion: string,
+  level: string,
+) {
+  await page
+    .getByRole('radiogroup', { name: criterion })
+    .getByRole('radio', { name: startsWith(level) })
+    .click();
+}
+
 /** Fills in one student's trial. Without `goalTitle`, the student must have a single open goal. */
 export async function selectTrial(
   page: Page,

@@ -36,7 +36,7 @@ export function EvidenceThumbnail({
           source={{ uri }}
           recyclingKey={evidence.id}
           cachePolicy="memory"
-          alt=""
+          accessibilityLabel=""
           style={StyleSheet.absoluteFill}
         />
       ) : null}

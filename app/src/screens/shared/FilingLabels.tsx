@@ -50,7 +50,7 @@ export function FilingResultBadges({
     <>
       {trialMet !== null && <TrialBadge isMet={trialMet} />}
       {matrix && ratingTotal === null && (
-        <Badge tone="warning" label={t('filing.incomplete')} />
+        <Badge tone="warning" label={t('matrices.incomplete')} />
       )}
       {matrix && ratingTotal !== null && (
         <Badge

@@ -38,6 +38,8 @@ interface StudentPickerProps {
   single?: boolean;
   /** Once someone is selected, lists only the selection until the teacher asks for more. */
   collapsible?: boolean;
+  /** Called when the first character is typed into the search field. */
+  onSearchStart?: () => void;
   error?: string;
 }
 
@@ -53,6 +55,7 @@ export function StudentPicker({
   initialClassId,
   single = false,
   collapsible = false,
+  onSearchStart,
   error,
 }: StudentPickerProps): ReactElement {
   const { t } = useTranslation();
@@ -82,6 +85,11 @@ export function StudentPicker({
       student,
       label: `${formatStudentName(student)} · ${formatClassLabel(studentClasses)}`,
     };
+  }
+
+  function changeQuery(text: string): void {
+    if (query === '') onSearchStart?.();
+    setQuery(text);
   }
 
   function toggleStudent(id: string): void {
@@ -136,14 +144,14 @@ export function StudentPicker({
       ({ student }) =>
         !listedOptions.some(option => option.student.id === student.id),
     )
-    .map(buildOptionWithClasses);
+    .map(({ student }) => buildOption(student));
 
   return (
     <Column gap="sm">
       <SearchField
         label={t('students.searchAllClasses')}
         value={query}
-        onChangeText={setQuery}
+        onChangeText={changeQuery}
       />
       {!isSearching && classId && classes.length > 1 ? (
         <TabBar

@@ -7,7 +7,7 @@ import {
 import isEqual from 'lodash/isEqual';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from '@/components/ui';
+import { Button, useConfirm } from '@/components/ui';
 import type { FilingDetails } from '@/hooks/filings';
 import { useCommand } from '@/hooks/workspace';
 import { RatingPicker } from '../../shared/filingForm/RatingPicker';
@@ -31,7 +31,7 @@ export function Evaluation({
   const storedRating = { matrixId: filing.matrixId, ratings: filing.ratings };
   if (isEqual(pendingRating, storedRating)) setPendingRating(undefined);
   const rating = pendingRating ?? storedRating;
-  const fixedMatrixId = rating.matrixId ?? activity?.matrixId;
+  const shownMatrixId = rating.matrixId ?? activity?.matrixId ?? pickedMatrixId;
 
   function saveRatings(
     matrixId: string | null,
@@ -53,7 +53,8 @@ export function Evaluation({
     });
   }
 
-  async function clearRating(): Promise<void> {
+  /** Resolves to false if the teacher keeps the rating. */
+  async function clearRating(): Promise<boolean> {
     const isConfirmed = await confirm({
       title: t('filing.clearRatingTitle'),
       message: t('filing.clearRatingMessage'),
@@ -61,19 +62,28 @@ export function Evaluation({
       destructive: true,
     });
     if (isConfirmed) await saveRatings(null, {});
+    return isConfirmed;
+  }
+
+  async function changeMatrix(matrixId: string | null): Promise<void> {
+    if (matrixId === shownMatrixId) return;
+    if (!rating.matrixId || (await clearRating())) setPickedMatrixId(matrixId);
   }
 
   return (
     <RatingPicker
-      matrixId={fixedMatrixId ?? pickedMatrixId}
-      onChangeMatrix={fixedMatrixId ? undefined : setPickedMatrixId}
+      matrixId={shownMatrixId}
+      onChangeMatrix={activity?.matrixId ? undefined : changeMatrix}
       ratings={rating.ratings}
-      onChangeRatings={saveRatings}
-      action={
-        rating.matrixId
-          ? { label: t('filing.clearRating'), onPress: clearRating }
-          : undefined
-      }
-    />
+      onChangeRatings={saveRatings}>
+      {rating.matrixId !== null && (
+        <Button
+          variant="tertiary"
+          size="medium"
+          label={t('filing.clearRating')}
+          onPress={clearRating}
+        />
+      )}
+    </RatingPicker>
   );
 }

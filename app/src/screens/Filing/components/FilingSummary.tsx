@@ -2,7 +2,7 @@ import { formatStudentName } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
-import { Separator } from '@/components/layouts';
+import { Column, Separator } from '@/components/layouts';
 import { Body } from '@/components/texts';
 import { Avatar, Card, ListRow, StatusDisc } from '@/components/ui';
 import type { FilingDetails } from '@/hooks/filings';
@@ -39,7 +39,6 @@ export function FilingSummary({
         leading={<Avatar name={name} seed={student.id} />}
         title={name}
         subtitle={schoolClass && formatClassLabel([schoolClass])}
-        actions={<SyncBadge recordId={filing.id} />}
         onPress={() =>
           navigation.navigate('StudentProfile', { studentId: student.id })
         }
@@ -56,7 +55,10 @@ export function FilingSummary({
         title={linkedTitle || purposeName}
         subtitle={linkedTitle && purposeName}
         trailing={
-          filing.trialMet !== null && <TrialBadge isMet={filing.trialMet} />
+          <Column gap="xs" align="flex-end">
+            {filing.trialMet !== null && <TrialBadge isMet={filing.trialMet} />}
+            <SyncBadge recordId={filing.id} />
+          </Column>
         }
       />
       {filing.caption !== null && (

@@ -68,7 +68,7 @@ export const ReviewCard = memo(function ReviewCard({
           </Caption>
         </NotePreview>
       ) : (
-        <View>
+        <View role="img" aria-label={t(`evidence.kinds.${evidence.kind}`)}>
           <EvidenceThumbnail evidence={evidence} size="large" />
           {evidence.durationSec !== null && (
             <DurationPill>
@@ -97,11 +97,8 @@ export const ReviewCard = memo(function ReviewCard({
           </Caption>
         )}
         <FilingPurposeLabel {...details} />
-        <Caption
-          numberOfLines={
-            1
-          }>{`${t(`evidence.kinds.${evidence.kind}`)} · ${formatRelativeDate(evidence.capturedAt)}`}</Caption>
-        <Row wrap gap="xs">
+        <Row wrap gap="xs" justify="space-between">
+          <Caption>{formatRelativeDate(evidence.capturedAt)}</Caption>
           {/* With several filings, one result would read as everyone's. */}
           {filingCount === 1 && <FilingResultBadges {...details} />}
           <EvidenceBadge evidence={evidence} recordId={filing.id} />

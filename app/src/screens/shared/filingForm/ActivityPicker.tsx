@@ -12,7 +12,7 @@ interface ActivityPickerProps {
   isSubmission: boolean;
   /** Their activities are listed before those of the other active classes. */
   preferredClassIds: string[];
-  isInvalid: boolean;
+  error: string | undefined;
 }
 
 export function ActivityPicker({
@@ -20,7 +20,7 @@ export function ActivityPicker({
   onChange,
   isSubmission,
   preferredClassIds,
-  isInvalid,
+  error,
 }: ActivityPickerProps): ReactElement {
   const { t } = useTranslation();
   const { store } = useWorkspace();
@@ -34,7 +34,7 @@ export function ActivityPicker({
       placeholder={
         isSubmission ? t('filing.chooseAssignment') : t('filing.chooseActivity')
       }
-      error={isInvalid ? t('filing.assignmentRequired') : undefined}
+      error={error}
       renderDialog={onClose => (
         <ActivityDialog
           title={label}

@@ -29,7 +29,7 @@ export interface FilingFieldsProps {
 }
 
 export function FilingFields({
-  form: { control },
+  form: { control, setFocus },
   classId,
   singleStudent = false,
   scrollIntoView,
@@ -39,7 +39,10 @@ export function FilingFields({
   const activityId = useController({ control, name: 'activityId' });
   const studentIds = useController({ control, name: 'studentIds' });
   const trials = useController({ control, name: 'trialsByStudentId' });
-  const matrixId = useController({ control, name: 'matrixId' }).field;
+  const { field: matrixId, fieldState: matrixState } = useController({
+    control,
+    name: 'matrixId',
+  });
   const ratingsByMatrixId = useController({
     control,
     name: 'ratingsByMatrixId',
@@ -81,6 +84,12 @@ export function FilingFields({
       : t('students.title');
   }
 
+  function getActivityError(): string | undefined {
+    const { error } = activityId.fieldState;
+    if (error?.type !== 'custom') return error?.message;
+    return isSubmission ? t('filing.assignmentRequired') : undefined;
+  }
+
   const studentsError = studentIds.fieldState.error;
   return (
     <>
@@ -95,7 +104,7 @@ export function FilingFields({
               onChange={changeActivity}
               isSubmission={isSubmission}
               preferredClassIds={preferredClassIds}
-              isInvalid={isSubmission && activityId.fieldState.invalid}
+              error={getActivityError()}
             />
           </ScrollTarget>
         )}
@@ -107,6 +116,8 @@ export function FilingFields({
             onChange={studentIds.field.onChange}
             initialClassId={preferredClassIds[0]}
             single={singleStudent}
+            // Scrolls the picker to the top, so that the keyboard does not cover the matches.
+            onSearchStart={() => setFocus('studentIds')}
             collapsible={isTrial || hasPreselectedStudent}
             error={
               studentsError?.type === 'too_small'
@@ -150,6 +161,7 @@ export function FilingFields({
           !isTrial && activity?.matrixId ? undefined : matrixId.onChange
         }
         ratings={ratings}
+        error={matrixState.error?.message}
         onChangeRatings={(id, nextRatings) =>
           ratingsByMatrixId.onChange({
             ...ratingsByMatrixId.value,

@@ -14,13 +14,18 @@ const MIN_TILE_WIDTH = 88;
 const Tile = styled(Touchable)<{ $selected: boolean }>`
   flex-grow: 1;
   align-items: center;
-  justify-content: center;
   gap: 2px;
   padding: ${({ $selected }) => ($selected ? '7px 3px' : '8px 4px')};
   border-width: ${({ $selected }) => ($selected ? 2 : 1)}px;
   border-color: ${({ theme, $selected }) => ($selected ? theme.tones.primary.fill : theme.colors.hairline)};
   border-radius: ${({ theme }) => theme.radii.card}px;
   background-color: ${({ theme, $selected }) => ($selected ? theme.tones.primary.tint : theme.colors.card)};
+`;
+
+const LabelSlot = styled.View`
+  flex-grow: 1;
+  justify-content: center;
+  max-width: 100%;
 `;
 
 interface PurposePickerProps {
@@ -57,12 +62,14 @@ export function PurposePicker({
               size={20}
               tone={isSelected ? 'primary' : 'secondary'}
             />
-            <Typography
-              variant="small"
-              align="center"
-              tone={isSelected ? 'primary' : 'body'}>
-              {label}
-            </Typography>
+            <LabelSlot>
+              <Typography
+                variant="small"
+                align="center"
+                tone={isSelected ? 'primary' : 'body'}>
+                {label}
+              </Typography>
+            </LabelSlot>
           </Tile>
         );
       })}

@@ -1,10 +1,10 @@
 import type { Ratings } from '@noticebook/domain';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/layouts';
+import { MatrixGrid } from '@/components/matrix';
 import { Body } from '@/components/texts';
-import type { Action } from '@/components/ui';
-import { useMatrixOptions } from '@/hooks/filingOptions';
+import { useMatrices } from '@/hooks/matrices';
 import { useRecord } from '@/hooks/workspace';
 import { OptionDialog } from '../OptionDialog';
 import { PickerField } from './PickerField';
@@ -15,7 +15,9 @@ interface RatingPickerProps {
   onChangeMatrix?: (matrixId: string | null) => void;
   ratings: Ratings;
   onChangeRatings(matrixId: string, ratings: Ratings): void;
-  action?: Action;
+  error?: string;
+  /** Shown below the grid. */
+  children?: ReactNode;
 }
 
 /** The choice of a quality matrix, and its grid. */
@@ -24,17 +26,19 @@ export function RatingPicker({
   onChangeMatrix,
   ratings,
   onChangeRatings,
-  action,
+  error,
+  children,
 }: RatingPickerProps): ReactElement {
   const { t } = useTranslation();
-  const matrices = useMatrixOptions();
+  const matrices = useMatrices();
   const matrix = useRecord('matrices', matrixId);
   return (
-    <Section title={t('filing.evaluate')} action={action} gap="md">
+    <Section title={t('filing.evaluate')}>
       {onChangeMatrix ? (
         <PickerField
           label={t('filing.matrix')}
           hideLabel
+          error={error}
           valueLabel={matrix?.name}
           placeholder={t('filing.chooseMatrix')}
           renderDialog={onClose => (
@@ -43,7 +47,7 @@ export function RatingPicker({
               options={matrices.map(({ id, name, criteria }) => ({
                 value: id,
                 label: name,
-                description: t('filing.criterionCount', {
+                description: t('matrices.criterionCount', {
                   count: criteria.length,
                 }),
               }))}
@@ -58,6 +62,14 @@ export function RatingPicker({
       ) : (
         <Body strong>{matrix?.name}</Body>
       )}
+      {matrix && (
+        <MatrixGrid
+          matrix={matrix}
+          ratings={ratings}
+          onChange={nextRatings => onChangeRatings(matrix.id, nextRatings)}
+        />
+      )}
+      {children}
     </Section>
   );
 }

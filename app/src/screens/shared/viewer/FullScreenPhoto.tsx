@@ -71,7 +71,7 @@ export function FullScreenPhoto({
         <ResumableZoom ref={zoomRef} maxScale={MAX_SCALE} extendGestures>
           <Image
             source={{ uri }}
-            alt={t('evidence.kinds.photo')}
+            accessibilityLabel={t('evidence.kinds.photo')}
             cachePolicy="memory"
             allowDownscaling={false}
             draggable={false}

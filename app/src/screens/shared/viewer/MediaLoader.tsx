@@ -77,7 +77,7 @@ export function MediaLoader({
               source={{ uri: thumbnailUri }}
               contentFit="contain"
               cachePolicy="memory"
-              alt=""
+              accessibilityLabel=""
               style={StyleSheet.absoluteFill}
             />
           ) : null}

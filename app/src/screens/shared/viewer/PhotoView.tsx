@@ -40,7 +40,7 @@ export function PhotoView({
           contentFit="contain"
           placeholderContentFit="contain"
           cachePolicy="memory"
-          alt=""
+          accessibilityLabel=""
           onLoad={({ source }) => setAspectRatio(source.width / source.height)}
           onError={onError}
           style={StyleSheet.absoluteFill}

@@ -1,0 +1,204 @@
+import { expectAccessible, signIn } from '../support/browser/actions';
+import {
+  captureEvidence,
+  continueToFiling,
+  getButton,
+  openCapture,
+} from '../support/browser/capture';
+import {
+  deleteFiling,
+  openEvidence,
+  saveFiling,
+  selectStudent,
+  setReviewFilter,
+} from '../support/browser/filing';
+import { expect, test } from '../support/browser/fixtures';
+import { createFiledNote, seedFilingRecords } from '../support/filingRecords';
+
+function getCards(page) {
+  return page.getByRole('main').getByRole('button', { name: /^Note/ });
+}
+
+async function openReview(page, account) {
+  await signIn(page, account);
+  await page.goto('/app/review');
+}
+
+test.describe('filters', () => {
+  test.use({ timezoneId: 'America/New_York' });
+
+  test.beforeEach(async ({ page, account, api }) => {
+    const { ada, ben, cleo, beanDiary, countingGoal } =
+      await seedFilingRecords(api);
+    await createFiledNote(api, 'Note on counting', [ada], {
+      purpose: 'goalTrial',
+      goalIds: [countingGoal.id],
+      trialMet: true,
+    });
+    // The evening of 2 March and the morning of 3 March in New York.
+    await createFiledNote(api, 'Note on beans', [ben], {
+      activityId: beanDiary.id,
+      capturedAt: '2025-03-03T04:30:00Z',
+    });
+    await createFiledNote(api, 'Note on paint', [cleo], {
+      capturedAt: '2025-03-03T05:30:00Z',
+    });
+    await openReview(page, account);
+    await expect(getCards(page)).toHaveCount(3);
+  });
+
+  for (const [filterName, option, expectedText] of [
+    ['Class', 'Year 4 Art', 'Note on paint'],
+    ['Student', 'Ben Hill', 'Note on beans'],
+    ['Activity', 'Bean diary', 'Note on beans'],
+    ['Goal', 'Count to twenty', 'Note on counting'],
+    ['Date', 'Last 7 days', 'Note on counting'],
+  ] as const) {
+    test(`filters by ${filterName}`, async ({ page }) => {
+      await setReviewFilter(page, filterName, option);
+      await expect(getCards(page)).toHaveText([new RegExp(expectedText)]);
+    });
+  }
+
+  test('reads a custom range in the device’s time zone', async ({ page }) => {
+    await getButton(page, 'Date').click();
+    await page.getByLabel('From', { exact: true }).fill('2025-03-01');
+    await page.getByLabel('To', { exact: true }).fill('2025-03-02');
+    await expectAccessible(page);
+    await getButton(page, 'Show these dates').click();
+    await expect(getCards(page)).toHaveText([/Note on beans/]);
+  });
+
+  test('offers to show everything when nothing matches', async ({ page }) => {
+    await setReviewFilter(page, 'Kind', 'Video');
+    await getButton(page, 'Show all evidence').click();
+    await expect(getCards(page)).toHaveCount(3);
+    await expectAccessible(page);
+  });
+
+  test('keeps the filter after a filing is deleted', async ({ page }) => {
+    await setReviewFilter(page, 'Class', 'Year 3 Science');
+    await openEvidence(page, 'Note on beans');
+    await deleteFiling(page);
+    await expect(getCards(page)).toHaveText([/Note on counting/]);
+  });
+});
+
+test('scrolls to the oldest item while rendering only a window of cards', async ({
+  page,
+  account,
+  api,
+}) => {
+  const { ada } = await seedFilingRecords(api);
+  for (let day = 1; day <= 110; day += 1) {
+    await createFiledNote(api, `Note ${day}`, [ada], {
+      capturedAt: new Date(2025, 0, day).toISOString(),
+    });
+  }
+  await openReview(page, account);
+  await getCards(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(page.getByText('Note 1', { exact: true })).toBeInViewport({
+      timeout: 300,
+    });
+  }).toPass();
+  expect(await getCards(page).count()).toBeLessThan(48);
+});
+
+test.describe('evidence from another device', () => {
+  /** Captures and files on `secondPage`, and opens the filing on `page`. */
+  async function openRemoteCapture({ page, secondPage, account, api }, kind) {
+    await seedFilingRecords(api);
+    await signIn(secondPage, account);
+    await openCapture(secondPage);
+    await captureEvidence(secondPage, kind);
+    await continueToFiling(secondPage);
+    await selectStudent(secondPage, 'Ada Okafor');
+    await saveFiling(secondPage);
+    await expect
+      .poll(async () => (await api.get('/evidence')).body.items)
+      .toMatchObject([{ filed: true, uploadState: 'uploaded' }]);
+    await openReview(page, account);
+    await openEvidence(page, 'Ada Okafor');
+  }
+
+  test.describe('a photo', () => {
+    function getPhoto(page) {
+      return page.getByRole('dialog').getByRole('img', { name: 'Photo' });
+    }
+
+    async function getScale(page) {
+      const { width } = await getPhoto(page).boundingBox();
+      return width / page.viewportSize().width;
+    }
+
+    test.beforeEach(async ({ page, secondPage, account, api }) => {
+      await openRemoteCapture({ page, secondPage, account, api }, 'photo');
+      await getButton(page, 'Open photo full screen').click();
+      await expect.poll(() => getScale(page)).toBeCloseTo(1);
+    });
+
+    test('zooms with the wheel', async ({ page }) => {
+      await getPhoto(page).hover();
+      await page.mouse.wheel(0, -400);
+      await expect.poll(() => getScale(page)).toBeGreaterThan(2);
+    });
+
+    test('zooms with a double tap', async ({ page }) => {
+      await getPhoto(page).dblclick({ delay: 30 });
+      await expect.poll(() => getScale(page)).toBeGreaterThan(2);
+    });
+
+    test('zooms with a pinch', async ({ page, context }) => {
+      const session = await context.newCDPSession(page);
+      const sendTouches = (type, offsets) =>
+        session.send('Input.dispatchTouchEvent', {
+          type,
+          touchPoints: offsets.map(offset => ({ x: 195 + offset, y: 420 })),
+        });
+      await sendTouches('touchStart', [-30, 30]);
+      for (let offset = 35; offset <= 150; offset += 5)
+        await sendTouches('touchMove', [-offset, offset]);
+      await sendTouches('touchEnd', []);
+      await expect.poll(() => getScale(page)).toBeGreaterThan(2);
+    });
+  });
+
+  test('a video seeks and plays to its end', async ({
+    page,
+    secondPage,
+    account,
+    api,
+  }) => {
+    await openRemoteCapture({ page, secondPage, account, api }, 'video');
+    const video = page.locator('video[controls]');
+    await expect(video).toHaveJSProperty('readyState', 4);
+    await video.evaluate(async (element: HTMLVideoElement) => {
+      element.currentTime = 1;
+      await element.play();
+    });
+    await expect(video).toHaveJSProperty('ended', true);
+    expect(
+      await video.evaluate((element: HTMLVideoElement) =>
+        element.played.start(0),
+      ),
+    ).toBeCloseTo(1, 0);
+  });
+
+  test('a recording seeks, plays and rewinds', async ({
+    page,
+    secondPage,
+    account,
+    api,
+  }) => {
+    await openRemoteCapture({ page, secondPage, account, api }, 'audio');
+    const slider = page.getByRole('slider', { name: 'Playback position' });
+    await expectAccessible(page);
+    await slider.click();
+    await expect(slider).toHaveAttribute('aria-valuetext', /^0:01 of/);
+    await getButton(page, 'Play').click();
+    await expect(slider).toHaveValue('0');
+    await expect(getButton(page, 'Play')).toBeVisible();
+  });
+});
