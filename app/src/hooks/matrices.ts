@@ -10,3 +10,18 @@ export function useMatrices({ archived = false } = {}): QualityMatrix[] {
       .sort((first, second) => compareText(first.name, second.name)),
   );
 }
+
+interface MatrixUsage {
+  activityCount: number;
+  /** Filings and grades that are rated with the matrix. */
+  ratingCount: number;
+}
+
+export function useMatrixUsage(matrixId: string): MatrixUsage {
+  return useRecords(['matrixUsage', matrixId], records => ({
+    activityCount: records.count('activities', 'matrixId', matrixId),
+    ratingCount:
+      records.count('filings', 'matrixId', matrixId) +
+      records.count('grades', 'matrixId', matrixId),
+  }));
+}

@@ -5,6 +5,7 @@ export const destinations = [
   { route: 'Dashboard', icon: 'dashboard' },
   { route: 'Inbox', icon: 'inbox' },
   { route: 'Review', icon: 'photo-library' },
+  { route: 'Matrices', icon: 'grid-on' },
   { route: 'Settings', icon: 'settings' },
 ] as const satisfies {
   route: keyof ReactNavigation.RootParamList;

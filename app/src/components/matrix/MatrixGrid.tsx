@@ -6,6 +6,7 @@ import { useWindowLayout } from '@/themes';
 import { Row, Separator } from '../layouts';
 import { Button, Card } from '../ui';
 import { CriterionTiles } from './CriterionTiles';
+import { useDescriptorVisibility } from './DescriptorVisibility';
 import { fitsAsTable, getTileColumnCount, hasDescriptors } from './gridLayout';
 import type { RatingProps } from './LevelCell';
 import { MatrixTable } from './MatrixTable';
@@ -19,7 +20,7 @@ export function MatrixGrid(ratingProps: RatingProps): ReactElement {
   const window = useWindowDimensions();
   const isPhonePortrait = useWindowLayout().columnCount === 1;
   const [measuredWidth, setMeasuredWidth] = useState<number>();
-  const [showsDescriptors, setShowsDescriptors] = useState(false);
+  const [showsDescriptors, setShowsDescriptors] = useDescriptorVisibility();
 
   // A screen that is covered by another one measures 0 in a browser.
   const width =

@@ -1,2 +1,3 @@
+export { DescriptorVisibilityProvider } from './DescriptorVisibility';
 export { FormMatrixGrid } from './FormMatrixGrid';
 export { MatrixGrid } from './MatrixGrid';

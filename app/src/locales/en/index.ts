@@ -13,3 +13,5 @@ export { settings } from './settings';
 export { review } from './review';
 export { capture } from './capture';
 export { matrices } from './matrices';
+export { activities } from './activities';
+export { grading } from './grading';

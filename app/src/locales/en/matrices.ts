@@ -11,12 +11,15 @@ export const matrices = {
   criterionCount_one: '{{count, number}} criterion',
   criterionCount_other: '{{count, number}} criteria',
   levelCount: '{{count, number}} levels',
+  ratingCount_one: '{{count, number}} rating',
+  ratingCount_other: '{{count, number}} ratings',
 
   title: 'Quality matrices',
   create: 'Create matrix',
   edit: 'Edit matrix',
   current: 'Current',
   archived: 'Archived',
+  archivedLabel: 'Archived',
   emptyTitle: 'No matrices yet',
   emptyMessage:
     'A quality matrix lists what you look for in a piece of work. Rate with one tap for each criterion.',
@@ -25,14 +28,11 @@ export const matrices = {
   copyName: '{{name}} (copy)',
   archive: 'Archive',
   restore: 'Restore',
-  archivedToast: 'Matrix archived',
+  archivedToast: 'Matrix archived. Work that uses it is unchanged.',
   restored: 'Matrix restored',
   deleted: 'Matrix deleted',
   deleteTitle: 'Delete “{{name}}”?',
   deleteMessage: 'Nothing uses this matrix. Deleting it cannot be undone.',
-  inUseTitle: '“{{name}}” is in use',
-  inUseMessage:
-    'Activities or ratings need it, so it can only be archived. They keep it, and it is no longer offered for new work.',
   archivedNotice: 'This matrix is archived, so it is not offered for new work.',
 
   name: 'Matrix name',

@@ -13,12 +13,15 @@ export const matrices: typeof english = {
   criterionCount_one: '{{count, number}} criterio',
   criterionCount_other: '{{count, number}} criterios',
   levelCount: '{{count, number}} niveles',
+  ratingCount_one: '{{count, number}} valoración',
+  ratingCount_other: '{{count, number}} valoraciones',
 
   title: 'Rúbricas',
   create: 'Crear rúbrica',
   edit: 'Editar rúbrica',
   current: 'Actuales',
   archived: 'Archivadas',
+  archivedLabel: 'Archivada',
   emptyTitle: 'Aún no hay rúbricas',
   emptyMessage:
     'Una rúbrica recoge lo que buscas en un trabajo. Se valora con un toque por criterio.',
@@ -27,14 +30,11 @@ export const matrices: typeof english = {
   copyName: '{{name}} (copia)',
   archive: 'Archivar',
   restore: 'Restaurar',
-  archivedToast: 'Rúbrica archivada',
+  archivedToast: 'Rúbrica archivada. Los trabajos que la usan no cambian.',
   restored: 'Rúbrica restaurada',
   deleted: 'Rúbrica eliminada',
   deleteTitle: '¿Eliminar «{{name}}»?',
   deleteMessage: 'Esta rúbrica no se usa. Eliminarla no se puede deshacer.',
-  inUseTitle: '«{{name}}» está en uso',
-  inUseMessage:
-    'Hay actividades o valoraciones que la necesitan, así que solo se puede archivar. La conservan, y deja de ofrecerse para trabajos nuevos.',
   archivedNotice:
     'Esta rúbrica está archivada, así que no se ofrece para trabajos nuevos.',
 

@@ -1,0 +1,82 @@
+import {
+  compareModules,
+  hasTeacherInput,
+  type Activity,
+  type ClassModule,
+} from '@noticebook/domain';
+import orderBy from 'lodash/orderBy';
+import type { WorkspaceRecords } from '@/services/store/workspaceRecords';
+import { countAwaitingGrading } from './classes';
+import { useRecords } from './workspace';
+
+/** The counts cover the students who are enrolled and not excused. */
+export interface ActivitySummary {
+  activity: Activity;
+  studentCount: number;
+  gradedCount: number;
+  awaitingGradingCount: number;
+}
+
+export function summarizeActivity(
+  records: WorkspaceRecords,
+  activity: Activity,
+): ActivitySummary {
+  const { id, classId } = activity;
+  const grades = records
+    .find('grades', 'activityId', id)
+    .filter(({ studentId }) =>
+      records.get('students', studentId)?.classIds.includes(classId),
+    );
+  const excusedCount = grades.filter(grade => grade.excused).length;
+  return {
+    activity,
+    studentCount: records.count('students', 'classIds', classId) - excusedCount,
+    gradedCount: grades.filter(
+      grade => grade.status === 'graded' && !grade.excused,
+    ).length,
+    awaitingGradingCount: countAwaitingGrading(records, activity),
+  };
+}
+
+/** Latest due date first. An activity without one sorts by its creation time. */
+export function useActivitySummaries(classId: string): ActivitySummary[] {
+  return useRecords(['activitySummaries', classId], records =>
+    orderBy(
+      records.find('activities', 'classId', classId),
+      [activity => activity.dueAt ?? activity.createdAt, 'id'],
+      'desc',
+    ).map(activity => summarizeActivity(records, activity)),
+  );
+}
+
+export function useActivitySummary(
+  activityId: string,
+): ActivitySummary | undefined {
+  return useRecords(['activitySummary', activityId], records => {
+    const activity = records.get('activities', activityId);
+    return activity && summarizeActivity(records, activity);
+  });
+}
+
+/** The marks that deleting the activity would remove, and the filings that it would detach. */
+export function useActivityDependents(activityId: string): {
+  gradeIds: string[];
+  filingIds: string[];
+} {
+  return useRecords(['activityDependents', activityId], records => ({
+    gradeIds: records
+      .find('grades', 'activityId', activityId)
+      .filter(hasTeacherInput)
+      .map(grade => grade.id),
+    filingIds: records
+      .find('filings', 'activityId', activityId)
+      .map(filing => filing.id),
+  }));
+}
+
+/** The modules that an activity of the class may belong to, in the class's order. */
+export function useModuleOptions(classId: string): ClassModule[] {
+  return useRecords(['moduleOptions', classId], records =>
+    records.find('modules', 'classId', classId).sort(compareModules),
+  );
+}

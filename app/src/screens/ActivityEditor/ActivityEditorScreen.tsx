@@ -1,0 +1,167 @@
+import {
+  ACTIVITY_TYPES,
+  activityFieldsSchema,
+  buildEdit,
+  type Activity,
+  type SchoolClass,
+} from '@noticebook/domain';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  FormChipGroup,
+  FormDateTimeField,
+  FormTextField,
+} from '@/components/forms';
+import { useToast } from '@/components/ui';
+import { useStackNavigation } from '@/hooks/navigation';
+import { useServices } from '@/hooks/session';
+import { useCommand, useRecord } from '@/hooks/workspace';
+import { MissingRecordScreen } from '../shared/MissingRecordScreen';
+import { SaveFooter } from '../shared/SaveFooter';
+import { useEditorForm } from '../shared/useEditorForm';
+import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+import { BLANK_ACTIVITY, type ActivityFields } from './activityForm';
+import { DeleteActivityButton } from './components/DeleteActivityButton';
+import { ModuleField } from './components/ModuleField';
+import { ScoringFields } from './components/ScoringFields';
+
+interface ActivityEditorProps {
+  activity: Activity | undefined;
+  schoolClass: SchoolClass;
+  /** The module of a new activity. */
+  moduleId: string | null;
+}
+
+function ActivityEditor({
+  activity,
+  schoolClass,
+  moduleId,
+}: ActivityEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const showToast = useToast();
+  const { generateId } = useServices();
+  const createActivity = useCommand('createActivity');
+  const updateActivity = useCommand('updateActivity');
+  const [initialFields] = useState<ActivityFields>(
+    activity ?? { ...BLANK_ACTIVITY, moduleId },
+  );
+
+  const { form, submit, formError, allowLeaving } = useEditorForm({
+    schema: activityFieldsSchema,
+    defaultValues: {
+      ...initialFields,
+      maxPoints: String(initialFields.maxPoints ?? ''),
+    },
+    save: fields =>
+      activity
+        ? updateActivity({
+            id: activity.id,
+            ...buildEdit(initialFields, fields),
+          })
+        : createActivity({
+            ...fields,
+            id: generateId(),
+            classId: schoolClass.id,
+            createdAt: new Date().toISOString(),
+          }),
+    onSaved() {
+      showToast({
+        message: activity ? t('activities.saved') : t('activities.added'),
+      });
+      navigation.goBack();
+    },
+  });
+  const {
+    control,
+    formState: { errors },
+  } = form;
+  const type = useWatch({ control, name: 'type' });
+  // A picker cannot take focus, so an error beside it could be scrolled out of view.
+  const pickerError = errors.matrixId?.message ?? errors.moduleId?.message;
+
+  function closeDeletedActivity(): void {
+    allowLeaving();
+    const previousRoute = navigation.getState().routes.at(-2);
+    navigation.pop(previousRoute?.name === 'GradingQueue' ? 2 : 1);
+  }
+
+  return (
+    <WorkspaceScreen
+      width="form"
+      title={activity ? t('activities.edit') : t('activities.add')}
+      subtitle={schoolClass.name}
+      recordIds={activity && [activity.id]}
+      footer={<SaveFooter onSave={submit} error={formError ?? pickerError} />}>
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('activities.title')}
+        placeholder={t('activities.titlePlaceholder')}
+        autoFocus={!activity}
+      />
+      <FormChipGroup
+        control={control}
+        name="type"
+        label={t('activities.type')}
+        hint={t(`activities.typeHints.${type}`)}
+        options={ACTIVITY_TYPES.map(value => ({
+          value,
+          label: t(`activities.types.${value}`),
+        }))}
+      />
+      <FormTextField
+        control={control}
+        name="description"
+        label={t('activities.description')}
+        optional
+        multiline
+        minLines={3}
+      />
+      <ModuleField form={form} classId={schoolClass.id} />
+      <FormDateTimeField
+        control={control}
+        name="dueAt"
+        label={t('activities.dueAt')}
+        mode="datetime"
+        optional
+        clearable
+      />
+      <ScoringFields form={form} />
+      {activity && (
+        <DeleteActivityButton
+          activity={activity}
+          onDeleted={closeDeletedActivity}
+        />
+      )}
+    </WorkspaceScreen>
+  );
+}
+
+/** Edits the activity that `activityId` names, or adds one to the class `classId` or the module `moduleId`. */
+export function ActivityEditorScreen({
+  route,
+}: StaticScreenProps<
+  { classId?: string; activityId?: string; moduleId?: string } | undefined
+>): ReactElement {
+  const { t } = useTranslation();
+  const { classId, activityId, moduleId } = route.params ?? {};
+  const activity = useRecord('activities', activityId);
+  const classModule = useRecord('modules', moduleId);
+  const schoolClass = useRecord(
+    'classes',
+    activity?.classId ?? classModule?.classId ?? classId,
+  );
+  if (!schoolClass || (activityId && !activity))
+    return <MissingRecordScreen title={t('activities.edit')} />;
+  return (
+    <ActivityEditor
+      key={activityId}
+      activity={activity}
+      schoolClass={schoolClass}
+      moduleId={classModule?.id ?? null}
+    />
+  );
+}

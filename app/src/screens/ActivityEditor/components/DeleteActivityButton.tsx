@@ -1,0 +1,56 @@
+import type { Activity } from '@noticebook/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, useConfirm, useToast } from '@/components/ui';
+import { useActivityDependents } from '@/hooks/activities';
+import { useCommand, useCompleteness } from '@/hooks/workspace';
+import { useRunAction } from '../../shared/useRunAction';
+
+interface DeleteActivityButtonProps {
+  activity: Activity;
+  onDeleted(): void;
+}
+
+export function DeleteActivityButton({
+  activity: { id, title },
+  onDeleted,
+}: DeleteActivityButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const runAction = useRunAction();
+  const deleteActivity = useCommand('deleteActivity');
+  const { gradeIds, filingIds } = useActivityDependents(id);
+  const isLoaded = useCompleteness() === 'all';
+
+  async function confirmAndDelete(): Promise<void> {
+    const sentences = [
+      gradeIds.length > 0 &&
+        t('activities.marksLost', { count: gradeIds.length }),
+      filingIds.length > 0 &&
+        t('activities.filingsDetached', { count: filingIds.length }),
+      t('activities.deleteWarning'),
+    ];
+    const isConfirmed = await confirm({
+      title: t('activities.deleteTitle', { title }),
+      message: sentences.filter(Boolean).join(' '),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteActivity({ id, confirmedIds: [...gradeIds, ...filingIds] });
+    showToast({ message: t('activities.deleted') });
+    onDeleted();
+  }
+
+  return (
+    <Button
+      variant="destructiveTertiary"
+      size="medium"
+      icon="delete-outline"
+      label={t('activities.delete')}
+      disabled={!isLoaded}
+      onPress={() => runAction(confirmAndDelete)}
+    />
+  );
+}

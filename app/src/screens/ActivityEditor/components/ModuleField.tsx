@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useModuleOptions } from '@/hooks/activities';
+import { PickerField } from '../../shared/filingForm/PickerField';
+import { OptionDialog } from '../../shared/OptionDialog';
+import type { ActivityForm } from '../activityForm';
+
+interface ModuleFieldProps {
+  form: ActivityForm;
+  classId: string;
+}
+
+export function ModuleField({ form, classId }: ModuleFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { field } = useController({ control: form.control, name: 'moduleId' });
+  const modules = useModuleOptions(classId);
+  const selectedModule = modules.find(({ id }) => id === field.value);
+  return (
+    <PickerField
+      label={t('activities.module')}
+      optional
+      valueLabel={selectedModule?.title}
+      placeholder={t('activities.noModule')}
+      renderDialog={onClose => (
+        <OptionDialog
+          title={t('activities.module')}
+          options={modules.map(({ id, title }) => ({
+            value: id,
+            label: title,
+          }))}
+          noneLabel={t('activities.noModule')}
+          emptyMessage={t('activities.noModules')}
+          value={selectedModule?.id}
+          onChange={id => field.onChange(id ?? null)}
+          onClose={onClose}
+        />
+      )}
+    />
+  );
+}

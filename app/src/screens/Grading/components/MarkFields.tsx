@@ -1,0 +1,115 @@
+import {
+  calculateMatrixMaximum,
+  calculateNextScore,
+  findRatedSubmission,
+  getPossiblePoints,
+  parseDecimal,
+  suggestScore,
+  type Ratings,
+} from '@noticebook/domain';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormTextField } from '@/components/forms';
+import { Column, Row, Section } from '@/components/layouts';
+import { FormMatrixGrid } from '@/components/matrix';
+import { Button, Notice } from '@/components/ui';
+import type { QueueEntry } from '@/hooks/grades';
+import type { GradeForm } from '../useGradeForm';
+
+interface MarkFieldsProps {
+  form: GradeForm;
+  entry: QueueEntry;
+}
+
+/** The matrix grid and the score that follows from it. */
+export function MarkFields({ form, entry }: MarkFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const { control } = form;
+  const { activity, matrix, filings } = entry;
+  const [scoreText, ratings] = useWatch({
+    control,
+    name: ['score', 'ratings'],
+  });
+  const score = parseDecimal(String(scoreText));
+  const maximum = getPossiblePoints(activity, matrix);
+  const suggestedScore = suggestScore(entry, ratings);
+  const ratedSubmission = findRatedSubmission(
+    entry,
+    filings.map(({ filing }) => filing),
+  );
+
+  function setScore(nextScore: number | null): void {
+    form.setValue('score', String(nextScore ?? ''), { shouldDirty: true });
+    form.clearErrors('score');
+  }
+
+  function followRatings(nextRatings: Ratings): void {
+    const nextScore = calculateNextScore(
+      entry,
+      { score, ratings },
+      nextRatings,
+    );
+    // Unchanged text is left as typed, including text that is not a number.
+    if (!Object.is(nextScore, score)) setScore(nextScore);
+  }
+
+  function copyRatings(nextRatings: Ratings): void {
+    followRatings(nextRatings);
+    form.setValue('ratings', nextRatings, { shouldDirty: true });
+  }
+
+  return (
+    <>
+      {matrix && (
+        <Section title={matrix.name}>
+          {ratedSubmission && (
+            <Notice
+              message={t('grading.ratedSubmission', {
+                total: ratedSubmission.ratingTotal,
+                maximum: calculateMatrixMaximum(matrix),
+              })}
+              actions={[
+                {
+                  label: t('grading.useRating'),
+                  onPress: () => copyRatings(ratedSubmission.ratings),
+                },
+              ]}
+            />
+          )}
+          <FormMatrixGrid
+            control={control}
+            name="ratings"
+            matrix={matrix}
+            onBeforeChange={followRatings}
+          />
+        </Section>
+      )}
+      <Column gap="sm">
+        <FormTextField
+          control={control}
+          name="score"
+          label={t('grading.score')}
+          hint={maximum === null ? undefined : t('grading.outOf', { maximum })}
+          inputMode="decimal"
+          autoComplete="off"
+          selectTextOnFocus
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('feedback')}
+        />
+        {suggestedScore !== null && suggestedScore !== score && (
+          <Row>
+            <Button
+              variant="secondary"
+              size="medium"
+              icon="grid-on"
+              label={t('grading.useSuggestion', { score: suggestedScore })}
+              onPress={() => setScore(suggestedScore)}
+            />
+          </Row>
+        )}
+      </Column>
+    </>
+  );
+}

@@ -1,0 +1,109 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column, List } from '@/components/layouts';
+import { ChipGroup, EmptyState, IconButton } from '@/components/ui';
+import { useActivitySummary } from '@/hooks/activities';
+import {
+  filterQueue,
+  QUEUE_FILTERS,
+  useGradingQueue,
+  type QueueFilter,
+} from '@/hooks/grades';
+import { useStackNavigation } from '@/hooks/navigation';
+import { useCompleteness, useRecord } from '@/hooks/workspace';
+import { useWindowLayout } from '@/themes';
+import { CaptureButton } from '../shared/CaptureButton';
+import { MissingRecordScreen } from '../shared/MissingRecordScreen';
+import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+import { ActivityDetails } from './components/ActivityDetails';
+import { QueueRow } from './components/QueueRow';
+
+export function GradingQueueScreen({
+  route,
+}: StaticScreenProps<{ activityId: string }>): ReactElement {
+  const { activityId } = route.params;
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { isWide } = useWindowLayout();
+  const summary = useActivitySummary(activityId);
+  const schoolClass = useRecord('classes', summary?.activity.classId);
+  const entries = useGradingQueue(activityId);
+  const isLoaded = useCompleteness() === 'all';
+  const [filter, setFilter] = useState<QueueFilter>('all');
+  if (!summary || !isLoaded)
+    return <MissingRecordScreen title={t('grading.title')} />;
+
+  const { title, classId } = summary.activity;
+  const filterOptions = QUEUE_FILTERS.flatMap(value => {
+    const count = filterQueue(entries, value).length;
+    const label = t(`grading.filters.${value}`, { count });
+    return count > 0 || value === filter ? [{ value, label }] : [];
+  });
+
+  return (
+    <WorkspaceScreen
+      title={title}
+      subtitle={schoolClass?.name}
+      recordIds={[activityId]}
+      scroll={false}
+      headerActions={
+        <IconButton
+          icon="edit"
+          label={t('activities.edit')}
+          onPress={() => navigation.navigate('ActivityEditor', { activityId })}
+        />
+      }
+      floatingAction={
+        <CaptureButton classId={classId} activityId={activityId} />
+      }>
+      <List
+        layout="grid"
+        columnCount={isWide ? 2 : 1}
+        gap="sm"
+        data={filterQueue(entries, filter)}
+        keyExtractor={entry => entry.student.id}
+        renderItem={({ item }) => <QueueRow entry={item} filter={filter} />}
+        header={
+          <Column gap="lg">
+            <ActivityDetails summary={summary} />
+            {filterOptions.length > 1 && (
+              <ChipGroup
+                label={t('grading.filter')}
+                hideLabel
+                layout="scroll"
+                options={filterOptions}
+                value={filter}
+                onChange={setFilter}
+              />
+            )}
+          </Column>
+        }
+        empty={
+          entries.length === 0 ? (
+            <EmptyState
+              icon="groups"
+              title={t('students.emptyTitle')}
+              message={t('grading.noStudentsMessage')}
+              action={{
+                label: t('students.add'),
+                onPress: () =>
+                  navigation.navigate('StudentEditor', { classId }),
+              }}
+            />
+          ) : (
+            <EmptyState
+              icon="done-all"
+              tone="success"
+              title={t('grading.filterEmptyTitle')}
+              action={{
+                label: t('grading.showEveryone'),
+                onPress: () => setFilter('all'),
+              }}
+            />
+          )
+        }
+      />
+    </WorkspaceScreen>
+  );
+}

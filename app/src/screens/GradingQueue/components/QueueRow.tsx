@@ -1,0 +1,80 @@
+import { formatStudentName, hasMark } from '@noticebook/domain';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row } from '@/components/layouts';
+import { Caption } from '@/components/texts';
+import { Badge, Icon, ListRow } from '@/components/ui';
+import type { QueueEntry, QueueFilter } from '@/hooks/grades';
+import { useStackNavigation } from '@/hooks/navigation';
+import { evidenceKindStyles } from '../../shared/evidenceKindStyles';
+import { EvidenceThumbnail } from '../../shared/EvidenceThumbnail';
+import { GradeBadges, GradeDisc, GradeScore } from '../../shared/GradeLabels';
+
+/** One line for the newest evidence, and how much more there is. */
+function LinkedEvidence({
+  filings: [newest, ...others],
+}: Pick<QueueEntry, 'filings'>): ReactElement | null {
+  const { t } = useTranslation();
+  if (!newest) return null;
+  const { filing, evidence } = newest;
+  return (
+    <Row gap="xs">
+      <Icon
+        name={evidenceKindStyles[evidence.kind].icon}
+        tone="secondary"
+        size={16}
+      />
+      <Caption numberOfLines={1}>
+        {filing.caption ??
+          evidence.text ??
+          t(`evidence.kinds.${evidence.kind}`)}
+      </Caption>
+      {others.length > 0 && (
+        <Caption strong style={{ flexShrink: 0 }}>
+          {t('grading.moreEvidence', { count: others.length })}
+        </Caption>
+      )}
+    </Row>
+  );
+}
+
+function renderTrailing(entry: QueueEntry): ReactElement | undefined {
+  if (hasMark(entry.grade)) return <GradeScore {...entry} />;
+  const picture = entry.filings.find(
+    ({ evidence }) => evidence.kind === 'photo' || evidence.kind === 'video',
+  );
+  return picture && <EvidenceThumbnail evidence={picture.evidence} />;
+}
+
+interface QueueRowProps {
+  entry: QueueEntry;
+  filter: QueueFilter;
+}
+
+export const QueueRow = memo(function QueueRow({
+  entry,
+  filter,
+}: QueueRowProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { activity, student, grade, filings, isEnrolled } = entry;
+  return (
+    <ListRow
+      leading={<GradeDisc grade={grade} />}
+      title={formatStudentName(student)}
+      trailing={renderTrailing(entry)}
+      onPress={() =>
+        navigation.navigate('Grading', {
+          activityId: activity.id,
+          studentId: student.id,
+          filter,
+        })
+      }>
+      <Row wrap gap="xs">
+        <GradeBadges grade={grade} activity={activity} />
+        {!isEnrolled && <Badge label={t('grading.unenrolled')} />}
+      </Row>
+      <LinkedEvidence filings={filings} />
+    </ListRow>
+  );
+});

@@ -1,0 +1,78 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { List } from '@/components/layouts';
+import {
+  EmptyState,
+  FloatingButton,
+  TabBar,
+  type Action,
+} from '@/components/ui';
+import { useMatrices } from '@/hooks/matrices';
+import { useStackNavigation } from '@/hooks/navigation';
+import { useCompleteness } from '@/hooks/workspace';
+import { useWindowLayout } from '@/themes';
+import { RecordsLoading } from '../shared/RecordsLoading';
+import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+import { MatrixRow } from './components/MatrixRow';
+
+const TABS = ['current', 'archived'] as const;
+
+export function MatricesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { isWide } = useWindowLayout();
+  const isLoaded = useCompleteness() === 'all';
+  const matricesByTab = {
+    current: useMatrices(),
+    archived: useMatrices({ archived: true }),
+  };
+  const hasArchived = matricesByTab.archived.length > 0;
+  const [tab, setTab] = useState<(typeof TABS)[number]>('current');
+  if (tab === 'archived' && !hasArchived) setTab('current');
+  const matrices = matricesByTab[tab];
+  const createAction: Action = {
+    label: t('matrices.create'),
+    icon: 'add',
+    onPress: () => navigation.navigate('MatrixEditor'),
+  };
+
+  return (
+    <WorkspaceScreen
+      isDestination
+      title={t('matrices.title')}
+      scroll={false}
+      toolbar={
+        hasArchived && (
+          <TabBar
+            tabs={TABS.map(value => ({ value, label: t(`matrices.${value}`) }))}
+            value={tab}
+            onChange={setTab}
+          />
+        )
+      }
+      floatingAction={
+        matrices.length > 0 && <FloatingButton {...createAction} />
+      }>
+      <List
+        layout="grid"
+        columnCount={isWide ? 2 : 1}
+        gap="sm"
+        data={matrices}
+        keyExtractor={matrix => matrix.id}
+        renderItem={({ item }) => <MatrixRow matrix={item} />}
+        empty={
+          isLoaded ? (
+            <EmptyState
+              icon="grid-on"
+              title={t('matrices.emptyTitle')}
+              message={t('matrices.emptyMessage')}
+              action={createAction}
+            />
+          ) : (
+            <RecordsLoading />
+          )
+        }
+      />
+    </WorkspaceScreen>
+  );
+}

@@ -1,0 +1,136 @@
+import type { QualityMatrix } from '@noticebook/domain';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
+import { FormTextField } from '@/components/forms';
+import { Column } from '@/components/layouts';
+import { useStackNavigation } from '@/hooks/navigation';
+import { useServices } from '@/hooks/session';
+import { useCompleteness, useRecord } from '@/hooks/workspace';
+import { useWindowLayout } from '@/themes';
+import { MissingRecordScreen } from '../shared/MissingRecordScreen';
+import { SaveFooter } from '../shared/SaveFooter';
+import { useEditorForm } from '../shared/useEditorForm';
+import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+import { CriterionFields } from './components/CriterionFields';
+import { LevelFields } from './components/LevelFields';
+import { MatrixNotice } from './components/MatrixNotice';
+import { MatrixPreview } from './components/MatrixPreview';
+import {
+  buildFormValues,
+  matrixFormSchema,
+  type MatrixFields,
+} from './matrixForm';
+import { useSaveMatrix } from './useSaveMatrix';
+
+const DEFAULT_LEVELS = ['low', 'middle', 'high'] as const;
+
+const Panes = styled.View<{ $isSideBySide: boolean }>`
+  flex-direction: ${({ $isSideBySide }) => ($isSideBySide ? 'row' : 'column')};
+  gap: ${({ theme }) => theme.space.xxxl}px;
+`;
+
+interface MatrixEditorProps {
+  matrix: QualityMatrix | undefined;
+  /** The matrix that a new one starts as a copy of. */
+  template: QualityMatrix | undefined;
+  newMatrixId: string | undefined;
+}
+
+function MatrixEditor({
+  matrix,
+  template,
+  newMatrixId,
+}: MatrixEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { generateId } = useServices();
+  const isSideBySide = useWindowLayout().columnCount === 3;
+
+  function buildInitialFields(): MatrixFields {
+    if (matrix) return matrix;
+    if (template)
+      return {
+        ...template,
+        name: t('matrices.copyName', { name: template.name }),
+      };
+    return {
+      name: '',
+      criteria: [{ id: generateId(), label: '' }],
+      levels: DEFAULT_LEVELS.map((level, index) => ({
+        id: generateId(),
+        label: t(`matrices.defaultLevels.${level}`),
+        points: index + 1,
+      })),
+    };
+  }
+
+  const [original] = useState(matrix);
+  const [defaultValues] = useState(() => buildFormValues(buildInitialFields()));
+  const { form, submit, formError } = useEditorForm({
+    schema: matrixFormSchema,
+    defaultValues,
+    save: useSaveMatrix(original, newMatrixId),
+    onSaved: () => navigation.goBack(),
+  });
+  // A conflict concerns a whole list, which has no input to show it.
+  const { errors } = form.formState;
+  const listError = errors.criteria?.message ?? errors.levels?.message;
+
+  return (
+    <WorkspaceScreen
+      width={isSideBySide ? 'content' : 'form'}
+      title={matrix ? t('matrices.edit') : t('matrices.create')}
+      recordIds={matrix && [matrix.id]}
+      footer={<SaveFooter onSave={submit} error={formError ?? listError} />}>
+      {matrix && <MatrixNotice matrix={matrix} />}
+      <Panes $isSideBySide={isSideBySide}>
+        <Column grow={isSideBySide} gap="xxl">
+          <FormTextField
+            control={form.control}
+            name="name"
+            label={t('matrices.name')}
+            placeholder={t('matrices.namePlaceholder')}
+            autoFocus={!matrix}
+          />
+          <CriterionFields form={form} />
+          <LevelFields form={form} />
+        </Column>
+        <Column grow={isSideBySide}>
+          <MatrixPreview form={form} />
+        </Column>
+      </Panes>
+    </WorkspaceScreen>
+  );
+}
+
+type MatrixEditorParams = {
+  /** The matrix to edit. Without it, the editor creates one. */
+  matrixId?: string;
+  /** The matrix to duplicate. */
+  templateId?: string;
+  /** The id to create the matrix under, so that the caller can select it. */
+  newMatrixId?: string;
+};
+
+export function MatrixEditorScreen({
+  route,
+}: StaticScreenProps<MatrixEditorParams | undefined>): ReactElement {
+  const { t } = useTranslation();
+  const { matrixId, templateId, newMatrixId } = route.params ?? {};
+  const matrix = useRecord('matrices', matrixId);
+  const template = useRecord('matrices', templateId);
+  // Whether an edit needs a replacement matrix depends on the filings and grades.
+  const isLoaded = useCompleteness() === 'all';
+  if ((matrixId && !(matrix && isLoaded)) || (templateId && !template))
+    return <MissingRecordScreen title={t('matrices.edit')} />;
+  return (
+    <MatrixEditor
+      key={matrixId}
+      matrix={matrix}
+      template={template}
+      newMatrixId={newMatrixId}
+    />
+  );
+}

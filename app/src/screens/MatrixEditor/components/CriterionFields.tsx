@@ -1,0 +1,77 @@
+import { LIMITS } from '@noticebook/domain';
+import type { ReactElement } from 'react';
+import { useFieldArray } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormTextField } from '@/components/forms';
+import { Column, Row, Section } from '@/components/layouts';
+import { Caption } from '@/components/texts';
+import { Button, Card } from '@/components/ui';
+import { useServices } from '@/hooks/session';
+import type { MatrixForm } from '../matrixForm';
+import { DescriptorFields } from './DescriptorFields';
+import { RowMenu } from './RowMenu';
+
+export function CriterionFields({
+  form: { control },
+}: {
+  form: MatrixForm;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { generateId } = useServices();
+  const { fields, append, move, remove } = useFieldArray({
+    control,
+    name: 'criteria',
+  });
+
+  function addCriterion(): void {
+    append(
+      { id: generateId(), label: '', descriptors: {} },
+      { focusName: `criteria.${fields.length}.label` },
+    );
+  }
+
+  return (
+    <Section title={t('matrices.criteria')}>
+      {fields.map((field, index) => {
+        const name = t('matrices.criterion', { number: index + 1 });
+        return (
+          <Card key={field.id} padding="md" gap="sm">
+            <Row align="flex-start" gap="none">
+              <Column grow>
+                <FormTextField
+                  control={control}
+                  name={`criteria.${index}.label`}
+                  label={name}
+                  hideLabel
+                  placeholder={t('matrices.criterionPlaceholder')}
+                />
+              </Column>
+              <RowMenu
+                name={name}
+                index={index}
+                rowCount={fields.length}
+                minRowCount={1}
+                onMove={move}
+                onRemove={remove}
+              />
+            </Row>
+            <DescriptorFields control={control} criterionIndex={index} />
+          </Card>
+        );
+      })}
+      {fields.length < LIMITS.criterionCount ? (
+        <Button
+          variant="secondary"
+          size="medium"
+          icon="add"
+          label={t('matrices.addCriterion')}
+          onPress={addCriterion}
+        />
+      ) : (
+        <Caption>
+          {t('matrices.criterionLimit', { max: LIMITS.criterionCount })}
+        </Caption>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,50 @@
+import { parseDecimal, type Ratings } from '@noticebook/domain';
+import pickBy from 'lodash/pickBy';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Section } from '@/components/layouts';
+import { MatrixGrid } from '@/components/matrix';
+import type { MatrixForm } from '../matrixForm';
+
+/** The grid for the unsaved values. Ratings that are tried on it are not stored. */
+export function MatrixPreview({
+  form: { control },
+}: {
+  form: MatrixForm;
+}): ReactElement {
+  const { t } = useTranslation();
+  const [ratings, setRatings] = useState<Ratings>({});
+  const [criteria, levels] = useWatch({
+    control,
+    name: ['criteria', 'levels'],
+  });
+  const matrix = {
+    criteria: criteria.map((criterion, index) => ({
+      ...criterion,
+      label:
+        criterion.label.trim() ||
+        t('matrices.criterion', { number: index + 1 }),
+    })),
+    levels: levels.map(({ id, label, points }, index) => ({
+      id,
+      label: label.trim() || t('matrices.level', { number: index + 1 }),
+      points: parseDecimal(String(points)) || 0,
+    })),
+  };
+  const validRatings = pickBy(
+    ratings,
+    (levelId, criterionId) =>
+      levels.some(({ id }) => id === levelId) &&
+      criteria.some(({ id }) => id === criterionId),
+  );
+  return (
+    <Section title={t('matrices.preview')}>
+      <MatrixGrid
+        matrix={matrix}
+        ratings={validRatings}
+        onChange={setRatings}
+      />
+    </Section>
+  );
+}
