@@ -15,12 +15,3 @@ export async function createTeacher(fields = {}) {
   if (status !== 200) throw new Error(`POST /auth/sign-in answered ${status}`);
   return { account, api: createApiClient(SERVER_URL, body) };
 }
-
-/** Resolves with the next mail that the server sends to `recipient`. */
-export async function waitForMessage(recipient: string) {
-  const { status, body } = await controlClient.post('/next-message', {
-    recipient,
-  });
-  if (status !== 200) throw new Error(body.message);
-  return body;
-}

@@ -10,9 +10,6 @@ const controlServer = fastify({ forceCloseConnections: true });
 controlServer.post('/teachers', async (request, reply) =>
   reply.code(201).send(await server.addTeacher(request.body)),
 );
-controlServer.post('/next-message', request =>
-  server.mail.waitForMessage(request.body.recipient),
-);
 const controlUrl = await controlServer.listen({ host: '127.0.0.1', port: 0 });
 
 // Ctrl-C ends Jest, whose exit disconnects this process, which then drops its database.
