@@ -16,6 +16,9 @@ export const LIMITS = {
   filingStudentCount: 200,
   modulePosition: 1_000_000,
   referenceCount: 200,
+  seenValueCount: 5000,
+  /** More ids than fit in a JSON body, so that this rejects only malformed lists. */
+  confirmedIdCount: 30_000,
   rosterRowCount: 5000,
   minSearchLength: 2,
   minPasswordLength: 8,

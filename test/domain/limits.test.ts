@@ -71,6 +71,29 @@ describe('numbers and counts', () => {
     });
   });
 
+  it.each([
+    [
+      'deleteStudent',
+      'confirmedIds',
+      { confirmedIds: createList(30_001, Number) },
+    ],
+    [
+      'updateStudent',
+      'was.notes',
+      { was: { notes: createList(5001, String) } },
+    ],
+  ])(
+    '%s refuses an oversized %s list as a whole',
+    async (name, field, input) => {
+      expect(
+        await classroom.getRefusal(name, {
+          id: classroom.student.id,
+          ...input,
+        }),
+      ).toMatchObject({ code: 'invalid', field });
+    },
+  );
+
   it('refuses a fractional target', async () => {
     await expect(
       classroom.addGoal({ targetTrials: 1.5 }),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { LIMITS } from '../limits';
 import { idSchema } from '../models/fields';
 import { Refusal } from '../refusal';
 
@@ -7,7 +8,7 @@ export const deleteSchema = z.object({ id: idSchema });
 /** A delete that also removes or detaches filings and marks. */
 export const cascadingDeleteSchema = deleteSchema.extend({
   /** Ids of the filings and grades that the user's confirmation counted. */
-  confirmedIds: z.array(idSchema).nullish(),
+  confirmedIds: z.array(idSchema).max(LIMITS.confirmedIdCount).nullish(),
 });
 
 /** Refuses with `conflict` when the delete would affect a record that the user did not confirm. */

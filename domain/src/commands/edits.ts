@@ -1,13 +1,14 @@
 import isEqual from 'lodash/isEqual.js';
 import mapValues from 'lodash/mapValues.js';
 import { z } from 'zod';
+import { LIMITS } from '../limits';
 import { idSchema } from '../models/fields';
 import { Refusal } from '../refusal';
 
 /** For each edited field, the values that the client has seen there. */
 const seenValuesSchema = z.record(
   z.string().regex(/^\w{1,64}$/),
-  z.array(z.unknown()),
+  z.array(z.unknown()).max(LIMITS.seenValueCount),
 );
 export type SeenValues = z.output<typeof seenValuesSchema>;
 
