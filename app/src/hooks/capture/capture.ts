@@ -1,5 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useCallback, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { startAudioRecorder } from '@/services/capture/audioRecorder';
 import { CaptureController } from '@/services/capture/captureController';
@@ -13,7 +14,7 @@ import { useUnloadWarning } from '../unloadWarning';
 import { useWorkspace } from '../workspace';
 
 export {
-  canTakePhoto,
+  canStartCapture,
   hasUnsavedCapture,
   isRecordingState,
 } from '@/services/capture/captureState';
@@ -24,7 +25,7 @@ export interface Capture {
   startAudioRecording(): void;
 }
 
-/** A recording is stopped and saved when the app leaves the foreground or the caller unmounts. */
+/** A recording is stopped and saved when the app leaves the foreground or the screen is covered or closed. */
 export function useCapture(): Capture {
   const { media } = useWorkspace();
   const { crashReporter } = useServices();
@@ -38,16 +39,18 @@ export function useCapture(): Capture {
   );
   useUnloadWarning(hasUnsavedCapture(state));
 
-  useEffect(() => {
-    // `inactive` counts too: the iOS app switcher can kill the app in that state, which ruins an open .m4a.
-    const subscription = AppState.addEventListener('change', appState => {
-      if (appState !== 'active') void controller.finishCapture('interrupted');
-    });
-    return () => {
-      subscription.remove();
-      void controller.finishCapture('interrupted');
-    };
-  }, [controller]);
+  useFocusEffect(
+    useCallback(() => {
+      // `inactive` counts too: the iOS app switcher can kill the app in that state, which ruins an open .m4a.
+      const subscription = AppState.addEventListener('change', appState => {
+        if (appState !== 'active') void controller.finishCapture('interrupted');
+      });
+      return () => {
+        subscription.remove();
+        void controller.finishCapture('interrupted');
+      };
+    }, [controller]),
+  );
 
   return {
     state,

@@ -18,6 +18,7 @@ export const capture = {
   silentVideo: 'Video records without sound.',
   noSound: 'No sound',
   preview: 'Preview',
+  listenBack: 'Listen back',
   retake: 'Retake',
   retakeTitle: 'Delete this recording?',
   retakeMessage: 'It is {{duration}} long. You cannot get it back.',

@@ -20,6 +20,7 @@ export const capture: typeof english = {
   silentVideo: 'El vídeo se graba sin sonido.',
   noSound: 'Sin sonido',
   preview: 'Vista previa',
+  listenBack: 'Escucha la grabación',
   retake: 'Repetir',
   retakeTitle: '¿Eliminar esta grabación?',
   retakeMessage: 'Dura {{duration}}. No podrás recuperarla.',

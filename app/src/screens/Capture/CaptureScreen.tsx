@@ -1,5 +1,5 @@
 import { formatStudentName, type EvidenceKind } from '@noticebook/domain';
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useIsFocused, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, useConfirm, useToast } from '@/components/ui';
@@ -33,6 +33,8 @@ export function CaptureScreen({
   const [facing, setFacing] = useState<CameraOptions['facing']>('back');
   const capture = useCapture();
   const { state, controller } = capture;
+  // A link can open another screen above this one, which must turn the camera off.
+  const needsCamera = useIsFocused() || hasUnsavedCapture(state);
   useWakeLock();
 
   const target = route.params;
@@ -123,7 +125,7 @@ export function CaptureScreen({
       subtitle={subtitle}
       scroll={false}>
       <ModeSwitcher mode={mode} onChange={changeMode}>
-        {(mode === 'photo' || mode === 'video') && (
+        {needsCamera && (mode === 'photo' || mode === 'video') && (
           <CameraMode
             key={mode}
             mode={mode}

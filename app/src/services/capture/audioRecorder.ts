@@ -80,6 +80,9 @@ export const startAudioRecorder: StartRecorder = async ({ saveOutputUri }) => {
     await saveOutputUri(uri);
     // `forDuration` is not used, because its timer keeps running during a pause.
     recorder.record();
+    // iOS does not report a failure to start.
+    if (!recorder.isRecording)
+      throw new Error('The audio recorder did not start');
     return adaptRecorder(recorder, uri);
   } catch (error) {
     releaseRecorder(recorder);

@@ -2,7 +2,7 @@ import { LIMITS, type Evidence, type MediaKind } from '@noticebook/domain';
 import { Emitter } from '../emitter';
 import type { CaptureMarker, MediaService } from '../media/types';
 import {
-  canTakePhoto,
+  canStartCapture,
   hasUnsavedCapture,
   IDLE_STATE,
   reduceCaptureState,
@@ -41,7 +41,7 @@ export class CaptureController extends Emitter {
     const isDoubleTap =
       this.state.status !== 'idle' &&
       now - this.lastPhotoTime < DOUBLE_TAP_INTERVAL_MS;
-    if (isDoubleTap || !canTakePhoto(this.state)) return;
+    if (isDoubleTap || !canStartCapture(this.state)) return;
     this.lastPhotoTime = now;
     this.dispatch({ type: 'photoRequested' });
     void this.publishOutcome(

@@ -42,7 +42,7 @@ export function hasUnsavedCapture({ status }: CaptureState): boolean {
 }
 
 /** The camera is free while the previous photo is being saved. */
-export function canTakePhoto(state: CaptureState): boolean {
+export function canStartCapture(state: CaptureState): boolean {
   return (
     state.status === 'idle' ||
     (state.status === 'saving' && state.kind === 'photo')
@@ -56,7 +56,7 @@ export function reduceCaptureState(
 ): CaptureState {
   switch (event.type) {
     case 'photoRequested':
-      return canTakePhoto(state) ? { status: 'takingPhoto' } : state;
+      return canStartCapture(state) ? { status: 'takingPhoto' } : state;
     case 'photoTaken':
       if (state.status !== 'takingPhoto') return state;
       return { status: 'saving', kind: 'photo' };

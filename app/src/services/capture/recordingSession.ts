@@ -41,7 +41,7 @@ export class RecordingSession {
 
   /** Monitors the recorder until its file is finished. */
   async waitForResult(): Promise<RecordingResult> {
-    const { recorder, reportError } = this.options;
+    const { kind, recorder, reportError } = this.options;
     const timers = [
       setInterval(() => this.checkProgress(), PROGRESS_INTERVAL_MS),
       setInterval(() => void this.checkStorage(), STORAGE_CHECK_INTERVAL_MS),
@@ -54,11 +54,12 @@ export class RecordingSession {
     }
     timers.forEach(timer => clearInterval(timer));
     this.markEnded();
-    return {
-      uri,
-      durationSec: this.getElapsedSec(),
-      stopReason: this.stopReason ?? (await this.inferStopReason()),
-    };
+    const stopReason = this.stopReason ?? (await this.inferStopReason());
+    const durationSec =
+      stopReason === 'limit'
+        ? LIMITS.recordingSeconds[kind]
+        : this.getElapsedSec();
+    return { uri, durationSec, stopReason };
   }
 
   setPaused(isPaused: boolean): void {

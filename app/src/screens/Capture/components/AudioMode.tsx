@@ -8,8 +8,8 @@ import { playHaptic } from '../haptics';
 import { DeviceProblem } from './DeviceProblem';
 import { LevelMeter } from './LevelMeter';
 import { ModeLayout } from './ModeLayout';
-import { RecordingTimer } from './RecordingTimer';
-import { RecordingShutter } from './Shutter';
+import { AudioTimer } from './RecordingTimer';
+import { Shutter } from './Shutter';
 
 const Content = styled.View`
   flex: 1;
@@ -17,11 +17,6 @@ const Content = styled.View`
   justify-content: center;
   gap: ${({ theme }) => theme.space.lg}px;
   padding: ${({ theme }) => theme.space.xl}px;
-`;
-
-const TimerSlot = styled.View`
-  align-items: center;
-  min-height: 88px;
 `;
 
 export function AudioMode({ capture }: { capture: Capture }): ReactElement {
@@ -50,7 +45,8 @@ export function AudioMode({ capture }: { capture: Capture }): ReactElement {
         )
       }
       shutter={
-        <RecordingShutter
+        <Shutter
+          kind="audio"
           capture={capture}
           onStart={access === 'granted' ? startAudioRecording : undefined}
         />
@@ -71,9 +67,7 @@ export function AudioMode({ capture }: { capture: Capture }): ReactElement {
           isActive={state.status === 'recording'}
           readDecibels={controller.readDecibels}
         />
-        <TimerSlot>
-          <RecordingTimer kind="audio" state={state} />
-        </TimerSlot>
+        <AudioTimer state={state} />
       </Content>
     </ModeLayout>
   );

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { styled } from 'styled-components/native';
 import { IconButton } from '@/components/ui';
 import type { Capture } from '@/hooks/capture/capture';
 import type {
@@ -11,8 +10,8 @@ import type {
 } from '@/services/capture/types';
 import { DeviceProblem } from './DeviceProblem';
 import { ModeLayout } from './ModeLayout';
-import { RecordingTimer } from './RecordingTimer';
-import { PhotoShutter, RecordingShutter } from './Shutter';
+import { VideoTimer } from './RecordingTimer';
+import { Shutter } from './Shutter';
 import { SilentVideoNotice } from './SilentVideoNotice';
 import { Viewfinder } from './Viewfinder';
 
@@ -25,12 +24,6 @@ interface CameraSessionProps extends Pick<CameraOptions, 'mode' | 'facing'> {
   onMissing(): void;
   onRetry(): void;
 }
-
-const TimerOverlay = styled.View`
-  position: absolute;
-  top: ${({ theme }) => theme.space.md}px;
-  align-self: center;
-`;
 
 /** One opening of the camera, with its controls. */
 export function CameraSession({
@@ -64,9 +57,10 @@ export function CameraSession({
     if (nextFault === 'missing') onMissing();
   }
 
-  function startRecording({ startRecorder }: OpenCamera): void {
+  function startCapture({ takePicture, startRecorder }: OpenCamera): void {
     setHasMicrophoneFault(false);
-    controller.startRecording('video', startRecorder);
+    if (isVideo) controller.startRecording('video', startRecorder);
+    else controller.takePhoto(takePicture);
   }
 
   return (
@@ -85,14 +79,11 @@ export function CameraSession({
         )
       }
       shutter={
-        isVideo ? (
-          <RecordingShutter
-            capture={capture}
-            onStart={camera && (() => startRecording(camera))}
-          />
-        ) : (
-          <PhotoShutter capture={capture} camera={camera} />
-        )
+        <Shutter
+          kind={mode}
+          capture={capture}
+          onStart={camera && (() => startCapture(camera))}
+        />
       }
       leadingControl={
         camera?.hasTorch && (
@@ -129,11 +120,7 @@ export function CameraSession({
           onMicrophoneFault={() => setHasMicrophoneFault(true)}
         />
       )}
-      {isVideo && (
-        <TimerOverlay>
-          <RecordingTimer kind="video" state={state} />
-        </TimerOverlay>
-      )}
+      {isVideo && <VideoTimer state={state} />}
     </ModeLayout>
   );
 }

@@ -1,11 +1,19 @@
 import type { Evidence } from '@noticebook/domain';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
 import { Column, Row } from '@/components/layouts';
-import { useFormatters } from '@/components/texts';
-import { Button, Notice, useAnnouncement, useConfirm } from '@/components/ui';
+import { Heading, useFormatters } from '@/components/texts';
+import {
+  Button,
+  Notice,
+  StatusDisc,
+  useAnnouncement,
+  useConfirm,
+} from '@/components/ui';
 import { useRecord, useWorkspace } from '@/hooks/workspace';
 import type { StopReason } from '@/services/capture/types';
+import { evidenceKindStyles } from '../../shared/evidenceKindStyles';
 import { EvidenceViewer } from '../../shared/EvidenceViewer';
 import { useRunAction } from '../../shared/useRunAction';
 import { WorkspaceScreen } from '../../shared/WorkspaceScreen';
@@ -26,12 +34,32 @@ interface CapturePreviewProps {
   onClose(): void;
 }
 
+const PlayerSlot = styled.View`
+  width: 100%;
+  max-width: ${({ theme }) => theme.sizes.formWidth}px;
+  height: 176px;
+`;
+
 function StopNotice({ message }: { message: string }): ReactElement {
   useEffect(() => playHaptic('warning'), []);
   useAnnouncement(message);
   return (
     <Column role="alert">
       <Notice tone="warning" message={message} />
+    </Column>
+  );
+}
+
+/** The player has no picture to fill the page with. */
+function AudioPreview({ evidence }: { evidence: Evidence }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Column grow align="center" justify="center">
+      <StatusDisc {...evidenceKindStyles.audio} size="large" />
+      <Heading align="center">{t('capture.listenBack')}</Heading>
+      <PlayerSlot>
+        <EvidenceViewer evidence={evidence} fill />
+      </PlayerSlot>
     </Column>
   );
 }
@@ -88,7 +116,11 @@ export function CapturePreview({
               message={t(`capture.stopReasons.${stopReason}`, { duration })}
             />
           )}
-          <EvidenceViewer evidence={evidence} fill />
+          {evidence.kind === 'audio' && !isLandscape ? (
+            <AudioPreview evidence={evidence} />
+          ) : (
+            <EvidenceViewer evidence={evidence} fill />
+          )}
         </Column>
         <ActionGroup $isLandscape={isLandscape}>
           {/* Continue takes the shutter's position, so a stray second tap cannot hit Retake. */}

@@ -1,9 +1,10 @@
 import { LIMITS } from '@noticebook/domain';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextStyle } from 'react-native';
 import { styled } from 'styled-components/native';
-import { Column } from '@/components/layouts';
-import { BigNumber, Body, Caption, useFormatters } from '@/components/texts';
+import { Column, Row } from '@/components/layouts';
+import { BigNumber, Caption, useFormatters } from '@/components/texts';
 import { Badge, Icon, useAnnouncement } from '@/components/ui';
 import { isRecordingState } from '@/hooks/capture/capture';
 import type { CaptureState } from '@/services/capture/captureState';
@@ -12,7 +13,7 @@ import { playHaptic } from '../haptics';
 
 const COUNTDOWN_SEC = 30;
 
-interface RecordingTimerProps {
+interface RecordingProps {
   kind: RecordingKind;
   state: CaptureState;
 }
@@ -35,62 +36,87 @@ const RecordingDot = styled.View`
   background-color: ${({ theme }) => theme.tones.error.fill};
 `;
 
-function Countdown({ remainingSec }: { remainingSec: number }): ReactElement {
+const Overlay = styled(Column)`
+  position: absolute;
+  top: ${({ theme }) => theme.space.md}px;
+  align-self: center;
+`;
+
+const TABULAR_DIGITS: TextStyle = { fontVariant: ['tabular-nums'] };
+
+function Countdown({ kind, state }: RecordingProps): ReactElement | null {
   const { t } = useTranslation();
-  useEffect(() => playHaptic('warning'), []);
-  useAnnouncement(t('capture.secondsLeft', { count: COUNTDOWN_SEC }));
+  const remainingSec = isRecordingState(state)
+    ? LIMITS.recordingSeconds[kind] - state.elapsedSec
+    : Infinity;
+  const isVisible = remainingSec <= COUNTDOWN_SEC;
+  useEffect(() => {
+    if (isVisible) playHaptic('warning');
+  }, [isVisible]);
+  useAnnouncement(
+    isVisible ? t('capture.secondsLeft', { count: COUNTDOWN_SEC }) : undefined,
+  );
+  if (!isVisible) return null;
   return (
-    <Column>
-      <Badge
-        tone="warning"
-        icon="timer"
-        label={t('capture.secondsLeft', { count: remainingSec })}
-      />
-    </Column>
+    <Badge
+      tone="warning"
+      icon="timer"
+      label={t('capture.secondsLeft', { count: remainingSec })}
+    />
   );
 }
 
-/** The duration limit before a recording, and its elapsed time and final countdown during it. */
-export function RecordingTimer({
+/** Before a recording, this shows its duration limit. */
+function RecordingStatus({
   kind,
-  state,
-}: RecordingTimerProps): ReactElement {
+  state: { status },
+}: RecordingProps): ReactElement {
   const { t } = useTranslation();
+  const hasStarted =
+    status === 'recording' || status === 'paused' || status === 'saving';
+  return (
+    <Row gap="xs">
+      {status === 'recording' && <RecordingDot />}
+      {status === 'paused' && <Icon name="pause" size={18} tone="onMedia" />}
+      <Caption strong tone="onMedia">
+        {hasStarted
+          ? t(`capture.${status}`)
+          : t('capture.limit', { minutes: LIMITS.recordingSeconds[kind] / 60 })}
+      </Caption>
+    </Row>
+  );
+}
+
+export function VideoTimer({ state }: { state: CaptureState }): ReactElement {
   const { formatDuration } = useFormatters();
-  const limitSec = LIMITS.recordingSeconds[kind];
-
-  if (!isRecordingState(state)) {
-    return (
+  return (
+    <Overlay align="center" gap="sm">
       <Pill>
-        <Caption strong tone="onMedia">
-          {state.status === 'saving'
-            ? t('capture.saving')
-            : t('capture.limit', { minutes: limitSec / 60 })}
-        </Caption>
+        <RecordingStatus kind="video" state={state} />
+        {isRecordingState(state) && (
+          <Caption strong role="timer" tone="onMedia" style={TABULAR_DIGITS}>
+            {formatDuration(state.elapsedSec)}
+          </Caption>
+        )}
       </Pill>
-    );
-  }
+      <Countdown kind="video" state={state} />
+    </Overlay>
+  );
+}
 
-  const remainingSec = limitSec - state.elapsedSec;
-  const Time = kind === 'audio' ? BigNumber : Body;
+export function AudioTimer({ state }: { state: CaptureState }): ReactElement {
+  const { formatDuration } = useFormatters();
+  const isRecording = isRecordingState(state);
   return (
     <Column align="center" gap="sm">
-      <Pill accessible role="timer">
-        {state.status === 'paused' ? (
-          <Icon name="pause" size={18} tone="onMedia" />
-        ) : (
-          <RecordingDot />
-        )}
-        <Caption strong tone="onMedia">
-          {t(`capture.${state.status}`)}
-        </Caption>
-        <Time tone="onMedia" style={{ fontVariant: ['tabular-nums'] }}>
-          {formatDuration(state.elapsedSec)}
-        </Time>
-      </Pill>
-      {remainingSec <= COUNTDOWN_SEC && (
-        <Countdown remainingSec={remainingSec} />
-      )}
+      <BigNumber
+        role={isRecording ? 'timer' : undefined}
+        tone="onMedia"
+        style={TABULAR_DIGITS}>
+        {formatDuration(isRecording ? state.elapsedSec : 0)}
+      </BigNumber>
+      <RecordingStatus kind="audio" state={state} />
+      <Countdown kind="audio" state={state} />
     </Column>
   );
 }

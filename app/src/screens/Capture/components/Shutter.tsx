@@ -1,27 +1,26 @@
+import type { MediaKind } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
-import { Touchable } from '@/components/ui';
+import { Icon, Touchable } from '@/components/ui';
 import {
-  canTakePhoto,
+  canStartCapture,
   isRecordingState,
   type Capture,
 } from '@/hooks/capture/capture';
-import type { OpenCamera } from '@/services/capture/types';
-import type { Tone } from '@/themes';
+import type { CaptureState } from '@/services/capture/captureState';
+import { evidenceKindStyles } from '../../shared/evidenceKindStyles';
 import { playHaptic } from '../haptics';
 
 /** Stop is disabled until then, so that a double tap does not end the recording it started. */
 const MIN_RECORDING_SEC = 1;
 
 interface ShutterProps {
-  label: string;
-  tone: Tone;
-  shape: 'circle' | 'square';
-  isBusy: boolean;
-  disabled: boolean;
-  onPress(): void;
+  kind: MediaKind;
+  capture: Capture;
+  /** Takes the photo or starts the recording. Undefined until the device is ready. */
+  onStart: (() => void) | undefined;
 }
 
 const Ring = styled(Touchable)<{ $color: string }>`
@@ -34,97 +33,75 @@ const Ring = styled(Touchable)<{ $color: string }>`
   background-color: ${({ theme }) => theme.colors.card};
 `;
 
-const Core = styled.View<{ $color: string; $isSquare: boolean }>`
+const Disc = styled.View<{ $color: string }>`
   align-items: center;
   justify-content: center;
-  width: ${({ $isSquare }) => ($isSquare ? 34 : 68)}px;
-  height: ${({ $isSquare }) => ($isSquare ? 34 : 68)}px;
-  border-radius: ${({ theme, $isSquare }) => ($isSquare ? theme.radii.control : theme.radii.pill)}px;
+  width: 68px;
+  height: 68px;
+  border-radius: ${({ theme }) => theme.radii.pill}px;
   background-color: ${({ $color }) => $color};
 `;
 
-function Shutter({
-  label,
-  tone,
-  shape,
-  isBusy,
-  disabled,
-  onPress,
-}: ShutterProps): ReactElement {
-  const { colors, tones } = useTheme();
-  const isSquare = shape === 'square';
-  const color =
-    disabled && !isBusy && !isSquare ? colors.hairline : tones[tone].fill;
-  return (
-    <Ring
-      $color={color}
-      aria-label={label}
-      aria-busy={isBusy}
-      disabled={disabled}
-      hitSlop={12}
-      onPress={() => {
-        playHaptic('shutter');
-        onPress();
-      }}>
-      <Core $color={color} $isSquare={isSquare}>
-        {isBusy && <ActivityIndicator aria-hidden color={tones[tone].onFill} />}
-      </Core>
-    </Ring>
-  );
+const StopSquare = styled.View`
+  width: 34px;
+  height: 34px;
+  border-radius: ${({ theme }) => theme.radii.control}px;
+  background-color: ${({ theme }) => theme.tones.error.fill};
+`;
+
+function canPressShutter(state: CaptureState, isDeviceReady: boolean): boolean {
+  if (isRecordingState(state))
+    return state.status === 'paused' || state.elapsedSec >= MIN_RECORDING_SEC;
+  return isDeviceReady && canStartCapture(state);
 }
 
-interface PhotoShutterProps {
-  capture: Capture;
-  camera: OpenCamera | undefined;
-}
-
-export function PhotoShutter({
-  capture: { state, controller },
-  camera,
-}: PhotoShutterProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Shutter
-      label={t('capture.takePhoto')}
-      tone="primary"
-      shape="circle"
-      isBusy={state.status === 'takingPhoto'}
-      disabled={!camera || !canTakePhoto(state)}
-      onPress={() => camera && controller.takePhoto(camera.takePicture)}
-    />
-  );
-}
-
-interface RecordingShutterProps {
-  capture: Capture;
-  /** Undefined until the device is ready. */
-  onStart: (() => void) | undefined;
-}
-
-export function RecordingShutter({
+export function Shutter({
+  kind,
   capture: { state, controller },
   onStart,
-}: RecordingShutterProps): ReactElement {
+}: ShutterProps): ReactElement {
   const { t } = useTranslation();
-  return isRecordingState(state) ? (
-    <Shutter
-      label={t('capture.stopRecording')}
-      tone="error"
-      shape="square"
-      isBusy={false}
-      disabled={
-        state.status === 'recording' && state.elapsedSec < MIN_RECORDING_SEC
-      }
-      onPress={() => void controller.finishCapture('requested')}
-    />
-  ) : (
-    <Shutter
-      label={t('capture.startRecording')}
-      tone="error"
-      shape="circle"
-      isBusy={state.status !== 'idle'}
-      disabled={!onStart || state.status !== 'idle'}
-      onPress={() => onStart?.()}
-    />
+  const { colors, tones } = useTheme();
+  const isRecording = isRecordingState(state);
+  const isBusy = !isRecording && !canStartCapture(state);
+  const tone = kind === 'photo' ? tones.primary : tones.error;
+  const { fill, onFill } =
+    onStart || isRecording
+      ? tone
+      : { fill: colors.hairline, onFill: colors.secondary };
+  const startLabel = t(
+    kind === 'photo' ? 'capture.takePhoto' : 'capture.startRecording',
+  );
+
+  function handlePress(): void {
+    playHaptic('shutter');
+    if (isRecording) void controller.finishCapture('requested');
+    else onStart?.();
+  }
+
+  return (
+    <Ring
+      $color={fill}
+      aria-label={isRecording ? t('capture.stopRecording') : startLabel}
+      aria-busy={isBusy}
+      disabled={!canPressShutter(state, onStart !== undefined)}
+      hitSlop={12}
+      onPress={handlePress}>
+      {isRecording ? (
+        <StopSquare />
+      ) : (
+        <Disc $color={fill}>
+          {isBusy ? (
+            <ActivityIndicator aria-hidden color={onFill} />
+          ) : (
+            <Icon
+              name={evidenceKindStyles[kind].icon}
+              size={30}
+              color={onFill}
+            />
+          )}
+        </Disc>
+      )}
+    </Ring>
   );
 }
