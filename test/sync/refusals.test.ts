@@ -158,6 +158,43 @@ describe('entries refused in the wake of another', () => {
     ).toEqual([['createFilings', 'updateFiling'], ['updateClass']]);
   });
 
+  test('do not include a filing that merely names the same deleted student', async () => {
+    const { device, api, studentId } = await createClassroom();
+    await device.execute('updateStudent', {
+      id: studentId,
+      notes: 'Left-handed',
+    });
+    await fileEvidence(device, {
+      evidenceId: await writeNote(device),
+      studentId,
+    });
+    await api.delete(`/students/${studentId}`);
+    await device.sync();
+
+    expect(device.store.problems).toHaveLength(2);
+  });
+
+  test('do not include a delete that merely affects the same mark', async () => {
+    const { device, api, activityId, studentId } = await createClassroom();
+    await device.execute('saveGrade', {
+      id: activityId,
+      studentId,
+      score: null,
+      excused: false,
+      was: { score: [null] },
+    });
+    await device.execute('deleteActivity', {
+      id: activityId,
+      confirmedIds: [],
+    });
+    await api.put(`/activities/${activityId}/grades/${studentId}`, {
+      score: 9,
+    });
+    await device.sync();
+
+    expect(device.store.problems).toHaveLength(2);
+  });
+
   test('are retried with it, under new keys', async () => {
     const { device, api, classId, studentId } = await createRefusedGroup();
     await device.sync();

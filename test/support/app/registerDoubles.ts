@@ -37,3 +37,4 @@ jest.mock('expo-haptics', () => require('./doubles/haptics'));
 jest.mock('expo-keep-awake', () => require('./doubles/keepAwake'));
 jest.mock('expo-linking', () => require('./doubles/linking'));
 beforeEach(() => require('./doubles/captureDevices').resetCaptureDevices());
+jest.mock('expo-clipboard', () => require('./doubles/clipboard'));

@@ -14,7 +14,7 @@ export const changes = {
   restoredMessage_other:
     'It lost {{count, number}} items that this device still has. You can send them back.',
   restoredNothingLost:
-    'Nothing from this device is missing. Open Noticebook on your other devices, so that they can check too.',
+    'Nothing from this device is missing, but items that you deleted recently may be back. Open Noticebook on your other devices, so that they can check too.',
   lostItems: 'Only on this device',
   sendBack: 'Send back',
   dependents: 'Waiting for this change',
@@ -27,12 +27,13 @@ export const changes = {
   copyField: 'Copy {{label}}',
   copied: 'Copied',
   choose: 'Choose',
-  conflictQuestion: '{{label}}: which one do you want to keep?',
+  conflictQuestion: '{{label}}: which do you keep?',
   choices: {
     submitted: 'Your change',
     stored: 'Saved in the meantime',
   },
   choiceLabel: '{{choice}}: {{value}}',
+  choicesMissing: 'Answer each question above before saving.',
   choiceRequired: 'Choose one',
   conflictSummary:
     '{{label}}: you entered “{{submitted}}”, but “{{stored}}” was saved in the meantime.',

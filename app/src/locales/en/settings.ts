@@ -8,7 +8,7 @@ export const settings = {
     sending: 'Sending your work…',
     downloading: 'Downloading your records…',
     offline: 'No connection to your school’s server',
-    attention: 'Some work could not be sent',
+    attention: 'Some work is not on the server',
   },
   unsentCount_one: '{{count, number}} item is only on this device',
   unsentCount_other: '{{count, number}} items are only on this device',

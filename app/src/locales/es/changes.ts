@@ -17,7 +17,7 @@ export const changes: typeof english = {
   restoredMessage_other:
     'Ha perdido {{count, number}} elementos que este dispositivo conserva. Puedes reenviarlos.',
   restoredNothingLost:
-    'No falta nada de este dispositivo. Abre Noticebook en tus otros dispositivos para que también lo comprueben.',
+    'No falta nada de este dispositivo, pero puede haber vuelto algo que eliminaste hace poco. Abre Noticebook en tus otros dispositivos para que también lo comprueben.',
   lostItems: 'Solo en este dispositivo',
   sendBack: 'Reenviar',
   dependents: 'A la espera de este cambio',
@@ -30,12 +30,13 @@ export const changes: typeof english = {
   copyField: 'Copiar {{label}}',
   copied: 'Copiado',
   choose: 'Elegir',
-  conflictQuestion: '{{label}}: ¿cuál quieres conservar?',
+  conflictQuestion: '{{label}}: ¿cuál conservas?',
   choices: {
     submitted: 'Tu cambio',
     stored: 'Guardado mientras tanto',
   },
   choiceLabel: '{{choice}}: {{value}}',
+  choicesMissing: 'Responde a cada pregunta antes de guardar.',
   choiceRequired: 'Elige una opción',
   conflictSummary:
     '{{label}}: introdujiste «{{submitted}}», pero mientras tanto se guardó «{{stored}}».',

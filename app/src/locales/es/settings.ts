@@ -10,7 +10,7 @@ export const settings: typeof english = {
     sending: 'Enviando tu trabajo…',
     downloading: 'Descargando tus datos…',
     offline: 'Sin conexión con el servidor del centro',
-    attention: 'Parte del trabajo no se ha podido enviar',
+    attention: 'Falta trabajo en el servidor',
   },
   unsentCount_one: '{{count, number}} elemento solo está en este dispositivo',
   unsentCount_other:

@@ -4,11 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { List } from '@/components/layouts';
 import { Button, Notice } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
+import { useProblemDetails } from '@/hooks/problems';
 import { useSyncProblem } from '@/hooks/sync';
-import {
-  listProblemEntries,
-  type SyncProblem,
-} from '@/services/store/problems';
+import type { SyncProblem } from '@/services/store/problems';
 import { ChangeRow } from '../shared/changes/ChangeRow';
 import { SettledChangeScreen } from '../shared/changes/SettledChangeScreen';
 import { useOpenChangeEditor } from '../shared/changes/useOpenChangeEditor';
@@ -24,6 +22,7 @@ function ChangeGroup({ problem }: { problem: SyncProblem }): ReactElement {
   const { retry, discard } = useProblemActions(problem, () =>
     navigation.goBack(),
   );
+  const { entries } = useProblemDetails(problem);
   const isLost = problem.entry.state.type === 'lost';
   return (
     <WorkspaceScreen
@@ -41,7 +40,7 @@ function ChangeGroup({ problem }: { problem: SyncProblem }): ReactElement {
       }>
       <List
         header={<Notice tone="error" title={title} message={summary} />}
-        data={isLost ? listProblemEntries(problem) : problem.dependentEntries}
+        data={isLost ? entries : problem.dependentEntries}
         keyExtractor={entry => entry.id}
         renderItem={({ item }) => (
           <ChangeRow

@@ -1,12 +1,11 @@
-import type { CommandCall } from '@noticebook/domain';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/layouts';
 import { Button, Notice, useToast } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
-import { useRetryProblem, useSyncProblem } from '@/hooks/sync';
-import { createConflictResolver } from '@/services/store/conflicts';
+import { useProblemCommands } from '@/hooks/problems';
+import { useSyncProblem } from '@/hooks/sync';
 import type { SyncProblem } from '@/services/store/problems';
 import type { FieldValues } from '../shared/changes/changeFields';
 import { SettledChangeScreen } from '../shared/changes/SettledChangeScreen';
@@ -34,8 +33,7 @@ function RefusedChangeForm({
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const showToast = useToast();
-  const retryProblem = useRetryProblem();
-  const discardProblem = useDiscardProblem();
+  const { retry, saveCorrection } = useProblemCommands(problem);
   const { title, reason } = useProblemText(problem);
   const conflicts = useConflicts(problem);
 
@@ -60,19 +58,19 @@ function RefusedChangeForm({
   const isUnchanged = !form.formState.isDirty && conflicts.length === 0;
 
   function queueAgain(input: FieldValues): Promise<void> {
-    if (isUnchanged) return retryProblem(problem);
-    const { choices } = form.getValues();
-    const editedCall = { name: call.name, input } as CommandCall;
-    return retryProblem(
-      problem,
-      createConflictResolver(problem, editedCall, conflicts, choices),
-    );
+    return isUnchanged
+      ? retry()
+      : saveCorrection(input, form.getValues().choices);
   }
 
-  function closeScreen(): void {
+  const discardProblem = useDiscardProblem(problem, () => {
     allowLeaving();
     navigation.goBack();
-  }
+  });
+  // The unanswered question may be scrolled out of view.
+  const footerError = form.formState.errors.choices
+    ? t('changes.choicesMissing')
+    : formError;
 
   return (
     <WorkspaceScreen
@@ -81,7 +79,7 @@ function RefusedChangeForm({
       title={t('changes.title')}
       footer={
         <>
-          {formError ? <Notice tone="error" message={formError} /> : null}
+          {footerError ? <Notice tone="error" message={footerError} /> : null}
           <Button
             label={t(isUnchanged ? 'common.retry' : 'common.save')}
             onPress={submit}
@@ -119,7 +117,7 @@ function RefusedChangeForm({
         variant="destructiveTertiary"
         icon="delete-outline"
         label={t('changes.discard')}
-        onPress={() => discardProblem(problem, closeScreen)}
+        onPress={discardProblem}
       />
     </WorkspaceScreen>
   );

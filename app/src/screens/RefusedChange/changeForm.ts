@@ -1,4 +1,4 @@
-import { commands, type CommandCall } from '@noticebook/domain';
+import { commandRoutes, commands, type CommandCall } from '@noticebook/domain';
 import cloneDeep from 'lodash/cloneDeep';
 import get from 'lodash/get';
 import groupBy from 'lodash/groupBy';
@@ -6,7 +6,6 @@ import isEmpty from 'lodash/isEmpty';
 import set from 'lodash/set';
 import { z } from 'zod';
 import type { ConflictChoices } from '@/services/store/conflicts';
-import { getSeenValues } from '@/services/store/seenValues';
 import {
   CHANGE_FIELDS,
   fieldTypes,
@@ -57,12 +56,14 @@ export function listTypedFields(call: CommandCall): TypedField[] {
   });
 }
 
-/** The fields that the teacher picked rather than typed. A new record's defaults are left out. */
+/** The fields that the teacher picked rather than typed. The call's target and a new record's defaults are left out. */
 export function listPickedFields(call: CommandCall): ChangeField[] {
-  const isEdit = getSeenValues(call) !== undefined;
+  const isEdit = 'was' in call.input;
+  const { path } = commandRoutes[call.name];
   return CHANGE_FIELDS.filter(
     field =>
       !isTyped(field) &&
+      !path.includes(`:${field}`) &&
       listFieldSources(call).some(
         ({ source }) =>
           source[field] !== undefined && (isEdit || !isDefault(source[field])),

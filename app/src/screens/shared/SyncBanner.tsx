@@ -2,16 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusStrip } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
-import { useFailedUploadCount, useIsOnline, useSyncStatus } from '@/hooks/sync';
-import type { SyncProblem } from '@/services/store/problems';
+import {
+  useFailedUploadCount,
+  useIsOnline,
+  useSyncProblems,
+  useSyncStatus,
+} from '@/hooks/sync';
 
-function AttentionStrip({
-  problems,
-}: {
-  problems: SyncProblem[];
-}): ReactElement | null {
+function AttentionStrip(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const problems = useSyncProblems();
   const failedUploadCount = useFailedUploadCount();
   const wasServerRestored = useSyncStatus('wasServerRestored');
 
@@ -43,17 +44,17 @@ function AttentionStrip({
 }
 
 interface SyncBannerProps {
-  /** The problems to point to. Null on a screen that already lists everything that needs attention. */
-  problems: SyncProblem[] | null;
+  /** False on a screen that presents a problem itself. */
+  linksToProblems: boolean;
 }
 
-export function SyncBanner({ problems }: SyncBannerProps): ReactElement {
+export function SyncBanner({ linksToProblems }: SyncBannerProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   return (
     <>
       {!isOnline && <StatusStrip message={t('shell.offline')} />}
-      {problems && <AttentionStrip problems={problems} />}
+      {linksToProblems && <AttentionStrip />}
     </>
   );
 }

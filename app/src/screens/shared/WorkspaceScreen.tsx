@@ -1,11 +1,14 @@
-import { DrawerActions, useRoute } from '@react-navigation/native';
+import {
+  DrawerActions,
+  useNavigationState,
+  useRoute,
+} from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen, type ScreenProps } from '@/components/layouts';
 import { IconButton } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
-import { useSyncProblems } from '@/hooks/sync';
-import { concernsRecords } from '@/services/store/problems';
+import { useRecordProblem } from '@/hooks/problems';
 import { useWindowLayout } from '@/themes';
 import { ProblemNotice } from './changes/ProblemNotice';
 import { SyncBanner } from './SyncBanner';
@@ -33,14 +36,15 @@ export function WorkspaceScreen({
   const navigation = useStackNavigation();
   const route = useRoute();
   const { isWide } = useWindowLayout();
-  const problems = useSyncProblems();
-  const hasBackButton =
-    route.name !== 'Dashboard' && !(isDestination && isWide);
-
-  const ownProblem = problems.find(problem =>
-    concernsRecords(problem, recordIds),
+  // A destination that another screen opened needs Back even beside the rail.
+  const isOpenedFromMenu = useNavigationState(
+    state => state.routes[1]?.key === route.key,
   );
-  const otherProblems = problems.filter(problem => problem !== ownProblem);
+  const hasBackButton =
+    route.name !== 'Dashboard' &&
+    !(isDestination && isWide && isOpenedFromMenu);
+
+  const ownProblem = useRecordProblem(recordIds);
   const notice = ownProblem && <ProblemNotice problem={ownProblem} />;
   // A page that does not scroll has no margins, so its notice goes in the toolbar.
   const toolbarNotice = screenProps.scroll === false ? notice : undefined;
@@ -48,7 +52,7 @@ export function WorkspaceScreen({
   return (
     <Screen
       onBack={hasBackButton ? () => navigation.goBack() : undefined}
-      banner={<SyncBanner problems={showsProblems ? null : otherProblems} />}
+      banner={<SyncBanner linksToProblems={!showsProblems && !ownProblem} />}
       headerActions={
         <>
           {headerActions}

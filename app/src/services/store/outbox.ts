@@ -95,6 +95,7 @@ export class Outbox {
       createdAt: new Date().toISOString(),
       call,
       recordIds: [],
+      createdIds: [],
       state: { type: 'pending' },
     };
   }

@@ -31,6 +31,8 @@ export interface OutboxEntry {
   call: CommandCall;
   /** The records that the call changed on this device. */
   recordIds: string[];
+  /** Those of `recordIds` that did not exist before. */
+  createdIds: string[];
   state: EntryState;
 }
 

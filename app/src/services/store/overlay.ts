@@ -3,7 +3,6 @@ import {
   executeCommand,
   RecordTransaction,
   Refusal,
-  type CommandCall,
   type RecordChange,
   type RecordReader,
 } from '@noticebook/domain';
@@ -18,9 +17,9 @@ import type { Snapshot } from './snapshot';
 import { isKnownResource, WorkspaceRecords } from './workspaceRecords';
 
 /** Returns what the call would change. The same call and time always give the same result, so it can be replayed. */
-export async function executeCall(
+async function executeCall(
   reader: RecordReader,
-  { call, createdAt }: { call: CommandCall; createdAt: string },
+  { call, createdAt }: OutboxEntry,
 ): Promise<RecordChange[]> {
   const { changes } = await executeCommand(
     reader,
@@ -36,6 +35,20 @@ export async function executeCall(
     },
   );
   return changes;
+}
+
+/** Runs a new or edited entry. Returns its changes, and the entry with the ids of the changed records. */
+export async function evaluateEntry(
+  reader: RecordReader,
+  entry: OutboxEntry,
+): Promise<{ entry: OutboxEntry; changes: RecordChange[] }> {
+  const changes = await executeCall(reader, entry);
+  const previousRecords = await Promise.all(
+    changes.map(async ({ resource, id }) => reader.get(resource, id)),
+  );
+  const recordIds = changes.map(change => change.id);
+  const createdIds = recordIds.filter((_, index) => !previousRecords[index]);
+  return { entry: { ...entry, recordIds, createdIds }, changes };
 }
 
 /** `redundant`: the snapshot already holds what the entry writes. `stale`: the entry no longer applies. */

@@ -1,4 +1,10 @@
-import { isPending, isSetAside, type OutboxEntry } from './outboxEntry';
+import {
+  isDelete,
+  isPending,
+  isSetAside,
+  type OutboxEntry,
+} from './outboxEntry';
+import { hasSameTarget } from './seenValues';
 
 /** A set-aside entry, with the entries that were set aside because of it. */
 export interface SyncProblem {
@@ -22,27 +28,48 @@ export function concernsRecords(
   );
 }
 
+/** Whether `entry` was refused over `recordId` because `cause`, which wrote that record, did not arrive. */
+function isCausedBy(
+  entry: OutboxEntry,
+  code: string,
+  recordId: string,
+  cause: OutboxEntry,
+): boolean {
+  if (cause.state.type === 'lost') return true;
+  if (code === 'notFound') return cause.createdIds.includes(recordId);
+  if (code !== 'conflict') return true;
+  return isDelete(entry)
+    ? isDelete(cause)
+    : hasSameTarget(entry.call, cause.call);
+}
+
 /** Groups the set-aside entries, oldest first. All records that a restored server lost form one problem. */
 export function groupProblems(entries: readonly OutboxEntry[]): SyncProblem[] {
   const problems: SyncProblem[] = [];
-  const problemByRecordId = new Map<string, SyncProblem>();
+  const problemByEntry = new Map<OutboxEntry, SyncProblem>();
+  const entriesByRecordId = new Map<string, OutboxEntry[]>();
 
-  function findCause({ state }: OutboxEntry): SyncProblem | undefined {
+  function findCause(entry: OutboxEntry): SyncProblem | undefined {
+    const { state } = entry;
     if (state.type === 'lost')
       return problems.find(problem => problem.entry.state.type === 'lost');
-    const refusedIds = state.type === 'refused' ? (state.error.ids ?? []) : [];
-    return refusedIds.map(id => problemByRecordId.get(id)).find(Boolean);
+    if (state.type !== 'refused') return undefined;
+    for (const id of state.error.ids ?? []) {
+      const cause = entriesByRecordId
+        .get(id)
+        ?.find(candidate => isCausedBy(entry, state.error.code, id, candidate));
+      if (cause) return problemByEntry.get(cause);
+    }
+    return undefined;
   }
 
   for (const entry of entries.filter(isSetAside)) {
-    let problem = findCause(entry);
-    if (problem) {
-      problem.dependentEntries.push(entry);
-    } else {
-      problem = { entry, dependentEntries: [] };
-      problems.push(problem);
-    }
-    for (const id of entry.recordIds) problemByRecordId.set(id, problem);
+    const problem = findCause(entry) ?? { entry, dependentEntries: [] };
+    if (problem.entry === entry) problems.push(problem);
+    else problem.dependentEntries.push(entry);
+    problemByEntry.set(entry, problem);
+    for (const id of entry.recordIds)
+      entriesByRecordId.set(id, [...(entriesByRecordId.get(id) ?? []), entry]);
   }
   return problems;
 }

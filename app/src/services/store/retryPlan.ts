@@ -3,7 +3,7 @@ import differenceBy from 'lodash/differenceBy';
 import intersectionBy from 'lodash/intersectionBy';
 import type { Outbox } from './outbox';
 import { isSetAside, type OutboxEntry } from './outboxEntry';
-import { executeCall, type Overlay } from './overlay';
+import { evaluateEntry, type Overlay } from './overlay';
 import { listProblemEntries, type SyncProblem } from './problems';
 
 /** Returns the call to send for a set-aside entry: its own, or an edited one. */
@@ -15,11 +15,8 @@ async function validateEntry(
   entry: OutboxEntry,
   earlierEntries: OutboxEntry[],
 ): Promise<OutboxEntry> {
-  const changes = await executeCall(
-    await overlay.preview(earlierEntries),
-    entry,
-  );
-  return { ...entry, recordIds: changes.map(change => change.id) };
+  const reader = await overlay.preview(earlierEntries);
+  return (await evaluateEntry(reader, entry)).entry;
 }
 
 /** Keeps the entries' position if the first applies there, and otherwise moves them to the end. Throws if it applies in neither. */

@@ -18,7 +18,7 @@ import {
   type EntryState,
   type OutboxEntry,
 } from './outboxEntry';
-import { executeCall, Overlay } from './overlay';
+import { evaluateEntry, Overlay } from './overlay';
 import {
   groupProblems,
   mapRecordSyncStates,
@@ -144,14 +144,11 @@ export class WorkspaceStore extends Emitter {
   /** Applies a command and resolves once it is durable. If it throws, as with a `Refusal`, nothing has changed. */
   execute(call: CommandCall): Promise<void> {
     return this.update(async () => {
-      const entry = this.outbox.createEntry(
-        addUnansweredValues(call, this.entries),
+      const { entry, changes } = await evaluateEntry(
+        this.records,
+        this.outbox.createEntry(addUnansweredValues(call, this.entries)),
       );
-      const changes = await executeCall(this.records, entry);
-      await this.outbox.put({
-        ...entry,
-        recordIds: changes.map(change => change.id),
-      });
+      await this.outbox.put(entry);
       this.overlay.append(changes);
     });
   }

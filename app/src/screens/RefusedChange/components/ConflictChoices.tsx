@@ -1,12 +1,16 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Column } from '@/components/layouts';
+import { Column, Row } from '@/components/layouts';
 import { Heading } from '@/components/texts';
 import { FieldError, RadioRow } from '@/components/ui';
-import type { FieldValues } from '../../shared/changes/changeFields';
+import {
+  fieldTypes,
+  type FieldValues,
+} from '../../shared/changes/changeFields';
 import type { DescribedConflict } from '../../shared/changes/useConflicts';
 import type { ChangeFormValues } from '../changeForm';
+import { CopyButton } from './CopyButton';
 
 const CHOICES = ['submitted', 'stored'] as const;
 
@@ -25,9 +29,8 @@ export function ConflictChoices({
     control,
     name: `choices.${conflict.field}`,
   });
-  const question = t('changes.conflictQuestion', {
-    label: t(`changes.fields.${conflict.field}`),
-  });
+  const label = t(`changes.fields.${conflict.field}`);
+  const question = t('changes.conflictQuestion', { label });
   return (
     <Column gap="sm">
       <Heading size="small">{question}</Heading>
@@ -47,6 +50,11 @@ export function ConflictChoices({
           />
         ))}
       </Column>
+      {fieldTypes[conflict.field] === 'longText' && (
+        <Row justify="flex-end">
+          <CopyButton label={label} text={conflict.texts.submitted} />
+        </Row>
+      )}
       {fieldState.error && <FieldError message={t('changes.choiceRequired')} />}
     </Column>
   );

@@ -2,7 +2,7 @@ import { commands, type CommandCall, type Resource } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { Caption, useFormatters } from '@/components/texts';
 import { ListRow, StatusDisc, type IconName } from '@/components/ui';
-import { isSetAside, type OutboxEntry } from '@/services/store/outboxEntry';
+import type { OutboxEntry } from '@/services/store/outboxEntry';
 import { evidenceKindStyles } from '../evidenceKindStyles';
 import { findLongText } from './changeFields';
 import { useDescribeChange } from './useDescribeChange';
@@ -40,7 +40,7 @@ export function ChangeRow({ entry, onPress }: ChangeRowProps): ReactElement {
       leading={
         <StatusDisc
           icon={getIcon(entry.call)}
-          tone={isSetAside(entry) ? 'error' : 'neutral'}
+          tone={entry.state.type === 'pending' ? 'neutral' : 'error'}
         />
       }
       title={describeChange(entry.call)}

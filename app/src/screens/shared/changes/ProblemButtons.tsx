@@ -24,7 +24,7 @@ export function ProblemButtons({
         <Button
           key={action.label}
           {...action}
-          size="small"
+          size="medium"
           variant={action === discard ? 'destructiveTertiary' : 'secondary'}
           aria-label={t('changes.actionLabel', { action: action.label, title })}
         />

@@ -3,11 +3,7 @@ import { useMemo } from 'react';
 import { usePendingUploads } from '@/hooks/media';
 import { useOutboxEntries, useSyncProblems } from '@/hooks/sync';
 import type { PendingUpload } from '@/services/media/types';
-import {
-  isPending,
-  isSetAside,
-  type OutboxEntry,
-} from '@/services/store/outboxEntry';
+import type { OutboxEntry } from '@/services/store/outboxEntry';
 import type { SyncProblem } from '@/services/store/problems';
 
 export type UnsyncedItem = { key: string } & (
@@ -46,7 +42,12 @@ export function useUnsyncedItems(): UnsyncedItems {
       })),
       isFailedUpload,
     ).flat();
-    const changes = entries.filter(isPending).map(createChangeItem);
+    const changes = entries
+      .filter(({ state }) => state.type === 'pending')
+      .map(createChangeItem);
+    const unsentEntries = entries.filter(
+      ({ state }) => state.type !== 'acknowledged',
+    );
     return {
       problems: problems.map(problem => ({
         type: 'problem',
@@ -55,11 +56,7 @@ export function useUnsyncedItems(): UnsyncedItems {
       })),
       uploads,
       changes,
-      all: [
-        ...uploads,
-        ...entries.filter(isSetAside).map(createChangeItem),
-        ...changes,
-      ],
+      all: [...uploads, ...unsentEntries.map(createChangeItem)],
     };
   }, [entries, problems, pendingUploads]);
 }

@@ -1,10 +1,6 @@
 import type { FieldConflict } from '@noticebook/domain';
-import { useWorkspace } from '@/hooks/workspace';
-import {
-  getConflictingRecord,
-  listConflicts,
-  type ConflictChoice,
-} from '@/services/store/conflicts';
+import { useProblemDetails } from '@/hooks/problems';
+import type { ConflictChoice } from '@/services/store/conflicts';
 import type { SyncProblem } from '@/services/store/problems';
 import type { ChangeField } from './changeFields';
 import { useFormatField } from './useFormatField';
@@ -16,11 +12,10 @@ export interface DescribedConflict extends FieldConflict {
 
 /** The fields of a refused edit that were changed in the meantime, with both values in the teacher's words. */
 export function useConflicts(problem: SyncProblem): DescribedConflict[] {
-  const { store } = useWorkspace();
   const formatField = useFormatField();
-  const storedRecord = getConflictingRecord(store, problem.entry);
+  const { storedRecord, conflicts } = useProblemDetails(problem);
   if (!storedRecord) return [];
-  return listConflicts(problem, storedRecord).map(conflict => {
+  return conflicts.map(conflict => {
     const field = conflict.field as ChangeField;
     const submittedFields = {
       ...problem.entry.call.input,

@@ -1,30 +1,27 @@
 import compact from 'lodash/compact';
 import { useTranslation } from 'react-i18next';
 import { useConfirm, useToast } from '@/components/ui';
-import { useWorkspace } from '@/hooks/workspace';
-import type { OutboxEntry } from '@/services/store/outboxEntry';
-import {
-  listProblemEntries,
-  type SyncProblem,
-} from '@/services/store/problems';
+import { useProblemCommands, useProblemDetails } from '@/hooks/problems';
+import type { SyncProblem } from '@/services/store/problems';
 import { useRunAction } from '../useRunAction';
 import { useDescribeChange } from './useDescribeChange';
 
 const MAX_LISTED_COUNT = 5;
 
 /** Returns a function that discards a problem's entries, after a confirmation that lists them. */
-export function useDiscardProblem(): (
+export function useDiscardProblem(
   problem: SyncProblem,
   onDiscarded?: () => void,
-) => Promise<void> {
+): () => Promise<void> {
   const { t } = useTranslation();
-  const { store } = useWorkspace();
+  const { entries } = useProblemDetails(problem);
+  const { discard } = useProblemCommands(problem);
   const confirm = useConfirm();
   const showToast = useToast();
   const runAction = useRunAction();
   const describeChange = useDescribeChange();
 
-  function buildMessage(entries: OutboxEntry[]): string {
+  function buildMessage(): string {
     const lines = entries
       .slice(0, MAX_LISTED_COUNT)
       .map(({ call }) => `• ${describeChange(call)}`);
@@ -42,17 +39,16 @@ export function useDiscardProblem(): (
     ]).join('\n\n');
   }
 
-  return (problem, onDiscarded) =>
+  return () =>
     runAction(async () => {
-      const entries = listProblemEntries(problem);
       const isConfirmed = await confirm({
         title: t('changes.discardTitle', { count: entries.length }),
-        message: buildMessage(entries),
+        message: buildMessage(),
         confirmLabel: t('common.discard'),
         destructive: true,
       });
       if (!isConfirmed) return;
-      await store.discardEntries(entries);
+      await discard();
       showToast({ message: t('changes.discarded') });
       onDiscarded?.();
     });

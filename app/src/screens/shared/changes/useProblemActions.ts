@@ -1,13 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useConfirm, useToast, type Action } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
-import { useRetryProblem } from '@/hooks/sync';
-import { confirmDelete, listUnconfirmedIds } from '@/services/store/conflicts';
-import { isDelete } from '@/services/store/outboxEntry';
+import { useProblemCommands, useProblemDetails } from '@/hooks/problems';
 import type { SyncProblem } from '@/services/store/problems';
-import type { CallEditor } from '@/services/store/retryPlan';
 import { useRunAction } from '../useRunAction';
-import { useConflicts } from './useConflicts';
 import { useDiscardProblem } from './useDiscardProblem';
 import { useOpenChangeEditor } from './useOpenChangeEditor';
 
@@ -29,16 +25,15 @@ export function useProblemActions(
   const confirm = useConfirm();
   const showToast = useToast();
   const runAction = useRunAction();
-  const retryProblem = useRetryProblem();
-  const discardProblem = useDiscardProblem();
+  const problemCommands = useProblemCommands(problem);
+  const discardProblem = useDiscardProblem(problem, onSettled);
   const openEditor = useOpenChangeEditor();
-  const hasConflicts = useConflicts(problem).length > 0;
+  const { conflicts, isDelete, unconfirmedCount } = useProblemDetails(problem);
   const { entry } = problem;
-  const unconfirmedCount = listUnconfirmedIds(entry).length;
 
-  function queueAgain(editCall?: CallEditor): Promise<void> {
+  function queueAgain(command: () => Promise<void>): Promise<void> {
     return runAction(async () => {
-      await retryProblem(problem, editCall);
+      await command();
       showToast({ message: t('changes.queued') });
       onSettled?.();
     });
@@ -51,17 +46,17 @@ export function useProblemActions(
       confirmLabel: t('common.delete'),
       destructive: true,
     });
-    if (isConfirmed)
-      await queueAgain(({ id, call }) =>
-        id === entry.id ? confirmDelete(entry) : call,
-      );
+    if (isConfirmed) await queueAgain(problemCommands.deleteUnconfirmed);
   }
 
   const edit = { label: t('common.edit'), onPress: () => openEditor(entry) };
-  const retry = { label: t('common.retry'), onPress: () => queueAgain() };
+  const retry = {
+    label: t('common.retry'),
+    onPress: () => queueAgain(problemCommands.retry),
+  };
   const discard = {
     label: t('common.discard'),
-    onPress: () => discardProblem(problem, onSettled),
+    onPress: discardProblem,
   };
 
   if (entry.state.type === 'lost') {
@@ -82,8 +77,8 @@ export function useProblemActions(
       },
       discard,
     };
-  if (isDelete(entry)) return { retry, discard };
-  if (hasConflicts)
+  if (isDelete) return { retry, discard };
+  if (conflicts.length > 0)
     return { open: { ...edit, label: t('changes.choose') }, discard };
   return { open: edit, retry, discard };
 }

@@ -1,0 +1,216 @@
+import { randomUUID } from 'node:crypto';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { getStringAsync } from 'expo-clipboard';
+import { setOnline } from '../../support/app/renderApp';
+import {
+  expectRecord,
+  openDestination,
+  press,
+  pressText,
+} from '../filing/steps';
+import { renderOfflineSettings } from './steps';
+
+/** Offline, this device gives 7 with feedback. `changeElsewhere` runs before it reconnects. */
+async function renderRefusedGrade(changeElsewhere) {
+  const context = await renderOfflineSettings();
+  await context.execute('saveGrade', {
+    id: context.activities.id,
+    studentId: context.students.id,
+    score: 7,
+    feedback: 'Label the veins',
+    was: { score: [null], feedback: [null] },
+  });
+  await changeElsewhere(context);
+  await context.reconnect();
+  return { ...context, gradePath: `/grades/${context.grades.id}` };
+}
+
+describe('a conflicting mark', () => {
+  const giveNine = ({ api, activities, students }) =>
+    api.put(`/activities/${activities.id}/grades/${students.id}`, { score: 9 });
+
+  test('is announced on other screens, by a strip that leads to both values', async () => {
+    await renderRefusedGrade(giveNine);
+    await press('button', 'Back');
+    expect(
+      await screen.findByText('1 change needs attention'),
+    ).toBeOnTheScreen();
+
+    await press('button', 'View');
+    expect(
+      await screen.findByText(
+        'Score: you entered “7”, but “9” was saved in the meantime.',
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  test('is not saved without a choice', async () => {
+    await renderRefusedGrade(giveNine);
+    await press('button', /^Choose/);
+    await press('button', 'Save');
+
+    expect(await screen.findByText('Choose one')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Your change: 7', 7],
+    ['Saved in the meantime: 9', 9],
+  ])('keeps the feedback after choosing "%s"', async (choice, score) => {
+    const { api, gradePath } = await renderRefusedGrade(giveNine);
+    await press('button', /^Choose/);
+    await press('radio', choice);
+    await press('button', 'Save');
+
+    await screen.findByText('Everything is sent');
+    await expectRecord(api, gradePath, { score, feedback: 'Label the veins' });
+  });
+});
+
+describe('a score above a maximum that was lowered elsewhere', () => {
+  const lowerMaximum = ({ api, activities }) =>
+    api.patch(`/activities/${activities.id}`, { maxPoints: 5 });
+
+  async function saveScore(text) {
+    await press('button', /^Edit/);
+    fireEvent.changeText(await screen.findByLabelText('Score'), text);
+    await press('button', 'Save');
+  }
+
+  test('can be corrected', async () => {
+    const { api, gradePath } = await renderRefusedGrade(lowerMaximum);
+    await saveScore('4,5');
+
+    await screen.findByText('Everything is sent');
+    await expectRecord(api, gradePath, {
+      score: 4.5,
+      feedback: 'Label the veins',
+    });
+  });
+
+  test('shows an invalid correction at its field, and keeps the form', async () => {
+    await renderRefusedGrade(lowerMaximum);
+    await saveScore('7abc');
+
+    expect(
+      await screen.findByText('Enter a number, such as 7 or 7.5'),
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText('Feedback')).toHaveDisplayValue(
+      'Label the veins',
+    );
+  });
+
+  test('goes through on Retry once the maximum is raised again', async () => {
+    const { api, activities, gradePath } =
+      await renderRefusedGrade(lowerMaximum);
+    await api.patch(`/activities/${activities.id}`, { maxPoints: 10 });
+    await press('button', /^Retry/);
+
+    await screen.findByText('Everything is sent');
+    await expectRecord(api, gradePath, { score: 7 });
+  });
+});
+
+describe('a mark for a student who was deleted elsewhere', () => {
+  const deleteStudent = ({ api, students }) =>
+    api.delete(`/students/${students.id}`);
+
+  test('still lets its feedback be copied', async () => {
+    await renderRefusedGrade(deleteStudent);
+    expect(
+      screen.getByText('A student in this change has been deleted.'),
+    ).toBeOnTheScreen();
+    await press('button', /^Edit/);
+    await press('button', 'Copy Feedback');
+
+    await screen.findByText('Copied');
+    expect(await getStringAsync()).toBe('Label the veins');
+  });
+
+  test('stays when its discard is cancelled', async () => {
+    const { workspace } = await renderRefusedGrade(deleteStudent);
+    await press('button', /^Discard:/);
+    await press('button', 'Cancel');
+
+    await screen.findByText('Some work is not on the server');
+    expect(workspace.store.problems).toHaveLength(1);
+  });
+
+  test('goes when its discard is confirmed', async () => {
+    await renderRefusedGrade(deleteStudent);
+    await press('button', /^Discard:/);
+    fireEvent.press(await screen.findByLabelText('Discard'));
+
+    expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+  });
+});
+
+test('a refused filing opens File Evidence with its caption', async () => {
+  const { api, execute, reconnect, classes, evidence, students } =
+    await renderOfflineSettings();
+  const ben = await api.create('/students', {
+    firstName: 'Ben',
+    classIds: [classes.id],
+  });
+  await reconnect();
+  await setOnline(false);
+  const [adaFiling, benFiling] = [students, ben].map(student => ({
+    id: randomUUID(),
+    evidenceId: evidence.id,
+    studentId: student.id,
+    caption: 'Pair work',
+  }));
+  await execute('createFilings', { items: [adaFiling, benFiling] });
+  await api.delete(`/students/${ben.id}`);
+  await reconnect();
+
+  await press('button', /^Edit/);
+  await screen.findByText('File evidence');
+  await press('button', 'Save');
+
+  await screen.findByText('Everything is sent');
+  await expectRecord(api, `/filings/${adaFiling.id}`, { caption: 'Pair work' });
+});
+
+test('a delete that missed a new filing asks again, and counts it', async () => {
+  const { api, execute, reconnect, evidence, filings, students } =
+    await renderOfflineSettings();
+  await execute('deleteEvidence', {
+    id: evidence.id,
+    confirmedIds: [filings.id],
+  });
+  await api.create('/filings', {
+    evidenceId: evidence.id,
+    studentId: students.id,
+  });
+  await reconnect();
+
+  await press('button', /^Delete anyway/);
+  expect(
+    await screen.findByText(/^This also affects 1 filing or mark/),
+  ).toBeOnTheScreen();
+  await press('button', 'Delete');
+
+  await screen.findByText('Everything is sent');
+  expect((await api.get(`/evidence/${evidence.id}`)).status).toBe(404);
+});
+
+test('a refused change shows as a badge in a list, and as a notice on its own screen', async () => {
+  const { api, execute, reconnect, filings } = await renderOfflineSettings();
+  await execute('updateFiling', {
+    id: filings.id,
+    caption: 'Careful',
+    was: { caption: [null] },
+  });
+  await api.patch(`/filings/${filings.id}`, { caption: 'Oak' });
+  await reconnect();
+
+  await openDestination('Review');
+  await pressText('Needs attention');
+
+  expect(
+    await screen.findByRole('button', {
+      name: 'Choose: Edited a note filed to Ada',
+    }),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('1 change needs attention')).not.toBeOnTheScreen();
+});

@@ -1,0 +1,29 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { SessionController } from '@/services/auth/sessionController';
+import { createOneOfEach } from '../../support/apiRecords';
+import { renderSignedInApp, setOnline } from '../../support/app/renderApp';
+import { openDestination } from '../filing/steps';
+
+/** Opens Settings, offline, for a teacher with one record of each resource. `execute` runs a command as another screen would. */
+export async function renderOfflineSettings() {
+  const startSpy = jest.spyOn(SessionController.prototype, 'start');
+  const context = await renderSignedInApp(createOneOfEach);
+  const { workspace } = startSpy.mock.contexts.at(-1).state;
+  startSpy.mockRestore();
+  await waitFor(() =>
+    expect(workspace.sync.status.lastSyncedAt).not.toBeNull(),
+  );
+  await setOnline(false);
+  await openDestination('Settings');
+  await screen.findByText('No connection to your school’s server');
+  return {
+    ...context,
+    workspace,
+    execute: (name, input) =>
+      act(() => workspace.store.execute({ name, input })),
+    async reconnect() {
+      await setOnline(true);
+      await act(() => workspace.sync.requestSync());
+    },
+  };
+}
