@@ -14,16 +14,14 @@ beforeEach(() => {
 
 test('a request is logged by its route pattern and teacher id', async () => {
   await client.get('/students/7');
-  await expect
-    .poll(listEntries)
-    .toMatchObject([
-      {
-        method: 'GET',
-        route: '/students/:id',
-        statusCode: 422,
-        teacherId: client.teacher.id,
-      },
-    ]);
+  await expect.poll(listEntries).toMatchObject([
+    {
+      method: 'GET',
+      route: '/students/:id',
+      statusCode: 422,
+      teacherId: client.teacher.id,
+    },
+  ]);
 });
 
 test('no name, query, body or token is logged', async () => {

@@ -110,13 +110,11 @@ function createInputBuilders(random, records) {
   const buildModule = () => ({ title: pickText(), published: nextBoolean() });
   const buildMatrix = () => ({
     name: pickText(),
-    criteria: ['c_long', 'c2', '10']
-      .slice(nextInteger(3))
-      .map(id => ({
-        id,
-        label: pickText(),
-        ...(nextBoolean() && { descriptors: { low: pickText() } }),
-      })),
+    criteria: ['c_long', 'c2', '10'].slice(nextInteger(3)).map(id => ({
+      id,
+      label: pickText(),
+      ...(nextBoolean() && { descriptors: { low: pickText() } }),
+    })),
     levels: [
       { id: 'low', label: pickText(), points: pickOne([0, 0.1]) },
       { id: 'high', label: pickText(), points: pickOne([0.2, 3, 999.99]) },

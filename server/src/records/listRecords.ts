@@ -103,12 +103,19 @@ export async function listRecords<R extends Resource>(
     ),
   );
 
-  // The subquery limits the rows before they are converted to JSON. The extra row shows whether a page follows.
+  // No index returns these matches in order. Unless they are materialised, the planner scans the primary key to avoid a sort.
+  const requiresSort =
+    searchQuery !== undefined ||
+    Object.keys(filters).some(field => table.isArrayField(field));
+
+  // `page` limits the rows before they are converted to JSON. The extra row shows whether a page follows.
   const { rows } = await sql<{ record: RecordOf<R> }>`
+    with matches as ${sql.raw(requiresSort ? 'materialized' : 'not materialized')} (
+      select * from ${table.name} where ${sql.join(conditions, sql` and `)}
+    )
     select ${table.recordJson} as record
     from (
-      select * from ${table.name}
-      where ${sql.join(conditions, sql` and `)}
+      select * from matches
       order by ${ordering}
       limit ${limit + 1}
     ) page

@@ -81,10 +81,13 @@ class RecordTable<R extends Resource> {
     );
   }
 
+  isArrayField(field: string): boolean {
+    return this.getColumn(field).isArray;
+  }
+
   /** True where `field` equals one of `values` or, for an array field, contains one. */
   buildMatch(field: string, values: IndexValue[]): RawBuilder<boolean> {
-    const column = this.columns.find(candidate => candidate.field === field);
-    if (!column) throw new Error(`field: ${field} has no column`);
+    const column = this.getColumn(field);
     const reference = sql.ref(column.name);
     if (column.isArray) return sql`${reference} && ${values}`;
     // Only an equality lets the index return its rows in id order.
@@ -103,6 +106,12 @@ class RecordTable<R extends Resource> {
 
   buildDelete(teacherId: string, ids: string[]): RawBuilder<unknown> {
     return sql`delete from ${this.name} where teacher_id = ${teacherId} and ${this.buildMatch('id', ids)}`;
+  }
+
+  private getColumn(field: string): Column {
+    const column = this.columns.find(candidate => candidate.field === field);
+    if (!column) throw new Error(`field: ${field} has no column`);
+    return column;
   }
 
   private buildRow(
