@@ -262,3 +262,17 @@ test('discarding a refused record removes its file', async () => {
   await device.store.discardEntries(device.store.entries);
   expect(device.media.listUris()).toEqual([]);
 });
+
+test('a file with a damaged marker is still uploaded', async () => {
+  const { device } = fixture;
+  device.proxy.setOnline(false);
+  const { id } = await captureMedia(device, 'video');
+  const [markerKey] = device.storage.listKeys('/captures/');
+  device.storage.values.set(markerKey, '{"formatVers');
+  await device.restart();
+  await fixture.reconnect();
+  await waitUntilMediaSynced(device);
+  expect(await fixture.listServerEvidence()).toMatchObject([
+    { id, uploadState: 'uploaded' },
+  ]);
+});

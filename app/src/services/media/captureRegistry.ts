@@ -22,11 +22,7 @@ export class CaptureRegistry extends Emitter {
       this.markerStorage.listKeys(''),
       this.directory.listFiles(),
     ]);
-    for (const json of await Promise.all(
-      keys.map(key => this.markerStorage.getItem(key)),
-    )) {
-      if (json !== null) this.add(JSON.parse(json) as SavedMarker);
-    }
+    await Promise.all(keys.map(key => this.loadMarker(key)));
     for (const file of files) this.registerFile(file);
   }
 
@@ -101,6 +97,16 @@ export class CaptureRegistry extends Emitter {
     for (const file of Object.values(capture.files))
       await this.directory.removeFile(file.name);
     await this.markerStorage.removeItems([evidenceId]);
+  }
+
+  private async loadMarker(key: string): Promise<void> {
+    const json = await this.markerStorage.getItem(key);
+    try {
+      if (json !== null) this.add(JSON.parse(json) as SavedMarker);
+    } catch {
+      // A damaged marker must not keep the app from starting. Its file is adopted by name.
+      await this.markerStorage.removeItems([key]);
+    }
   }
 
   private registerFile(file: StoredFile): void {
