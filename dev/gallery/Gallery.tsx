@@ -9,9 +9,10 @@ import { ControlsPage } from './ControlsPage';
 import { FeedbackPage } from './FeedbackPage';
 import { FormsPage } from './FormsPage';
 import { ListPage } from './ListPage';
+import { MatrixPage } from './MatrixPage';
 
 const tabs = (
-  ['Controls', 'Forms', 'Content', 'Feedback', 'List'] as const
+  ['Controls', 'Forms', 'Content', 'Feedback', 'List', 'Matrix'] as const
 ).map(label => ({ value: label, label }));
 
 /** Every component and state, in either color scheme and language. */
@@ -63,6 +64,11 @@ export function Gallery(): ReactElement | null {
         </Screen>
       )}
       {page === 'List' && <ListPage {...screenProps} />}
+      {page === 'Matrix' && (
+        <Screen {...screenProps}>
+          <MatrixPage />
+        </Screen>
+      )}
     </UiProvider>
   );
 }

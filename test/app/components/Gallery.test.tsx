@@ -12,6 +12,7 @@ test.each([
   ['Content', 'Cards'],
   ['Feedback', 'No classes yet'],
   ['List', '500 students'],
+  ['Matrix', 'Six levels'],
 ])('the %s page renders without warnings', async (page, expectedText) => {
   const warn = jest.spyOn(console, 'warn').mockClear();
   await renderAsync(<Gallery />);

@@ -28,7 +28,8 @@ export function FormMatrixGrid<Values extends FieldValues, Output>({
         ratings={value}
         onChange={ratings => {
           onBeforeChange?.(ratings);
-          onChange(ratings);
+          // Passed bare, ratings with a criterion id of `target` would be read as an event.
+          onChange({ target: { value: ratings } });
         }}
       />
       <FieldError message={error?.message} />

@@ -26,7 +26,7 @@ interface LevelCellProps extends RatingProps {
   variant: CellVariant;
 }
 
-const PADDINGS = { tile: '7px 2px', row: '10px 12px', table: '10px 6px' };
+const PADDINGS = { tile: '7px 0px', row: '10px 12px', table: '10px 4px' };
 
 const Cell = styled(Touchable)<{ $variant: CellVariant; $selected: boolean }>`
   flex: 1;
@@ -57,7 +57,6 @@ export function LevelCell({
   const isSelected = selectedLevelId === level.id;
   const isTabStop = level.id === (selectedLevelId ?? matrix.levels[0]?.id);
   const descriptor = criterion.descriptors?.[level.id];
-  const highestPoints = Math.max(...matrix.levels.map(({ points }) => points));
   const tone = isSelected ? 'primary' : 'heading';
 
   function toggleLevel(): void {
@@ -68,12 +67,7 @@ export function LevelCell({
     );
   }
 
-  const marker = (
-    <LevelMarker
-      ratio={highestPoints > 0 ? level.points / highestPoints : 0}
-      isSelected={isSelected}
-    />
-  );
+  const marker = <LevelMarker isSelected={isSelected} />;
   const pointsText = (
     <Caption strong tone={tone}>
       {formatNumber(level.points)}
@@ -111,7 +105,7 @@ export function LevelCell({
             {marker}
             {pointsText}
           </Row>
-          <Typography variant="small" tone={tone} align="center">
+          <Typography variant="tiny" tone={tone} align="center">
             {level.label}
           </Typography>
         </>

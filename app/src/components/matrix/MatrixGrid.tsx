@@ -1,3 +1,5 @@
+import { findRatedLevel, type Ratings } from '@noticebook/domain';
+import pickBy from 'lodash/pickBy';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -7,14 +9,32 @@ import { Row, Separator } from '../layouts';
 import { Button, Card } from '../ui';
 import { CriterionTiles } from './CriterionTiles';
 import { useDescriptorVisibility } from './DescriptorVisibility';
-import { fitsAsTable, getTileColumnCount, hasDescriptors } from './gridLayout';
+import {
+  fitsAsTable,
+  getTileColumnCount,
+  hasDescriptors,
+  type MatrixAxes,
+} from './gridLayout';
 import type { RatingProps } from './LevelCell';
 import { MatrixTable } from './MatrixTable';
 import { RatingTotal } from './RatingTotal';
 
+/** Unsaved ratings may name cells that an edit has since removed from the matrix. */
+function pickKnownRatings(matrix: MatrixAxes, ratings: Ratings): Ratings {
+  return pickBy(
+    ratings,
+    (_, criterionId) =>
+      matrix.criteria.some(({ id }) => id === criterionId) &&
+      findRatedLevel(matrix, ratings, criterionId),
+  );
+}
+
 /** Rates with one tap per criterion and shows the total. It is a table where one fits, and tiles otherwise. */
-export function MatrixGrid(ratingProps: RatingProps): ReactElement {
-  const { matrix } = ratingProps;
+export function MatrixGrid({
+  matrix,
+  ratings,
+  onChange,
+}: RatingProps): ReactElement {
   const { t } = useTranslation();
   const { sizes, space } = useTheme();
   const window = useWindowDimensions();
@@ -29,6 +49,12 @@ export function MatrixGrid(ratingProps: RatingProps): ReactElement {
   const isTable = !isPhonePortrait && fitsAsTable(matrix, unscaledWidth);
   const columnCount = getTileColumnCount(matrix, unscaledWidth);
   const canExpand = !isTable && columnCount > 1 && hasDescriptors(matrix);
+
+  const ratingProps = {
+    matrix,
+    ratings: pickKnownRatings(matrix, ratings),
+    onChange,
+  };
 
   return (
     <Card padding="md">

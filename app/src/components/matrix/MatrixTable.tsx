@@ -4,8 +4,7 @@ import { Column, Row } from '../layouts';
 import { Caption, Typography } from '../texts';
 import { LevelCell, type RatingProps } from './LevelCell';
 
-/** Relative to the width of one level. */
-const criterionColumnStyle = { flex: 1.1, minWidth: 108 };
+const criterionColumnStyle = { flex: 1, minWidth: 108 };
 
 /** The wide layout: a row per criterion and a column per level. */
 export function MatrixTable(ratingProps: RatingProps): ReactElement {
@@ -20,7 +19,7 @@ export function MatrixTable(ratingProps: RatingProps): ReactElement {
         <Row gap="xs" align="flex-end" style={levelColumnsStyle}>
           {levels.map(level => (
             <Column key={level.id} grow gap="none">
-              <Typography variant="small" tone="heading" align="center">
+              <Typography variant="tiny" tone="heading" align="center">
                 {level.label}
               </Typography>
               <Caption align="center">

@@ -4,12 +4,12 @@ import max from 'lodash/max';
 export type MatrixAxes = Pick<QualityMatrix, 'criteria' | 'levels'>;
 
 /** Lengths are in points, at the default text size. */
-const CHARACTER_WIDTH = 7.2;
-const TILE_PADDING = 14;
-const MIN_TILE_WIDTH = 52;
+const CHARACTER_WIDTH = 6.8;
+const TILE_PADDING = 7;
+const MIN_TILE_WIDTH = 48;
 const MAX_TILE_LINE_COUNT = 2;
-const CRITERION_COLUMN_WIDTH = 120;
-const DESCRIPTOR_COLUMN_WIDTH = 116;
+const CRITERION_COLUMN_WIDTH = 116;
+const DESCRIPTOR_COLUMN_WIDTH = 112;
 
 export function hasDescriptors({ criteria }: MatrixAxes): boolean {
   return criteria.some(({ descriptors = {} }) =>

@@ -38,7 +38,7 @@ export const grading = {
   useRating: 'Use this rating',
   score: 'Score',
   outOf: 'Out of {{maximum, number}}',
-  useSuggestion: 'Use {{score, number}} from the matrix',
+  useSuggestion: 'Use suggested score: {{score, number}}',
   feedback: 'Feedback',
   excusedHint: 'Left out of averages and of the work to grade',
   saveAndNext: 'Save and next',

@@ -41,7 +41,7 @@ export const grading: typeof english = {
   useRating: 'Usar esta valoración',
   score: 'Nota',
   outOf: 'Sobre {{maximum, number}}',
-  useSuggestion: 'Usar {{score, number}} de la rúbrica',
+  useSuggestion: 'Usar la nota sugerida: {{score, number}}',
   feedback: 'Comentarios',
   excusedHint: 'No cuenta en la media ni queda por calificar',
   saveAndNext: 'Guardar y seguir',

@@ -37,6 +37,11 @@ function buildFormValues(grade: Grade): GradeFormValues {
   };
 }
 
+export function setScore(form: GradeForm, score: number | null): void {
+  form.setValue('score', String(score ?? ''), { shouldDirty: true });
+  form.clearErrors('score');
+}
+
 /** The form for one student's grade. Submitting it unchanged writes nothing, except to dismiss "New evidence". */
 export function useGradeForm(
   entry: QueueEntry,
@@ -80,7 +85,12 @@ export function useGradeForm(
 
   async function saveFields(fields: GradeFields): Promise<void> {
     const loadedGrade = { ...grade, ...gradeFieldsSchema.parse(defaultValues) };
-    const edit = buildGradeEdit({ ...entry, grade: loadedGrade }, fields);
+    // A pull may remove the activity's matrix while the form holds ratings.
+    const ratings = entry.matrix ? fields.ratings : {};
+    const edit = buildGradeEdit(
+      { ...entry, grade: loadedGrade },
+      { ...fields, ratings },
+    );
     if (isEmpty(edit.was) && grade.newFilingIds.length === 0) return;
     // If the teacher declines, `saveGrade` refuses and the form shows the conflict.
     if (findConflicts(grade, edit).length > 0 && (await confirmOverwrite()))

@@ -2,13 +2,12 @@ import type { QualityMatrix } from '@noticebook/domain';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { styled } from 'styled-components/native';
 import { FormTextField } from '@/components/forms';
-import { Column } from '@/components/layouts';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useServices } from '@/hooks/session';
 import { useCompleteness, useRecord } from '@/hooks/workspace';
 import { useWindowLayout } from '@/themes';
+import { MatrixColumns } from '../shared/MatrixColumns';
 import { MissingRecordScreen } from '../shared/MissingRecordScreen';
 import { SaveFooter } from '../shared/SaveFooter';
 import { useEditorForm } from '../shared/useEditorForm';
@@ -25,11 +24,6 @@ import {
 import { useSaveMatrix } from './useSaveMatrix';
 
 const DEFAULT_LEVELS = ['low', 'middle', 'high'] as const;
-
-const Panes = styled.View<{ $isSideBySide: boolean }>`
-  flex-direction: ${({ $isSideBySide }) => ($isSideBySide ? 'row' : 'column')};
-  gap: ${({ theme }) => theme.space.xxxl}px;
-`;
 
 interface MatrixEditorProps {
   matrix: QualityMatrix | undefined;
@@ -85,22 +79,23 @@ function MatrixEditor({
       recordIds={matrix && [matrix.id]}
       footer={<SaveFooter onSave={submit} error={formError ?? listError} />}>
       {matrix && <MatrixNotice matrix={matrix} />}
-      <Panes $isSideBySide={isSideBySide}>
-        <Column grow={isSideBySide} gap="xxl">
-          <FormTextField
-            control={form.control}
-            name="name"
-            label={t('matrices.name')}
-            placeholder={t('matrices.namePlaceholder')}
-            autoFocus={!matrix}
-          />
-          <CriterionFields form={form} />
-          <LevelFields form={form} />
-        </Column>
-        <Column grow={isSideBySide}>
-          <MatrixPreview form={form} />
-        </Column>
-      </Panes>
+      <MatrixColumns
+        isSideBySide={isSideBySide}
+        aside={
+          <>
+            <FormTextField
+              control={form.control}
+              name="name"
+              label={t('matrices.name')}
+              placeholder={t('matrices.namePlaceholder')}
+              autoFocus={!matrix}
+            />
+            <CriterionFields form={form} />
+            <LevelFields form={form} />
+          </>
+        }>
+        <MatrixPreview form={form} />
+      </MatrixColumns>
     </WorkspaceScreen>
   );
 }

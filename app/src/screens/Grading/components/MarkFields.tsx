@@ -4,18 +4,18 @@ import {
   findRatedSubmission,
   getPossiblePoints,
   parseDecimal,
-  suggestScore,
   type Ratings,
 } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/forms';
-import { Column, Row, Section } from '@/components/layouts';
+import { Column, Section } from '@/components/layouts';
 import { FormMatrixGrid } from '@/components/matrix';
-import { Button, Notice } from '@/components/ui';
+import { Notice } from '@/components/ui';
 import type { QueueEntry } from '@/hooks/grades';
-import type { GradeForm } from '../useGradeForm';
+import { setScore, type GradeForm } from '../useGradeForm';
+import { ScoreSuggestion } from './ScoreSuggestion';
 
 interface MarkFieldsProps {
   form: GradeForm;
@@ -33,16 +33,10 @@ export function MarkFields({ form, entry }: MarkFieldsProps): ReactElement {
   });
   const score = parseDecimal(String(scoreText));
   const maximum = getPossiblePoints(activity, matrix);
-  const suggestedScore = suggestScore(entry, ratings);
   const ratedSubmission = findRatedSubmission(
     entry,
     filings.map(({ filing }) => filing),
   );
-
-  function setScore(nextScore: number | null): void {
-    form.setValue('score', String(nextScore ?? ''), { shouldDirty: true });
-    form.clearErrors('score');
-  }
 
   function followRatings(nextRatings: Ratings): void {
     const nextScore = calculateNextScore(
@@ -51,7 +45,7 @@ export function MarkFields({ form, entry }: MarkFieldsProps): ReactElement {
       nextRatings,
     );
     // Unchanged text is left as typed, including text that is not a number.
-    if (!Object.is(nextScore, score)) setScore(nextScore);
+    if (!Object.is(nextScore, score)) setScore(form, nextScore);
   }
 
   function copyRatings(nextRatings: Ratings): void {
@@ -98,17 +92,7 @@ export function MarkFields({ form, entry }: MarkFieldsProps): ReactElement {
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('feedback')}
         />
-        {suggestedScore !== null && suggestedScore !== score && (
-          <Row>
-            <Button
-              variant="secondary"
-              size="medium"
-              icon="grid-on"
-              label={t('grading.useSuggestion', { score: suggestedScore })}
-              onPress={() => setScore(suggestedScore)}
-            />
-          </Row>
-        )}
+        <ScoreSuggestion form={form} entry={entry} placement="field" />
       </Column>
     </>
   );

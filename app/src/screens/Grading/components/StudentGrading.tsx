@@ -5,13 +5,15 @@ import { FormSwitch, FormTextField } from '@/components/forms';
 import { Row } from '@/components/layouts';
 import { Button, IconButton, Notice } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
-import { EvidenceColumns } from '../../shared/EvidenceColumns';
+import { useWindowLayout } from '@/themes';
+import { MatrixColumns } from '../../shared/MatrixColumns';
 import { useConfirmDiscard } from '../../shared/useConfirmDiscard';
 import { useRunAction } from '../../shared/useRunAction';
 import { WorkspaceScreen } from '../../shared/WorkspaceScreen';
 import { useGradeForm } from '../useGradeForm';
 import { EvidencePanel } from './EvidencePanel';
 import { MarkFields } from './MarkFields';
+import { ScoreSuggestion } from './ScoreSuggestion';
 import { StudentPager, type StudentPagerProps } from './StudentPager';
 
 const DOUBLE_TAP_INTERVAL_MS = 400;
@@ -24,6 +26,7 @@ export function StudentGrading(pagerProps: StudentPagerProps): ReactElement {
   const navigation = useStackNavigation();
   const confirmDiscard = useConfirmDiscard();
   const runAction = useRunAction();
+  const { isWide } = useWindowLayout();
   const [mountedAt] = useState(() => Date.now());
   const shouldAdvanceRef = useRef(false);
   const { form, submit, formError, clearGrade } = useGradeForm(entry, () =>
@@ -74,6 +77,7 @@ export function StudentGrading(pagerProps: StudentPagerProps): ReactElement {
       footer={
         <>
           {formError ? <Notice tone="error" message={formError} /> : null}
+          <ScoreSuggestion form={form} entry={entry} placement="footer" />
           <Row>
             <Button
               grow
@@ -91,7 +95,9 @@ export function StudentGrading(pagerProps: StudentPagerProps): ReactElement {
           </Row>
         </>
       }>
-      <EvidenceColumns evidence={<EvidencePanel entry={entry} />}>
+      <MatrixColumns
+        isSideBySide={isWide}
+        aside={<EvidencePanel entry={entry} />}>
         <MarkFields form={form} entry={entry} />
         <FormTextField
           control={form.control}
@@ -115,7 +121,7 @@ export function StudentGrading(pagerProps: StudentPagerProps): ReactElement {
             onPress={() => runAction(clearGrade)}
           />
         )}
-      </EvidenceColumns>
+      </MatrixColumns>
     </WorkspaceScreen>
   );
 }

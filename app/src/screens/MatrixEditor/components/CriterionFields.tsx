@@ -41,7 +41,7 @@ export function CriterionFields({
                 <FormTextField
                   control={control}
                   name={`criteria.${index}.label`}
-                  label={name}
+                  label={t('matrices.criterionLabel', { number: index + 1 })}
                   hideLabel
                   placeholder={t('matrices.criterionPlaceholder')}
                 />

@@ -1,8 +1,11 @@
 import type { QualityMatrix } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '@/components/ui';
+import { Notice, useToast } from '@/components/ui';
 import { useMatrixUsage } from '@/hooks/matrices';
+import { useStackNavigation } from '@/hooks/navigation';
+import { useRunAction } from '../../shared/useRunAction';
+import { useRefusedRestructure } from '../useRefusedRestructure';
 
 /** What to know before editing an archived or rated matrix. */
 export function MatrixNotice({
@@ -12,6 +15,30 @@ export function MatrixNotice({
 }): ReactElement | null {
   const { t } = useTranslation();
   const { ratingCount } = useMatrixUsage(matrix.id);
+  const navigation = useStackNavigation();
+  const showToast = useToast();
+  const runAction = useRunAction();
+  const resendAsReplacement = useRefusedRestructure(matrix);
+
+  async function replaceMatrix(): Promise<void> {
+    await resendAsReplacement?.();
+    showToast({ message: t('matrices.replaced') });
+    navigation.goBack();
+  }
+
+  if (resendAsReplacement) {
+    return (
+      <Notice
+        message={t('matrices.replaceMessage')}
+        actions={[
+          {
+            label: t('matrices.replaceConfirm'),
+            onPress: () => runAction(replaceMatrix),
+          },
+        ]}
+      />
+    );
+  }
   const message = [
     matrix.archived && t('matrices.archivedNotice'),
     ratingCount > 0 && t('matrices.ratedNotice'),

@@ -1,5 +1,4 @@
 import { parseDecimal, type Ratings } from '@noticebook/domain';
-import pickBy from 'lodash/pickBy';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -32,19 +31,9 @@ export function MatrixPreview({
       points: parseDecimal(String(points)) || 0,
     })),
   };
-  const validRatings = pickBy(
-    ratings,
-    (levelId, criterionId) =>
-      levels.some(({ id }) => id === levelId) &&
-      criteria.some(({ id }) => id === criterionId),
-  );
   return (
     <Section title={t('matrices.preview')}>
-      <MatrixGrid
-        matrix={matrix}
-        ratings={validRatings}
-        onChange={setRatings}
-      />
+      <MatrixGrid matrix={matrix} ratings={ratings} onChange={setRatings} />
     </Section>
   );
 }

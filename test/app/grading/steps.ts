@@ -1,0 +1,72 @@
+import {
+  act,
+  fireEvent,
+  fireEventAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import { SessionController } from '@/services/auth/sessionController';
+import { renderSignedInApp } from '../../support/app/renderApp';
+import { createGradingClass } from '../../support/gradingRecords';
+import { findLevel, pressText } from '../filing/steps';
+
+/** Signs in with `createGradingClass`, after `seed` has added to it. `sync` sends the outbox and pulls. */
+export async function renderGradingClass(
+  activityFields = {},
+  seed = _records => {},
+) {
+  const startSpy = jest.spyOn(SessionController.prototype, 'start');
+  const context = await renderSignedInApp(async api => {
+    const records = await createGradingClass(api, activityFields);
+    await seed({ ...records, api });
+    return records;
+  });
+  const { workspace } = startSpy.mock.contexts.at(-1).state;
+  startSpy.mockRestore();
+  return { ...context, sync: () => act(() => workspace.sync.requestSync()) };
+}
+
+export async function openActivities() {
+  await pressText('Year 3 Science');
+  await pressText('Activities');
+}
+
+export async function openQueue() {
+  await openActivities();
+  await pressText('Bean diary');
+  await screen.findByLabelText('Edit activity');
+}
+
+export async function openStudent(name) {
+  await openQueue();
+  await pressText(name);
+  await screen.findByLabelText('Score');
+}
+
+export async function pressLabel(label) {
+  const element = await screen.findByLabelText(label);
+  await act(async () => void fireEvent.press(element));
+}
+
+export async function fillField(label, text) {
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function rateCriterion(criterion, level) {
+  await fireEventAsync.press(await findLevel(criterion, level));
+}
+
+export async function rateThreeAndTwo() {
+  await rateCriterion('Method', 'Extending');
+  await rateCriterion('Result', 'Secure');
+}
+
+export function expectFieldValue(label, expectedValue) {
+  return waitFor(() =>
+    expect(screen.getByLabelText(label)).toHaveDisplayValue(expectedValue),
+  );
+}
+
+export async function expectText(text) {
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+}
