@@ -22,7 +22,7 @@ export const ActionGroup = styled.View<{ $isLandscape: boolean }>`
 `;
 
 const Page = styled(OrientedStack)`
-  padding: 4px ${({ theme }) => theme.sizes.pageMargin}px 12px;
+  padding: 8px ${({ theme }) => theme.sizes.pageMargin}px 12px;
 `;
 
 export function CapturePage({

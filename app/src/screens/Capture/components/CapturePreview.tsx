@@ -128,7 +128,7 @@ export function CapturePreview({
             label={t('common.continue')}
             onPress={() => onContinue(evidence.id)}
           />
-          <SecondaryActions gap="sm">
+          <SecondaryActions gap="sm" wrap={!isLandscape}>
             <Button
               {...secondaryProps}
               icon="inbox"
