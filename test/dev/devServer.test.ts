@@ -2,13 +2,19 @@ import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { resolveDevOptions } from '../../dev/launcher/options';
 import { dropDatabase } from '../../dev/server/database';
 import { startDevServer } from '../../dev/server/devServer';
 import { EMPTY_TEACHER, SAMPLE_TEACHER } from '../../dev/testLogins';
 import { startMailCatcher } from '../../dev/mail/mailCatcher';
 import { createApiClient } from '../support/apiClient';
+
+// The whole sample school takes seconds to create, and has tests of its own.
+vi.mock('../../dev/sample/seedSampleSchool', () => ({
+  seedSampleSchool: ({ apiUrl, token }) =>
+    createApiClient(apiUrl, { token }).create('/classes', { name: 'Year 3' }),
+}));
 
 const options = {
   ...resolveDevOptions([], {}, {}),
