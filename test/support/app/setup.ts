@@ -9,6 +9,9 @@ import { PHONE_WINDOW, setWindowSize } from './doubles/window';
 // Screens wait for a real server, on a machine that runs other tests too.
 configure({ asyncUtilTimeout: 10_000 });
 
+// React captures a stack for every element, and Jest's default depth of 100 makes that slow.
+Error.stackTraceLimit = 8;
+
 // react-native-drawer-layout triggers this warning on import, once per test file.
 const warn = console.warn;
 console.warn = (message, ...details) => {

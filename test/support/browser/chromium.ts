@@ -9,6 +9,29 @@ const EXECUTABLE_NAMES = [
   'chrome.exe',
 ];
 
+const DISABLED_FEATURES = [
+  // Each browser context otherwise renders an address bar, which costs a second of CPU.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+  'WebUIReloadButton',
+  // The flag replaces Playwright's own, so its features are repeated.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 function findChromium() {
   const { CHROMIUM_PATH: configuredPath } = loadEnvironment();
   if (configuredPath) return configuredPath;
@@ -27,7 +50,11 @@ function findChromium() {
 export function getLaunchOptions() {
   return {
     executablePath: findChromium(),
-    // A generated picture and tone feed the real capture code.
-    args: ['--use-fake-device-for-media-stream', '--disable-quic'],
+    args: [
+      // A generated picture and tone feed the real capture code.
+      '--use-fake-device-for-media-stream',
+      '--disable-quic',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
+    ],
   };
 }
