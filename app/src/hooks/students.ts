@@ -8,9 +8,14 @@ import {
   type Student,
   type StudentSearchKeys,
 } from '@noticebook/domain';
+import chunk from 'lodash/chunk';
+import sortBy from 'lodash/sortBy';
+import { useEffect } from 'react';
 import type { WorkspaceRecords } from '@/services/store/workspaceRecords';
 import { compareClasses } from './classes';
-import { useRecords } from './workspace';
+import { useRecords, useWorkspace } from './workspace';
+
+const PRELOAD_BATCH_SIZE = 100;
 
 export interface StudentWithClasses {
   student: Student;
@@ -27,22 +32,25 @@ function getSearchKeys(student: Student): StudentSearchKeys {
   return keys;
 }
 
-function attachClasses(
+/** Active classes first, then by name. */
+export function getSortedClasses(
   records: WorkspaceRecords,
-  student: Student,
-): StudentWithClasses {
-  const classes = student.classIds
+  classIds: string[],
+): SchoolClass[] {
+  return classIds
     .flatMap(id => records.get('classes', id) ?? [])
     .sort(
       (first, second) =>
         Number(first.archived) - Number(second.archived) ||
         compareClasses(first, second),
     );
-  return { student, classes };
 }
 
-function hasActiveClass({ classes }: StudentWithClasses): boolean {
-  return classes.some(schoolClass => !schoolClass.archived);
+function attachClasses(
+  records: WorkspaceRecords,
+  student: Student,
+): StudentWithClasses {
+  return { student, classes: getSortedClasses(records, student.classIds) };
 }
 
 /** The students of a class, by name. */
@@ -65,19 +73,49 @@ export function useStudentsWithClasses(
   );
 }
 
-/** Matches across all classes: students of active classes first, then by name. Empty for a query that is too short. */
+/**
+ * Matches across all classes, or none for a query that is too short. Students of active
+ * classes come first, and within each group the names that start with the query.
+ */
+export function searchStudents(
+  records: WorkspaceRecords,
+  query: string,
+): StudentWithClasses[] {
+  if (!isSearchableQuery(query)) return [];
+  const terms = splitSearchTerms(query);
+  const hasActiveClass = (student: Student): boolean =>
+    student.classIds.some(id => records.get('classes', id)?.archived === false);
+  const isPrefixMatch = (student: Student): boolean =>
+    terms.every(term =>
+      getSearchKeys(student).joinedNames.includes(` ${term}`),
+    );
+
+  const matches = records
+    .list('students')
+    .filter(student => matchesSearchTerms(getSearchKeys(student), terms));
+  return sortBy(
+    matches,
+    student => !hasActiveClass(student),
+    student => !isPrefixMatch(student),
+    // The folded name, since a collator is too slow for hundreds of matches per keystroke.
+    student => getSearchKeys(student).words,
+  ).map(student => attachClasses(records, student));
+}
+
 export function useStudentSearch(query: string): StudentWithClasses[] {
-  return useRecords(['studentSearch', query], records => {
-    if (!isSearchableQuery(query)) return [];
-    const terms = splitSearchTerms(query);
-    return records
-      .list('students')
-      .filter(student => matchesSearchTerms(getSearchKeys(student), terms))
-      .map(student => attachClasses(records, student))
-      .sort(
-        (first, second) =>
-          Number(hasActiveClass(second)) - Number(hasActiveClass(first)) ||
-          compareStudents(first.student, second.student),
-      );
-  });
+  return useRecords(['studentSearch', query], records =>
+    searchStudents(records, query),
+  );
+}
+
+/** Builds the search keys in batches after mounting, so that the first keystroke does not. */
+export function useSearchKeysPreload(): void {
+  const { store } = useWorkspace();
+  useEffect(() => {
+    const batches = chunk(store.records.list('students'), PRELOAD_BATCH_SIZE);
+    const timers = batches.map(students =>
+      setTimeout(() => students.forEach(getSearchKeys)),
+    );
+    return () => timers.forEach(timer => clearTimeout(timer));
+  }, [store]);
 }

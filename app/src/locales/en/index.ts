@@ -15,3 +15,6 @@ export { capture } from './capture';
 export { matrices } from './matrices';
 export { activities } from './activities';
 export { grading } from './grading';
+export { goals } from './goals';
+export { search } from './search';
+export { studentDeletion } from './studentDeletion';

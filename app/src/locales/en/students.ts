@@ -9,6 +9,7 @@ export const students = {
   firstName: 'First name',
   lastName: 'Last name',
   externalId: 'Student ID',
+  externalIdValue: 'ID {{externalId}}',
   notes: 'Notes',
   notesHint: 'Only you can see these.',
   emptyTitle: 'No students yet',

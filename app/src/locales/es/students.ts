@@ -11,6 +11,7 @@ export const students: typeof english = {
   firstName: 'Nombre',
   lastName: 'Apellidos',
   externalId: 'ID de estudiante',
+  externalIdValue: 'ID {{externalId}}',
   notes: 'Notas',
   notesHint: 'Solo tú puedes verlas.',
   emptyTitle: 'Aún no hay estudiantes',

@@ -1,10 +1,21 @@
+import { GoalScreen } from '@/screens/Goal/GoalScreen';
+import { GoalEditorScreen } from '@/screens/GoalEditor/GoalEditorScreen';
+import { StudentDeletionScreen } from '@/screens/StudentDeletion/StudentDeletionScreen';
 import { StudentEditorScreen } from '@/screens/StudentEditor/StudentEditorScreen';
 import { StudentProfileScreen } from '@/screens/StudentProfile/StudentProfileScreen';
+import { StudentSearchScreen } from '@/screens/StudentSearch/StudentSearchScreen';
 
 export const studentRoutes = {
+  StudentSearch: { screen: StudentSearchScreen, linking: 'search' },
   StudentEditor: { screen: StudentEditorScreen, linking: 'student-editor' },
   StudentProfile: {
     screen: StudentProfileScreen,
     linking: 'students/:studentId',
   },
+  StudentDeletion: {
+    screen: StudentDeletionScreen,
+    linking: 'students/:studentId/delete',
+  },
+  Goal: { screen: GoalScreen, linking: 'goals/:goalId' },
+  GoalEditor: { screen: GoalEditorScreen, linking: 'goal-editor' },
 };

@@ -91,6 +91,7 @@ function StudentEditor({ student, classId }: StudentEditorProps): ReactElement {
     <WorkspaceScreen
       width="form"
       title={student ? t('students.edit') : t('students.add')}
+      recordIds={student && [student.id]}
       footer={<SaveFooter onSave={submit} error={formError} />}>
       <FormTextField
         {...nameInputProps}
@@ -147,5 +148,5 @@ export function StudentEditorScreen({
   const student = useRecord('students', studentId);
   if (studentId && !student)
     return <MissingRecordScreen title={t('students.edit')} />;
-  return <StudentEditor student={student} classId={classId} />;
+  return <StudentEditor key={studentId} student={student} classId={classId} />;
 }

@@ -1,23 +1,31 @@
+import { formatStudentName } from '@noticebook/domain';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatStudentName } from '@noticebook/domain';
-import { IconButton, TabBar } from '@/components/ui';
+import { ActionMenu, IconButton, TabBar } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useStudentsWithClasses } from '@/hooks/students';
 import { CaptureButton } from '../shared/CaptureButton';
 import { MissingRecordScreen } from '../shared/MissingRecordScreen';
-import { useClassLabel } from '../shared/useClassLabel';
 import { WorkspaceScreen } from '../shared/WorkspaceScreen';
 import { EvidenceTab } from './components/EvidenceTab';
+import { GoalsTab } from './components/GoalsTab';
+import { GradesTab } from './components/GradesTab';
+import { OverviewTab } from './components/OverviewTab';
+import type { ProfileTabName } from './components/profileTabProps';
 
-const tabs = [{ name: 'evidence', Content: EvidenceTab }] as const;
+const tabs = [
+  { name: 'overview', Content: OverviewTab, isList: false },
+  { name: 'evidence', Content: EvidenceTab, isList: true },
+  { name: 'goals', Content: GoalsTab, isList: true },
+  { name: 'grades', Content: GradesTab, isList: true },
+] as const;
 
 type StudentProfileScreenProps = StaticScreenProps<{
   studentId: string;
   /** The class that the profile was opened from. */
   classId?: string;
-  tab?: (typeof tabs)[number]['name'];
+  tab?: ProfileTabName;
 }>;
 
 export function StudentProfileScreen({
@@ -26,22 +34,38 @@ export function StudentProfileScreen({
   const { studentId, classId } = route.params;
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const formatClassLabel = useClassLabel();
   const [profile] = useStudentsWithClasses([studentId]);
   if (!profile) return <MissingRecordScreen title={t('profile.title')} />;
+
+  function selectTab(tab: ProfileTabName): void {
+    navigation.setParams({ tab });
+  }
 
   const activeTab = tabs.find(tab => tab.name === route.params.tab) ?? tabs[0];
   return (
     <WorkspaceScreen
       title={formatStudentName(profile.student)}
-      subtitle={formatClassLabel(profile.classes)}
-      scroll={false}
+      recordIds={[studentId]}
+      scroll={!activeTab.isList}
       headerActions={
-        <IconButton
-          icon="edit"
-          label={t('students.edit')}
-          onPress={() => navigation.navigate('StudentEditor', { studentId })}
-        />
+        <>
+          <IconButton
+            icon="edit"
+            label={t('students.edit')}
+            onPress={() => navigation.navigate('StudentEditor', { studentId })}
+          />
+          <ActionMenu
+            actions={[
+              {
+                icon: 'delete-outline',
+                label: t('studentDeletion.title'),
+                destructive: true,
+                onPress: () =>
+                  navigation.navigate('StudentDeletion', { studentId }),
+              },
+            ]}
+          />
+        </>
       }
       toolbar={
         <TabBar
@@ -50,13 +74,17 @@ export function StudentProfileScreen({
             label: t(`profile.tabs.${name}`),
           }))}
           value={activeTab.name}
-          onChange={tab => navigation.setParams({ tab })}
+          onChange={selectTab}
         />
       }
       floatingAction={
         <CaptureButton studentId={studentId} classId={classId} />
       }>
-      <activeTab.Content studentId={studentId} />
+      <activeTab.Content
+        {...profile}
+        classId={classId}
+        onSelectTab={selectTab}
+      />
     </WorkspaceScreen>
   );
 }

@@ -1,27 +1,42 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { List } from '@/components/layouts';
-import { EmptyState } from '@/components/ui';
+import { List, Section } from '@/components/layouts';
+import { EmptyState, type Action } from '@/components/ui';
 import { useFilings } from '@/hooks/filings';
+import { useStackNavigation } from '@/hooks/navigation';
 import { useCompleteness } from '@/hooks/workspace';
-import { EvidenceRow } from '../../shared/EvidenceRow';
+import { useWindowLayout } from '@/themes';
+import { FilingRow } from '../../shared/FilingRow';
 import { RecordsLoading } from '../../shared/RecordsLoading';
+import type { ProfileTabProps } from './profileTabProps';
 
-export function EvidenceTab({
-  studentId,
-}: {
-  studentId: string;
-}): ReactElement {
+export function EvidenceTab({ student }: ProfileTabProps): ReactElement {
   const { t } = useTranslation();
-  const filings = useFilings('studentId', studentId);
+  const navigation = useStackNavigation();
+  const { isWide } = useWindowLayout();
+  const filings = useFilings('studentId', student.id);
   const isLoaded = useCompleteness() === 'all';
+  const filterAction: Action = {
+    label: t('profile.filter'),
+    icon: 'filter-list',
+    onPress: () => navigation.navigate('Review', { studentId: student.id }),
+  };
   return (
     <List
+      layout="grid"
+      columnCount={isWide ? 2 : 1}
+      gap="sm"
       data={filings}
       keyExtractor={({ filing }) => filing.id}
-      renderItem={({ item }) => (
-        <EvidenceRow evidence={item.evidence} filing={item.filing} />
-      )}
+      renderItem={({ item }) => <FilingRow details={item} />}
+      header={
+        filings.length > 0 ? (
+          <Section
+            title={t('profile.filingCount', { count: filings.length })}
+            action={filterAction}
+          />
+        ) : null
+      }
       empty={
         isLoaded ? (
           <EmptyState

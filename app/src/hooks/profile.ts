@@ -1,0 +1,120 @@
+import {
+  calculateAverageScore,
+  countEvidenceByKind,
+  createBlankGrade,
+  hasTeacherInput,
+  OVERVIEW_DAY_COUNT,
+  OVERVIEW_FILING_COUNT,
+  type AverageScore,
+  type EvidenceKind,
+  type Grade,
+  type GradeContext,
+  type SchoolClass,
+} from '@noticebook/domain';
+import { startOfDay } from 'date-fns/startOfDay';
+import { subDays } from 'date-fns/subDays';
+import groupBy from 'lodash/groupBy';
+import orderBy from 'lodash/orderBy';
+import { useState } from 'react';
+import type { WorkspaceRecords } from '@/services/store/workspaceRecords';
+import { useAppActivation } from './appState';
+import { joinFilings, type FilingDetails } from './filings';
+import { getSortedClasses } from './students';
+import { useRecords } from './workspace';
+
+export interface StudentOverview {
+  evidenceCounts: Record<EvidenceKind, number>;
+  averageScore: AverageScore | null;
+  /** Newest capture first. */
+  latestFilings: FilingDetails[];
+  filingCount: number;
+}
+
+/** One student's grades in one class. */
+export interface ClassGrades {
+  schoolClass: SchoolClass;
+  isEnrolled: boolean;
+  /** Latest due date first. An activity without one sorts by its creation time. */
+  grades: GradeContext[];
+}
+
+function joinGrades(
+  records: WorkspaceRecords,
+  grades: Grade[],
+): GradeContext[] {
+  return grades.flatMap(grade => {
+    const activity = records.get('activities', grade.activityId);
+    if (!activity) return [];
+    const { matrixId } = activity;
+    const matrix = matrixId ? records.get('matrices', matrixId) : undefined;
+    return { grade, activity, matrix };
+  });
+}
+
+/** Local midnight of the period's first day. Today is its last day. */
+function getPeriodStart(): string {
+  return startOfDay(subDays(new Date(), OVERVIEW_DAY_COUNT - 1)).toISOString();
+}
+
+export function useStudentOverview(studentId: string): StudentOverview {
+  const [periodStart, setPeriodStart] = useState(getPeriodStart);
+  useAppActivation(() => setPeriodStart(getPeriodStart()));
+  return useRecords(['studentOverview', studentId, periodStart], records => {
+    const filings = joinFilings(
+      records,
+      records.find('filings', 'studentId', studentId),
+    );
+    const grades = joinGrades(
+      records,
+      records.find('grades', 'studentId', studentId),
+    );
+    return {
+      evidenceCounts: countEvidenceByKind(
+        filings.map(({ evidence }) => evidence),
+        periodStart,
+      ),
+      averageScore: calculateAverageScore(grades),
+      latestFilings: filings.slice(0, OVERVIEW_FILING_COUNT),
+      filingCount: filings.length,
+    };
+  });
+}
+
+function listClassGrades(
+  records: WorkspaceRecords,
+  studentId: string,
+): ClassGrades[] {
+  const classIds = records.get('students', studentId)?.classIds ?? [];
+  const storedGrades = records
+    .find('grades', 'studentId', studentId)
+    .filter(grade => hasTeacherInput(grade) || grade.status === 'submitted');
+  const storedActivityIds = new Set(
+    storedGrades.map(grade => grade.activityId),
+  );
+  const blankGrades = classIds
+    .filter(id => !records.get('classes', id)?.archived)
+    .flatMap(id => records.find('activities', 'classId', id))
+    .filter(activity => !storedActivityIds.has(activity.id))
+    .map(activity => createBlankGrade(activity.id, studentId));
+
+  const grades = orderBy(
+    joinGrades(records, [...storedGrades, ...blankGrades]),
+    [({ activity }) => activity.dueAt ?? activity.createdAt, 'activity.id'],
+    'desc',
+  );
+  const gradesByClassId = groupBy(grades, ({ activity }) => activity.classId);
+  return getSortedClasses(records, Object.keys(gradesByClassId)).map(
+    schoolClass => ({
+      schoolClass,
+      isEnrolled: classIds.includes(schoolClass.id),
+      grades: gradesByClassId[schoolClass.id] ?? [],
+    }),
+  );
+}
+
+/** Every activity of the student's active classes, and their marks and submissions in archived and former classes. */
+export function useStudentGrades(studentId: string): ClassGrades[] {
+  return useRecords(['studentGrades', studentId], records =>
+    listClassGrades(records, studentId),
+  );
+}

@@ -1,0 +1,42 @@
+export const studentDeletion = {
+  title: 'Delete student',
+  summaryTitle: 'Deleted with {{name}}',
+  counts: {
+    goals: 'Goals',
+    grades: 'Grades',
+    filings: 'Filings',
+    evidence: 'Evidence filed to nobody else',
+  },
+  unenrolHint:
+    'Only leaving a class? Unenrol them instead, and all of this is kept.',
+  scanning: 'Checking notes and captions for this name…',
+  sections: {
+    groupEvidence: {
+      title: 'Group evidence',
+      hint: 'It stays with the other students unless you tick it.',
+      option: 'Delete for everyone',
+    },
+    note: {
+      title: 'Notes that mention the name',
+      hint: 'Each stays as it is unless you edit or tick it.',
+      option: 'Delete this evidence',
+    },
+    caption: {
+      title: 'Captions that mention the name',
+      hint: 'Each stays as it is unless you edit or tick it.',
+      option: 'Clear this caption',
+    },
+  },
+  filedTo: 'Filed to {{names}}',
+  unfiled: 'In your Inbox',
+  itemAction: '{{action}}: {{item}}',
+  confirmTitle: 'Delete {{name}}?',
+  evidenceDeleted_one: '{{count, number}} ticked item is deleted too.',
+  evidenceDeleted_other: '{{count, number}} ticked items are deleted too.',
+  otherFilingsLost_one: 'Another student loses {{count, number}} filing.',
+  otherFilingsLost_other: 'Other students lose {{count, number}} filings.',
+  captionsCleared_one: '{{count, number}} caption is cleared.',
+  captionsCleared_other: '{{count, number}} captions are cleared.',
+  warning: 'This cannot be undone.',
+  deleted: '{{name}} deleted',
+};

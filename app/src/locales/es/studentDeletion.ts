@@ -1,0 +1,46 @@
+import type { studentDeletion as english } from '../en/studentDeletion';
+
+export const studentDeletion: typeof english = {
+  title: 'Eliminar estudiante',
+  summaryTitle: 'Se elimina junto con {{name}}',
+  counts: {
+    goals: 'Objetivos',
+    grades: 'Calificaciones',
+    filings: 'Asignaciones',
+    evidence: 'Evidencias no asignadas a nadie más',
+  },
+  unenrolHint: '¿Solo deja una clase? Dale de baja y se conservará todo esto.',
+  scanning: 'Buscando este nombre en notas y descripciones…',
+  sections: {
+    groupEvidence: {
+      title: 'Evidencias de grupo',
+      hint: 'Siguen con los demás estudiantes salvo que las marques.',
+      option: 'Eliminar para todos',
+    },
+    note: {
+      title: 'Notas que mencionan el nombre',
+      hint: 'Se quedan como están salvo que las edites o las marques.',
+      option: 'Eliminar esta evidencia',
+    },
+    caption: {
+      title: 'Descripciones que mencionan el nombre',
+      hint: 'Se quedan como están salvo que las edites o las marques.',
+      option: 'Borrar esta descripción',
+    },
+  },
+  filedTo: 'Asignada a {{names}}',
+  unfiled: 'En tu bandeja',
+  itemAction: '{{action}}: {{item}}',
+  confirmTitle: '¿Eliminar a {{name}}?',
+  evidenceDeleted_one:
+    'También se elimina {{count, number}} evidencia marcada.',
+  evidenceDeleted_other:
+    'También se eliminan {{count, number}} evidencias marcadas.',
+  otherFilingsLost_one: 'Otro estudiante pierde {{count, number}} asignación.',
+  otherFilingsLost_other:
+    'Otros estudiantes pierden {{count, number}} asignaciones.',
+  captionsCleared_one: 'Se borra {{count, number}} descripción.',
+  captionsCleared_other: 'Se borran {{count, number}} descripciones.',
+  warning: 'No se puede deshacer.',
+  deleted: 'Se ha eliminado a {{name}}',
+};

@@ -1,0 +1,59 @@
+import sumBy from 'lodash/sumBy';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { List, Section } from '@/components/layouts';
+import { EmptyState, type Action } from '@/components/ui';
+import { useClassGoals } from '@/hooks/goals';
+import { useStackNavigation } from '@/hooks/navigation';
+import { useRoster } from '@/hooks/students';
+import { useWindowLayout } from '@/themes';
+import { StudentGoalsCard } from './StudentGoalsCard';
+
+export function GoalsTab({ classId }: { classId: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { isWide } = useWindowLayout();
+  const goalsByStudent = useClassGoals(classId);
+  const hasStudents = useRoster(classId).length > 0;
+  const goalCount = sumBy(goalsByStudent, ({ goals }) => goals.length);
+  const addGoalAction: Action = {
+    label: t('goals.add'),
+    icon: 'add',
+    onPress: () => navigation.navigate('GoalEditor', { classId }),
+  };
+  const addStudentAction: Action = {
+    label: t('students.add'),
+    icon: 'person-add-alt',
+    onPress: () => navigation.navigate('StudentEditor', { classId }),
+  };
+  return (
+    <List
+      layout="grid"
+      columnCount={isWide ? 2 : 1}
+      gap="md"
+      data={goalsByStudent}
+      keyExtractor={({ student }) => student.id}
+      renderItem={({ item }) => (
+        <StudentGoalsCard {...item} classId={classId} />
+      )}
+      header={
+        goalCount > 0 ? (
+          <Section
+            title={t('goals.count', { count: goalCount })}
+            action={addGoalAction}
+          />
+        ) : null
+      }
+      empty={
+        <EmptyState
+          icon="flag"
+          title={t('goals.emptyTitle')}
+          message={
+            hasStudents ? t('goals.emptyMessage') : t('goals.noStudentsMessage')
+          }
+          action={hasStudents ? addGoalAction : addStudentAction}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import type { Goal } from '@noticebook/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Column, Row } from '@/components/layouts';
+import { Body, Caption, Heading, useFormatters } from '@/components/texts';
+import { Card } from '@/components/ui';
+import { ExpandableText } from '../../shared/ExpandableText';
+import {
+  GoalRing,
+  GoalStatusBadge,
+  useGoalProgressLabel,
+} from '../../shared/GoalLabels';
+import { SyncBadge } from '../../shared/SyncBadge';
+
+export function GoalSummary({ goal }: { goal: Goal }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const progressLabel = useGoalProgressLabel(goal);
+  const statusLabel = t('goals.statusLabel', {
+    status: t(`goals.statuses.${goal.status}`),
+  });
+  return (
+    <Card gap="lg">
+      <Column gap="xs">
+        <Heading>{goal.title}</Heading>
+        {goal.description ? <ExpandableText text={goal.description} /> : null}
+      </Column>
+      <Row gap="lg">
+        <GoalRing goal={goal} size="large" />
+        <Column grow gap="xs">
+          <Row wrap gap="xs">
+            <View accessible role="status" aria-label={statusLabel}>
+              <GoalStatusBadge status={goal.status} />
+            </View>
+            <SyncBadge recordId={goal.id} />
+          </Row>
+          <Body strong>{progressLabel}</Body>
+          <Caption>
+            {t('goals.createdAt', { date: formatDate(goal.createdAt) })}
+          </Caption>
+        </Column>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,67 @@
+import { buildEdit, type Goal, type GoalStatus } from '@noticebook/domain';
+import { useTranslation } from 'react-i18next';
+import { useConfirm, useToast, type MenuAction } from '@/components/ui';
+import { useStackNavigation } from '@/hooks/navigation';
+import { useCommand, useCompleteness } from '@/hooks/workspace';
+import { useRunAction } from '../shared/useRunAction';
+
+interface GoalActions {
+  closeAction: MenuAction;
+  reopenAction: MenuAction;
+  deleteAction: MenuAction;
+}
+
+export function useGoalActions(goal: Goal, trialIds: string[]): GoalActions {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const runAction = useRunAction();
+  const updateGoal = useCommand('updateGoal');
+  const deleteGoal = useCommand('deleteGoal');
+  const isLoaded = useCompleteness() === 'all';
+
+  async function saveStatus(
+    status: GoalStatus,
+    message: string,
+  ): Promise<void> {
+    await updateGoal({ id: goal.id, ...buildEdit(goal, { status }) });
+    showToast({ message });
+  }
+
+  async function confirmAndDelete(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('goals.deleteTitle', { title: goal.title }),
+      message:
+        trialIds.length > 0
+          ? t('goals.deleteMessage', { count: trialIds.length })
+          : t('goals.deleteUnusedMessage'),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteGoal({ id: goal.id, confirmedIds: trialIds });
+    showToast({ message: t('goals.deleted') });
+    navigation.goBack();
+  }
+
+  return {
+    closeAction: {
+      icon: 'lock-outline',
+      label: t('goals.close'),
+      onPress: () => runAction(() => saveStatus('closed', t('goals.closed'))),
+    },
+    reopenAction: {
+      icon: 'lock-open',
+      label: t('goals.reopen'),
+      onPress: () => runAction(() => saveStatus('active', t('goals.reopened'))),
+    },
+    deleteAction: {
+      icon: 'delete-outline',
+      label: t('goals.delete'),
+      destructive: true,
+      disabled: !isLoaded,
+      onPress: () => runAction(confirmAndDelete),
+    },
+  };
+}

@@ -1,0 +1,136 @@
+import {
+  buildEdit,
+  formatStudentName,
+  LIMITS,
+  type Goal,
+  type SchoolClass,
+  type Student,
+} from '@noticebook/domain';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { FormTextField } from '@/components/forms';
+import { useToast } from '@/components/ui';
+import { useStackNavigation } from '@/hooks/navigation';
+import { useServices } from '@/hooks/session';
+import { useCommand, useRecord } from '@/hooks/workspace';
+import { MissingRecordScreen } from '../shared/MissingRecordScreen';
+import { SaveFooter } from '../shared/SaveFooter';
+import { useEditorForm } from '../shared/useEditorForm';
+import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+import { StudentField } from './components/StudentField';
+import { BLANK_GOAL, goalFormSchema, type GoalFields } from './goalForm';
+
+interface GoalEditorProps {
+  goal: Goal | undefined;
+  /** Undefined if the teacher picks the student from `schoolClass`. */
+  student: Student | undefined;
+  schoolClass: SchoolClass | undefined;
+}
+
+function GoalEditor({
+  goal,
+  student,
+  schoolClass,
+}: GoalEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const showToast = useToast();
+  const { generateId } = useServices();
+  const createGoal = useCommand('createGoal');
+  const updateGoal = useCommand('updateGoal');
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const [initialFields] = useState<GoalFields>(
+    goal ?? { ...BLANK_GOAL, studentId: student?.id ?? '' },
+  );
+
+  const { form, submit, formError } = useEditorForm({
+    schema: goalFormSchema,
+    defaultValues: {
+      ...initialFields,
+      targetTrials: String(initialFields.targetTrials),
+    },
+    save: fields =>
+      goal
+        ? updateGoal({ id: goal.id, ...buildEdit(initialFields, fields) })
+        : createGoal({
+            ...fields,
+            id: generateId(),
+            createdAt: new Date().toISOString(),
+          }),
+    onSaved() {
+      showToast({ message: goal ? t('goals.saved') : t('goals.added') });
+      navigation.goBack();
+    },
+  });
+  const { control } = form;
+
+  return (
+    <WorkspaceScreen
+      width="form"
+      title={goal ? t('goals.edit') : t('goals.add')}
+      subtitle={student ? formatStudentName(student) : schoolClass?.name}
+      recordIds={goal && [goal.id]}
+      scrollRef={scrollRef}
+      footer={<SaveFooter onSave={submit} error={formError} />}>
+      {!student && schoolClass && (
+        <StudentField
+          control={control}
+          classId={schoolClass.id}
+          onFocus={() => scrollRef.current?.scrollTo({ y: 0 })}
+        />
+      )}
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('goals.title')}
+        placeholder={t('goals.titlePlaceholder')}
+        autoFocus={!goal && student !== undefined}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('description')}
+      />
+      <FormTextField
+        control={control}
+        name="description"
+        label={t('goals.description')}
+        hint={t('goals.descriptionHint')}
+        optional
+        multiline
+        minLines={3}
+      />
+      <FormTextField
+        control={control}
+        name="targetTrials"
+        label={t('goals.targetTrials')}
+        hint={t('goals.targetTrialsHint', { limit: LIMITS.targetTrials })}
+        inputMode="numeric"
+        selectTextOnFocus
+      />
+    </WorkspaceScreen>
+  );
+}
+
+/** Edits the goal that `goalId` names, or adds one for the student `studentId` or for a student of the class `classId`. */
+export function GoalEditorScreen({
+  route,
+}: StaticScreenProps<
+  { goalId?: string; studentId?: string; classId?: string } | undefined
+>): ReactElement {
+  const { t } = useTranslation();
+  const { goalId, studentId, classId } = route.params ?? {};
+  const goal = useRecord('goals', goalId);
+  const student = useRecord('students', goal?.studentId ?? studentId);
+  const schoolClass = useRecord('classes', classId);
+  if ((goalId && !goal) || (!student && !schoolClass))
+    return <MissingRecordScreen title={t('goals.screenTitle')} />;
+  return (
+    <GoalEditor
+      key={goalId}
+      goal={goal}
+      student={student}
+      schoolClass={schoolClass}
+    />
+  );
+}

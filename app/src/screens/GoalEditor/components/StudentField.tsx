@@ -1,0 +1,51 @@
+import { formatStudentName } from '@noticebook/domain';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useRoster } from '@/hooks/students';
+import { useRecord } from '@/hooks/workspace';
+import { PickerField } from '../../shared/filingForm/PickerField';
+import { ScrollTarget } from '../../shared/filingForm/ScrollTarget';
+import { OptionDialog } from '../../shared/OptionDialog';
+import type { GoalFormControl } from '../goalForm';
+
+interface StudentFieldProps {
+  control: GoalFormControl;
+  classId: string;
+  scrollIntoView(): void;
+}
+
+export function StudentField({
+  control,
+  classId,
+  scrollIntoView,
+}: StudentFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name: 'studentId' });
+  const selectedStudent = useRecord('students', field.value);
+  const options = useRoster(classId).map(student => ({
+    value: student.id,
+    label: formatStudentName(student),
+    description: student.externalId ?? undefined,
+  }));
+  return (
+    <ScrollTarget field={field} scrollIntoView={scrollIntoView}>
+      <PickerField
+        label={t('goals.student')}
+        valueLabel={selectedStudent && formatStudentName(selectedStudent)}
+        placeholder={t('goals.chooseStudent')}
+        error={fieldState.invalid ? t('goals.studentRequired') : undefined}
+        renderDialog={onClose => (
+          <OptionDialog
+            title={t('goals.student')}
+            options={options}
+            emptyMessage={t('goals.noStudentsMessage')}
+            value={field.value}
+            onChange={field.onChange}
+            onClose={onClose}
+          />
+        )}
+      />
+    </ScrollTarget>
+  );
+}

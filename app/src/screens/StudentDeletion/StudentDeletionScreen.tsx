@@ -1,0 +1,84 @@
+import type { Student } from '@noticebook/domain';
+import type { StaticScreenProps } from '@react-navigation/native';
+import xor from 'lodash/xor';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Section } from '@/components/layouts';
+import { Caption } from '@/components/texts';
+import { Button } from '@/components/ui';
+import { useDeletionPreview } from '@/hooks/studentDeletion';
+import { useCompleteness, useRecord } from '@/hooks/workspace';
+import { MissingRecordScreen } from '../shared/MissingRecordScreen';
+import { SectionedList } from '../shared/SectionedList';
+import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+import { DeletionSummary } from './components/DeletionSummary';
+import { RetainedItemCard } from './components/RetainedItemCard';
+import { useDeleteStudent } from './useDeleteStudent';
+
+const SECTION_TYPES = ['groupEvidence', 'note', 'caption'] as const;
+
+function StudentDeletion({ student }: { student: Student }): ReactElement {
+  const { t } = useTranslation();
+  const deleteStudent = useDeleteStudent(student);
+  const { counts, countedIds, retainedItems, isScanning } =
+    useDeletionPreview(student);
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const selectedItems = retainedItems.filter(({ id }) =>
+    selectedIds.includes(id),
+  );
+  const sections = SECTION_TYPES.map(type => ({
+    key: type,
+    heading: (
+      <Section title={t(`studentDeletion.sections.${type}.title`)}>
+        <Caption>{t(`studentDeletion.sections.${type}.hint`)}</Caption>
+      </Section>
+    ),
+    items: retainedItems.filter(item => item.type === type),
+  }));
+
+  return (
+    <WorkspaceScreen
+      width="form"
+      title={t('studentDeletion.title')}
+      recordIds={[student.id]}
+      scroll={false}
+      footer={
+        <>
+          {isScanning && (
+            <Caption align="center">{t('studentDeletion.scanning')}</Caption>
+          )}
+          <Button
+            variant="destructive"
+            label={t('studentDeletion.title')}
+            loading={isScanning}
+            onPress={() => deleteStudent(countedIds, selectedItems)}
+          />
+        </>
+      }>
+      <SectionedList
+        header={<DeletionSummary student={student} counts={counts} />}
+        sections={sections}
+        keyExtractor={item => item.id}
+        renderItem={item => (
+          <RetainedItemCard
+            item={item}
+            isSelected={selectedIds.includes(item.id)}
+            onToggle={() => setSelectedIds(ids => xor(ids, [item.id]))}
+          />
+        )}
+      />
+    </WorkspaceScreen>
+  );
+}
+
+export function StudentDeletionScreen({
+  route,
+}: StaticScreenProps<{ studentId: string }>): ReactElement {
+  const { t } = useTranslation();
+  const student = useRecord('students', route.params.studentId);
+  // Before the history has loaded, the counts would be too low.
+  const isLoaded = useCompleteness() === 'all';
+  if (!student || !isLoaded)
+    return <MissingRecordScreen title={t('studentDeletion.title')} />;
+  return <StudentDeletion key={student.id} student={student} />;
+}

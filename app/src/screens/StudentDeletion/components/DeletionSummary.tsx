@@ -1,0 +1,68 @@
+import { formatStudentName, type Student } from '@noticebook/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column, Row } from '@/components/layouts';
+import { Body, Heading, Typography, useFormatters } from '@/components/texts';
+import { Card, Notice, StatusDisc } from '@/components/ui';
+import type { DeletionPreview } from '@/hooks/studentDeletion';
+import { EditClassesButton } from '../../shared/EditClassesButton';
+
+const countRows = [
+  { name: 'goals', icon: 'flag' },
+  { name: 'grades', icon: 'grading' },
+  { name: 'filings', icon: 'collections-bookmark' },
+  { name: 'evidence', icon: 'photo-library' },
+] as const;
+
+interface DeletionSummaryProps {
+  student: Student;
+  counts: DeletionPreview['counts'];
+}
+
+export function DeletionSummary({
+  student,
+  counts,
+}: DeletionSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  return (
+    <Column>
+      <Card>
+        <Heading size="small">
+          {t('studentDeletion.summaryTitle', {
+            name: formatStudentName(student),
+          })}
+        </Heading>
+        {countRows.map(({ name, icon }) => {
+          const label = t(`studentDeletion.counts.${name}`);
+          const value = counts[name];
+          return (
+            <Row
+              key={name}
+              accessible
+              role="group"
+              aria-label={t('profile.labelledCount', { label, value })}
+              gap="md">
+              <StatusDisc
+                icon={icon}
+                size="small"
+                tone={value > 0 ? 'error' : 'neutral'}
+              />
+              <Column grow>
+                <Body>{label}</Body>
+              </Column>
+              <Typography variant="subheading" tone="heading">
+                {formatNumber(value)}
+              </Typography>
+            </Row>
+          );
+        })}
+      </Card>
+      <Notice message={t('studentDeletion.unenrolHint')}>
+        <Row>
+          <EditClassesButton student={student} />
+        </Row>
+      </Notice>
+    </Column>
+  );
+}

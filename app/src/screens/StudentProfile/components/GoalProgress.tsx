@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Section } from '@/components/layouts';
+import { Button, ListRow, StatusDisc } from '@/components/ui';
+import { useStudentGoals } from '@/hooks/goals';
+import { useStackNavigation } from '@/hooks/navigation';
+import { GoalRow } from '../../shared/GoalRow';
+
+const MAX_GOAL_COUNT = 5;
+
+interface GoalProgressProps {
+  studentId: string;
+  classId: string | undefined;
+  onShowAll(): void;
+}
+
+export function GoalProgress({
+  studentId,
+  classId,
+  onShowAll,
+}: GoalProgressProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const goals = useStudentGoals(studentId);
+  const visibleGoals = goals
+    .filter(goal => goal.status !== 'closed')
+    .slice(0, MAX_GOAL_COUNT);
+  return (
+    <Section title={t('profile.goalProgress')}>
+      {visibleGoals.map(goal => (
+        <GoalRow key={goal.id} goal={goal} classId={classId} />
+      ))}
+      {visibleGoals.length === 0 && (
+        <ListRow
+          leading={<StatusDisc icon="flag" />}
+          title={t('profile.noOpenGoals')}
+          actions={
+            <Button
+              variant="tertiary"
+              size="medium"
+              label={t('common.add')}
+              aria-label={t('goals.add')}
+              onPress={() => navigation.navigate('GoalEditor', { studentId })}
+            />
+          }
+        />
+      )}
+      {goals.length > visibleGoals.length && (
+        <Button
+          variant="tertiary"
+          size="medium"
+          label={t('profile.allGoals', { total: goals.length })}
+          onPress={onShowAll}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { List, Section } from '@/components/layouts';
+import { EmptyState, type Action } from '@/components/ui';
+import { useStudentGoals } from '@/hooks/goals';
+import { useStackNavigation } from '@/hooks/navigation';
+import { useWindowLayout } from '@/themes';
+import { GoalRow } from '../../shared/GoalRow';
+import type { ProfileTabProps } from './profileTabProps';
+
+export function GoalsTab({ student, classId }: ProfileTabProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { isWide } = useWindowLayout();
+  const goals = useStudentGoals(student.id);
+  const addAction: Action = {
+    label: t('goals.add'),
+    icon: 'add',
+    onPress: () => navigation.navigate('GoalEditor', { studentId: student.id }),
+  };
+  return (
+    <List
+      layout="grid"
+      columnCount={isWide ? 2 : 1}
+      gap="sm"
+      data={goals}
+      keyExtractor={goal => goal.id}
+      renderItem={({ item }) => <GoalRow goal={item} classId={classId} />}
+      header={
+        goals.length > 0 ? (
+          <Section
+            title={t('goals.count', { count: goals.length })}
+            action={addAction}
+          />
+        ) : null
+      }
+      empty={
+        <EmptyState
+          icon="flag"
+          title={t('goals.emptyTitle')}
+          message={t('goals.emptyMessage')}
+          action={addAction}
+        />
+      }
+    />
+  );
+}

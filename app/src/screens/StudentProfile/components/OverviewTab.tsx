@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { styled } from 'styled-components/native';
+import { Column } from '@/components/layouts';
+import { useStudentOverview } from '@/hooks/profile';
+import { useCompleteness } from '@/hooks/workspace';
+import { useWindowLayout } from '@/themes';
+import { RecordsLoading } from '../../shared/RecordsLoading';
+import { EvidenceCounts } from './EvidenceCounts';
+import { GoalProgress } from './GoalProgress';
+import { LatestFilings } from './LatestFilings';
+import type { ProfileTabProps } from './profileTabProps';
+import { ScoreAverage } from './ScoreAverage';
+import { StudentDetails } from './StudentDetails';
+
+const Figures = styled.View<{ $isWide: boolean }>`
+  flex-direction: ${({ $isWide }) => ($isWide ? 'row' : 'column')};
+  gap: ${({ theme }) => theme.space.xl}px;
+`;
+
+export function OverviewTab({
+  student,
+  classes,
+  classId,
+  onSelectTab,
+}: ProfileTabProps): ReactElement {
+  const { isWide } = useWindowLayout();
+  const overview = useStudentOverview(student.id);
+  const isLoaded = useCompleteness() === 'all';
+  return (
+    <>
+      <StudentDetails student={student} classes={classes} />
+      {isLoaded ? (
+        <Figures $isWide={isWide}>
+          <Column grow={isWide} gap="xl">
+            <EvidenceCounts counts={overview.evidenceCounts} />
+            <ScoreAverage average={overview.averageScore} />
+            <GoalProgress
+              studentId={student.id}
+              classId={classId}
+              onShowAll={() => onSelectTab('goals')}
+            />
+          </Column>
+          <Column grow={isWide}>
+            <LatestFilings
+              overview={overview}
+              onShowAll={() => onSelectTab('evidence')}
+            />
+          </Column>
+        </Figures>
+      ) : (
+        <RecordsLoading />
+      )}
+    </>
+  );
+}

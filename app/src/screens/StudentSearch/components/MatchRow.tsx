@@ -1,0 +1,41 @@
+import { formatStudentName } from '@noticebook/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { Row } from '@/components/layouts';
+import { Caption } from '@/components/texts';
+import { Avatar, ListRow } from '@/components/ui';
+import { useStackNavigation } from '@/hooks/navigation';
+import type { StudentWithClasses } from '@/hooks/students';
+import { ClassBadges } from '../../shared/ClassBadges';
+import { SyncBadge } from '../../shared/SyncBadge';
+
+export function MatchRow({
+  student,
+  classes,
+}: StudentWithClasses): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { id, externalId } = student;
+  const name = formatStudentName(student);
+
+  function openProfile(): void {
+    Keyboard.dismiss();
+    navigation.navigate('StudentProfile', { studentId: id });
+  }
+
+  return (
+    <ListRow
+      leading={<Avatar name={name} seed={id} />}
+      title={name}
+      onPress={openProfile}>
+      <Row wrap gap="xs">
+        <ClassBadges classes={classes} />
+        {externalId !== null && (
+          <Caption>{t('students.externalIdValue', { externalId })}</Caption>
+        )}
+        <SyncBadge recordId={id} />
+      </Row>
+    </ListRow>
+  );
+}

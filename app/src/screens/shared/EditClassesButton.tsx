@@ -1,0 +1,103 @@
+import { formatStudentName, type Student } from '@noticebook/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column } from '@/components/layouts';
+import { Caption } from '@/components/texts';
+import { Button, Dialog, Notice, SwitchRow } from '@/components/ui';
+import { useDescribeError } from '@/hooks/errors';
+import { useClassOptions } from '@/hooks/filingOptions';
+import { useCommand } from '@/hooks/workspace';
+import { useClassLabel } from './useClassLabel';
+
+interface EnrolmentDialogProps {
+  student: Student;
+  onClose(): void;
+}
+
+function EnrolmentDialog({
+  student,
+  onClose,
+}: EnrolmentDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const formatClassLabel = useClassLabel();
+  const describeError = useDescribeError();
+  const enrolStudent = useCommand('enrolStudent');
+  const unenrolStudent = useCommand('unenrolStudent');
+  const [errorMessage, setErrorMessage] = useState<string>();
+  // An archived class stays listed after unenrolling, so that the switch can be turned back on.
+  const [initialClassIds] = useState(student.classIds);
+  const classes = useClassOptions().filter(
+    ({ id, archived }) => !archived || initialClassIds.includes(id),
+  );
+
+  async function saveEnrolment(
+    classId: string,
+    isEnrolled: boolean,
+  ): Promise<void> {
+    const runCommand = isEnrolled ? enrolStudent : unenrolStudent;
+    try {
+      await runCommand({ id: classId, studentId: student.id });
+      setErrorMessage(undefined);
+    } catch (error) {
+      setErrorMessage(describeError(error));
+    }
+  }
+
+  return (
+    <Dialog
+      visible
+      title={t('profile.editClasses')}
+      onClose={onClose}
+      footer={
+        <>
+          {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
+          <Button label={t('common.done')} onPress={onClose} />
+        </>
+      }>
+      <Caption>
+        {classes.length > 0
+          ? t('profile.enrolmentHint', { name: formatStudentName(student) })
+          : t('profile.noClasses')}
+      </Caption>
+      <Column gap="sm">
+        {classes.map(schoolClass => {
+          const label = formatClassLabel([schoolClass]);
+          return (
+            <SwitchRow
+              key={schoolClass.id}
+              variant="card"
+              label={label}
+              description={schoolClass.term}
+              aria-label={[label, schoolClass.term].filter(Boolean).join(', ')}
+              checked={student.classIds.includes(schoolClass.id)}
+              onChange={isEnrolled => saveEnrolment(schoolClass.id, isEnrolled)}
+            />
+          );
+        })}
+      </Column>
+    </Dialog>
+  );
+}
+
+/** Opens a dialog that enrols and unenrols `student`. Each switch saves at once. */
+export function EditClassesButton({
+  student,
+}: {
+  student: Student;
+}): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button
+        variant="tertiary"
+        size="small"
+        label={t('profile.editClasses')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <EnrolmentDialog student={student} onClose={() => setIsOpen(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import truncate from 'lodash/truncate';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column } from '@/components/layouts';
+import { Caption } from '@/components/texts';
+import { Button } from '@/components/ui';
+
+const EXCERPT_LENGTH = 160;
+
+/** Shows the start of a long text, with a button for the rest. */
+export function ExpandableText({ text }: { text: string }): ReactElement {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const excerpt = truncate(text, {
+    length: EXCERPT_LENGTH,
+    separator: ' ',
+    omission: '…',
+  });
+  return (
+    <Column gap="none" align="flex-start">
+      <Caption tone="body" selectable style={{ alignSelf: 'stretch' }}>
+        {isExpanded ? text : excerpt}
+      </Caption>
+      {excerpt !== text && (
+        <Button
+          variant="tertiary"
+          size="small"
+          label={isExpanded ? t('grading.showLess') : t('grading.showMore')}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+    </Column>
+  );
+}

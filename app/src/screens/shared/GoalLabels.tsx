@@ -1,0 +1,53 @@
+import type { Goal, GoalStatus } from '@noticebook/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge, ProgressRing } from '@/components/ui';
+
+const statusStyles = {
+  active: { tone: 'primary', icon: 'flag' },
+  met: { tone: 'success', icon: 'check' },
+  closed: { tone: 'neutral', icon: 'lock-outline' },
+} as const;
+
+/** "2 of 5 trials met" */
+export function useGoalProgressLabel(goal: Goal): string {
+  const { t } = useTranslation();
+  return t('filing.goalProgress', {
+    met: goal.trialsMet,
+    target: goal.targetTrials,
+  });
+}
+
+interface GoalRingProps {
+  goal: Goal;
+  size: 'small' | 'large';
+}
+
+/** Decorative: state the progress in adjacent text as well. */
+export function GoalRing({ goal, size }: GoalRingProps): ReactElement {
+  const label = useGoalProgressLabel(goal);
+  return (
+    <View aria-hidden>
+      <ProgressRing
+        size={size}
+        tone={statusStyles[goal.status].tone}
+        label={label}
+        value={goal.trialsMet}
+        max={goal.targetTrials}
+        text={`${goal.trialsMet}/${goal.targetTrials}`}
+      />
+    </View>
+  );
+}
+
+export function GoalStatusBadge({
+  status,
+}: {
+  status: GoalStatus;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Badge {...statusStyles[status]} label={t(`goals.statuses.${status}`)} />
+  );
+}
