@@ -78,7 +78,7 @@ function GoalEditor({
         <StudentField
           control={control}
           classId={schoolClass.id}
-          onFocus={() => scrollRef.current?.scrollTo({ y: 0 })}
+          scrollIntoView={() => scrollRef.current?.scrollTo({ y: 0 })}
         />
       )}
       <FormTextField
