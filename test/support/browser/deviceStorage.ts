@@ -1,12 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { getSessionScope } from '../../../app/src/services/auth/session';
 
 /** Replaces typing hundreds of changes: stores pending entries, which the app reads at its next load. */
 export async function storePendingEntries(page: Page, calls) {
-  const session = await page.evaluate(() =>
-    JSON.parse(localStorage.getItem('noticebook.session')),
-  );
+  const [, scope] = (await readStoredText(page)).match(/"retention\/(.+?)"/);
   const items = calls.map(
     ({ recordIds = [], createdIds = [], ...call }, index) => {
       const entry = {
@@ -20,10 +17,7 @@ export async function storePendingEntries(page: Page, calls) {
         createdIds,
         state: { type: 'pending' },
       };
-      return [
-        `${getSessionScope(session)}/outbox/${entry.id}`,
-        JSON.stringify(entry),
-      ];
+      return [`${scope}/outbox/${entry.id}`, JSON.stringify(entry)];
     },
   );
   await page.evaluate(async storageItems => {

@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { List } from '@/components/layouts';
+import { Column, List } from '@/components/layouts';
 import { Button, Notice } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useProblemDetails } from '@/hooks/problems';
@@ -39,7 +39,11 @@ function ChangeGroup({ problem }: { problem: SyncProblem }): ReactElement {
         )
       }>
       <List
-        header={<Notice tone="error" title={title} message={summary} />}
+        header={
+          <Column tabIndex={0}>
+            <Notice tone="error" title={title} message={summary} />
+          </Column>
+        }
         data={isLost ? entries : problem.dependentEntries}
         keyExtractor={entry => entry.id}
         renderItem={({ item }) => (

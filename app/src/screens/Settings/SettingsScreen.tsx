@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, Row } from '@/components/layouts';
+import { Column } from '@/components/layouts';
 import { useWindowLayout } from '@/themes';
 import { WorkspaceScreen } from '../shared/WorkspaceScreen';
 import { AccountSection } from './components/AccountSection';
@@ -11,10 +11,9 @@ import { SyncSections } from './components/SyncSections';
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const { isWide } = useWindowLayout();
-  const Columns = isWide ? Row : Column;
   return (
     <WorkspaceScreen isDestination showsProblems title={t('settings.title')}>
-      <Columns gap="xxl" align="stretch">
+      <Column gap="xxl" style={isWide && { flexDirection: 'row' }}>
         <Column gap="xxl" grow={isWide}>
           <SyncSections />
         </Column>
@@ -23,7 +22,7 @@ export function SettingsScreen(): ReactElement {
           <LanguageSection />
           <SignOutButton />
         </Column>
-      </Columns>
+      </Column>
     </WorkspaceScreen>
   );
 }

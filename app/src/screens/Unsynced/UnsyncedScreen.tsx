@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Caption } from '@/components/texts';
 import { EmptyState } from '@/components/ui';
 import {
   UNSYNCED_GROUPS,
@@ -27,6 +28,13 @@ export function UnsyncedScreen({
       title={t(`settings.groups.${group}`)}>
       <UnsyncedList
         items={items}
+        header={
+          items.length > 0 ? (
+            <Caption>
+              {t('settings.unsentCount', { count: items.length })}
+            </Caption>
+          ) : undefined
+        }
         empty={
           <EmptyState
             icon="check-circle"

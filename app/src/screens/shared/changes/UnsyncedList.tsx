@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { List } from '@/components/layouts';
+import { Column, List } from '@/components/layouts';
 import { UnsyncedItemRow } from './UnsyncedItemRow';
 import type { UnsyncedItem } from './unsyncedItems';
 
@@ -11,11 +11,14 @@ interface UnsyncedListProps {
 
 export function UnsyncedList({
   items,
+  header,
   ...listProps
 }: UnsyncedListProps): ReactElement {
   return (
     <List
       {...listProps}
+      // Most rows have no control, so the header takes focus for keyboard scrolling.
+      header={header && <Column tabIndex={0}>{header}</Column>}
       data={items}
       keyExtractor={item => item.key}
       getItemType={item => item.type}
