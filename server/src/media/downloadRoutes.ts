@@ -89,7 +89,6 @@ export const downloadRoutes: FastifyPluginAsyncZod<{
           summary: `Download the ${variant} file with a token or a signed URL`,
           tags: ['media'],
           security: [{ bearerToken: [] }],
-          produces: ['image/*', 'video/*', 'audio/*'],
           params: paramsSchema,
           response: {
             200: z.file().describe('The file'),
