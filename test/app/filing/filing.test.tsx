@@ -266,3 +266,44 @@ describe('deleting', () => {
     expect(await listFilings(api)).toHaveLength(2);
   });
 });
+
+describe('Review filters', () => {
+  async function openReview() {
+    await renderSignedInApp(async api => {
+      const { ada, ben, cleo, beanDiary, countingGoal } =
+        await seedFilingRecords(api);
+      await createFiledNote(api, 'Note on counting', [ada], {
+        purpose: 'goalTrial',
+        goalIds: [countingGoal.id],
+        trialMet: true,
+      });
+      const capturedAt = '2025-03-03T12:00:00Z';
+      await createFiledNote(api, 'Note on beans', [ben], {
+        activityId: beanDiary.id,
+        capturedAt,
+      });
+      return createFiledNote(api, 'Note on paint', [cleo], { capturedAt });
+    });
+    await openDestination('Review');
+    await screen.findByText('Note on paint');
+  }
+
+  it.each([
+    ['Class', 'Year 4 Art', 'Note on paint'],
+    ['Student', 'Ben Hill', 'Note on beans'],
+    ['Activity', 'Bean diary', 'Note on beans'],
+    ['Goal', 'Count to twenty', 'Note on counting'],
+    ['Date', 'Last 7 days', 'Note on counting'],
+  ])('filters by %s', async (filterName, option, expectedText) => {
+    await openReview();
+    await pickOption(filterName, option);
+    expect(await screen.findByText(/^Note on/)).toHaveTextContent(expectedText);
+  });
+
+  it('offers to show everything when nothing matches', async () => {
+    await openReview();
+    await pickOption('Kind', 'Video');
+    await press('button', 'Show all evidence');
+    expect(await screen.findByText('Note on paint')).toBeOnTheScreen();
+  });
+});

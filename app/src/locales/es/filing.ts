@@ -42,7 +42,7 @@ export const filing: typeof english = {
   chooseMatrix: 'Elige una rúbrica',
   noMatrix: 'Sin valoración',
   noMatrices: 'Aún no hay rúbricas. Crea una en Rúbricas, en el menú.',
-  rated: 'Valoración: {{total}} de {{maximum}}',
+  rated: '{{total}} de {{maximum}} ptos.',
   evaluate: 'Valorar evidencia',
   clearRating: 'Borrar valoración',
   clearRatingTitle: '¿Borrar esta valoración?',
