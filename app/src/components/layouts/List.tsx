@@ -5,11 +5,13 @@ import {
   type ListRenderItem,
 } from '@shopify/flash-list';
 import { useCallback, useContext, type ReactElement, type Ref } from 'react';
+import { Freeze } from 'react-freeze';
 import { Platform, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { useWindowLayout, type SpaceStep } from '@/themes';
 import { BottomClearanceContext } from './BottomClearanceContext';
 import { GridCellContext } from './GridCellContext';
+import { ScreenFocusContext } from './ScreenFocusContext';
 
 interface ListProps<Item> extends Pick<
   FlashListProps<Item>,
@@ -52,6 +54,8 @@ export function List<Item>({
   const { space, sizes } = useTheme();
   const windowLayout = useWindowLayout();
   const bottomClearance = useContext(BottomClearanceContext);
+  // In a browser the rows of a covered screen measure zero, so FlashList would mount them all.
+  const isFrozen = !useContext(ScreenFocusContext) && Platform.OS === 'web';
   // FlashList has no `gap`, so each cell is padded by half of it.
   const cellPadding = space[gap] / 2;
 
@@ -72,33 +76,35 @@ export function List<Item>({
   );
 
   return (
-    <FlashList
-      {...listProps}
-      renderItem={renderCell}
-      numColumns={
-        layout === 'grid' ? (columnCount ?? windowLayout.columnCount) : 1
-      }
-      ListHeaderComponent={header}
-      ListHeaderComponentStyle={{
-        paddingHorizontal: cellPadding,
-        paddingBottom: space.lg,
-      }}
-      ListFooterComponent={footer}
-      ListFooterComponentStyle={{
-        paddingHorizontal: cellPadding,
-        paddingTop: space.sm,
-      }}
-      ListEmptyComponent={empty}
-      contentContainerStyle={{
-        paddingTop: space.md,
-        paddingHorizontal: sizes.pageMargin - cellPadding,
-        paddingBottom: bottomClearance + space.lg,
-      }}
-      // The default anchors the scroll position, which hides prepended items.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      // In a browser, `on-drag` blurs the input on programmatic scrolls too.
-      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-    />
+    <Freeze freeze={isFrozen}>
+      <FlashList
+        {...listProps}
+        renderItem={renderCell}
+        numColumns={
+          layout === 'grid' ? (columnCount ?? windowLayout.columnCount) : 1
+        }
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={{
+          paddingHorizontal: cellPadding,
+          paddingBottom: space.lg,
+        }}
+        ListFooterComponent={footer}
+        ListFooterComponentStyle={{
+          paddingHorizontal: cellPadding,
+          paddingTop: space.sm,
+        }}
+        ListEmptyComponent={empty}
+        contentContainerStyle={{
+          paddingTop: space.md,
+          paddingHorizontal: sizes.pageMargin - cellPadding,
+          paddingBottom: bottomClearance + space.lg,
+        }}
+        // The default anchors the scroll position, which hides prepended items.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        // In a browser, `on-drag` blurs the input on programmatic scrolls too.
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      />
+    </Freeze>
   );
 }

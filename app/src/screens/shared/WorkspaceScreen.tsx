@@ -1,11 +1,16 @@
 import {
   DrawerActions,
+  useIsFocused,
   useNavigationState,
   useRoute,
 } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, type ScreenProps } from '@/components/layouts';
+import {
+  Screen,
+  ScreenFocusContext,
+  type ScreenProps,
+} from '@/components/layouts';
 import { IconButton } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useRecordProblem } from '@/hooks/problems';
@@ -35,6 +40,7 @@ export function WorkspaceScreen({
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const route = useRoute();
+  const isFocused = useIsFocused();
   const { isWide } = useWindowLayout();
   // A destination that another screen opened needs Back even beside the rail.
   const isOpenedFromMenu = useNavigationState(
@@ -75,7 +81,7 @@ export function WorkspaceScreen({
       }
       {...screenProps}>
       {!toolbarNotice && notice}
-      {children}
+      <ScreenFocusContext value={isFocused}>{children}</ScreenFocusContext>
     </Screen>
   );
 }
