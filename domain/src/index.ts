@@ -47,3 +47,4 @@ export * from './rules/reminders';
 export * from './rules/search';
 export * from './validation';
 export * from './mediaProtocol';
+export * from './serverAddress';

@@ -14,6 +14,10 @@ export const HEADERS = {
 export const ERROR_CODES = {
   /** 401 from sign-in. */
   wrongCredentials: 'wrongCredentials',
+  /** 401: a sign-in link's token is unknown, used or expired. */
+  linkExpired: 'linkExpired',
+  /** A mailed code is wrong, used or expired: 401 at sign-in, 422 when changing the password. */
+  wrongCode: 'wrongCode',
   /** 401: the token was revoked, and the device must remove its synced data. */
   sessionRevoked: 'sessionRevoked',
   /** 409: the request's stamp is unknown, so the server was restored from a backup. Nothing is recorded. */

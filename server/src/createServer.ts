@@ -1,7 +1,9 @@
 import { LIMITS } from '@noticebook/domain';
 import { fastify, LogController, type FastifyInstance } from 'fastify';
+import { accountRoutes } from './auth/accountRoutes';
 import { registerAuthentication } from './auth/authentication';
 import { authRoutes } from './auth/authRoutes';
+import { magicLinkRoutes } from './auth/magicLinkRoutes';
 import { openDatabase } from './database/openDatabase';
 import type { Database } from './database/tables';
 import { registerBodyParsers } from './http/bodyParsers';
@@ -20,6 +22,8 @@ import {
 import { registerOpenApi } from './http/openApi';
 import { registerSecurityHeaders } from './http/securityHeaders';
 import { registerSchemaCompilers } from './http/validation';
+import { startJobs } from './jobs/startJobs';
+import { createSmtpMailer } from './mail/smtpMailer';
 import { createDirectoryMediaStore } from './media/directoryMediaStore';
 import { mediaRoutes } from './media/mediaRoutes';
 import type { MediaStore } from './media/mediaStore';
@@ -59,7 +63,8 @@ async function openDefaultMediaStore(settings: Settings): Promise<MediaStore> {
 
 async function registerRoutes(
   app: FastifyInstance,
-  { browserAppDirectory, corsOrigins = [], mediaStore }: ServerOptions,
+  { browserAppDirectory, corsOrigins = [] }: ServerOptions,
+  mediaStore: MediaStore,
 ): Promise<void> {
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
@@ -72,17 +77,17 @@ async function registerRoutes(
 
   await app.register(healthRoutes);
   await app.register(authRoutes);
+  await app.register(magicLinkRoutes);
+  await app.register(accountRoutes);
   await app.register(readRoutes);
   await app.register(writeRoutes);
   await app.register(changesRoutes);
-  await app.register(mediaRoutes, {
-    store: mediaStore ?? (await openDefaultMediaStore(app.settings)),
-  });
+  await app.register(mediaRoutes, { store: mediaStore });
   if (browserAppDirectory)
     await app.register(browserAppRoutes, { directory: browserAppDirectory });
 }
 
-/** Migrates the database and returns a server that is not listening yet. `close` drains it and closes the pool. */
+/** Migrates the database, starts the jobs and returns a server that is not listening yet. `close` drains requests and jobs. */
 export async function createServer(
   options: ServerOptions,
 ): Promise<FastifyInstance> {
@@ -104,14 +109,21 @@ export async function createServer(
   app.decorate('settings', settings);
   app.decorate('database', database);
   app.decorate('workspaces', new Workspaces(database, app.log));
-  app.addHook('onClose', () => database.destroy());
   // Otherwise a keep-alive connection that was busy when `close` was called delays it until its timeout.
   app.addHook('onResponse', async () => {
     if (!app.server.listening) app.server.closeIdleConnections();
   });
 
   try {
-    await registerRoutes(app, options);
+    const mediaStore =
+      options.mediaStore ?? (await openDefaultMediaStore(settings));
+    await registerRoutes(app, options, mediaStore);
+    const mailer = settings.mail && createSmtpMailer(settings.mail);
+    const stopJobs = await startJobs(app, { mediaStore, mailer });
+    app.addHook('onClose', async () => {
+      await stopJobs();
+      await database.destroy();
+    });
   } catch (error) {
     await database.destroy();
     throw error;

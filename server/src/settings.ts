@@ -8,8 +8,14 @@ import { z } from 'zod';
 import { OperatorError } from './operatorError';
 
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info'] as const;
+const WILDCARD_HOSTS = ['0.0.0.0', '::'];
 
 export type Environment = Record<string, string | undefined>;
+
+export interface MailSettings {
+  smtpUrl: string;
+  from: string;
+}
 
 export interface Settings {
   databaseUrl: string;
@@ -21,6 +27,10 @@ export interface Settings {
   mediaDirectory: string;
   /** The addresses and ranges whose `X-Forwarded-*` headers are trusted. */
   trustProxy: string[] | false;
+  /** Null when the server sends no mail. */
+  mail: MailSettings | null;
+  /** Where the browser app may send crash reports. */
+  sentryOrigin: string | null;
   logLevel: (typeof LOG_LEVELS)[number];
 }
 
@@ -59,6 +69,22 @@ const environmentSchema = z.object({
       'an http or https address without a path, such as https://noticebook.school.example',
     ),
   MEDIA_DIR: z.string().default('media').describe('a directory path'),
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, hostname: /./ })
+    .optional()
+    .describe(
+      'a mail server address such as smtps://user:password@mail.school.example',
+    ),
+  MAIL_FROM: z
+    .string()
+    .trim()
+    .regex(/^([^\s<>@]+@[^\s<>@]+|[^<>\r\n]*<[^\s<>@]+@[^\s<>@]+>)$/)
+    .optional()
+    .describe('a sender such as Noticebook <noticebook@school.example>'),
+  NOTICEBOOK_SENTRY_DSN: z
+    .url({ protocol: /^https?$/ })
+    .optional()
+    .describe('a Sentry DSN such as https://key@sentry.school.example/1'),
   TRUST_PROXY: z
     .union([
       z.literal('false').transform(() => false as const),
@@ -74,6 +100,22 @@ const environmentSchema = z.object({
     .default('info')
     .describe(`one of ${LOG_LEVELS.join(', ')}`),
 });
+
+function getMailSettings(
+  variables: z.output<typeof environmentSchema>,
+): MailSettings | null {
+  const { SMTP_URL: smtpUrl, MAIL_FROM: from } = variables;
+  if (!smtpUrl) return null;
+  if (!from)
+    throw new OperatorError(
+      `MAIL_FROM is not set: SMTP_URL requires ${environmentSchema.shape.MAIL_FROM.description}`,
+    );
+  if (!variables.PUBLIC_URL && WILDCARD_HOSTS.includes(variables.HOST))
+    throw new OperatorError(
+      `PUBLIC_URL is not set: links in mail cannot point to HOST ${variables.HOST}`,
+    );
+  return { smtpUrl, from };
+}
 
 /** The process environment over the `.env` file of the working directory. */
 export function loadEnvironment(): Environment {
@@ -96,7 +138,12 @@ export function parseSettings(environment: Environment): Settings {
       );
     throw new OperatorError(problems.join('; '));
   }
-  const { HOST: host, PORT: port, ...variables } = result.data;
+  const {
+    HOST: host,
+    PORT: port,
+    NOTICEBOOK_SENTRY_DSN: sentryDsn,
+    ...variables
+  } = result.data;
   return {
     databaseUrl: variables.DATABASE_URL,
     host,
@@ -106,6 +153,8 @@ export function parseSettings(environment: Environment): Settings {
       `http://${isIPv6(host) ? `[${host}]` : host}:${port}`,
     mediaDirectory: path.resolve(variables.MEDIA_DIR),
     trustProxy: variables.TRUST_PROXY,
+    mail: getMailSettings(result.data),
+    sentryOrigin: sentryDsn ? new URL(sentryDsn).origin : null,
     logLevel: variables.LOG_LEVEL,
   };
 }

@@ -15,7 +15,8 @@ import {
 } from 'vitest';
 import { createApiClient } from '../support/apiClient';
 import { holdTeacherLock } from '../support/database';
-import { startTestServer } from '../support/server';
+import { startServerWithMail } from '../support/serverWithMail';
+import { parseSignInMail } from '../support/signInMail';
 
 const SOURCE_DIRECTORY = path.resolve(import.meta.dirname, '../../server/src');
 const TSX_URL = pathToFileURL(
@@ -23,7 +24,7 @@ const TSX_URL = pathToFileURL(
 ).href;
 const POLL_OPTIONS = { timeout: 20_000 };
 
-const server = await startTestServer();
+const server = await startServerWithMail();
 afterAll(() => server.stop());
 
 let workingDirectory;
@@ -48,6 +49,7 @@ function spawnEntryPoint(commandLine, { environment, input } = {}) {
         ...process.env,
         DATABASE_URL: server.databaseUrl,
         MEDIA_DIR: '',
+        SMTP_URL: '',
         HOST: '',
         PORT: '0',
         ...environment,
@@ -152,6 +154,41 @@ describe('admin teacher add', () => {
     expect(teacher.displayName).toBe('Inés Ruiz');
   });
 
+  test('mails a sign-in link when it gets no password', async () => {
+    const email = 'invited@school.example';
+    await spawnEntryPoint(
+      ['admin/main.ts', 'teacher', 'add', email, '--name', 'Inés'],
+      {
+        environment: {
+          SMTP_URL: server.mail.smtpUrl,
+          MAIL_FROM: 'noticebook@school.example',
+        },
+      },
+    ).result;
+    const { token } = parseSignInMail(await server.mail.waitForMessage(email));
+    const { body } = await server.api.post('/auth/magic-link/verify', {
+      token,
+    });
+    expect(body.teacher.email).toBe(email);
+  });
+
+  test('prints the sign-in link when there is no mail server', async () => {
+    const email = 'printed@school.example';
+    const { stdout } = await spawnEntryPoint([
+      'admin/main.ts',
+      'teacher',
+      'add',
+      email,
+      '--name',
+      'Inés',
+    ]).result;
+    const [, token] = stdout.match(/#token=(\S+)/);
+    const { body } = await server.api.post('/auth/magic-link/verify', {
+      token,
+    });
+    expect(body.teacher.email).toBe(email);
+  });
+
   test('refuses an address in use and keeps its password', async () => {
     const account = await server.addTeacher();
     expect(await addTeacher(account.email, 'another password')).toMatchObject({
@@ -180,4 +217,15 @@ describe('admin teacher add', () => {
     );
     expect(exitCode).toBe(0);
   });
+});
+
+test('admin teacher link prints a link for an existing account', async () => {
+  const { email } = await server.addTeacher();
+  const { stdout } = await spawnEntryPoint([
+    'admin/main.ts',
+    'teacher',
+    'link',
+    email,
+  ]).result;
+  expect(stdout).toMatch(/\/app\/#token=[\w-]{43}\n$/);
 });

@@ -12,6 +12,8 @@ test('only DATABASE_URL is required, and the defaults are safe', () => {
     publicUrl: 'http://127.0.0.1:3000',
     mediaDirectory: path.resolve('media'),
     trustProxy: false,
+    mail: null,
+    sentryOrigin: null,
     logLevel: 'info',
   });
 });
@@ -41,6 +43,23 @@ test('a missing DATABASE_URL is named', () => {
   );
 });
 
+test('SMTP_URL requires MAIL_FROM', () => {
+  expect(() =>
+    parseSettings({ DATABASE_URL, SMTP_URL: 'smtp://localhost' }),
+  ).toThrow(/^MAIL_FROM is not set/);
+});
+
+test('SMTP_URL requires PUBLIC_URL when HOST is a wildcard', () => {
+  expect(() =>
+    parseSettings({
+      DATABASE_URL,
+      HOST: '0.0.0.0',
+      SMTP_URL: 'smtp://localhost',
+      MAIL_FROM: 'Noticebook <noticebook@school.example>',
+    }),
+  ).toThrow(/^PUBLIC_URL is not set/);
+});
+
 test.each([
   ['DATABASE_URL', 'mysql://user:secret@localhost/noticebook'],
   ['HOST', 'http://localhost'],
@@ -48,6 +67,9 @@ test.each([
   ['PORT', '65536'],
   ['PUBLIC_URL', 'school.example'],
   ['PUBLIC_URL', 'https://school.example/noticebook'],
+  ['SMTP_URL', 'mail.school.example:587'],
+  ['MAIL_FROM', 'Noticebook'],
+  ['NOTICEBOOK_SENTRY_DSN', 'key'],
   ['TRUST_PROXY', 'true'],
   ['LOG_LEVEL', 'verbose'],
 ])('%s=%s is refused in one line that names the variable', (name, value) => {

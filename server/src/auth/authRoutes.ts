@@ -1,17 +1,37 @@
 import {
   credentialsSchema,
+  deviceLabelSchema,
   ERROR_CODES,
+  signInOptionsSchema,
   signInResponseSchema,
 } from '@noticebook/domain';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { HttpError } from '../http/httpError';
-import { createSession, revokeSession } from './sessions';
-import { clearSignInAttempts, reserveSignInAttempt } from './signInThrottle';
+import { completeSignIn } from './completeSignIn';
+import { revokeSession } from './sessions';
+import { reserveAttempt } from './signInThrottle';
 import { findTeacherByCredentials } from './teachers';
 
 export const authRoutes: FastifyPluginAsyncZod = async app => {
-  const { database } = app;
+  const { database, settings } = app;
+
+  app.get(
+    '/auth/options',
+    {
+      config: { isPublic: true },
+      schema: {
+        operationId: 'getSignInOptions',
+        summary: 'Identify the server, and learn whether it mails links',
+        tags: ['auth'],
+        response: { 200: signInOptionsSchema },
+      },
+    },
+    async () => ({
+      product: 'noticebook' as const,
+      magicLink: settings.mail !== null,
+    }),
+  );
 
   app.post(
     '/auth/sign-in',
@@ -21,28 +41,16 @@ export const authRoutes: FastifyPluginAsyncZod = async app => {
         operationId: 'signIn',
         summary: 'Exchange an e-mail address and password for a bearer token',
         tags: ['auth'],
-        body: credentialsSchema,
+        body: credentialsSchema.extend(deviceLabelSchema.shape),
         response: { 200: signInResponseSchema },
       },
     },
-    async (request, reply) => {
-      const { email } = request.body;
-      const delaySeconds = await reserveSignInAttempt(
-        database,
-        email,
-        request.ip,
-      );
-      if (delaySeconds > 0) {
-        reply.header('retry-after', delaySeconds);
-        throw new HttpError(
-          429,
-          'tooManyAttempts',
-          `Too many failed sign-ins. Retry in ${delaySeconds} s`,
-          {
-            limit: delaySeconds,
-          },
-        );
-      }
+    async request => {
+      await reserveAttempt(database, {
+        kind: 'password',
+        email: request.body.email,
+        ipAddress: request.ip,
+      });
       const teacher = await findTeacherByCredentials(database, request.body);
       if (!teacher)
         throw new HttpError(
@@ -50,15 +58,7 @@ export const authRoutes: FastifyPluginAsyncZod = async app => {
           ERROR_CODES.wrongCredentials,
           'Wrong e-mail or password',
         );
-
-      await clearSignInAttempts(database, email);
-      const token = await createSession(
-        database,
-        teacher.id,
-        request.headers['user-agent'],
-      );
-      request.log.info({ teacherId: teacher.id }, 'teacher signed in');
-      return { token, teacher };
+      return completeSignIn(request, teacher, 'password');
     },
   );
 

@@ -1,16 +1,29 @@
-import { randomBytes } from 'node:crypto';
 import { ERROR_CODES } from '@noticebook/domain';
 import { sql } from 'kysely';
 import type { Database } from '../database/tables';
 import { hashText } from '../hashText';
 import { HttpError } from '../http/httpError';
+import { generateToken } from './generateToken';
 
-const TOKEN_BYTES = 32;
 const MAX_USER_AGENT_LENGTH = 300;
 const IDLE_LIFETIME = sql`interval '30 days'`;
 const MAX_LIFETIME = sql`interval '180 days'`;
 /** `last_used_at` is written at most this often, so that most requests only read the session. */
 const LAST_USE_RESOLUTION = sql`interval '5 minutes'`;
+const PASSWORD_RESET_PERIOD = sql`interval '15 minutes'`;
+/** A lost device that reconnects within this time learns of its revocation and removes its data. */
+const REVOCATION_RETENTION = sql`interval '1 year'`;
+
+export const IS_SESSION_EXPIRED = sql<boolean>`now() > least(last_used_at + ${IDLE_LIFETIME}, created_at + ${MAX_LIFETIME})`;
+
+export type SignInMethod = 'password' | 'link';
+
+interface NewSession {
+  teacherId: string;
+  method: SignInMethod;
+  deviceName: string | null;
+  userAgent: string | undefined;
+}
 
 export interface Session {
   id: string;
@@ -20,15 +33,17 @@ export interface Session {
 /** Returns the bearer token. Only its hash is stored. */
 export async function createSession(
   database: Database,
-  teacherId: string,
-  userAgent: string | undefined,
+  { teacherId, method, deviceName, userAgent }: NewSession,
 ): Promise<string> {
-  const token = randomBytes(TOKEN_BYTES).toString('base64url');
+  const token = generateToken();
   await database
     .insertInto('sessions')
     .values({
       teacher_id: teacherId,
       token_hash: hashText(token),
+      password_reset_until:
+        method === 'link' ? sql<Date>`now() + ${PASSWORD_RESET_PERIOD}` : null,
+      device_name: deviceName,
       user_agent: userAgent?.slice(0, MAX_USER_AGENT_LENGTH) ?? null,
     })
     .execute();
@@ -38,14 +53,15 @@ export async function createSession(
 async function setSessionTime(
   database: Database,
   { id, teacherId }: Session,
-  column: 'last_used_at' | 'revoked_at',
-): Promise<void> {
-  await database
+  column: 'last_used_at' | 'password_reset_until' | 'revoked_at',
+): Promise<boolean> {
+  const { numUpdatedRows } = await database
     .updateTable('sessions')
     .set(column, sql<Date>`now()`)
     .where('teacher_id', '=', teacherId)
     .where('id', '=', id)
-    .execute();
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
 }
 
 /** Returns the session of `token` and extends it, or throws a 401. */
@@ -59,9 +75,7 @@ export async function resumeSession(
       'id',
       'teacher_id',
       'revoked_at',
-      sql<boolean>`now() > least(last_used_at + ${IDLE_LIFETIME}, created_at + ${MAX_LIFETIME})`.as(
-        'is_expired',
-      ),
+      IS_SESSION_EXPIRED.as('is_expired'),
       sql<boolean>`now() > last_used_at + ${LAST_USE_RESOLUTION}`.as(
         'is_last_use_stale',
       ),
@@ -87,10 +101,42 @@ export async function resumeSession(
   return session;
 }
 
-/** Keeps the row, so that the device learns of the revocation and removes its data. */
+/** Returns false if the teacher has no such session. Keeps the row, so that the device learns of the revocation. */
 export function revokeSession(
   database: Database,
   session: Session,
-): Promise<void> {
+): Promise<boolean> {
   return setSessionTime(database, session, 'revoked_at');
+}
+
+export async function revokeOtherSessions(
+  database: Database,
+  { id, teacherId }: Session,
+): Promise<void> {
+  await database
+    .updateTable('sessions')
+    .set('revoked_at', sql<Date>`now()`)
+    .where('teacher_id', '=', teacherId)
+    .where('id', '!=', id)
+    .where('revoked_at', 'is', null)
+    .execute();
+}
+
+export async function endPasswordReset(
+  database: Database,
+  session: Session,
+): Promise<void> {
+  await setSessionTime(database, session, 'password_reset_until');
+}
+
+export async function purgeSessions(database: Database): Promise<void> {
+  await database
+    .deleteFrom('sessions')
+    .where(where =>
+      where.or([
+        where('revoked_at', 'is', null).and(IS_SESSION_EXPIRED),
+        where('revoked_at', '<', sql<Date>`now() - ${REVOCATION_RETENTION}`),
+      ]),
+    )
+    .execute();
 }

@@ -4,13 +4,15 @@ import {
   parseInput,
   Refusal,
   teacherSchema,
+  type Account,
   type Credentials,
   type Teacher,
 } from '@noticebook/domain';
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type { z } from 'zod';
 import type { Database, Tables } from '../database/tables';
 import { hashPassword, verifyPassword } from './passwords';
+import type { Session } from './sessions';
 
 type TeacherRow = Selectable<Tables['teachers']>;
 
@@ -71,6 +73,56 @@ export async function addTeacher(
       { field: 'email' },
     );
   return convertToTeacher(row);
+}
+
+export async function getTeacher(
+  database: Database,
+  id: string,
+): Promise<Teacher> {
+  const row = await database
+    .selectFrom('teachers')
+    .select(TEACHER_COLUMNS)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  return convertToTeacher(row);
+}
+
+export async function getAccount(
+  database: Database,
+  session: Session,
+): Promise<Account> {
+  const row = await database
+    .selectFrom('teachers')
+    .innerJoin('sessions', 'sessions.teacher_id', 'teachers.id')
+    .selectAll('teachers')
+    .select(
+      sql<boolean>`(now() < password_reset_until) is true`.as(
+        'can_reset_password',
+      ),
+    )
+    .where('teachers.id', '=', session.teacherId)
+    .where('sessions.id', '=', session.id)
+    .executeTakeFirstOrThrow();
+  return {
+    teacher: convertToTeacher(row),
+    hasPassword: row.password_hash !== null,
+    canResetPassword: row.can_reset_password,
+  };
+}
+
+export async function updateTeacher(
+  database: Database,
+  id: string,
+  changes: { displayName?: string; passwordHash?: string },
+): Promise<void> {
+  await database
+    .updateTable('teachers')
+    .set({
+      display_name: changes.displayName,
+      password_hash: changes.passwordHash,
+    })
+    .where('id', '=', id)
+    .execute();
 }
 
 export async function findTeacherByEmail(

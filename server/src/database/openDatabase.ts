@@ -1,3 +1,4 @@
+import { runMigrations as migrateJobTables } from 'graphile-worker';
 import {
   CompiledQuery,
   Kysely,
@@ -68,6 +69,7 @@ export async function openDatabase(
   try {
     await assertSupported(database);
     await migrateToLatest(database);
+    await migrateJobTables({ connectionString: databaseUrl });
     return database;
   } catch (error) {
     await database.destroy();

@@ -1,4 +1,5 @@
 import type { PostgresPool, PostgresPoolClient } from 'kysely';
+import noop from 'lodash/noop.js';
 import pg from 'pg';
 
 const MAX_CONNECTION_COUNT = 10;
@@ -20,26 +21,35 @@ function getStatementName(text: string): string | undefined {
   return statementNames.get(text);
 }
 
+export function createPgPool(
+  databaseUrl: string,
+  maxConnectionCount: number,
+  onConnectionError: (error: Error) => void,
+): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    application_name: 'noticebook',
+    max: maxConnectionCount,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    keepAlive: true,
+  });
+  // An `error` event without a listener ends the process. The pool repeats the events of its idle clients.
+  pool.on('connect', client => client.on('error', onConnectionError));
+  pool.on('error', noop);
+  return pool;
+}
+
 /** A pool that prepares each parameterised statement, since planning one takes longer than running it. */
 export function createPool(
   databaseUrl: string,
   onConnectionError: (error: Error) => void,
 ): PostgresPool {
-  const pool = new pg.Pool({
-    connectionString: databaseUrl,
-    application_name: 'noticebook',
-    max: MAX_CONNECTION_COUNT,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
-    keepAlive: true,
-  });
-  // An `error` event without a listener ends the process. The pool emits it only for idle clients.
-  pool.on('error', onConnectionError);
-  pool.on('acquire', client => client.on('error', onConnectionError));
-  pool.on('release', (_error, client) =>
-    client.off('error', onConnectionError),
+  const pool = createPgPool(
+    databaseUrl,
+    MAX_CONNECTION_COUNT,
+    onConnectionError,
   );
-
   return {
     async connect() {
       const client = await pool.connect();

@@ -13,13 +13,25 @@ interface SessionsTable {
   id: Generated<string>;
   teacher_id: string;
   token_hash: Buffer;
+  device_name: string | null;
   user_agent: string | null;
+  /** Until then, the session may set a password without the current one. */
+  password_reset_until: Date | null;
   created_at: Generated<Date>;
   last_used_at: Generated<Date>;
   revoked_at: Date | null;
 }
 
+interface SignInLinksTable {
+  token_hash: Buffer;
+  teacher_id: string;
+  code_hash: Buffer;
+  code_attempt_count: Generated<number>;
+  created_at: Generated<Date>;
+}
+
 interface SignInAttemptsTable {
+  kind: string;
   account_hash: Buffer;
   address_hash: Buffer;
   attempted_at: Generated<Date>;
@@ -34,6 +46,7 @@ interface SecretsTable {
 export interface Tables {
   teachers: TeachersTable;
   sessions: SessionsTable;
+  sign_in_links: SignInLinksTable;
   sign_in_attempts: SignInAttemptsTable;
   secrets: SecretsTable;
 }

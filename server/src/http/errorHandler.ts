@@ -57,6 +57,7 @@ export function handleError(
   const { statusCode, code, message, details } = convertToHttpError(error);
   if (statusCode >= 500) request.log.error({ err: error }, 'request failed');
   if (statusCode === 401) reply.header('www-authenticate', 'Bearer');
+  if (statusCode === 429) reply.header('retry-after', details.limit);
   const body: ApiErrorBody = { code, message, ...details };
   reply
     .status(statusCode)

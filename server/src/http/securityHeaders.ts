@@ -11,6 +11,7 @@ export async function registerSecurityHeaders(
   corsOrigins: string[],
 ): Promise<void> {
   const isCorsEnabled = corsOrigins.length > 0;
+  const { sentryOrigin } = app.settings;
 
   await app.register(helmet, {
     contentSecurityPolicy: {
@@ -21,7 +22,9 @@ export async function registerSecurityHeaders(
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: LOCAL_SOURCES,
         mediaSrc: LOCAL_SOURCES,
-        connectSrc: LOCAL_SOURCES,
+        connectSrc: sentryOrigin
+          ? [...LOCAL_SOURCES, sentryOrigin]
+          : LOCAL_SOURCES,
         objectSrc: ["'none'"],
         baseUri: ["'none'"],
         formAction: ["'none'"],

@@ -16,6 +16,7 @@ import {
   type WriteResult,
 } from './outcomes';
 import { PostgresRecords } from './postgresRecords';
+import { enqueueScheduledPublications } from './publicationJobs';
 import { getRecordTable, type TeacherScope } from './recordTables';
 
 type Statement = RawBuilder<unknown>;
@@ -150,5 +151,6 @@ export async function applyCommand(
   if (guards.idempotency)
     statements.push(buildOutcomeInsert(teacherId, guards.idempotency, result));
   await executeTogether(scope, statements);
+  await enqueueScheduledPublications(scope, changes);
   return { result, changes };
 }

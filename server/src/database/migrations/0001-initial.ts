@@ -15,14 +15,26 @@ const accountTables = sql`
     teacher_id uuid not null references teachers on delete cascade,
     id uuid not null default gen_random_uuid(),
     token_hash bytea not null unique,
+    device_name text,
     user_agent text,
+    password_reset_until timestamptz,
     created_at timestamptz not null default now(),
     last_used_at timestamptz not null default now(),
     revoked_at timestamptz,
     primary key (teacher_id, id)
   );
 
+  create table sign_in_links (
+    token_hash bytea primary key,
+    teacher_id uuid not null references teachers on delete cascade,
+    code_hash bytea not null,
+    code_attempt_count integer not null default 0,
+    created_at timestamptz not null default now()
+  );
+  create index on sign_in_links (teacher_id);
+
   create table sign_in_attempts (
+    kind text not null,
     account_hash bytea not null,
     address_hash bytea not null,
     attempted_at timestamptz not null default clock_timestamp()

@@ -1,0 +1,107 @@
+import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
+import {
+  Logger,
+  parseCronItems,
+  type CronItem,
+  type Job,
+  type RunnerOptions,
+  type TaskList,
+} from 'graphile-worker';
+import { createPgPool } from '../database/pool';
+import type { Mailer } from '../mail/mailer';
+import type { MediaStore } from '../media/mediaStore';
+import {
+  createMailHandlers,
+  createStorageHandlers,
+  type JobHandlers,
+} from './jobHandlers';
+import { enqueueJob, type JobName } from './jobQueue';
+import { startRestartingRunner } from './restartingRunner';
+
+/** Bounds how late a job with `runAt` starts. Other jobs start on a notification. */
+const POLL_INTERVAL_MS = 2000;
+const JOBS_PER_RUNNER = 3;
+/** Each runner keeps one connection for its notifications. */
+const MAX_CONNECTION_COUNT = 4;
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+/** Times are UTC. However many processes run, each occurrence is enqueued once. */
+const CRON_ITEMS: (CronItem & { task: JobName })[] = [
+  { task: 'enqueueOverduePublications', match: '* * * * *' },
+  { task: 'purgeExpiredRows', match: '17 * * * *' },
+  {
+    task: 'purgeMedia',
+    match: '43 2 * * *',
+    options: { backfillPeriod: DAY_MS },
+  },
+];
+
+/** Omits graphile-worker's message, which quotes the error's and so may hold an address or a row. */
+function createJobLogger(log: FastifyBaseLogger): Logger {
+  return new Logger(() => (level, _message, metadata) => {
+    if (level !== 'error') return;
+    const job = metadata?.job as Job | undefined;
+    log.error(
+      {
+        err: metadata?.error,
+        jobId: job?.id,
+        jobName: job?.task_identifier,
+        attempt: job?.attempts,
+      },
+      job ? 'job failed' : 'job runner failed',
+    );
+  });
+}
+
+/** Starts running jobs. The returned function stops after the jobs in progress have finished. */
+export async function startJobs(
+  app: FastifyInstance,
+  { mediaStore, mailer }: { mediaStore: MediaStore; mailer: Mailer | null },
+): Promise<() => Promise<void>> {
+  const pgPool = createPgPool(
+    app.settings.databaseUrl,
+    MAX_CONNECTION_COUNT,
+    error => app.log.warn({ err: error }, 'job connection lost'),
+  );
+  const stopFunctions: (() => Promise<void>)[] = [];
+
+  async function startRunner(
+    handlers: JobHandlers,
+    cronItems: CronItem[],
+  ): Promise<void> {
+    const options: RunnerOptions = {
+      pgPool,
+      taskList: handlers as TaskList,
+      parsedCronItems: parseCronItems(cronItems),
+      concurrency: JOBS_PER_RUNNER,
+      pollInterval: POLL_INTERVAL_MS,
+      // Commands decide what is due by this process's clock, which may differ from the database's.
+      useNodeTime: true,
+      noHandleSignals: true,
+      logger: createJobLogger(app.log),
+      // Only with batching does graphile-worker await, and handle errors in, the recording of results.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    };
+    stopFunctions.push(
+      await startRestartingRunner(options, error =>
+        app.log.error({ err: error }, 'job runner failed'),
+      ),
+    );
+  }
+
+  async function stopJobs(): Promise<void> {
+    await Promise.all(stopFunctions.map(stopRunner => stopRunner()));
+    await pgPool.end();
+  }
+
+  try {
+    await enqueueJob(app.database, 'enqueueOverduePublications', {});
+    await startRunner(createStorageHandlers(app, mediaStore), CRON_ITEMS);
+    // A separate runner, so that a stalled mail server cannot delay an announcement.
+    if (mailer) await startRunner(createMailHandlers(app, mailer), []);
+  } catch (error) {
+    await stopJobs();
+    throw error;
+  }
+  return stopJobs;
+}
