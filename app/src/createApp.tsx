@@ -4,11 +4,22 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { UiProvider } from '@/components/ui';
+import { useReminderScheduling } from '@/hooks/reminders';
 import { SessionControllerContext } from '@/hooks/session';
 import { createI18n, getDeviceLanguage, isLanguage } from '@/locales/i18n';
 import { RootNavigation } from '@/navigation/RootNavigation';
+import { AppBoundary } from '@/screens/Crash/AppBoundary';
 import { SessionController } from '@/services/auth/sessionController';
 import type { AppServices } from '@/services/types';
+
+function AppContent(): ReactElement {
+  useReminderScheduling();
+  return (
+    <AppBoundary>
+      <RootNavigation />
+    </AppBoundary>
+  );
+}
 
 /** Builds the root component from the services that an entry point hands in. */
 export function createApp(services: AppServices): () => ReactElement {
@@ -27,7 +38,7 @@ export function createApp(services: AppServices): () => ReactElement {
         <UiProvider i18n={i18n}>
           <SessionControllerContext value={controller}>
             <StatusBar style="auto" />
-            <RootNavigation />
+            <AppContent />
           </SessionControllerContext>
         </UiProvider>
       </GestureHandlerRootView>

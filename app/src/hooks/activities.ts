@@ -1,9 +1,4 @@
-import {
-  compareModules,
-  hasTeacherInput,
-  type Activity,
-  type ClassModule,
-} from '@noticebook/domain';
+import { hasTeacherInput, type Activity } from '@noticebook/domain';
 import orderBy from 'lodash/orderBy';
 import type { WorkspaceRecords } from '@/services/store/workspaceRecords';
 import { countAwaitingGrading } from './classes';
@@ -58,12 +53,17 @@ export function useActivitySummary(
   });
 }
 
-/** The marks that deleting the activity would remove, and the filings that it would detach. */
-export function useActivityDependents(activityId: string): {
+/** The marks that deleting an activity would remove, and the filings that it would detach. */
+export interface ActivityDependents {
   gradeIds: string[];
   filingIds: string[];
-} {
-  return useRecords(['activityDependents', activityId], records => ({
+}
+
+export function findActivityDependents(
+  records: WorkspaceRecords,
+  activityId: string,
+): ActivityDependents {
+  return {
     gradeIds: records
       .find('grades', 'activityId', activityId)
       .filter(hasTeacherInput)
@@ -71,12 +71,11 @@ export function useActivityDependents(activityId: string): {
     filingIds: records
       .find('filings', 'activityId', activityId)
       .map(filing => filing.id),
-  }));
+  };
 }
 
-/** The modules that an activity of the class may belong to, in the class's order. */
-export function useModuleOptions(classId: string): ClassModule[] {
-  return useRecords(['moduleOptions', classId], records =>
-    records.find('modules', 'classId', classId).sort(compareModules),
+export function useActivityDependents(activityId: string): ActivityDependents {
+  return useRecords(['activityDependents', activityId], records =>
+    findActivityDependents(records, activityId),
   );
 }

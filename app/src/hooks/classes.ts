@@ -1,9 +1,10 @@
 import {
   compareText,
   isAwaitingGrading,
+  type Activity,
   type SchoolClass,
-  Activity,
 } from '@noticebook/domain';
+import orderBy from 'lodash/orderBy';
 import sumBy from 'lodash/sumBy';
 import type { WorkspaceRecords } from '@/services/store/workspaceRecords';
 import { useRecords } from './workspace';
@@ -12,6 +13,8 @@ export interface ClassSummary {
   schoolClass: SchoolClass;
   studentCount: number;
   awaitingGradingCount: number;
+  /** The activities with submissions that await grading. */
+  gradingBacklog: { activity: Activity; submissionCount: number }[];
 }
 
 export function compareClasses(
@@ -45,19 +48,67 @@ export function useActiveClasses(): SchoolClass[] {
   return useRecords(['activeClasses'], records => listClasses(records, false));
 }
 
-export function useClassSummaries({
-  archived,
-}: {
-  archived: boolean;
-}): ClassSummary[] {
-  return useRecords(['classSummaries', archived], records =>
-    listClasses(records, archived).map(schoolClass => ({
-      schoolClass,
-      studentCount: records.count('students', 'classIds', schoolClass.id),
-      awaitingGradingCount: sumBy(
-        records.find('activities', 'classId', schoolClass.id),
-        activity => countAwaitingGrading(records, activity),
-      ),
-    })),
+function countStudents(
+  records: WorkspaceRecords,
+  schoolClass: SchoolClass,
+): number {
+  return records.count('students', 'classIds', schoolClass.id);
+}
+
+function summarizeClass(
+  records: WorkspaceRecords,
+  schoolClass: SchoolClass,
+): ClassSummary {
+  const gradingBacklog = records
+    .find('activities', 'classId', schoolClass.id)
+    .map(activity => ({
+      activity,
+      submissionCount: countAwaitingGrading(records, activity),
+    }))
+    .filter(({ submissionCount }) => submissionCount > 0);
+  return {
+    schoolClass,
+    studentCount: countStudents(records, schoolClass),
+    awaitingGradingCount: sumBy(gradingBacklog, 'submissionCount'),
+    gradingBacklog,
+  };
+}
+
+/** The classes that are not archived, by name. Reads no record of an archived class. */
+export function useClassSummaries(): ClassSummary[] {
+  return useRecords(['classSummaries'], records =>
+    listClasses(records, false).map(schoolClass =>
+      summarizeClass(records, schoolClass),
+    ),
   );
+}
+
+export function useArchivedClassCount(): number {
+  return useRecords(['archivedClassCount'], records =>
+    records.count('classes', 'archived', true),
+  );
+}
+
+/** Newest first. */
+export function useArchivedClasses(): Pick<
+  ClassSummary,
+  'schoolClass' | 'studentCount'
+>[] {
+  return useRecords(['archivedClasses'], records =>
+    orderBy(listClasses(records, true), 'createdAt', 'desc').map(
+      schoolClass => ({
+        schoolClass,
+        studentCount: countStudents(records, schoolClass),
+      }),
+    ),
+  );
+}
+
+/** The class and its modules and announcements, whose refused changes the Class screen presents. */
+export function useClassRecordIds(classId: string): string[] {
+  return useRecords(['classRecordIds', classId], records => [
+    classId,
+    ...records.find('modules', 'classId', classId).map(({ id }) => id),
+    ...records.find('announcements', 'classId', classId).map(({ id }) => id),
+  ]);
 }

@@ -7,10 +7,12 @@ import {
   type LinkingOptions,
   type ParamListBase,
 } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useCallback, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
+import { usePublicationSync } from '@/hooks/announcements';
+import { usePendingLink } from '@/hooks/signIn';
 import { useSyncTriggers } from '@/hooks/sync';
 import { useRecordsInvalidation } from '@/hooks/workspace';
 import { useWindowLayout } from '@/themes';
@@ -55,11 +57,20 @@ export function WorkspaceNavigation({
   const containerRef = useNavigationContainerRef<ParamListBase>();
   useRecordsInvalidation();
   useSyncTriggers();
+  usePublicationSync();
+
+  const pendingLink = usePendingLink();
+  const showPendingLink = useCallback(() => {
+    if (pendingLink && containerRef.isReady())
+      containerRef.navigate('SignInLink');
+  }, [pendingLink, containerRef]);
+  useEffect(showPendingLink, [showPendingLink]);
 
   return (
     <NavigationContainer
       ref={containerRef}
       linking={linking}
+      onReady={showPendingLink}
       initialState={startsAtDashboard ? DASHBOARD_STATE : undefined}
       // Screen titles hold students' names, which must stay out of the browser's history.
       documentTitle={{ formatter: () => t('common.appName') }}

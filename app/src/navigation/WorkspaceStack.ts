@@ -1,8 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { renderScreenBoundary } from '@/screens/Crash/ScreenBoundary';
 import { assessmentRoutes } from './routes/assessment';
 import { captureRoutes } from './routes/capture';
 import { classRoutes } from './routes/classes';
 import { evidenceRoutes } from './routes/evidence';
+import { planningRoutes } from './routes/planning';
 import { settingsRoutes } from './routes/settings';
 import { studentRoutes } from './routes/students';
 
@@ -10,12 +12,14 @@ import { studentRoutes } from './routes/students';
 export const WorkspaceStack = createNativeStackNavigator({
   initialRouteName: 'Dashboard',
   screenOptions: { headerShown: false },
+  screenLayout: renderScreenBoundary,
   screens: {
     ...classRoutes,
     ...studentRoutes,
     ...captureRoutes,
     ...evidenceRoutes,
     ...assessmentRoutes,
+    ...planningRoutes,
     ...settingsRoutes,
   },
 });

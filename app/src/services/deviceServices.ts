@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { getDefaultServerUrl } from './api/defaultServerUrl';
 import { createSessionStore } from './auth/sessionStore';
+import { createDeviceReporter } from './crashes/deviceReporter';
 import { createDeviceMedia } from './media/deviceMedia';
 import { createDeviceStorage } from './storage/deviceStorage';
 import { watchConnectivity } from './sync/connectivity';
@@ -14,6 +15,7 @@ export function createDeviceServices(): AppServices {
     storage,
     sessionStore: createSessionStore(storage),
     media: createDeviceMedia(),
+    crashReporter: createDeviceReporter(),
     generateId: randomUUID,
     watchConnectivity,
   };

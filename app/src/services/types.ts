@@ -1,6 +1,7 @@
 import type { SessionStore } from './auth/session';
 import type { CrashReporter } from './crashes/types';
 import type { DeviceMedia } from './media/deviceTypes';
+import type { Notifier } from './reminders/notifier';
 import type { DeviceStorage } from './storage/types';
 
 /** What an entry point hands to `createApp`. */
@@ -11,6 +12,7 @@ export interface AppServices {
   sessionStore: SessionStore;
   media: DeviceMedia;
   crashReporter?: CrashReporter;
+  notifier?: Notifier;
   generateId: () => string;
   watchConnectivity: (
     serverUrl: string,

@@ -38,3 +38,4 @@ jest.mock('expo-keep-awake', () => require('./doubles/keepAwake'));
 jest.mock('expo-linking', () => require('./doubles/linking'));
 beforeEach(() => require('./doubles/captureDevices').resetCaptureDevices());
 jest.mock('expo-clipboard', () => require('./doubles/clipboard'));
+jest.mock('react-native-sortables', () => require('./doubles/sortables'));

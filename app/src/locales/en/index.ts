@@ -18,3 +18,8 @@ export { grading } from './grading';
 export { goals } from './goals';
 export { search } from './search';
 export { studentDeletion } from './studentDeletion';
+export { modules } from './modules';
+export { announcements } from './announcements';
+export { reminders } from './reminders';
+export { crash } from './crash';
+export { account } from './account';

@@ -2,14 +2,27 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, TabBar } from '@/components/ui';
+import { useClassRecordIds } from '@/hooks/classes';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useRecord } from '@/hooks/workspace';
 import { CaptureButton } from '../shared/CaptureButton';
 import { MissingRecordScreen } from '../shared/MissingRecordScreen';
 import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+import { ActivitiesTab } from './components/ActivitiesTab';
+import { AnnouncementsTab } from './components/AnnouncementsTab';
+import { ArchivedNotice } from './components/ArchivedNotice';
+import { ClassMenu } from './components/ClassMenu';
+import { GoalsTab } from './components/GoalsTab';
+import { ModulesTab } from './components/ModulesTab';
 import { StudentsTab } from './components/StudentsTab';
 
-const tabs = [{ name: 'students', Content: StudentsTab }] as const;
+const tabs = [
+  { name: 'students', Content: StudentsTab },
+  { name: 'activities', Content: ActivitiesTab },
+  { name: 'modules', Content: ModulesTab },
+  { name: 'announcements', Content: AnnouncementsTab },
+  { name: 'goals', Content: GoalsTab },
+] as const;
 
 type ClassScreenProps = StaticScreenProps<{
   classId: string;
@@ -21,6 +34,7 @@ export function ClassScreen({ route }: ClassScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const schoolClass = useRecord('classes', classId);
+  const recordIds = useClassRecordIds(classId);
   if (!schoolClass) return <MissingRecordScreen title={t('classes.title')} />;
 
   const activeTab = tabs.find(tab => tab.name === route.params.tab) ?? tabs[0];
@@ -29,22 +43,29 @@ export function ClassScreen({ route }: ClassScreenProps): ReactElement {
       title={schoolClass.name}
       subtitle={schoolClass.term}
       scroll={false}
+      recordIds={recordIds}
       headerActions={
-        <IconButton
-          icon="edit"
-          label={t('classes.edit')}
-          onPress={() => navigation.navigate('ClassEditor', { classId })}
-        />
+        <>
+          <IconButton
+            icon="edit"
+            label={t('classes.edit')}
+            onPress={() => navigation.navigate('ClassEditor', { classId })}
+          />
+          <ClassMenu schoolClass={schoolClass} />
+        </>
       }
       toolbar={
-        <TabBar
-          tabs={tabs.map(({ name }) => ({
-            value: name,
-            label: t(`classes.tabs.${name}`),
-          }))}
-          value={activeTab.name}
-          onChange={tab => navigation.setParams({ tab })}
-        />
+        <>
+          {schoolClass.archived && <ArchivedNotice schoolClass={schoolClass} />}
+          <TabBar
+            tabs={tabs.map(({ name }) => ({
+              value: name,
+              label: t(`classes.tabs.${name}`),
+            }))}
+            value={activeTab.name}
+            onChange={tab => navigation.setParams({ tab })}
+          />
+        </>
       }
       floatingAction={<CaptureButton classId={classId} />}>
       <activeTab.Content classId={classId} />

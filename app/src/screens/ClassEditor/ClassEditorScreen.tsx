@@ -85,6 +85,7 @@ function ClassEditor({
     <WorkspaceScreen
       width="form"
       title={schoolClass ? t('classes.edit') : t('classes.create')}
+      recordIds={schoolClass && [schoolClass.id]}
       footer={<SaveFooter onSave={submit} error={formError} />}>
       <FormTextField
         control={form.control}

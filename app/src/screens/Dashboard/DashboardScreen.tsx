@@ -1,58 +1,85 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardGrid, Section } from '@/components/layouts';
-import { EmptyState } from '@/components/ui';
-import { useClassSummaries } from '@/hooks/classes';
+import { CardGrid, Row, Section } from '@/components/layouts';
+import { Button, EmptyState, IconButton, type Action } from '@/components/ui';
+import { useArchivedClassCount, useClassSummaries } from '@/hooks/classes';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCompleteness } from '@/hooks/workspace';
 import { CaptureButton } from '../shared/CaptureButton';
 import { RecordsLoading } from '../shared/RecordsLoading';
 import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+import { Agenda } from './components/Agenda';
 import { ClassCard } from './components/ClassCard';
 import { InboxShortcut } from './components/InboxShortcut';
 
 export function DashboardScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const summaries = useClassSummaries({ archived: false });
+  const summaries = useClassSummaries();
+  const archivedCount = useArchivedClassCount();
   const hasRosters = useCompleteness() !== 'none';
   const isEmpty = summaries.length === 0;
-  const openClassEditor = (): void => navigation.navigate('ClassEditor');
+  const hasArchive = archivedCount > 0;
+
+  const createAction: Action = {
+    label: t('classes.create'),
+    icon: 'add',
+    onPress: () => navigation.navigate('ClassEditor'),
+  };
+  const openArchiveAction: Action = {
+    label: t('dashboard.archivedClasses', { count: archivedCount }),
+    icon: 'inventory-2',
+    onPress: () => navigation.navigate('ArchivedClasses'),
+  };
 
   return (
     <WorkspaceScreen
       isDestination
       title={t('dashboard.title')}
       centered={isEmpty}
+      headerActions={
+        <IconButton
+          icon="search"
+          label={t('dashboard.search')}
+          onPress={() => navigation.navigate('StudentSearch')}
+        />
+      }
       floatingAction={<CaptureButton />}>
       <InboxShortcut />
       {isEmpty && !hasRosters && <RecordsLoading />}
       {isEmpty && hasRosters && (
         <EmptyState
           icon="school"
-          title={t('dashboard.emptyTitle')}
-          message={t('dashboard.emptyMessage')}
-          action={{
-            label: t('classes.create'),
-            icon: 'add',
-            onPress: openClassEditor,
-          }}
+          title={
+            hasArchive
+              ? t('dashboard.allArchivedTitle')
+              : t('dashboard.emptyTitle')
+          }
+          message={
+            hasArchive
+              ? t('dashboard.allArchivedMessage')
+              : t('dashboard.emptyMessage')
+          }
+          action={createAction}
+          secondaryAction={hasArchive ? openArchiveAction : undefined}
         />
       )}
       {!isEmpty && (
-        <Section
-          title={t('dashboard.yourClasses')}
-          action={{
-            label: t('classes.create'),
-            icon: 'add',
-            onPress: openClassEditor,
-          }}>
-          <CardGrid>
-            {summaries.map(summary => (
-              <ClassCard key={summary.schoolClass.id} summary={summary} />
-            ))}
-          </CardGrid>
-        </Section>
+        <>
+          <Section title={t('dashboard.yourClasses')} action={createAction}>
+            <CardGrid>
+              {summaries.map(summary => (
+                <ClassCard key={summary.schoolClass.id} summary={summary} />
+              ))}
+            </CardGrid>
+          </Section>
+          <Agenda summaries={summaries} />
+          {hasArchive && (
+            <Row>
+              <Button {...openArchiveAction} variant="tertiary" size="medium" />
+            </Row>
+          )}
+        </>
       )}
     </WorkspaceScreen>
   );

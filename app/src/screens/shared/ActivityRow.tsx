@@ -28,12 +28,14 @@ function ActivityDisc({ summary }: { summary: ActivitySummary }): ReactElement {
 interface ActivityRowProps {
   summary: ActivitySummary;
   actions?: ReactNode;
+  variant?: 'card' | 'plain';
 }
 
 /** An activity with its grading progress. Opens the grading queue. */
 export function ActivityRow({
   summary,
   actions,
+  variant,
 }: ActivityRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
@@ -59,6 +61,7 @@ export function ActivityRow({
       titleLines={2}
       subtitle={details.filter(Boolean).join(' · ')}
       actions={actions}
+      variant={variant}
       onPress={() => navigation.navigate('GradingQueue', { activityId: id })}>
       <Row wrap gap="xs">
         {awaitingGradingCount > 0 && (

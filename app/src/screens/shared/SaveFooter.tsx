@@ -5,14 +5,27 @@ import { Button, Notice } from '@/components/ui';
 interface SaveFooterProps {
   onSave(): Promise<void>;
   error: string | undefined;
+  /** For a save that waits for the server. */
+  loading?: boolean;
+  /** Defaults to "Save". */
+  label?: string;
 }
 
-export function SaveFooter({ onSave, error }: SaveFooterProps): ReactElement {
+export function SaveFooter({
+  onSave,
+  error,
+  loading,
+  label,
+}: SaveFooterProps): ReactElement {
   const { t } = useTranslation();
   return (
     <>
       {error ? <Notice tone="error" message={error} /> : null}
-      <Button label={t('common.save')} onPress={onSave} />
+      <Button
+        label={label ?? t('common.save')}
+        loading={loading}
+        onPress={onSave}
+      />
     </>
   );
 }

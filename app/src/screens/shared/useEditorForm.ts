@@ -1,6 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { useFormRecovery } from '@/hooks/formRecovery';
 import {
   useValidatedForm,
   type ValidatedForm,
@@ -51,6 +52,7 @@ export function useEditorForm<Values extends FieldValues, Output>({
     },
   });
 
+  useFormRecovery(validatedForm.form);
   const { isDirty } = validatedForm.form.formState;
   useUnloadWarning(isDirty);
   usePreventRemove(isDirty, async ({ data }) => {

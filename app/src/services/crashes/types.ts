@@ -1,8 +1,10 @@
 import type { UploadFailure } from '../media/types';
 
 export interface CrashReporter {
-  /** Reports an error that the app recovered from but did not expect. */
-  reportError(error: unknown): void;
+  /** Called, possibly more than once, after the first screen has rendered. */
+  start?(): void;
+  /** Reports an error that the app recovered from but did not expect. `routeName` is the screen that crashed. */
+  reportError(error: unknown, routeName?: string): void;
   /** Adds a breadcrumb to later reports. */
   recordUploadFailure(failure: UploadFailure): void;
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useModuleOptions } from '@/hooks/activities';
+import { useModules } from '@/hooks/modules';
 import { PickerField } from '../../shared/filingForm/PickerField';
 import { OptionDialog } from '../../shared/OptionDialog';
 import type { ActivityForm } from '../activityForm';
@@ -14,7 +14,7 @@ interface ModuleFieldProps {
 export function ModuleField({ form, classId }: ModuleFieldProps): ReactElement {
   const { t } = useTranslation();
   const { field } = useController({ control: form.control, name: 'moduleId' });
-  const modules = useModuleOptions(classId);
+  const modules = useModules(classId);
   const selectedModule = modules.find(({ id }) => id === field.value);
   return (
     <PickerField

@@ -10,7 +10,7 @@ import {
 } from '../../shared/changes/changeFields';
 import type { DescribedConflict } from '../../shared/changes/useConflicts';
 import type { ChangeFormValues } from '../changeForm';
-import { CopyButton } from './CopyButton';
+import { CopyButton } from '../../shared/CopyButton';
 
 const CHOICES = ['submitted', 'stored'] as const;
 

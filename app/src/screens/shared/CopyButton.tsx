@@ -2,10 +2,10 @@ import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, useToast } from '@/components/ui';
-import { useRunAction } from '../../shared/useRunAction';
+import { useRunAction } from './useRunAction';
 
 interface CopyButtonProps {
-  /** The name of the field that `text` belongs to. */
+  /** The name of the field or record that `text` belongs to. */
   label: string;
   text: string;
 }

@@ -1,0 +1,108 @@
+import { listReminders, type Reminder, type Student } from '@noticebook/domain';
+import { endOfYesterday } from 'date-fns/endOfYesterday';
+import type { TFunction } from 'i18next';
+import throttle from 'lodash/throttle';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ReminderScheduler,
+  type ReminderNotification,
+} from '@/services/reminders/reminderScheduler';
+import type { WorkspaceRecords } from '@/services/store/workspaceRecords';
+import { useServices, useSessionState } from './session';
+import { useRecords } from './workspace';
+
+const DATE_CHECK_INTERVAL_MS = 60_000;
+const RESCHEDULE_INTERVAL_MS = 500;
+
+/** Reads no record of an archived class. Texts that mention one of `redactedStudents` are null. */
+function findReminders(
+  records: WorkspaceRecords,
+  redactedStudents: Student[],
+  after: string,
+): Reminder[] {
+  const classes = records.find('classes', 'archived', false);
+  return listReminders(
+    {
+      classes,
+      students: redactedStudents,
+      activities: classes.flatMap(({ id }) =>
+        records.find('activities', 'classId', id),
+      ),
+      announcements: classes.flatMap(({ id }) =>
+        records.find('announcements', 'classId', id),
+      ),
+    },
+    after,
+  );
+}
+
+function subscribeToClock(onTick: () => void): () => void {
+  const intervalId = setInterval(onTick, DATE_CHECK_INTERVAL_MS);
+  return () => clearInterval(intervalId);
+}
+
+/** The reminders of today and later, earliest first. They are shown inside the app, so nothing is redacted. */
+export function useUpcomingReminders(): Reminder[] {
+  const after = useSyncExternalStore(subscribeToClock, () =>
+    endOfYesterday().toISOString(),
+  );
+  return useRecords(['upcomingReminders', after], records =>
+    findReminders(records, [], after),
+  );
+}
+
+function listNotifications(
+  records: WorkspaceRecords,
+  t: TFunction,
+): ReminderNotification[] {
+  const now = new Date().toISOString();
+  return findReminders(records, records.list('students'), now).map(
+    ({ kind, recordId, title, className, at }) => ({
+      recordId,
+      title:
+        title === null
+          ? t(`reminders.${kind}.genericTitle`)
+          : t(`reminders.${kind}.title`, { title }),
+      body: className ?? t('reminders.genericBody'),
+      at,
+    }),
+  );
+}
+
+/** Keeps the Notifier, if there is one, in step with the signed-in teacher's records. */
+export function useReminderScheduling(): void {
+  const { t } = useTranslation();
+  const { notifier, storage, crashReporter } = useServices();
+  const state = useSessionState();
+  const [scheduler] = useState(
+    () => notifier && new ReminderScheduler(notifier, storage),
+  );
+
+  useEffect(() => {
+    if (!scheduler) return;
+    const setNotifications = (notifications: ReminderNotification[]): void => {
+      scheduler
+        .setNotifications(notifications)
+        .catch(error => crashReporter?.reportError(error));
+    };
+    if (state.status === 'signedOut') setNotifications([]);
+    if (state.status !== 'signedIn') return;
+
+    const { store } = state.workspace;
+    const updateSchedule = throttle(
+      () => {
+        if (store.completeness === 'all')
+          setNotifications(listNotifications(store.records, t));
+      },
+      RESCHEDULE_INTERVAL_MS,
+      { leading: false },
+    );
+    updateSchedule();
+    const unsubscribe = store.subscribe(updateSchedule);
+    return () => {
+      unsubscribe();
+      updateSchedule.cancel();
+    };
+  }, [scheduler, state, t, crashReporter]);
+}

@@ -1,0 +1,40 @@
+export const announcements = {
+  count_one: '{{count, number}} announcement',
+  count_other: '{{count, number}} announcements',
+  order: 'Newest first',
+  add: 'New announcement',
+  edit: 'Edit announcement',
+  emptyTitle: 'No announcements yet',
+  emptyMessage:
+    'Write news for this class, then share or copy it to wherever families read it.',
+  title: 'Title',
+  titlePlaceholder: 'For example, Trip on Friday',
+  body: 'Message',
+  timing: 'When to publish',
+  timings: { published: 'Now', scheduled: 'Later', draft: 'Keep as draft' },
+  audienceHint:
+    'Families do not use Noticebook. To reach them, share or copy the announcement.',
+  publishAt: 'Date and time',
+  pastTimeHint: 'This time has passed, so it will be published straight away.',
+  publishedNotice: 'Published {{time}}. Editing does not change that.',
+  submit: {
+    published: 'Publish now',
+    scheduled: 'Schedule',
+    draft: 'Save draft',
+  },
+  statuses: { published: 'Published', scheduled: 'Scheduled', draft: 'Draft' },
+  outcomes: {
+    published: 'Announcement published',
+    scheduled: 'Announcement scheduled',
+    draft: 'Draft saved',
+  },
+  saved: 'Announcement saved',
+  actions: 'Actions for {{title}}',
+  share: 'Share',
+  shareNamed: 'Share {{title}}',
+  delete: 'Delete announcement',
+  deleteTitle: 'Delete “{{title}}”?',
+  deleteMessage:
+    'This cannot be undone. Copies that you have shared stay where they are.',
+  deleted: 'Announcement deleted',
+};

@@ -1,0 +1,12 @@
+import type { crash as english } from '../en/crash';
+
+export const crash: typeof english = {
+  screenTitle: 'Esta pantalla ha dejado de funcionar',
+  appTitle: 'Noticebook ha dejado de funcionar',
+  message:
+    'Todo lo que guardaste o capturaste está a salvo en este dispositivo.',
+  unsavedMessage:
+    'Todo lo que guardaste está a salvo. Inténtalo de nuevo para recuperar lo que estabas escribiendo.',
+  retry: 'Intentar de nuevo',
+  reopen: 'Volver a abrir Noticebook',
+};

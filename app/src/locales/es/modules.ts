@@ -1,0 +1,40 @@
+import type { modules as english } from '../en/modules';
+
+export const modules: typeof english = {
+  count_one: '{{count, number}} módulo',
+  count_other: '{{count, number}} módulos',
+  add: 'Añadir módulo',
+  added: 'Módulo añadido',
+  emptyTitle: 'Aún no hay módulos',
+  emptyMessage:
+    'Agrupa las actividades de esta clase en unidades, en el orden en que las enseñas.',
+  title: 'Título del módulo',
+  titlePlaceholder: 'Por ejemplo, Las plantas',
+  actions: 'Acciones de {{title}}',
+  rename: 'Cambiar nombre',
+  renameTitle: 'Cambiar el nombre del módulo',
+  drag: 'Arrastra para reordenar {{title}}',
+  moveUp: 'Subir',
+  moveDown: 'Bajar',
+  moved: '«{{title}}» es ahora el {{position, number}} de {{total, number}}',
+  published: 'Publicado',
+  unpublished: 'Sin publicar',
+  publishSwitch: 'Publicado: {{title}}',
+  noActivities: 'Sin actividades',
+  activitiesToggle: '{{activityCount}} en {{title}}',
+  attach: 'Vincular actividades',
+  attachTitle: 'Actividades de «{{title}}»',
+  attachedElsewhere: 'Ahora en «{{title}}»',
+  nothingToAttach: 'Esta clase aún no tiene actividades.',
+  detach: 'Desvincular {{title}}',
+  detached: 'Actividad desvinculada',
+  newActivity: 'Nueva actividad',
+  delete: 'Eliminar módulo',
+  deleteTitle: '¿Eliminar «{{title}}»?',
+  deleteEmptyMessage: 'No tiene actividades.',
+  deleteMessage_one:
+    'Su actividad seguirá en la clase, con sus evidencias y notas.',
+  deleteMessage_other:
+    'Sus {{count, number}} actividades seguirán en la clase, con sus evidencias y notas.',
+  deleted: 'Módulo eliminado',
+};

@@ -1,0 +1,8 @@
+import { AnnouncementEditorScreen } from '@/screens/AnnouncementEditor/AnnouncementEditorScreen';
+
+export const planningRoutes = {
+  AnnouncementEditor: {
+    screen: AnnouncementEditorScreen,
+    linking: 'announcement-editor',
+  },
+};

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { List } from '@/components/layouts';
+import { Caption } from '@/components/texts';
+import { Button, EmptyState, ListRow } from '@/components/ui';
+import { useArchivedClasses } from '@/hooks/classes';
+import { useStackNavigation } from '@/hooks/navigation';
+import { useCompleteness } from '@/hooks/workspace';
+import { RecordsLoading } from '../shared/RecordsLoading';
+import { SyncBadge } from '../shared/SyncBadge';
+import { useSetClassArchived } from '../shared/useSetClassArchived';
+import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+
+export function ArchivedClassesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const setClassArchived = useSetClassArchived();
+  const archivedClasses = useArchivedClasses();
+  const hasRosters = useCompleteness() !== 'none';
+  return (
+    <WorkspaceScreen
+      title={t('classes.archiveTitle')}
+      width="form"
+      scroll={false}
+      recordIds={archivedClasses.map(({ schoolClass }) => schoolClass.id)}>
+      <List
+        data={archivedClasses}
+        keyExtractor={({ schoolClass }) => schoolClass.id}
+        header={
+          archivedClasses.length > 0 ? (
+            <Caption>{t('classes.archiveHint')}</Caption>
+          ) : null
+        }
+        empty={
+          hasRosters ? (
+            <EmptyState
+              icon="inventory-2"
+              title={t('classes.archiveEmptyTitle')}
+              message={t('classes.archiveEmptyMessage')}
+            />
+          ) : (
+            <RecordsLoading />
+          )
+        }
+        renderItem={({ item: { schoolClass, studentCount } }) => (
+          <ListRow
+            title={schoolClass.name}
+            subtitle={[
+              schoolClass.term,
+              t('students.count', { count: studentCount }),
+            ]
+              .filter(Boolean)
+              .join(' · ')}
+            trailing={<SyncBadge recordId={schoolClass.id} />}
+            actions={
+              <Button
+                variant="tertiary"
+                size="small"
+                label={t('classes.restoreShort')}
+                aria-label={t('classes.restoreNamed', {
+                  name: schoolClass.name,
+                })}
+                onPress={() => setClassArchived(schoolClass, false)}
+              />
+            }
+            onPress={() =>
+              navigation.navigate('Class', { classId: schoolClass.id })
+            }
+          />
+        )}
+      />
+    </WorkspaceScreen>
+  );
+}

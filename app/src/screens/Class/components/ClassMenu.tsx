@@ -1,0 +1,46 @@
+import type { SchoolClass } from '@noticebook/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionMenu, type MenuAction } from '@/components/ui';
+import { useCompleteness } from '@/hooks/workspace';
+import { useSetClassArchived } from '../../shared/useSetClassArchived';
+import { useDeleteClass } from '../useDeleteClass';
+
+export function ClassMenu({
+  schoolClass,
+}: {
+  schoolClass: SchoolClass;
+}): ReactElement {
+  const { t } = useTranslation();
+  const setClassArchived = useSetClassArchived();
+  const deleteClass = useDeleteClass();
+  const isLoaded = useCompleteness() === 'all';
+
+  const archiveAction: MenuAction = {
+    label: t('classes.archive'),
+    icon: 'archive',
+    onPress: () => setClassArchived(schoolClass, true),
+  };
+  const restoreAction: MenuAction = {
+    label: t('classes.restore'),
+    icon: 'unarchive',
+    onPress: () => setClassArchived(schoolClass, false),
+  };
+  const deleteAction: MenuAction = {
+    label: t('classes.delete'),
+    icon: 'delete-outline',
+    destructive: true,
+    // The confirmation cannot count records that have not loaded.
+    disabled: !isLoaded,
+    onPress: () => deleteClass(schoolClass),
+  };
+  return (
+    <ActionMenu
+      label={t('classes.actions')}
+      title={schoolClass.name}
+      actions={
+        schoolClass.archived ? [restoreAction, deleteAction] : [archiveAction]
+      }
+    />
+  );
+}

@@ -1,0 +1,105 @@
+import type { ClassModule } from '@noticebook/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Section, SortableList } from '@/components/layouts';
+import { EmptyState, useToast, type Action } from '@/components/ui';
+import { useModules } from '@/hooks/modules';
+import { useCommand, useCompleteness } from '@/hooks/workspace';
+import { RecordsLoading } from '../../shared/RecordsLoading';
+import { useRunAction } from '../../shared/useRunAction';
+import { ModuleCard } from './modules/ModuleCard';
+import { ModuleTitleDialog } from './modules/ModuleTitleDialog';
+
+export function ModulesTab({ classId }: { classId: string }): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const runAction = useRunAction();
+  const reorderModules = useCommand('reorderModules');
+  const modules = useModules(classId);
+  const isLoaded = useCompleteness() === 'all';
+  const [isAdding, setIsAdding] = useState(false);
+  const [failedSaveCount, setFailedSaveCount] = useState(0);
+
+  async function saveOrder(orderedModules: ClassModule[]): Promise<void> {
+    try {
+      await reorderModules({
+        id: classId,
+        moduleIds: orderedModules.map(({ id }) => id),
+      });
+    } catch (error) {
+      setFailedSaveCount(count => count + 1);
+      throw error;
+    }
+  }
+
+  async function moveModule(
+    classModule: ClassModule,
+    toIndex: number,
+  ): Promise<void> {
+    const orderedModules = modules.filter(({ id }) => id !== classModule.id);
+    orderedModules.splice(toIndex, 0, classModule);
+    await saveOrder(orderedModules);
+    showToast({
+      message: t('modules.moved', {
+        title: classModule.title,
+        position: toIndex + 1,
+        total: modules.length,
+      }),
+    });
+  }
+
+  const addAction: Action = {
+    label: t('modules.add'),
+    icon: 'add',
+    onPress: () => setIsAdding(true),
+  };
+  const emptyContent = isLoaded ? (
+    <EmptyState
+      icon="view-agenda"
+      title={t('modules.emptyTitle')}
+      message={t('modules.emptyMessage')}
+      action={addAction}
+    />
+  ) : (
+    <RecordsLoading />
+  );
+
+  return (
+    <>
+      <SortableList
+        // The list keeps a dragged order until it remounts, even one that was not saved.
+        key={failedSaveCount}
+        data={modules}
+        onReorder={orderedModules =>
+          void runAction(() => saveOrder(orderedModules))
+        }
+        header={
+          modules.length > 0 ? (
+            <Section
+              title={t('modules.count', { count: modules.length })}
+              action={addAction}
+            />
+          ) : (
+            emptyContent
+          )
+        }
+        renderItem={({ item, index }) => (
+          <ModuleCard
+            classModule={item}
+            isFirst={index === 0}
+            isLast={index === modules.length - 1}
+            onMove={offset =>
+              void runAction(() => moveModule(item, index + offset))
+            }
+          />
+        )}
+      />
+      {isAdding && (
+        <ModuleTitleDialog
+          classId={classId}
+          onClose={() => setIsAdding(false)}
+        />
+      )}
+    </>
+  );
+}

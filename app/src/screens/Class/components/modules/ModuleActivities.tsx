@@ -1,0 +1,83 @@
+import type { Activity } from '@noticebook/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
+import { Row, Separator } from '@/components/layouts';
+import { Button, IconButton, useToast } from '@/components/ui';
+import { useModuleActivities } from '@/hooks/modules';
+import { useStackNavigation } from '@/hooks/navigation';
+import { ActivityRow } from '../../../shared/ActivityRow';
+import { useRunAction } from '../../../shared/useRunAction';
+import { useSetActivityModule } from './useSetActivityModule';
+
+const Buttons = styled(Row)`
+  padding: ${({ theme }) => theme.space.md}px 0px;
+`;
+
+interface ModuleActivitiesProps {
+  moduleId: string;
+  onAttach(): void;
+}
+
+export function ModuleActivities({
+  moduleId,
+  onAttach,
+}: ModuleActivitiesProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const showToast = useToast();
+  const runAction = useRunAction();
+  const setActivityModule = useSetActivityModule();
+  const summaries = useModuleActivities(moduleId);
+
+  async function detachActivity(activity: Activity): Promise<void> {
+    await setActivityModule(activity, null);
+    const detachedActivity = { ...activity, moduleId: null };
+    showToast({
+      message: t('modules.detached'),
+      action: {
+        label: t('common.undo'),
+        onPress: () =>
+          runAction(() => setActivityModule(detachedActivity, moduleId)),
+      },
+    });
+  }
+
+  return (
+    <>
+      <Separator />
+      {summaries.map(summary => (
+        <ActivityRow
+          key={summary.activity.id}
+          variant="plain"
+          summary={summary}
+          actions={
+            <IconButton
+              icon="link-off"
+              tone="secondary"
+              label={t('modules.detach', { title: summary.activity.title })}
+              onPress={() =>
+                void runAction(() => detachActivity(summary.activity))
+              }
+            />
+          }
+        />
+      ))}
+      <Buttons wrap>
+        <Button
+          variant="secondary"
+          size="small"
+          label={t('modules.attach')}
+          onPress={onAttach}
+        />
+        <Button
+          variant="tertiary"
+          size="small"
+          icon="add"
+          label={t('modules.newActivity')}
+          onPress={() => navigation.navigate('ActivityEditor', { moduleId })}
+        />
+      </Buttons>
+    </>
+  );
+}

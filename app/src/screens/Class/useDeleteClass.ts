@@ -1,0 +1,61 @@
+import type { SchoolClass } from '@noticebook/domain';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { useConfirm, useToast } from '@/components/ui';
+import {
+  useFindClassDependents,
+  type ClassDependents,
+} from '@/hooks/classDependents';
+import { useStackNavigation } from '@/hooks/navigation';
+import { useCommand } from '@/hooks/workspace';
+import { useRunAction } from '../shared/useRunAction';
+
+function describeDeletion(t: TFunction, dependents: ClassDependents): string {
+  const { gradeIds, filingIds } = dependents;
+  const counts = [
+    ['activities.count', dependents.activityCount],
+    ['classes.markCount', gradeIds.length],
+    ['modules.count', dependents.moduleCount],
+    ['announcements.count', dependents.announcementCount],
+  ] as const;
+  const losses = counts
+    .filter(([, count]) => count > 0)
+    .map(([key, count]) => t(key, { count }));
+  const sentences = [
+    losses.length > 0 &&
+      t('classes.deleteLosses', { losses: losses.join(', ') }),
+    t('classes.studentsStay'),
+    filingIds.length > 0 &&
+      t('activities.filingsDetached', { count: filingIds.length }),
+    t('activities.deleteWarning'),
+  ];
+  return sentences.filter(Boolean).join(' ');
+}
+
+/** Returns a function that deletes a class after a confirmation, and closes its screen. */
+export function useDeleteClass(): (schoolClass: SchoolClass) => Promise<void> {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const runAction = useRunAction();
+  const deleteClass = useCommand('deleteClass');
+  const findDependents = useFindClassDependents();
+  return ({ id, name }) =>
+    runAction(async () => {
+      const dependents = findDependents(id);
+      const isConfirmed = await confirm({
+        title: t('classes.deleteTitle', { name }),
+        message: describeDeletion(t, dependents),
+        confirmLabel: t('common.delete'),
+        destructive: true,
+      });
+      if (!isConfirmed) return;
+      await deleteClass({
+        id,
+        confirmedIds: [...dependents.gradeIds, ...dependents.filingIds],
+      });
+      showToast({ message: t('classes.deleted') });
+      navigation.goBack();
+    });
+}

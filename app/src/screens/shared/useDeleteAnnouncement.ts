@@ -1,0 +1,29 @@
+import type { Announcement } from '@noticebook/domain';
+import { useTranslation } from 'react-i18next';
+import { useConfirm, useToast } from '@/components/ui';
+import { useCommand } from '@/hooks/workspace';
+import { useRunAction } from './useRunAction';
+
+/** Returns a function that deletes an announcement after a confirmation. */
+export function useDeleteAnnouncement(
+  onDeleted?: () => void,
+): (announcement: Announcement) => Promise<void> {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const runAction = useRunAction();
+  const deleteAnnouncement = useCommand('deleteAnnouncement');
+  return ({ id, title }) =>
+    runAction(async () => {
+      const isConfirmed = await confirm({
+        title: t('announcements.deleteTitle', { title }),
+        message: t('announcements.deleteMessage'),
+        confirmLabel: t('common.delete'),
+        destructive: true,
+      });
+      if (!isConfirmed) return;
+      await deleteAnnouncement({ id });
+      showToast({ message: t('announcements.deleted') });
+      onDeleted?.();
+    });
+}
