@@ -34,7 +34,7 @@ export interface StudentOverview {
 export interface ClassGrades {
   schoolClass: SchoolClass;
   isEnrolled: boolean;
-  /** Latest due date first. An activity without one sorts by its creation time. */
+  /** Marks and submissions before blank grades, each by latest due date, or else creation time. */
   grades: GradeContext[];
 }
 
@@ -99,7 +99,11 @@ function listClassGrades(
 
   const grades = orderBy(
     joinGrades(records, [...storedGrades, ...blankGrades]),
-    [({ activity }) => activity.dueAt ?? activity.createdAt, 'activity.id'],
+    [
+      ({ activity }) => storedActivityIds.has(activity.id),
+      ({ activity }) => activity.dueAt ?? activity.createdAt,
+      'activity.id',
+    ],
     'desc',
   );
   const gradesByClassId = groupBy(grades, ({ activity }) => activity.classId);

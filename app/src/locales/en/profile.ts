@@ -15,7 +15,7 @@ export const profile = {
   averageScore: 'Average graded score',
   scoreCount_one: 'From {{count, number}} score',
   scoreCount_other: 'From {{count, number}} scores',
-  averageHint: 'Blank and excused work is left out.',
+  averageHint: 'Not counting blank or excused work',
   noScores: 'No scores yet',
   noScoresHint: 'Grade work that has points or a matrix.',
   goalProgress: 'Goal progress',

@@ -6,7 +6,7 @@ export const profile: typeof english = {
     overview: 'Resumen',
     evidence: 'Evidencias',
     goals: 'Objetivos',
-    grades: 'Calificaciones',
+    grades: 'Notas',
   },
   editClasses: 'Editar clases',
   enrolmentHint:
@@ -17,7 +17,7 @@ export const profile: typeof english = {
   averageScore: 'Nota media',
   scoreCount_one: 'De {{count, number}} nota',
   scoreCount_other: 'De {{count, number}} notas',
-  averageHint: 'No cuentan los trabajos sin nota ni los exentos.',
+  averageHint: 'Sin contar trabajos en blanco ni exentos',
   noScores: 'Aún no hay notas',
   noScoresHint: 'Califica un trabajo con puntos o con matriz.',
   goalProgress: 'Progreso de los objetivos',

@@ -12,7 +12,7 @@ export const students: typeof english = {
   lastName: 'Apellidos',
   externalId: 'ID de estudiante',
   externalIdValue: 'ID {{externalId}}',
-  notes: 'Notas',
+  notes: 'Observaciones',
   notesHint: 'Solo tú puedes verlas.',
   emptyTitle: 'Aún no hay estudiantes',
   emptyMessage:

@@ -1,11 +1,12 @@
 import { formatStudentName } from '@noticebook/domain';
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu, IconButton, TabBar } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useStudentsWithClasses } from '@/hooks/students';
 import { CaptureButton } from '../shared/CaptureButton';
+import { EnrolmentDialog } from '../shared/EnrolmentDialog';
 import { MissingRecordScreen } from '../shared/MissingRecordScreen';
 import { WorkspaceScreen } from '../shared/WorkspaceScreen';
 import { EvidenceTab } from './components/EvidenceTab';
@@ -35,6 +36,7 @@ export function StudentProfileScreen({
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const [profile] = useStudentsWithClasses([studentId]);
+  const [isEditingClasses, setIsEditingClasses] = useState(false);
   if (!profile) return <MissingRecordScreen title={t('profile.title')} />;
 
   function selectTab(tab: ProfileTabName): void {
@@ -56,6 +58,11 @@ export function StudentProfileScreen({
           />
           <ActionMenu
             actions={[
+              {
+                icon: 'school',
+                label: t('profile.editClasses'),
+                onPress: () => setIsEditingClasses(true),
+              },
               {
                 icon: 'delete-outline',
                 label: t('studentDeletion.title'),
@@ -84,7 +91,14 @@ export function StudentProfileScreen({
         {...profile}
         classId={classId}
         onSelectTab={selectTab}
+        onEditClasses={() => setIsEditingClasses(true)}
       />
+      {isEditingClasses && (
+        <EnrolmentDialog
+          student={profile.student}
+          onClose={() => setIsEditingClasses(false)}
+        />
+      )}
     </WorkspaceScreen>
   );
 }

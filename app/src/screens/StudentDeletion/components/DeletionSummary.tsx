@@ -1,11 +1,11 @@
 import { formatStudentName, type Student } from '@noticebook/domain';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Row } from '@/components/layouts';
 import { Body, Heading, Typography, useFormatters } from '@/components/texts';
 import { Card, Notice, StatusDisc } from '@/components/ui';
 import type { DeletionPreview } from '@/hooks/studentDeletion';
-import { EditClassesButton } from '../../shared/EditClassesButton';
+import { EnrolmentDialog } from '../../shared/EnrolmentDialog';
 
 const countRows = [
   { name: 'goals', icon: 'flag' },
@@ -25,6 +25,7 @@ export function DeletionSummary({
 }: DeletionSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
+  const [isEditingClasses, setIsEditingClasses] = useState(false);
   return (
     <Column>
       <Card>
@@ -58,11 +59,21 @@ export function DeletionSummary({
           );
         })}
       </Card>
-      <Notice message={t('studentDeletion.unenrolHint')}>
-        <Row>
-          <EditClassesButton student={student} />
-        </Row>
-      </Notice>
+      <Notice
+        message={t('studentDeletion.unenrolHint')}
+        actions={[
+          {
+            label: t('profile.editClasses'),
+            onPress: () => setIsEditingClasses(true),
+          },
+        ]}
+      />
+      {isEditingClasses && (
+        <EnrolmentDialog
+          student={student}
+          onClose={() => setIsEditingClasses(false)}
+        />
+      )}
     </Column>
   );
 }

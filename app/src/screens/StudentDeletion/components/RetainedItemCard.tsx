@@ -27,7 +27,8 @@ export function RetainedItemCard({
   const { formatRelativeDate } = useFormatters();
   const { type, evidence, otherStudents } = item;
   const [filing] = item.otherFilings;
-  const title = item.text ?? t(`evidence.kinds.${evidence.kind}`);
+  const title =
+    item.text ?? filing?.caption ?? t(`evidence.kinds.${evidence.kind}`);
   const location = filing
     ? t('studentDeletion.filedTo', {
         names: otherStudents.map(formatStudentName).join(', '),

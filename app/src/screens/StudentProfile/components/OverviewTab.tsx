@@ -12,7 +12,7 @@ import type { ProfileTabProps } from './profileTabProps';
 import { ScoreAverage } from './ScoreAverage';
 import { StudentDetails } from './StudentDetails';
 
-const Figures = styled.View<{ $isWide: boolean }>`
+const Columns = styled.View<{ $isWide: boolean }>`
   flex-direction: ${({ $isWide }) => ($isWide ? 'row' : 'column')};
   gap: ${({ theme }) => theme.space.xl}px;
 `;
@@ -22,16 +22,21 @@ export function OverviewTab({
   classes,
   classId,
   onSelectTab,
+  onEditClasses,
 }: ProfileTabProps): ReactElement {
   const { isWide } = useWindowLayout();
   const overview = useStudentOverview(student.id);
   const isLoaded = useCompleteness() === 'all';
   return (
-    <>
-      <StudentDetails student={student} classes={classes} />
-      {isLoaded ? (
-        <Figures $isWide={isWide}>
-          <Column grow={isWide} gap="xl">
+    <Columns $isWide={isWide}>
+      <Column grow={isWide} gap="xl">
+        <StudentDetails
+          student={student}
+          classes={classes}
+          onEditClasses={onEditClasses}
+        />
+        {isLoaded && (
+          <>
             <EvidenceCounts counts={overview.evidenceCounts} />
             <ScoreAverage average={overview.averageScore} />
             <GoalProgress
@@ -39,17 +44,19 @@ export function OverviewTab({
               classId={classId}
               onShowAll={() => onSelectTab('goals')}
             />
-          </Column>
-          <Column grow={isWide}>
-            <LatestFilings
-              overview={overview}
-              onShowAll={() => onSelectTab('evidence')}
-            />
-          </Column>
-        </Figures>
-      ) : (
-        <RecordsLoading />
-      )}
-    </>
+          </>
+        )}
+      </Column>
+      <Column grow={isWide}>
+        {isLoaded ? (
+          <LatestFilings
+            overview={overview}
+            onShowAll={() => onSelectTab('evidence')}
+          />
+        ) : (
+          <RecordsLoading />
+        )}
+      </Column>
+    </Columns>
   );
 }

@@ -3,17 +3,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Row, Separator } from '@/components/layouts';
 import { Caption, MonoLabel, Typography } from '@/components/texts';
-import { Avatar, Card } from '@/components/ui';
+import { Avatar, Button, Card } from '@/components/ui';
 import type { StudentWithClasses } from '@/hooks/students';
 import { ClassBadges } from '../../shared/ClassBadges';
-import { EditClassesButton } from '../../shared/EditClassesButton';
 import { ExpandableText } from '../../shared/ExpandableText';
 import { SyncBadge } from '../../shared/SyncBadge';
+
+/** With less room than this, as at a large text size, the button wraps below the badges. */
+const MIN_BADGES_WIDTH = 160;
 
 export function StudentDetails({
   student,
   classes,
-}: StudentWithClasses): ReactElement {
+  onEditClasses,
+}: StudentWithClasses & { onEditClasses(): void }): ReactElement {
   const { t } = useTranslation();
   const { id, externalId, notes } = student;
   const name = formatStudentName(student);
@@ -32,10 +35,17 @@ export function StudentDetails({
           )}
         </Column>
       </Row>
-      <Row wrap gap="xs">
-        <ClassBadges classes={classes} />
-        <SyncBadge recordId={id} />
-        <EditClassesButton student={student} />
+      <Row wrap gap="none">
+        <Row wrap gap="xs" style={{ flexGrow: 1, flexBasis: MIN_BADGES_WIDTH }}>
+          <ClassBadges classes={classes} />
+          <SyncBadge recordId={id} />
+        </Row>
+        <Button
+          variant="tertiary"
+          size="small"
+          label={t('profile.editClasses')}
+          onPress={onEditClasses}
+        />
       </Row>
       {notes !== null && (
         <>

@@ -6,4 +6,5 @@ export interface ProfileTabProps extends StudentWithClasses {
   /** The class that the profile was opened from. */
   classId: string | undefined;
   onSelectTab(name: ProfileTabName): void;
+  onEditClasses(): void;
 }

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Row } from '@/components/layouts';
-import { Caption } from '@/components/texts';
 import { Avatar, ListRow } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import type { StudentWithClasses } from '@/hooks/students';
@@ -28,12 +27,12 @@ export function MatchRow({
     <ListRow
       leading={<Avatar name={name} seed={id} />}
       title={name}
+      subtitle={
+        externalId ? t('students.externalIdValue', { externalId }) : undefined
+      }
       onPress={openProfile}>
       <Row wrap gap="xs">
         <ClassBadges classes={classes} />
-        {externalId !== null && (
-          <Caption>{t('students.externalIdValue', { externalId })}</Caption>
-        )}
         <SyncBadge recordId={id} />
       </Row>
     </ListRow>

@@ -14,7 +14,8 @@ interface EnrolmentDialogProps {
   onClose(): void;
 }
 
-function EnrolmentDialog({
+/** Enrols and unenrols `student`. Each switch saves at once. Mount it to open it. */
+export function EnrolmentDialog({
   student,
   onClose,
 }: EnrolmentDialogProps): ReactElement {
@@ -76,28 +77,5 @@ function EnrolmentDialog({
         })}
       </Column>
     </Dialog>
-  );
-}
-
-/** Opens a dialog that enrols and unenrols `student`. Each switch saves at once. */
-export function EditClassesButton({
-  student,
-}: {
-  student: Student;
-}): ReactElement {
-  const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <Button
-        variant="tertiary"
-        size="small"
-        label={t('profile.editClasses')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <EnrolmentDialog student={student} onClose={() => setIsOpen(false)} />
-      )}
-    </>
   );
 }
