@@ -11,7 +11,7 @@ import { HttpError } from '../http/httpError';
 import { completeSignIn } from './completeSignIn';
 import { revokeSession } from './sessions';
 import { reserveAttempt } from './signInThrottle';
-import { findTeacherByCredentials } from './teachers';
+import { hasPasswordChanged, verifyCredentials } from './teachers';
 
 export const authRoutes: FastifyPluginAsyncZod = async app => {
   const { database, settings } = app;
@@ -51,14 +51,21 @@ export const authRoutes: FastifyPluginAsyncZod = async app => {
         email: request.body.email,
         ipAddress: request.ip,
       });
-      const teacher = await findTeacherByCredentials(database, request.body);
-      if (!teacher)
-        throw new HttpError(
-          401,
-          ERROR_CODES.wrongCredentials,
-          'Wrong e-mail or password',
+      const verified = await verifyCredentials(database, request.body);
+      if (verified) {
+        const response = await completeSignIn(
+          request,
+          verified.teacher,
+          'password',
         );
-      return completeSignIn(request, teacher, 'password');
+        // A password change during verification did not revoke this session, so its token is withheld.
+        if (!(await hasPasswordChanged(database, verified))) return response;
+      }
+      throw new HttpError(
+        401,
+        ERROR_CODES.wrongCredentials,
+        'Wrong e-mail or password',
+      );
     },
   );
 

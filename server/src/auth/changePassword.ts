@@ -9,11 +9,7 @@ import {
 } from './sessions';
 import { deleteSignInLinks, redeemLinkCode } from './signInLinks';
 import { clearAttempts, reserveAttempt } from './signInThrottle';
-import {
-  findTeacherByCredentials,
-  getAccount,
-  updateTeacher,
-} from './teachers';
+import { getAccount, updateTeacher, verifyCredentials } from './teachers';
 
 interface PasswordChangeRequest extends PasswordChange {
   session: Session;
@@ -45,7 +41,7 @@ async function verifyIdentity(
     );
   await reserveAttempt(database, { kind: 'password', email, ipAddress });
   const credentials = { email, password: currentPassword };
-  if (await findTeacherByCredentials(database, credentials)) return;
+  if (await verifyCredentials(database, credentials)) return;
   throw new HttpError(
     422,
     'wrongPassword',

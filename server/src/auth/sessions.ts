@@ -109,10 +109,17 @@ export function revokeSession(
   return setSessionTime(database, session, 'revoked_at');
 }
 
+/** In a transaction, its lock on the teacher also delays new sessions until the commit. */
 export async function revokeOtherSessions(
   database: Database,
   { id, teacherId }: Session,
 ): Promise<void> {
+  await database
+    .selectFrom('teachers')
+    .select('id')
+    .where('id', '=', teacherId)
+    .forUpdate()
+    .execute();
   await database
     .updateTable('sessions')
     .set('revoked_at', sql<Date>`now()`)

@@ -133,11 +133,27 @@ export async function findTeacherByEmail(
   return row && convertToTeacher(row);
 }
 
-export async function findTeacherByCredentials(
+interface VerifiedCredentials {
+  teacher: Teacher;
+  passwordHash: string | null;
+}
+
+export async function verifyCredentials(
   database: Database,
   { email, password }: Credentials,
-): Promise<Teacher | undefined> {
+): Promise<VerifiedCredentials | undefined> {
   const row = await findTeacherRow(database, email);
-  const isVerified = await verifyPassword(password, row?.password_hash ?? null);
-  return row && isVerified ? convertToTeacher(row) : undefined;
+  const passwordHash = row?.password_hash ?? null;
+  const isVerified = await verifyPassword(password, passwordHash);
+  return row && isVerified
+    ? { teacher: convertToTeacher(row), passwordHash }
+    : undefined;
+}
+
+export async function hasPasswordChanged(
+  database: Database,
+  { teacher, passwordHash }: VerifiedCredentials,
+): Promise<boolean> {
+  const row = await findTeacherRow(database, teacher.email);
+  return row?.password_hash !== passwordHash;
 }
