@@ -50,6 +50,8 @@ export function useDescribeError(): (error: unknown) => string {
       case 'throttled':
         return t('errors.throttled');
       case 'unauthorized':
+        if (failure.error.code === ERROR_CODES.wrongCode)
+          return describeRefusal(failure.error);
         return failure.error.code === ERROR_CODES.wrongCredentials
           ? t('errors.wrongCredentials')
           : t('errors.signedOut');

@@ -11,6 +11,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { useRef } from 'react';
+import { ApiError } from '@/services/api/apiResult';
 import { useDescribeError } from './errors';
 import { translateIssue } from './issueMessages';
 
@@ -26,6 +27,13 @@ export interface ValidatedForm<Values extends FieldValues, Output> {
   submit(): Promise<void>;
   /** Why the last submit failed, if no single field is the cause. */
   formError: string | undefined;
+}
+
+function getErrorField(error: unknown): string | undefined {
+  if (error instanceof Refusal) return error.details.field;
+  if (error instanceof ApiError && 'error' in error.failure)
+    return error.failure.error.field;
+  return undefined;
 }
 
 /** A form validated by a domain schema. An error from `onSubmit` shows at its field, and the values stay. */
@@ -46,7 +54,7 @@ export function useValidatedForm<Values extends FieldValues, Output>({
     try {
       await onSubmit(values);
     } catch (error) {
-      const field = error instanceof Refusal ? error.details.field : undefined;
+      const field = getErrorField(error);
       const name =
         field && has(form.getValues(), field)
           ? (field as Path<Values>)

@@ -6,6 +6,7 @@ import {
   useSessionLifecycle,
   useSessionState,
 } from '@/hooks/session';
+import { usePendingLink, useSignInLinkListener } from '@/hooks/signIn';
 import { WorkspaceContext } from '@/hooks/workspace';
 import { SignInScreen } from '@/screens/SignIn/SignInScreen';
 import { StartupScreen } from '@/screens/Startup/StartupScreen';
@@ -15,14 +16,20 @@ import { WorkspaceNavigation } from './WorkspaceNavigation';
 /** Chooses between start-up, Sign-in and the signed-in screens. */
 export function RootNavigation(): ReactElement {
   useSessionLifecycle();
+  useSignInLinkListener();
   const state = useSessionState();
+  const pendingLink = usePendingLink();
   const isReady = useFontsReady() && state.status !== 'starting';
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
 
   if (!isReady) return <StartupScreen status="starting" />;
-  if (state.status === 'signedOut') return <SignInScreen />;
+  if (
+    state.status === 'signedOut' ||
+    (state.status === 'inOtherTab' && pendingLink)
+  )
+    return <SignInScreen />;
   if (state.status !== 'signedIn')
     return <StartupScreen status={state.status} />;
   return (

@@ -1,8 +1,14 @@
 import { createApiClient } from '../apiClient';
+import { parseSignInMail } from '../signInMail';
 
 export const SERVER_URL = process.env.TEST_SERVER_URL;
 
 const controlClient = createApiClient(process.env.TEST_CONTROL_URL);
+
+/** The link, token and code of the next mail to `email`. */
+export async function waitForSignInMail(email) {
+  return parseSignInMail((await controlClient.get(`/mail/${email}`)).body);
+}
 
 /** Creates an account on the run's server. `api` is signed in as that teacher, like a second device. */
 export async function createTeacher(fields = {}) {

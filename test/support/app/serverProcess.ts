@@ -10,6 +10,9 @@ const controlServer = fastify({ forceCloseConnections: true });
 controlServer.post('/teachers', async (request, reply) =>
   reply.code(201).send(await server.addTeacher(request.body)),
 );
+controlServer.get('/mail/:recipient', request =>
+  server.mail.waitForMessage(request.params.recipient),
+);
 const controlUrl = await controlServer.listen({ host: '127.0.0.1', port: 0 });
 
 // Ctrl-C ends Jest, whose exit disconnects this process, which then drops its database.

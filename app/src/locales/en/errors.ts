@@ -21,6 +21,10 @@ export const errors = {
     moduleId: 'The module has been deleted.',
   },
   refusals: {
+    wrongPassword: 'That is not your current password',
+    wrongCode:
+      'That code is wrong, used or expired. Check it, or ask for a new one.',
+    mailUnavailable: 'Your school’s server does not send e-mail.',
     invalid: 'Something in this change is not valid.',
     required: 'Something that is needed is missing.',
     immutableField: 'This cannot be changed once it is saved.',

@@ -23,6 +23,10 @@ export const errors: typeof english = {
     moduleId: 'El módulo se ha eliminado.',
   },
   refusals: {
+    wrongPassword: 'Esa no es tu contraseña actual',
+    wrongCode:
+      'Ese código es incorrecto, ya se ha usado o ha caducado. Revísalo o pide otro.',
+    mailUnavailable: 'El servidor de tu centro no envía correos.',
     invalid: 'Hay algo en este cambio que no es válido.',
     required: 'Falta un dato necesario.',
     immutableField: 'Esto no se puede cambiar una vez guardado.',

@@ -1,32 +1,115 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Screen } from '@/components/layouts';
-import { Body, Title } from '@/components/texts';
-import { BrandMark, Notice } from '@/components/ui';
-import { useSessionState } from '@/hooks/session';
+import { BrandMark, Button } from '@/components/ui';
+import { useSessionController } from '@/hooks/session';
+import {
+  IS_BROWSER,
+  useOffersLinks,
+  usePendingLink,
+  useServerUrl,
+} from '@/hooks/signIn';
 import { LanguageChips } from '../shared/LanguageChips';
+import { CodeForm } from './components/CodeForm';
+import { ExpiredLink } from './components/ExpiredLink';
+import { LinkConfirmation } from './components/LinkConfirmation';
+import { LinkRequestForm } from './components/LinkRequestForm';
 import { PasswordForm } from './components/PasswordForm';
+import { ServerForm } from './components/ServerForm';
+import { formatServerUrl } from './formatServerUrl';
+import { useHardwareBack } from './useHardwareBack';
+
+type Step = 'password' | 'linkRequest' | 'code' | 'expiredLink' | 'server';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
-  const state = useSessionState();
-  const reason = state.status === 'signedOut' ? state.reason : undefined;
+  const controller = useSessionController();
+  const serverUrl = useServerUrl();
+  const offersLinks = useOffersLinks();
+  const pendingLink = usePendingLink();
+  const [selectedStep, setSelectedStep] = useState<Step>('password');
+  const [email, setEmail] = useState('');
+  const [isPersistent, setIsPersistent] = useState(!IS_BROWSER);
+  const persistence = { isPersistent, onChange: setIsPersistent };
+  const step = serverUrl === '' ? 'server' : selectedStep;
+
+  function openStep(nextStep: Step, typedEmail = email): void {
+    controller.setPendingLink(null);
+    setSelectedStep(nextStep);
+    setEmail(typedEmail);
+  }
+
+  useHardwareBack(selectedStep !== 'password', () => openStep('password'));
+
+  function renderStep(): ReactElement {
+    if (pendingLink) {
+      return (
+        <LinkConfirmation
+          key={pendingLink.token}
+          link={pendingLink}
+          persistence={persistence}
+          onExpired={() => openStep('expiredLink')}
+          onCancel={() => openStep(selectedStep)}
+        />
+      );
+    }
+    switch (step) {
+      case 'password':
+        return (
+          <PasswordForm
+            initialEmail={email}
+            persistence={persistence}
+            offersLinks={offersLinks}
+            onRequestLink={typedEmail => openStep('linkRequest', typedEmail)}
+          />
+        );
+      case 'linkRequest':
+        return (
+          <LinkRequestForm
+            initialEmail={email}
+            onEnterCode={typedEmail => openStep('code', typedEmail)}
+            onUsePassword={typedEmail => openStep('password', typedEmail)}
+          />
+        );
+      case 'code':
+        return (
+          <CodeForm
+            email={email}
+            persistence={persistence}
+            onBack={() => openStep('linkRequest')}
+          />
+        );
+      case 'expiredLink':
+        return (
+          <ExpiredLink
+            offersLinks={offersLinks}
+            onRequestLink={() => openStep('linkRequest')}
+            onUsePassword={() => openStep('password')}
+          />
+        );
+      case 'server':
+        return <ServerForm onClose={() => openStep('password')} />;
+    }
+  }
+
   return (
     <Screen width="form" centered>
-      <Column align="center" gap="xl">
-        <BrandMark size={56} withName />
-        <Column gap="xs">
-          <Title align="center">{t('signIn.title')}</Title>
-          <Body tone="secondary" align="center">
-            {t('signIn.subtitle')}
-          </Body>
-        </Column>
-      </Column>
-      {(reason === 'expired' || reason === 'revoked') && (
-        <Notice message={t(`signIn.reasons.${reason}`)} />
-      )}
-      <PasswordForm />
       <Column align="center">
+        <BrandMark size={56} withName />
+      </Column>
+      {renderStep()}
+      <Column align="center" gap="sm">
+        {!IS_BROWSER && !pendingLink && step !== 'server' && (
+          <Button
+            variant="tertiary"
+            size="small"
+            icon="edit"
+            label={t('signIn.server.change', {
+              server: formatServerUrl(serverUrl),
+            })}
+            onPress={() => openStep('server')}
+          />
+        )}
         <LanguageChips />
       </Column>
     </Screen>

@@ -1,7 +1,8 @@
 import Constants from 'expo-constants';
+import { parseServerAddress } from './serverAddress';
 
-/** The address from the app's configuration, or an empty string if it has none. */
+/** The address from the app's configuration, or an empty string if it has no acceptable one. */
 export function getDefaultServerUrl(): string {
   const apiUrl: string = Constants.expoConfig?.extra?.apiUrl ?? '';
-  return apiUrl.replace(/\/+$/, '');
+  return parseServerAddress(apiUrl).url ?? '';
 }

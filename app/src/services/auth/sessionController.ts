@@ -1,9 +1,13 @@
 import {
   ERROR_CODES,
   signInResponseSchema,
+  type CodeCredentials,
   type Credentials,
+  type DeviceLabel,
+  type Teacher,
 } from '@noticebook/domain';
 import { Mutex } from 'async-mutex';
+import isEqual from 'lodash/isEqual';
 import { z } from 'zod';
 import { ApiClient } from '../api/apiClient';
 import { unwrapResult } from '../api/apiResult';
@@ -12,6 +16,7 @@ import { Preferences } from '../storage/preferences';
 import type { AppServices } from '../types';
 import { openWorkspace, type Workspace } from '../workspace';
 import { getSessionScope, type Session } from './session';
+import type { SignInLink } from './signInLink';
 import {
   clearEndedSessions,
   clearOtherTeachers,
@@ -36,9 +41,11 @@ export type SessionState =
       isNewSession: boolean;
     };
 
-/** Owns who is signed in, and opens and closes their workspace. Emits when `state` changes. */
+/** Owns who is signed in, and opens and closes their workspace. Emits when `state` or `pendingLink` changes. */
 export class SessionController extends Emitter {
   state: SessionState = { status: 'starting' };
+  /** A link that was opened, and that the teacher has yet to use or dismiss. */
+  pendingLink: SignInLink | null = null;
   readonly preferences: Preferences;
   readonly services: AppServices;
   private readonly mutex = new Mutex();
@@ -84,18 +91,40 @@ export class SessionController extends Emitter {
   }
 
   /** Throws an `ApiError` when the server does not sign the teacher in. */
-  async signIn(credentials: Credentials, isPersistent: boolean): Promise<void> {
-    const { serverUrl } = this;
-    const result = await new ApiClient({ serverUrl }).request({
-      method: 'POST',
-      path: '/auth/sign-in',
-      body: credentials,
-      responseSchema: signInResponseSchema,
-    });
-    await this.beginSession({
-      ...unwrapResult(result),
-      serverUrl,
-      isPersistent,
+  signIn(
+    credentials: Credentials & DeviceLabel,
+    isPersistent: boolean,
+  ): Promise<void> {
+    return this.requestSession('/auth/sign-in', credentials, isPersistent);
+  }
+
+  /** As `signIn`, with a link's token or its code. Spends neither if a teacher is already signed in. */
+  async signInWithLink(
+    proof: (CodeCredentials | { token: string }) & DeviceLabel,
+    isPersistent: boolean,
+  ): Promise<void> {
+    // A link opens in a new tab, while the tab that requested it owns the storage.
+    if (this.state.status === 'inOtherTab') await this.start({ steal: true });
+    if (this.state.status !== 'signedOut') return;
+    await this.requestSession('/auth/magic-link/verify', proof, isPersistent);
+  }
+
+  setPendingLink(link: SignInLink | null): void {
+    this.pendingLink = link;
+    this.emit();
+  }
+
+  /** Stores the server's newer copy of the signed-in teacher. */
+  updateTeacher(teacher: Teacher): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      const { state } = this;
+      if (state.status !== 'signedIn') return;
+      const storedTeacher = state.session.teacher;
+      if (storedTeacher.id !== teacher.id || isEqual(storedTeacher, teacher))
+        return;
+      const session = { ...state.session, teacher };
+      await this.services.sessionStore.save(session).catch(this.reportError);
+      this.setState({ ...state, session });
     });
   }
 
@@ -109,6 +138,25 @@ export class SessionController extends Emitter {
       path: '/auth/sign-out',
       body: {},
       responseSchema: z.unknown(),
+    });
+  }
+
+  private async requestSession(
+    path: string,
+    body: object,
+    isPersistent: boolean,
+  ): Promise<void> {
+    const { serverUrl } = this;
+    const result = await new ApiClient({ serverUrl }).request({
+      method: 'POST',
+      path,
+      body,
+      responseSchema: signInResponseSchema,
+    });
+    await this.beginSession({
+      ...unwrapResult(result),
+      serverUrl,
+      isPersistent,
     });
   }
 
@@ -134,6 +182,7 @@ export class SessionController extends Emitter {
         error.code === ERROR_CODES.sessionRevoked ? 'revoked' : 'expired';
       void this.endSession(session, reason);
     });
+    if (isNewSession) this.pendingLink = null;
     this.setState({ status: 'signedIn', session, workspace, isNewSession });
   }
 

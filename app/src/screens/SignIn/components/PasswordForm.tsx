@@ -1,44 +1,50 @@
 import { credentialsSchema } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
-import { z } from 'zod';
-import {
-  FormCheckbox,
-  FormPasswordField,
-  FormTextField,
-} from '@/components/forms';
+import { FormPasswordField, FormTextField } from '@/components/forms';
 import { Column } from '@/components/layouts';
+import { Caption } from '@/components/texts';
 import { Button, Notice } from '@/components/ui';
 import { useValidatedForm } from '@/hooks/forms';
-import { useSessionController } from '@/hooks/session';
+import { useSessionState } from '@/hooks/session';
+import { useSignInActions } from '@/hooks/signIn';
+import { emailInputProps } from '../../shared/credentialInputProps';
+import { PersistenceCheckbox, type Persistence } from './PersistenceCheckbox';
+import { SignInStep } from './SignInStep';
 
-const passwordFormSchema = credentialsSchema.extend({
-  isPersistent: z.boolean(),
-});
+interface PasswordFormProps {
+  initialEmail: string;
+  persistence: Persistence;
+  offersLinks: boolean;
+  onRequestLink(email: string): void;
+}
 
-/** A browser may be on a shared computer, so there the teacher chooses whether to stay signed in. */
-const IS_BROWSER = Platform.OS === 'web';
-
-export function PasswordForm(): ReactElement {
+export function PasswordForm({
+  initialEmail,
+  persistence,
+  offersLinks,
+  onRequestLink,
+}: PasswordFormProps): ReactElement {
   const { t } = useTranslation();
-  const controller = useSessionController();
+  const state = useSessionState();
+  const reason = state.status === 'signedOut' ? state.reason : undefined;
+  const { signInWithPassword } = useSignInActions();
   const { form, submit, formError } = useValidatedForm({
-    schema: passwordFormSchema,
-    defaultValues: { email: '', password: '', isPersistent: !IS_BROWSER },
-    onSubmit: ({ isPersistent, ...credentials }) =>
-      controller.signIn(credentials, isPersistent),
+    schema: credentialsSchema,
+    defaultValues: { email: initialEmail, password: '' },
+    onSubmit: credentials =>
+      signInWithPassword(credentials, persistence.isPersistent),
   });
   return (
-    <Column gap="lg">
+    <SignInStep title={t('signIn.title')} subtitle={t('signIn.subtitle')}>
+      {(reason === 'expired' || reason === 'revoked') && (
+        <Notice message={t(`signIn.reasons.${reason}`)} />
+      )}
       <FormTextField
+        {...emailInputProps}
         control={form.control}
         name="email"
         label={t('signIn.email')}
-        inputMode="email"
-        autoComplete="username"
-        autoCapitalize="none"
-        autoCorrect={false}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
@@ -51,19 +57,25 @@ export function PasswordForm(): ReactElement {
         returnKeyType="go"
         onSubmitEditing={submit}
       />
-      {IS_BROWSER && (
-        <FormCheckbox
-          control={form.control}
-          name="isPersistent"
-          label={t('signIn.keepSignedIn')}
-        />
-      )}
+      <PersistenceCheckbox {...persistence} />
       {formError ? <Notice tone="error" message={formError} /> : null}
       <Button
         label={t('signIn.submit')}
         loading={form.formState.isSubmitting}
         onPress={submit}
       />
-    </Column>
+      {offersLinks && (
+        <Column gap="sm">
+          <Caption align="center">{t('signIn.useLinkHint')}</Caption>
+          <Button
+            variant="secondary"
+            size="medium"
+            icon="mail-outline"
+            label={t('signIn.useLink')}
+            onPress={() => onRequestLink(form.getValues('email'))}
+          />
+        </Column>
+      )}
+    </SignInStep>
   );
 }

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column, List } from '@/components/layouts';
+import { Body } from '@/components/texts';
+import { useDevices } from '@/hooks/account';
+import { ConnectionNotice } from '../shared/ConnectionNotice';
+import { ServerQueryState } from '../shared/ServerQueryState';
+import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+import { DeviceRow } from './components/DeviceRow';
+
+export function DevicesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const query = useDevices();
+  return (
+    <WorkspaceScreen
+      width="form"
+      scroll={false}
+      title={t('account.devices.title')}>
+      <List
+        data={query.data?.items ?? []}
+        keyExtractor={device => device.id}
+        renderItem={({ item }) => <DeviceRow device={item} />}
+        header={
+          <Column>
+            {query.data && <ConnectionNotice />}
+            <Body tone="secondary">{t('account.devices.explanation')}</Body>
+          </Column>
+        }
+        empty={<ServerQueryState query={query} />}
+      />
+    </WorkspaceScreen>
+  );
+}

@@ -1,0 +1,52 @@
+import { accountEditSchema } from '@noticebook/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormTextField } from '@/components/forms';
+import { useToast } from '@/components/ui';
+import { useAccountActions } from '@/hooks/account';
+import { useStackNavigation } from '@/hooks/navigation';
+import { useSession } from '@/hooks/session';
+import { ConnectionNotice } from '../shared/ConnectionNotice';
+import { SaveFooter } from '../shared/SaveFooter';
+import { useEditorForm } from '../shared/useEditorForm';
+import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+
+export function NameEditorScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const showToast = useToast();
+  const { teacher } = useSession();
+  const { updateAccount } = useAccountActions();
+  const { form, submit, formError } = useEditorForm({
+    schema: accountEditSchema,
+    defaultValues: { displayName: teacher.displayName },
+    save: updateAccount,
+    onSaved() {
+      showToast({ message: t('account.name.saved') });
+      navigation.goBack();
+    },
+  });
+  return (
+    <WorkspaceScreen
+      width="form"
+      title={t('account.name.title')}
+      footer={
+        <SaveFooter
+          onSave={submit}
+          error={formError}
+          loading={form.formState.isSubmitting}
+        />
+      }>
+      <ConnectionNotice />
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        label={t('account.name.label')}
+        autoComplete="name"
+        autoCapitalize="words"
+        enterKeyHint="done"
+        onSubmitEditing={submit}
+      />
+    </WorkspaceScreen>
+  );
+}

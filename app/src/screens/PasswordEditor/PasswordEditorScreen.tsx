@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '@/hooks/account';
+import { ServerQueryState } from '../shared/ServerQueryState';
+import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+import { NewPasswordForm } from './components/NewPasswordForm';
+
+export function PasswordEditorScreen(): ReactElement {
+  const { t } = useTranslation();
+  const query = useAccount();
+  if (query.data) return <NewPasswordForm account={query.data} />;
+  return (
+    <WorkspaceScreen width="form" title={t('account.password.title')}>
+      <ServerQueryState query={query} />
+    </WorkspaceScreen>
+  );
+}

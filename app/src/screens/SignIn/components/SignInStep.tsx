@@ -1,0 +1,27 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Column } from '@/components/layouts';
+import { Body, Title } from '@/components/texts';
+
+interface SignInStepProps {
+  title: string;
+  subtitle: string;
+  children: ReactNode;
+}
+
+export function SignInStep({
+  title,
+  subtitle,
+  children,
+}: SignInStepProps): ReactElement {
+  return (
+    <>
+      <Column gap="xs">
+        <Title align="center">{title}</Title>
+        <Body tone="secondary" align="center">
+          {subtitle}
+        </Body>
+      </Column>
+      <Column gap="lg">{children}</Column>
+    </>
+  );
+}

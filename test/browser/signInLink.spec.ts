@@ -1,0 +1,60 @@
+import { expectAccessible, signIn } from '../support/browser/actions';
+import { expect, test } from '../support/browser/fixtures';
+import { parseSignInMail, requestSignInMail } from '../support/signInMail';
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+test('a link signs in from a new tab while the requesting tab is open', async ({
+  page,
+  context,
+  server,
+  account,
+}) => {
+  await page.goto('/');
+  await page.getByLabel('E-mail', { exact: true }).fill(account.email);
+  await pressButton(page, 'E-mail me a link');
+  await pressButton(page, 'Send the link');
+  const { url } = parseSignInMail(
+    await server.mail.waitForMessage(account.email),
+  );
+
+  const linkPage = await context.newPage();
+  await linkPage.goto(url);
+  await pressButton(linkPage, 'Continue here');
+
+  await expect(linkPage.getByText('No classes yet')).toBeVisible();
+});
+
+test('opening a link removes its token from the address and spends nothing', async ({
+  page,
+  server,
+  account,
+}) => {
+  const { url, token } = await requestSignInMail(server, account.email);
+  await page.goto(url);
+  await expect(
+    page.getByRole('button', { name: 'Open the app' }),
+  ).toBeVisible();
+  await expectAccessible(page);
+
+  await expect(page).toHaveURL('/app/');
+  expect(
+    (await server.api.post('/auth/magic-link/verify', { token })).status,
+  ).toBe(200);
+});
+
+test('a link opened in a signed-in tab asks first', async ({
+  page,
+  server,
+  account,
+}) => {
+  await signIn(page, account);
+  const { url } = await requestSignInMail(server, account.email);
+  await page.goto(url);
+  await pressButton(page, 'Keep this account');
+
+  await expect(page.getByText('No classes yet')).toBeVisible();
+  await expect(page).not.toHaveURL(/token/);
+});
