@@ -25,6 +25,7 @@ import { registerSchemaCompilers } from './http/validation';
 import { startJobs } from './jobs/startJobs';
 import { createSmtpMailer } from './mail/smtpMailer';
 import { createDirectoryMediaStore } from './media/directoryMediaStore';
+import { assertSupportedLayout } from './media/layoutVersion';
 import { mediaRoutes } from './media/mediaRoutes';
 import type { MediaStore } from './media/mediaStore';
 import { changesRoutes } from './records/changesRoutes';
@@ -117,6 +118,7 @@ export async function createServer(
   try {
     const mediaStore =
       options.mediaStore ?? (await openDefaultMediaStore(settings));
+    await assertSupportedLayout(mediaStore);
     await registerRoutes(app, options, mediaStore);
     const mailer = settings.mail && createSmtpMailer(settings.mail);
     const stopJobs = await startJobs(app, { mediaStore, mailer });

@@ -9,6 +9,7 @@ import {
 } from 'kysely';
 import { OperatorError } from '../operatorError';
 import { describeConnectionError } from './connectionError';
+import { assertKnownMigrations } from './knownMigrations';
 import { initialMigration } from './migrations/0001-initial';
 import { createPool } from './pool';
 import type { Database, Tables } from './tables';
@@ -68,6 +69,7 @@ export async function openDatabase(
   });
   try {
     await assertSupported(database);
+    await assertKnownMigrations(database, Object.keys(migrations));
     await migrateToLatest(database);
     await migrateJobTables({ connectionString: databaseUrl });
     return database;

@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/ui';
 import { useSessionController } from '@/hooks/session';
 
 interface StartupScreenProps {
-  status: 'starting' | 'inOtherTab' | 'startFailed';
+  status: 'starting' | 'inOtherTab' | 'startFailed' | 'updateRequired';
 }
 
 /** Shown while the app has no access to its storage. */
@@ -23,6 +23,13 @@ export function StartupScreen({ status }: StartupScreenProps): ReactElement {
             label: t('shell.useHere'),
             onPress: () => controller.start({ steal: true }),
           }}
+        />
+      )}
+      {status === 'updateRequired' && (
+        <EmptyState
+          icon="system-update"
+          title={t('shell.updateRequiredTitle')}
+          message={t('shell.updateRequiredMessage')}
         />
       )}
       {status === 'startFailed' && (

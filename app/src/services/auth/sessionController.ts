@@ -12,6 +12,7 @@ import { z } from 'zod';
 import { ApiClient } from '../api/apiClient';
 import { unwrapResult } from '../api/apiResult';
 import { Emitter } from '../emitter';
+import { NewerFormatError, upgradeStoredFormats } from '../storage/formats';
 import { Preferences } from '../storage/preferences';
 import type { AppServices } from '../types';
 import { openWorkspace, type Workspace } from '../workspace';
@@ -32,6 +33,8 @@ export type SessionState =
   | { status: 'inOtherTab' }
   /** Storage could not be read. Starting again may succeed. */
   | { status: 'startFailed' }
+  /** Storage holds data that only a newer release can read. */
+  | { status: 'updateRequired' }
   | { status: 'signedOut'; reason?: SignOutReason }
   /** `isNewSession` is false for a session that was restored at launch. */
   | {
@@ -72,6 +75,7 @@ export class SessionController extends Emitter {
         });
         await this.preferences.load();
         if (!this.hasLock) return this.setState({ status: 'inOtherTab' });
+        await upgradeStoredFormats(this.services);
         const session = await this.services.sessionStore.load();
         await clearEndedSessions(this.services, session).catch(
           this.reportError,
@@ -79,6 +83,8 @@ export class SessionController extends Emitter {
         if (session) await this.openSession(session, { isNewSession: false });
         else this.setState({ status: 'signedOut' });
       } catch (error) {
+        if (error instanceof NewerFormatError)
+          return this.setState({ status: 'updateRequired' });
         this.reportError(error);
         this.setState({ status: 'startFailed' });
       }
@@ -165,7 +171,12 @@ export class SessionController extends Emitter {
       if (this.state.status !== 'signedOut') return;
       await clearOtherTeachers(this.services, session).catch(this.reportError);
       await this.services.sessionStore.save(session);
-      await this.openSession(session, { isNewSession: true });
+      try {
+        await this.openSession(session, { isNewSession: true });
+      } catch (error) {
+        if (!(error instanceof NewerFormatError)) throw error;
+        this.setState({ status: 'updateRequired' });
+      }
     });
   }
 
