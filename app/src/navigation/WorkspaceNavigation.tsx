@@ -11,6 +11,8 @@ import { useCallback, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
+import { ConfirmProvider } from '@/components/ui/ConfirmProvider';
+import { ToastProvider } from '@/components/ui/ToastProvider';
 import { usePublicationSync } from '@/hooks/announcements';
 import { usePendingLink } from '@/hooks/signIn';
 import { useSyncTriggers } from '@/hooks/sync';
@@ -67,41 +69,48 @@ export function WorkspaceNavigation({
   useEffect(showPendingLink, [showPendingLink]);
 
   return (
-    <NavigationContainer
-      ref={containerRef}
-      linking={linking}
-      onReady={showPendingLink}
-      initialState={startsAtDashboard ? DASHBOARD_STATE : undefined}
-      // Screen titles hold students' names, which must stay out of the browser's history.
-      documentTitle={{ formatter: () => t('common.appName') }}
-      theme={{
-        ...DefaultTheme,
-        dark: scheme === 'dark',
-        colors: {
-          ...DefaultTheme.colors,
-          background: colors.page,
-          card: colors.card,
-          border: colors.hairline,
-        },
-      }}>
-      <Drawer.Navigator
-        drawerContent={props => <Menu {...props} containerRef={containerRef} />}
-        screenOptions={{
-          headerShown: false,
-          drawerType: isWide ? 'permanent' : 'front',
-          drawerPosition: isWide ? 'left' : 'right',
-          drawerStyle: {
-            width: isWide
-              ? sizes.rail + insets.left
-              : DRAWER_WIDTH + insets.right,
-          },
-          overlayColor: colors.backdrop,
-          overlayAccessibilityLabel: t('shell.closeMenu'),
-          // An edge swipe would compete with Android's back gesture.
-          swipeEdgeWidth: 0,
-        }}>
-        <Drawer.Screen name="Workspace" component={WorkspaceScreens} />
-      </Drawer.Navigator>
-    </NavigationContainer>
+    // Toasts and confirmations name students, so these providers end with the session.
+    <ToastProvider>
+      <ConfirmProvider>
+        <NavigationContainer
+          ref={containerRef}
+          linking={linking}
+          onReady={showPendingLink}
+          initialState={startsAtDashboard ? DASHBOARD_STATE : undefined}
+          // Screen titles hold students' names, which must stay out of the browser's history.
+          documentTitle={{ formatter: () => t('common.appName') }}
+          theme={{
+            ...DefaultTheme,
+            dark: scheme === 'dark',
+            colors: {
+              ...DefaultTheme.colors,
+              background: colors.page,
+              card: colors.card,
+              border: colors.hairline,
+            },
+          }}>
+          <Drawer.Navigator
+            drawerContent={props => (
+              <Menu {...props} containerRef={containerRef} />
+            )}
+            screenOptions={{
+              headerShown: false,
+              drawerType: isWide ? 'permanent' : 'front',
+              drawerPosition: isWide ? 'left' : 'right',
+              drawerStyle: {
+                width: isWide
+                  ? sizes.rail + insets.left
+                  : DRAWER_WIDTH + insets.right,
+              },
+              overlayColor: colors.backdrop,
+              overlayAccessibilityLabel: t('shell.closeMenu'),
+              // An edge swipe would compete with Android's back gesture.
+              swipeEdgeWidth: 0,
+            }}>
+            <Drawer.Screen name="Workspace" component={WorkspaceScreens} />
+          </Drawer.Navigator>
+        </NavigationContainer>
+      </ConfirmProvider>
+    </ToastProvider>
   );
 }

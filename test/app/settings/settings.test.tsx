@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { createTeacher } from '../../support/app/backend';
 import { restartApp, setOnline, signIn } from '../../support/app/renderApp';
@@ -143,6 +143,21 @@ describe('Sign out', () => {
     expect(
       await screen.findByRole('button', { name: 'Sync now' }),
     ).toBeOnTheScreen();
+  });
+
+  test('by the server removes an open confirmation', async () => {
+    const { api, reconnect } = await renderOfflineSettings();
+    await openDestination('Dashboard');
+    await press('button', 'Create class');
+    fireEvent.changeText(await screen.findByLabelText('Class name'), 'Art');
+    await press('button', 'Back');
+    await screen.findByText('Discard your changes?');
+
+    await api.post('/auth/sign-out');
+    await reconnect();
+
+    await screen.findByLabelText('Password');
+    expect(screen.queryByText('Discard your changes?')).not.toBeOnTheScreen();
   });
 
   test('keeps unsent work for the same teacher', async () => {
