@@ -11,6 +11,7 @@ import { useTheme } from 'styled-components/native';
 import { useWindowLayout, type SpaceStep } from '@/themes';
 import { BottomClearanceContext } from './BottomClearanceContext';
 import { GridCellContext } from './GridCellContext';
+import { ListCell } from './ListCell';
 import { ScreenFocusContext } from './ScreenFocusContext';
 
 interface ListProps<Item> extends Pick<
@@ -80,6 +81,7 @@ export function List<Item>({
       <FlashList
         {...listProps}
         renderItem={renderCell}
+        CellRendererComponent={ListCell}
         numColumns={
           layout === 'grid' ? (columnCount ?? windowLayout.columnCount) : 1
         }
