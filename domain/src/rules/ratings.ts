@@ -1,3 +1,4 @@
+import pick from 'lodash/pick.js';
 import type { Level, QualityMatrix, Ratings } from '../models/matrix';
 import { roundPoints } from './points';
 
@@ -13,6 +14,17 @@ export function findRatedLevel(
   criterionId: string,
 ): Level | undefined {
   return matrix.levels.find(level => level.id === ratings[criterionId]);
+}
+
+/** Drops the ratings whose cell is not in `matrix`. Unsaved and refused ratings may predate an edit of it. */
+export function pickKnownRatings(
+  matrix: MatrixAxes,
+  ratings: Ratings,
+): Ratings {
+  const criterionIds = matrix.criteria
+    .map(criterion => criterion.id)
+    .filter(id => findRatedLevel(matrix, ratings, id));
+  return pick(ratings, criterionIds);
 }
 
 /** The sum of the chosen levels' points, or null unless every criterion is rated. */
