@@ -20,11 +20,12 @@ export function FloatingButton({
   icon = 'add',
   label,
   onPress,
-}: Action): ReactElement {
+  'aria-label': accessibleName = label,
+}: Action & { 'aria-label'?: string }): ReactElement {
   const { tones, shadows } = useTheme();
   return (
     <Pill
-      aria-label={label}
+      aria-label={accessibleName}
       onPress={onPress}
       style={{ boxShadow: shadows.glow }}>
       <Icon name={icon} color={tones.primary.onFill} />

@@ -1,4 +1,5 @@
 export const capture = {
+  forStudent: 'Capture for {{name}}',
   mode: 'What to capture',
   takePhoto: 'Take photo',
   startRecording: 'Start recording',

@@ -4,6 +4,7 @@ export const filing = {
   noStudents: 'Tap at least one student',
   filed_one: 'Filed to {{name}}',
   filed_other: 'Filed to {{count, number}} students',
+  undone: 'Undone',
   student: 'Student',
   addStudents: 'Add students',
   changeStudent: 'Change student',

@@ -1,6 +1,7 @@
 import type { capture as english } from '../en/capture';
 
 export const capture: typeof english = {
+  forStudent: 'Capturar para {{name}}',
   mode: 'Qué capturar',
   takePhoto: 'Hacer foto',
   startRecording: 'Empezar a grabar',

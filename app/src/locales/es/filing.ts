@@ -6,6 +6,7 @@ export const filing: typeof english = {
   noStudents: 'Toca al menos un estudiante',
   filed_one: 'Asignada a {{name}}',
   filed_other: 'Asignada a {{count, number}} estudiantes',
+  undone: 'Se ha deshecho',
   student: 'Estudiante',
   addStudents: 'Añadir estudiantes',
   changeStudent: 'Cambiar de estudiante',

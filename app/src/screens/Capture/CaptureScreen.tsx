@@ -24,7 +24,9 @@ import { useSaveBeforeLeaving } from './useSaveBeforeLeaving';
 
 export function CaptureScreen({
   route,
-}: StaticScreenProps<FilingTarget | undefined>): ReactElement {
+}: StaticScreenProps<
+  (FilingTarget & { mode?: EvidenceKind }) | undefined
+>): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const showToast = useToast();

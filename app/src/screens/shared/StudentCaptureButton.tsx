@@ -1,0 +1,38 @@
+import { formatStudentName } from '@noticebook/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FloatingButton, IconButton } from '@/components/ui';
+import { useStackNavigation } from '@/hooks/navigation';
+import { useRecord } from '@/hooks/workspace';
+import type { FilingTarget } from './filingTarget';
+
+interface StudentCaptureButtonProps extends FilingTarget {
+  studentId: string;
+  /** `floating` is for a screen that is about this student alone. */
+  variant?: 'icon' | 'floating';
+}
+
+/** Opens the camera in Photo mode. Save on the preview then files to the target. */
+export function StudentCaptureButton({
+  variant = 'icon',
+  ...target
+}: StudentCaptureButtonProps): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const student = useRecord('students', target.studentId);
+  if (!student) return null;
+  const action = {
+    icon: 'photo-camera',
+    label: t('capture.forStudent', { name: formatStudentName(student) }),
+    onPress: () => navigation.navigate('Capture', { ...target, mode: 'photo' }),
+  } as const;
+  return variant === 'icon' ? (
+    <IconButton {...action} variant="tinted" />
+  ) : (
+    <FloatingButton
+      {...action}
+      label={t('evidence.capture')}
+      aria-label={action.label}
+    />
+  );
+}
