@@ -275,6 +275,20 @@ describe('three failures on a healthy server', () => {
     await expectConverged(device, api);
   });
 
+  test('leave no record behind once a retry shows that it was stored and has been deleted', async () => {
+    const { device, api } = await createClassroom();
+    const evidenceId = await writeNote(device);
+    device.proxy.addFault({ type: 'dropReply', match: isWrite, count: 3 });
+    for (let count = 0; count < 3; count++) await device.sync();
+    await api.delete(`/evidence/${evidenceId}`);
+    await device.sync();
+
+    await device.store.retryProblem(device.store.problems[0]);
+    await device.sync();
+
+    expect(device.store.records.get('evidence', evidenceId)).toBeUndefined();
+  });
+
   test('do not make the next edit of the same field a conflict', async () => {
     const { device, api, activityId, studentId } = await createClassroom();
     await device.execute('saveGrade', {

@@ -99,6 +99,13 @@ export class Overlay {
     return (await this.replay(base, entries)).transaction;
   }
 
+  /** Whether a rebuild applies the entry. */
+  isReplayed(entry: OutboxEntry): boolean {
+    if (isCoveredBy(entry, this.snapshot.cursor?.version)) return false;
+    // A delete that was set aside must leave its item visible, so that the problem can be shown on it.
+    return !(isSetAside(entry) && isDelete(entry));
+  }
+
   private revertChanges(records: WorkspaceRecords): RecordTransaction {
     const transaction = new RecordTransaction(records);
     transaction.applyChanges(
@@ -115,9 +122,7 @@ export class Overlay {
     const transaction = new RecordTransaction(base);
     const outcomes = new Map<string, ReplayOutcome>();
     for (const entry of entries) {
-      if (isCoveredBy(entry, this.snapshot.cursor?.version)) continue;
-      // A delete that was set aside must leave its item visible, so that the problem can be shown on it.
-      if (isSetAside(entry) && isDelete(entry)) continue;
+      if (!this.isReplayed(entry)) continue;
       outcomes.set(entry.id, await this.replayEntry(transaction, entry));
     }
     return { transaction, outcomes };

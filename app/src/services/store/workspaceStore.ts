@@ -13,8 +13,6 @@ import type { Outbox } from './outbox';
 import {
   isAcknowledged,
   isCoveredBy,
-  isDelete,
-  isSetAside,
   type EntryState,
   type OutboxEntry,
 } from './outboxEntry';
@@ -161,7 +159,7 @@ export class WorkspaceStore extends Emitter {
       const entry = { ...sentEntry, state };
       // Full storage must not stop the queue. After a restart, the entry's key gets the same answer again.
       await this.outbox.put(entry).catch(() => this.outbox.putInMemory(entry));
-      if (isSetAside(entry) && isDelete(entry))
+      if (!this.overlay.isReplayed(entry))
         await this.overlay.rebuild(this.entries);
     });
   }
