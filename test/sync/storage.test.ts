@@ -213,30 +213,21 @@ describe('damaged storage', () => {
     },
   );
 
-  test.each([
-    ['damaged', '{"formatVersion":1,"call'],
-    ['of a newer format', '{"formatVersion":2}'],
-    [
-      'of an unknown command',
-      '{"formatVersion":1,"call":{"name":"createSeatingPlan"}}',
-    ],
-  ])(
-    'an entry that is %s stays in storage and blocks no other',
-    async (_name, json) => {
-      const { device, api } = await createClassroom();
-      await writeNote(device, 'First');
-      await writeNote(device, 'Second');
-      const [key] = device.storage.listKeys('/outbox/');
-      device.storage.values.set(key, json);
-      await device.restart();
-      await device.sync();
+  test('a truncated entry stays in storage and blocks no other', async () => {
+    const json = '{"formatVersion":1,"call';
+    const { device, api } = await createClassroom();
+    await writeNote(device, 'First');
+    await writeNote(device, 'Second');
+    const [key] = device.storage.listKeys('/outbox/');
+    device.storage.values.set(key, json);
+    await device.restart();
+    await device.sync();
 
-      expect(await listOnServer(api, 'evidence')).toMatchObject([
-        { text: 'Second' },
-      ]);
-      expect(device.storage.values.get(key)).toBe(json);
-    },
-  );
+    expect(await listOnServer(api, 'evidence')).toMatchObject([
+      { text: 'Second' },
+    ]);
+    expect(device.storage.values.get(key)).toBe(json);
+  });
 });
 
 describe('full storage', () => {

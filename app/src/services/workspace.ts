@@ -5,6 +5,7 @@ import { getSessionScope, type Session } from './auth/session';
 import { createMediaService } from './media/mediaService';
 import type { MediaService } from './media/types';
 import { createQueryClient } from './queryClient';
+import { NewerFormatError } from './storage/formats';
 import { scopeStorage, type KeyValueStorage } from './storage/keyValueStorage';
 import { WriteGuard } from './storage/writeGuard';
 import { Outbox, OUTBOX_SCOPE, prioritizeWrites } from './store/outbox';
@@ -62,6 +63,9 @@ export async function openWorkspace(
   const outbox = new Outbox(scopeStorage(storage, OUTBOX_SCOPE), generateId);
   const store = new WorkspaceStore(snapshot, outbox);
   await store.loadRosters();
+  // Skipping that entry would send later ones out of order, and report that everything is sent.
+  if (outbox.hasNewerEntry)
+    throw new NewerFormatError('outbox: an entry requires a newer release');
   const historyLoaded = store.loadHistory();
 
   function reportError(error: unknown): void {

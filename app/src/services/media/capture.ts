@@ -1,12 +1,11 @@
+import { FORMAT_VERSIONS } from '../storage/formats';
 import type { StoredFile } from './deviceTypes';
 import type { FileRole } from './fileNames';
 import type { CaptureMarker, UploadFailureReason, UploadStatus } from './types';
 
-export const MARKER_FORMAT_VERSION = 1;
-
 /** The durable state of a capture, from before the camera starts until a pull shows its `remotePath`. */
 export interface SavedMarker extends CaptureMarker {
-  formatVersion: typeof MARKER_FORMAT_VERSION;
+  formatVersion: typeof FORMAT_VERSIONS.captures;
   durationSec: number | null;
   /** The name of the file that the camera or the recorder wrote. */
   sourceName: string | null;
@@ -38,7 +37,7 @@ export interface Capture {
 export function createCapture(marker: CaptureMarker | SavedMarker): Capture {
   return {
     marker: {
-      formatVersion: MARKER_FORMAT_VERSION,
+      formatVersion: FORMAT_VERSIONS.captures,
       durationSec: null,
       sourceName: null,
       sentBytes: 0,

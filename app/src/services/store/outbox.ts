@@ -1,7 +1,8 @@
 import { commands, LIMITS, type CommandCall } from '@noticebook/domain';
 import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
+import { FORMAT_VERSIONS } from '../storage/formats';
 import type { KeyValueStorage } from '../storage/keyValueStorage';
-import { OUTBOX_FORMAT_VERSION, type OutboxEntry } from './outboxEntry';
+import type { OutboxEntry } from './outboxEntry';
 
 export const OUTBOX_SCOPE = 'outbox';
 
@@ -35,16 +36,15 @@ export function prioritizeWrites(
   };
 }
 
-/** Returns undefined for an entry that is damaged, or that a newer release wrote. */
-function parseEntry(json: string | null): OutboxEntry | undefined {
+function parseEntry(json: string | null): OutboxEntry | 'newer' | 'damaged' {
   try {
     const entry: OutboxEntry = JSON.parse(json ?? '');
-    const isSupported =
-      entry.formatVersion === OUTBOX_FORMAT_VERSION &&
-      entry.call.name in commands;
-    return isSupported ? entry : undefined;
+    const isNewer =
+      entry.formatVersion > FORMAT_VERSIONS.outbox ||
+      !(entry.call.name in commands);
+    return isNewer ? 'newer' : entry;
   } catch {
-    return undefined;
+    return 'damaged';
   }
 }
 
@@ -52,6 +52,8 @@ function parseEntry(json: string | null): OutboxEntry | undefined {
 export class Outbox {
   /** Ordered by `sequence`. Replaced on every change. */
   entries: readonly OutboxEntry[] = [];
+  /** Whether `load` left out an entry of a newer format, or of a command that this release lacks. */
+  hasNewerEntry = false;
   private readonly storage: KeyValueStorage;
   private readonly generateId: () => string;
 
@@ -70,14 +72,16 @@ export class Outbox {
     return (this.entries.at(-1)?.sequence ?? 0) + 1;
   }
 
-  /** An entry that cannot be parsed stays in storage, and blocks no other. Rejects if storage cannot be read. */
+  /** A damaged entry stays in storage, and blocks no other. Rejects if storage cannot be read. */
   async load(): Promise<void> {
     const keys = await this.storage.listKeys('');
     const values = await Promise.all(
       keys.map(key => this.storage.getItem(key)),
     );
-    this.entries = values
-      .flatMap(json => parseEntry(json) ?? [])
+    const results = values.map(parseEntry);
+    this.hasNewerEntry = results.includes('newer');
+    this.entries = results
+      .filter(result => typeof result === 'object')
       .sort((first, second) => first.sequence - second.sequence);
   }
 
@@ -88,7 +92,7 @@ export class Outbox {
   /** Returns a pending entry for the end of the queue, without adding it. */
   createEntry(call: CommandCall): OutboxEntry {
     return {
-      formatVersion: OUTBOX_FORMAT_VERSION,
+      formatVersion: FORMAT_VERSIONS.outbox,
       id: this.generateId(),
       sequence: this.nextSequence,
       idempotencyKey: this.generateId(),

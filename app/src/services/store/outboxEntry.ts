@@ -4,8 +4,7 @@ import {
   type CommandCall,
   type SyncCursor,
 } from '@noticebook/domain';
-
-export const OUTBOX_FORMAT_VERSION = 1;
+import type { FORMAT_VERSIONS } from '../storage/formats';
 
 export type EntryState =
   /** Not answered yet. */
@@ -21,7 +20,7 @@ export type EntryState =
 
 /** One user action. */
 export interface OutboxEntry {
-  formatVersion: typeof OUTBOX_FORMAT_VERSION;
+  formatVersion: typeof FORMAT_VERSIONS.outbox;
   /** The entry's storage key. */
   id: string;
   /** The send order. */

@@ -7,17 +7,18 @@ import {
 } from '@noticebook/domain';
 import { Mutex } from 'async-mutex';
 import { z } from 'zod';
+import { FORMAT_VERSIONS } from '../storage/formats';
 import { clearStorage, type KeyValueStorage } from '../storage/keyValueStorage';
+import { addMissingFields } from './addedFields';
 import { PagedTable, type Page } from './pagedTable';
 
 export const SNAPSHOT_SCOPE = 'snapshot';
 
-const FORMAT_VERSION = 1;
 const MANIFEST_KEY = 'manifest';
 const PAGE_PREFIX = 'page/';
 
 const manifestSchema = z.object({
-  formatVersion: z.literal(FORMAT_VERSION),
+  formatVersion: z.literal(FORMAT_VERSIONS.snapshot),
   cursor: z.object({ version: z.number(), stamp: z.string().nullable() }),
   pageIds: z.record(z.string(), z.array(z.number())),
 });
@@ -126,7 +127,7 @@ export class Snapshot {
       if (!cursor || cursor === this.savedManifest?.cursor) return;
       const pageIds = await this.writeChangedPages();
       const manifest: Manifest = {
-        formatVersion: FORMAT_VERSION,
+        formatVersion: FORMAT_VERSIONS.snapshot,
         cursor,
         pageIds,
       };
@@ -155,7 +156,8 @@ export class Snapshot {
     const json = await this.storage.getItem(getPageKey(pageId));
     if (json === null || !this.pageIdsInStorage.has(pageId))
       throw new Error(`Snapshot page ${pageId} is missing`);
-    const rows: RecordOf<Resource>[] = JSON.parse(json);
+    const storedRows: RecordOf<Resource>[] = JSON.parse(json);
+    const rows = storedRows.map(row => addMissingFields(resource, row));
     this.getTable(resource).addStoredPage(pageId, rows, json.length);
     return rows.map(record => ({ resource, id: record.id, record }));
   }

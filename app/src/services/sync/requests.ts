@@ -8,6 +8,7 @@ import {
 import { z } from 'zod';
 import type { ApiClient } from '../api/apiClient';
 import type { ApiFailure } from '../api/apiResult';
+import { addMissingFields } from '../store/addedFields';
 import type { OutboxEntry } from '../store/outboxEntry';
 import type { Pull } from '../store/workspaceStore';
 
@@ -52,6 +53,11 @@ export async function sendEntry(
   };
 }
 
+function completeChange(change: RecordChange): RecordChange {
+  const { resource, record } = change;
+  return { ...change, record: record && addMissingFields(resource, record) };
+}
+
 interface PullOptions {
   /** Undefined for a full pull. */
   sinceVersion: number | undefined;
@@ -79,7 +85,7 @@ export async function fetchChanges(
     });
     if (result.kind !== 'ok') return result;
     const { changes, version, stamp, latestVersion } = result.data;
-    pages.push(changes);
+    pages.push(changes.map(completeChange));
     cursor = { version, stamp };
     if (version >= latestVersion) {
       return {
