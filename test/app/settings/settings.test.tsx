@@ -146,14 +146,15 @@ describe('Sign out', () => {
   });
 
   test('by the server removes an open confirmation', async () => {
-    const { api, reconnect } = await renderOfflineSettings();
+    const { api, workspace, reconnect } = await renderOfflineSettings();
     await openDestination('Dashboard');
     await press('button', 'Create class');
     fireEvent.changeText(await screen.findByLabelText('Class name'), 'Art');
     await press('button', 'Back');
     await screen.findByText('Discard your changes?');
 
-    await api.post('/auth/sign-out');
+    const [, appDevice] = (await api.get('/account/devices')).body.items;
+    await api.delete(`/account/devices/${appDevice.id}`);
     await reconnect();
 
     await screen.findByLabelText('Password');
