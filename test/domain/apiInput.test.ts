@@ -20,7 +20,11 @@ const subjects = [
       'enrolStudentIds',
     ],
   ],
-  ['Student', 'students', ['lastName', 'externalId', 'notes', 'classIds']],
+  [
+    'Student',
+    'students',
+    ['lastName', 'externalId', 'email', 'notes', 'classIds'],
+  ],
   ['Module', 'modules', ['position', 'published']],
   ['Matrix', 'matrices', ['archived', 'replacesId']],
   [

@@ -38,6 +38,7 @@ export async function insertStudent(
     firstName: input.firstName ?? '',
     lastName: input.lastName ?? '',
     externalId: input.externalId ?? null,
+    email: input.email ?? null,
     notes: input.notes ?? null,
     classIds,
   });

@@ -9,10 +9,20 @@ import {
   idSchema,
 } from './fields';
 
+const BLANK_OR_EMAIL =
+  /^$|^[^\s@,;:<>"]{1,64}@[^\s@,;:<>"]{1,200}\.[^\s@,;:<>".]{2,63}$/;
+
+const studentEmailSchema = createTextSchema(LIMITS.nameLength)
+  .toLowerCase()
+  .check(z.email({ pattern: BLANK_OR_EMAIL }))
+  .nullable()
+  .overwrite(email => email || null);
+
 export const studentFieldsSchema = z.object({
   firstName: createTextSchema(LIMITS.nameLength),
   lastName: createTextSchema(LIMITS.nameLength),
   externalId: createNullableTextSchema(LIMITS.nameLength),
+  email: studentEmailSchema,
   notes: createNullableTextSchema(LIMITS.longTextLength),
 });
 

@@ -10,6 +10,8 @@ export const students = {
   lastName: 'Last name',
   externalId: 'Student ID',
   externalIdValue: 'ID {{externalId}}',
+  email: 'E-mail',
+  emailHint: 'Some gradebooks identify students by it. Nothing is sent to it.',
   notes: 'Notes',
   notesHint: 'Only you can see these.',
   emptyTitle: 'No students yet',

@@ -12,6 +12,9 @@ export const students: typeof english = {
   lastName: 'Apellidos',
   externalId: 'ID de estudiante',
   externalIdValue: 'ID {{externalId}}',
+  email: 'Correo electrónico',
+  emailHint:
+    'Algunos libros de calificaciones lo usan para identificar al estudiante. No se le envía nada.',
   notes: 'Observaciones',
   notesHint: 'Solo tú puedes verlas.',
   emptyTitle: 'Aún no hay estudiantes',

@@ -15,7 +15,7 @@ const studentDraftSchema = z.object({
 type StudentDraft = z.output<typeof studentDraftSchema>;
 
 const newStudentSchema = studentFieldsSchema
-  .omit({ notes: true })
+  .omit({ email: true, notes: true })
   .check(studentNameCheck);
 
 export const BLANK_STUDENT_DRAFT: StudentDraft = {

@@ -47,6 +47,7 @@ function StudentEditor({ student, classId }: StudentEditorProps): ReactElement {
     firstName: student?.firstName ?? '',
     lastName: student?.lastName ?? '',
     externalId: student?.externalId ?? null,
+    email: student?.email ?? null,
     notes: student?.notes ?? null,
   });
 
@@ -123,6 +124,17 @@ function StudentEditor({ student, classId }: StudentEditorProps): ReactElement {
         name="externalId"
         label={t('students.externalId')}
         optional
+        onSubmitEditing={() => form.setFocus('email')}
+      />
+      <FormTextField
+        {...nameInputProps}
+        control={control}
+        name="email"
+        label={t('students.email')}
+        hint={t('students.emailHint')}
+        optional
+        inputMode="email"
+        autoCapitalize="none"
         onSubmitEditing={() => form.setFocus('notes')}
       />
       <FormTextField

@@ -18,7 +18,7 @@ export function StudentDetails({
   onEditClasses,
 }: StudentWithClasses & { onEditClasses(): void }): ReactElement {
   const { t } = useTranslation();
-  const { id, externalId, notes } = student;
+  const { id, externalId, email, notes } = student;
   const name = formatStudentName(student);
   return (
     <Card gap="sm">
@@ -33,6 +33,7 @@ export function StudentDetails({
               {t('students.externalIdValue', { externalId })}
             </Caption>
           )}
+          {email !== null && <Caption selectable>{email}</Caption>}
         </Column>
       </Row>
       <Row wrap gap="none">
