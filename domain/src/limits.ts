@@ -2,6 +2,8 @@ const MEGABYTE = 1024 * 1024;
 
 export const LIMITS = {
   jsonBodyBytes: MEGABYTE,
+  /** Fields and list elements in one input, at any depth. The largest roster has 40,000. */
+  inputValueCount: 50_000,
   nameLength: 200,
   longTextLength: 20_000,
   classNameLength: 80,

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { LIMITS } from './limits';
 import { Refusal } from './refusal';
 
 const issueMessages = {
@@ -45,11 +46,33 @@ function getIssueLimit(issue: z.core.$ZodIssue): number | undefined {
   return undefined;
 }
 
+/** zod builds an issue for every invalid value, which for one megabyte of JSON can exhaust the heap. */
+function assertValueCount(input: unknown): void {
+  const limit = LIMITS.inputValueCount;
+  const pendingValues = [input];
+  let valueCount = 0;
+  while (pendingValues.length > 0) {
+    const value = pendingValues.pop();
+    if (typeof value !== 'object' || value === null) continue;
+    const children = Object.values(value);
+    valueCount += children.length;
+    if (valueCount > limit) {
+      throw new Refusal(
+        'invalid',
+        `input: exceeds the limit of ${limit} fields and list elements`,
+        { limit },
+      );
+    }
+    for (const child of children) pendingValues.push(child);
+  }
+}
+
 /** Parses `input`, or throws an `invalid` refusal that names the first failing field. */
 export function parseInput<Schema extends z.ZodType>(
   schema: Schema,
   input: unknown,
 ): z.output<Schema> {
+  assertValueCount(input);
   const result = schema.safeParse(input, { error: getIssueMessage });
   if (result.success) return result.data;
   const [issue] = result.error.issues;
