@@ -1,5 +1,6 @@
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { queryDatabase } from '../support/database';
+import { runWithFastifyHook } from '../support/fastifyHook';
 import { startTestServer } from '../support/server';
 
 const server = await startTestServer();
@@ -7,6 +8,14 @@ afterAll(() => server.stop());
 
 const client = await server.createClient();
 const listEntries = () => server.logLines.map(line => JSON.parse(line));
+
+function startLeakingServer(getValue) {
+  return runWithFastifyHook(
+    'onResponse',
+    async request => request.log.info(`received ${getValue(request)}`),
+    startTestServer,
+  );
+}
 
 beforeEach(() => {
   server.logLines.length = 0;
@@ -75,3 +84,20 @@ test('an error that is logged without a message does not supply its own', () => 
   expect(server.logLines).toHaveLength(2);
   expect(server.logLines.join('')).not.toContain('marker');
 });
+
+test.each([
+  ['a name', request => request.body?.firstName],
+  ['a URL', request => request.url],
+  ['an e-mail address', request => request.body?.email],
+  ['a token', request => request.headers.authorization],
+])(
+  'a test server that logged %s fails when it stops',
+  async (_name, getValue) => {
+    const leakingServer = await startLeakingServer(getValue);
+    const teacher = await leakingServer.createClient();
+    await teacher.create('/students', { firstName: 'Ada' });
+    await teacher.get('/students?q=ada');
+
+    await expect(leakingServer.stop()).rejects.toThrow('logged private values');
+  },
+);

@@ -5,6 +5,7 @@ import path from 'node:path';
 import { addTeacher, createServer, parseSettings } from '@noticebook/server';
 import { createDatabase, dropDatabase } from '../../dev/server/database';
 import { createApiClient } from './apiClient';
+import { auditRequests, createLogAudit } from './logAudit';
 
 /** Creates an empty database and media directory, and returns the settings that name them. */
 export async function createTestStorage() {
@@ -22,7 +23,10 @@ export async function createTestStorage() {
   };
 }
 
-/** Starts the real server on a loopback port, with storage of its own that `stop` removes. */
+/**
+ * Starts the real server on a loopback port, with storage of its own that `stop` removes.
+ * `stop` throws if the server logged an account's details or any text from a request.
+ */
 export async function startTestServer({ environment, ...serverOptions } = {}) {
   const storage = await createTestStorage();
   const settings = parseSettings({
@@ -31,14 +35,21 @@ export async function startTestServer({ environment, ...serverOptions } = {}) {
     ...environment,
   });
   const logLines = [];
+  const logAudit = createLogAudit();
   const app = await createServer({
     settings,
-    logStream: { write: line => logLines.push(line) },
+    logStream: {
+      write(line) {
+        logLines.push(line);
+        logAudit.addLogLine(line);
+      },
+    },
     ...serverOptions,
   }).catch(async error => {
     await storage.remove();
     throw error;
   });
+  auditRequests(app, logAudit);
   const url = await app.listen({ host: settings.host, port: settings.port });
 
   async function addTestTeacher({
@@ -46,6 +57,7 @@ export async function startTestServer({ environment, ...serverOptions } = {}) {
     displayName = 'Test Teacher',
     password = 'correct horse battery',
   } = {}) {
+    logAudit.addPrivateValues([email, displayName, password]);
     return {
       ...(await addTeacher(app.database, { email, displayName, password })),
       password,
@@ -77,6 +89,7 @@ export async function startTestServer({ environment, ...serverOptions } = {}) {
       app.server.closeAllConnections();
       await closing;
       await storage.remove();
+      logAudit.assertNoLeak();
     },
   };
 }
