@@ -1,9 +1,8 @@
 import { queryDatabase } from './database';
 
 /** The tables that hold a teacher's records and history, each with its writable columns. */
-function listTeacherTables(databaseUrl) {
-  return queryDatabase(
-    databaseUrl,
+function listTeacherTables(runQuery) {
+  return runQuery(
     `select quote_ident(table_name) as name, string_agg(quote_ident(column_name), ', ') as columns
      from information_schema.columns
      where table_schema = 'public' and table_name <> 'sessions' and is_generated = 'NEVER'
@@ -13,22 +12,17 @@ function listTeacherTables(databaseUrl) {
 }
 
 /** Runs the statements as one, so that foreign keys are checked only at its end. */
-function executeTogether(databaseUrl, statements, values) {
+function executeTogether(runQuery, statements, values) {
   const expressions = statements.map(
     (statement, index) => `statement_${index} as (${statement})`,
   );
-  return queryDatabase(
-    databaseUrl,
-    `with ${expressions.join(', ')} select`,
-    values,
-  );
+  return runQuery(`with ${expressions.join(', ')} select`, values);
 }
 
 /** Copies one teacher's rows. `restore` puts them back, as restoring a backup would. Sessions stay valid. */
-export async function backUpTeacher(databaseUrl, teacherId) {
-  const tables = await listTeacherTables(databaseUrl);
-  const [{ version, stamp, rowsByTable }] = await queryDatabase(
-    databaseUrl,
+export async function backUpTeacherRows(runQuery, teacherId) {
+  const tables = await listTeacherTables(runQuery);
+  const [{ version, stamp, rowsByTable }] = await runQuery(
     `select version, stamp, array[${tables.map(
       ({ name }) =>
         `(select coalesce(json_agg(saved), '[]')::text from ${name} saved where teacher_id = $1)`,
@@ -38,7 +32,7 @@ export async function backUpTeacher(databaseUrl, teacherId) {
   return {
     async restore() {
       await executeTogether(
-        databaseUrl,
+        runQuery,
         [
           ...tables.map(
             ({ name }) => `delete from ${name} where teacher_id = $1`,
@@ -48,7 +42,7 @@ export async function backUpTeacher(databaseUrl, teacherId) {
         [teacherId, version, stamp],
       );
       await executeTogether(
-        databaseUrl,
+        runQuery,
         tables.map(
           ({ name, columns }, index) =>
             `insert into ${name} (${columns}) select ${columns} from json_populate_recordset(null::${name}, $${index + 1})`,
@@ -57,4 +51,12 @@ export async function backUpTeacher(databaseUrl, teacherId) {
       );
     },
   };
+}
+
+/** As `backUpTeacherRows`, with a connection of its own for each statement. */
+export function backUpTeacher(databaseUrl, teacherId) {
+  return backUpTeacherRows(
+    (text, values) => queryDatabase(databaseUrl, text, values),
+    teacherId,
+  );
 }
