@@ -16,6 +16,7 @@ export const commandRoutes: Record<CommandName, CommandRoute> = {
   createClass: { method: 'POST', path: '/classes' },
   updateClass: { method: 'PATCH', path: '/classes/:id' },
   deleteClass: { method: 'DELETE', path: '/classes/:id' },
+  rollOverClass: { method: 'POST', path: '/classes/:classId/rollover' },
   enrolStudent: { method: 'PUT', path: '/classes/:id/students/:studentId' },
   unenrolStudent: {
     method: 'DELETE',
@@ -27,6 +28,11 @@ export const commandRoutes: Record<CommandName, CommandRoute> = {
   createEvidence: { method: 'POST', path: '/evidence' },
   updateEvidence: { method: 'PATCH', path: '/evidence/:id' },
   deleteEvidence: { method: 'DELETE', path: '/evidence/:id' },
+  deleteEvidenceBatch: {
+    method: 'DELETE',
+    path: '/evidence',
+    returnsList: true,
+  },
   createFilings: {
     method: 'POST',
     path: '/filings',
@@ -35,9 +41,15 @@ export const commandRoutes: Record<CommandName, CommandRoute> = {
   },
   updateFiling: { method: 'PATCH', path: '/filings/:id' },
   deleteFiling: { method: 'DELETE', path: '/filings/:id' },
+  deleteFilings: { method: 'DELETE', path: '/filings', returnsList: true },
   createActivity: { method: 'POST', path: '/activities' },
   updateActivity: { method: 'PATCH', path: '/activities/:id' },
   deleteActivity: { method: 'DELETE', path: '/activities/:id' },
+  copyActivity: {
+    method: 'POST',
+    path: '/activities/:id/copies',
+    returnsList: true,
+  },
   saveGrade: { method: 'PUT', path: '/activities/:id/grades/:studentId' },
   createMatrix: { method: 'POST', path: '/matrices' },
   updateMatrix: { method: 'PATCH', path: '/matrices/:id' },
@@ -45,6 +57,7 @@ export const commandRoutes: Record<CommandName, CommandRoute> = {
   createGoal: { method: 'POST', path: '/goals' },
   updateGoal: { method: 'PATCH', path: '/goals/:id' },
   deleteGoal: { method: 'DELETE', path: '/goals/:id' },
+  recordTrial: { method: 'POST', path: '/trials' },
   createModule: { method: 'POST', path: '/modules' },
   updateModule: { method: 'PATCH', path: '/modules/:id' },
   deleteModule: { method: 'DELETE', path: '/modules/:id' },

@@ -16,7 +16,9 @@ async function recreateWorkspace() {
   const workspace = new MemoryWorkspace();
   for (const resource of RESOURCES) {
     for (const record of classroom.records.list(resource)) {
-      const call = buildRecreateCall(resource, record);
+      const call = buildRecreateCall(resource, record, id =>
+        classroom.records.get('evidence', id),
+      );
       if (call) await workspace.run(call.name, call.input);
     }
   }

@@ -194,6 +194,27 @@ export class Classroom extends MemoryWorkspace {
     });
   }
 
+  /** Records one trial for each of `results`, in a new sitting unless `fields` names one. */
+  async recordTrials(goal, results, fields = {}) {
+    const evidenceId = this.generateId();
+    const trials = [];
+    for (const trialMet of results) {
+      trials.push(
+        await this.run('recordTrial', {
+          evidenceId,
+          studentId: goal.studentId,
+          goalIds: [goal.id],
+          trialMet,
+          ...fields,
+        }),
+      );
+    }
+    return {
+      trials,
+      sitting: this.records.get('evidence', trials[0].evidenceId),
+    };
+  }
+
   buildGradeInput(activity, fields) {
     return { id: activity.id, studentId: this.student.id, ...fields };
   }

@@ -105,6 +105,7 @@ function createInputBuilders(random, records) {
     firstName: pickText(),
     lastName: pickOne(['', pickText()]),
     externalId: pickOptionalText(),
+    email: 'student@school.example',
     notes: pickOptionalText(),
   });
   const buildModule = () => ({ title: pickText(), published: nextBoolean() });
@@ -204,6 +205,20 @@ function createInputBuilders(random, records) {
     };
   }
 
+  function buildTrial() {
+    const goalId = pickId('goals');
+    const sittings = records.list('evidence').filter(({ sitting }) => sitting);
+    return {
+      id: nextId(),
+      evidenceId: pickOptionalId(sittings) ?? nextId(),
+      studentId: records.get('goals', goalId)?.studentId ?? nextId(),
+      goalIds: [goalId],
+      trialMet: nextBoolean(0.7),
+      promptLevel: pickOne([null, 'independent', 'physical']),
+      createdAt: nextInstant(),
+    };
+  }
+
   function buildGrade() {
     const id = pickId('activities');
     const activity = records.get('activities', id);
@@ -256,6 +271,15 @@ function createInputBuilders(random, records) {
     createdAt: nextInstant(),
     ...buildGoal(),
   });
+  const buildActivityCopy = () => ({
+    id: pickId('activities'),
+    items: [buildInClass(() => ({}))],
+  });
+  const buildRollover = () => ({
+    ...buildInClass(() => ({ term: pickText() })),
+    keepStudents: nextBoolean(),
+    archivePrevious: nextBoolean(),
+  });
   const buildStudentDelete = () => ({
     ...buildDelete('students'),
     deleteEvidenceIds: pickSome(listIds(records.list('evidence')), 0.1),
@@ -277,15 +301,28 @@ function createInputBuilders(random, records) {
       () => buildUpdate('evidence', () => ({ text: pickOptionalText() })),
     ],
     deleteEvidence: [1, () => buildDelete('evidence')],
+    deleteEvidenceBatch: [
+      1,
+      () => ({
+        evidenceIds: [pickId('evidence'), pickId('evidence')],
+        confirmedIds: nextBoolean(0.5) ? [] : undefined,
+      }),
+    ],
     createFilings: [9, buildFilings],
     updateFiling: [
       4,
       () => ({ id: pickId('filings'), ...buildFilingTarget() }),
     ],
     deleteFiling: [3, () => buildDelete('filings')],
+    deleteFilings: [
+      1,
+      () => ({ filingIds: [pickId('filings'), pickId('filings')] }),
+    ],
     createActivity: [4, () => buildInClass(buildActivity)],
     updateActivity: [2, () => buildUpdate('activities', buildActivity)],
     deleteActivity: [1, () => buildDelete('activities')],
+    copyActivity: [1, buildActivityCopy],
+    rollOverClass: [1, buildRollover],
     saveGrade: [6, buildGrade],
     createMatrix: [
       2,
@@ -300,6 +337,7 @@ function createInputBuilders(random, records) {
     createGoal: [3, buildNewGoal],
     updateGoal: [2, () => buildUpdate('goals', buildGoal)],
     deleteGoal: [1, () => buildDelete('goals')],
+    recordTrial: [3, buildTrial],
     createModule: [3, () => buildInClass(buildModule)],
     updateModule: [1, () => buildUpdate('modules', buildModule)],
     deleteModule: [1, () => buildDelete('modules')],

@@ -16,8 +16,8 @@ import { removeFilings } from './filingWrites';
 import { allocateId, requireRecord } from './lookups';
 
 function putEvidence(records: Records, evidence: Evidence): Evidence {
-  const { kind, text, durationSec } = evidence;
-  if (kind === 'text' && text === null) {
+  const { kind, text, durationSec, sitting } = evidence;
+  if (kind === 'text' && text === null && !sitting) {
     throw new Refusal('required', 'text: required when kind is text', {
       field: 'text',
     });
@@ -53,7 +53,12 @@ export const evidenceCommands = {
   createEvidence: defineCommand({
     resource: 'evidence',
     inputSchema: createInsertSchema(
-      evidenceSchema.omit({ remotePath: true, uploadState: true, filed: true }),
+      evidenceSchema.omit({
+        remotePath: true,
+        uploadState: true,
+        filed: true,
+        sitting: true,
+      }),
       ['kind'],
     ),
     async apply(records, input, context) {
@@ -66,6 +71,7 @@ export const evidenceCommands = {
         remotePath: null,
         uploadState: input.kind === 'text' ? 'uploaded' : 'local',
         filed: false,
+        sitting: false,
       });
     },
   }),

@@ -80,6 +80,7 @@ export async function resolveFiling(
     )),
     classId: activity?.classId ?? filing.classId,
     trialMet: filing.purpose === 'goalTrial' ? filing.trialMet : null,
+    promptLevel: filing.purpose === 'goalTrial' ? filing.promptLevel : null,
   };
 }
 

@@ -1,9 +1,11 @@
+import countBy from 'lodash/countBy.js';
 import groupBy from 'lodash/groupBy.js';
 import type { Filing } from '../models/filing';
 import type { Grade } from '../models/grade';
 import type { RecordReader, Records } from '../records/records';
 import { deriveGoalStatus } from '../rules/goals';
 import { createBlankGrade, deriveGradeStatus, hasMark } from '../rules/grades';
+import { isTrial } from '../rules/trials';
 
 /** A filing before and after a write. `previous` is absent for a create, `next` for a delete. */
 export interface FilingWrite {
@@ -30,6 +32,7 @@ function getSubmissionKey(filing: Filing | undefined): string | undefined {
     : undefined;
 }
 
+/** A sitting ends with its last trial: its note remains as ordinary evidence, and without one it is removed. */
 async function recomputeEvidence(
   records: Records,
   evidenceId: string,
@@ -38,18 +41,32 @@ async function recomputeEvidence(
     records.get('evidence', evidenceId),
     records.find('filings', 'evidenceId', evidenceId),
   ]);
+  if (!evidence) return;
   const filed = filings.length > 0;
-  if (evidence && evidence.filed !== filed)
-    records.put('evidence', { ...evidence, filed });
+  const hasNote = evidence.text !== null;
+  const sitting = evidence.sitting && (!hasNote || filings.some(isTrial));
+  if (sitting && !filed) records.remove('evidence', evidenceId);
+  else if (evidence.filed !== filed || evidence.sitting !== sitting)
+    records.put('evidence', { ...evidence, filed, sitting });
 }
 
-async function recomputeGoal(records: Records, goalId: string): Promise<void> {
-  const [goal, trials] = await Promise.all([
-    records.get('goals', goalId),
-    records.find('filings', 'goalIds', goalId),
-  ]);
-  const trialsMet = trials.filter(trial => trial.trialMet).length;
-  if (!goal || goal.trialsMet === trialsMet) return;
+/** The number of met trials among `filings`, by goal id. */
+function countMetTrials(filings: Filing[]): Record<string, number> {
+  return countBy(
+    filings.flatMap(filing => (filing.trialMet ? filing.goalIds : [])),
+  );
+}
+
+/** Applies a difference instead of counting, so that a trial's cost does not grow with the goal's history. */
+async function adjustGoalProgress(
+  records: Records,
+  goalId: string,
+  metCountDelta: number,
+): Promise<void> {
+  if (metCountDelta === 0) return;
+  const goal = await records.get('goals', goalId);
+  if (!goal) return;
+  const trialsMet = goal.trialsMet + metCountDelta;
   records.put('goals', {
     ...goal,
     trialsMet,
@@ -103,7 +120,8 @@ async function recomputeActivityGrades(
 
 /**
  * Stores `writes` and recomputes what is derived from filings, on both sides of
- * each write: `evidence.filed`, goal progress and grade status.
+ * each write: `evidence.filed`, goal progress and grade status. `previous` must be
+ * the stored filing, and a filing may appear in only one write.
  */
 export async function writeFilings(
   records: Records,
@@ -117,9 +135,11 @@ export async function writeFilings(
       addedSubmissionIds.add(next.id);
   }
 
-  const filings = writes
-    .flatMap(({ previous, next }) => [previous, next])
-    .filter(filing => filing !== undefined);
+  const previousFilings = writes.flatMap(({ previous }) => previous ?? []);
+  const nextFilings = writes.flatMap(({ next }) => next ?? []);
+  const previousMetCounts = countMetTrials(previousFilings);
+  const nextMetCounts = countMetTrials(nextFilings);
+  const filings = previousFilings.concat(nextFilings);
   const evidenceIds = new Set(filings.map(filing => filing.evidenceId));
   const goalIds = new Set(filings.flatMap(filing => filing.goalIds));
   const submissionsByActivity = groupBy(
@@ -128,7 +148,13 @@ export async function writeFilings(
   );
   await Promise.all([
     ...Array.from(evidenceIds, id => recomputeEvidence(records, id)),
-    ...Array.from(goalIds, id => recomputeGoal(records, id)),
+    ...Array.from(goalIds, id =>
+      adjustGoalProgress(
+        records,
+        id,
+        (nextMetCounts[id] ?? 0) - (previousMetCounts[id] ?? 0),
+      ),
+    ),
     ...Object.entries(submissionsByActivity).map(([activityId, submissions]) =>
       recomputeActivityGrades(
         records,

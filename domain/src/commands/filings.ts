@@ -25,7 +25,7 @@ export const newFilingSchema = createInsertSchema(
   ['evidenceId', 'studentId'],
 );
 
-async function buildFiling(
+export async function buildFiling(
   records: RecordReader,
   input: z.output<typeof newFilingSchema>,
   context: CommandContext,
@@ -39,6 +39,7 @@ async function buildFiling(
     activityId: input.activityId ?? null,
     goalIds: input.goalIds ?? [],
     trialMet: input.trialMet ?? null,
+    promptLevel: input.promptLevel ?? null,
     caption: input.caption ?? null,
     matrixId: input.matrixId ?? null,
     ratings: input.ratings ?? {},

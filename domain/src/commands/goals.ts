@@ -1,8 +1,10 @@
+import uniqBy from 'lodash/uniqBy.js';
 import { createInsertSchema, idSchema } from '../models/fields';
 import type { Filing } from '../models/filing';
 import { goalFieldsSchema, goalSchema, type Goal } from '../models/goal';
 import type { Records } from '../records/records';
 import { deriveGoalStatus } from '../rules/goals';
+import { sortTrials } from '../rules/trials';
 import { defineCommand } from './command';
 import { assertConfirmed, cascadingDeleteSchema } from './deletion';
 import {
@@ -12,7 +14,7 @@ import {
   type SeenValues,
 } from './edits';
 import { writeFilings } from './filingWrites';
-import { allocateId, requireRecord } from './lookups';
+import { allocateId, getExistingRecords, requireRecord } from './lookups';
 
 function putGoal(records: Records, goal: Goal): Goal {
   return records.put('goals', { ...goal, status: deriveGoalStatus(goal) });
@@ -23,7 +25,41 @@ function detachGoal(trial: Filing, goalId: string): Filing {
   const goalIds = trial.goalIds.filter(id => id !== goalId);
   return goalIds.length > 0
     ? { ...trial, goalIds }
-    : { ...trial, goalIds, purpose: 'artifact', trialMet: null };
+    : {
+        ...trial,
+        goalIds,
+        purpose: 'artifact',
+        trialMet: null,
+        promptLevel: null,
+      };
+}
+
+/**
+ * The trials of sittings that would hold nothing as artifacts, once their only goal is gone.
+ * One trial of each sitting with a note is left out, so that the student keeps the note.
+ */
+async function findDisposableTrials(
+  records: Records,
+  trials: Filing[],
+): Promise<Set<Filing>> {
+  const firstTrials = uniqBy(sortTrials(trials), trial => trial.evidenceId);
+  const evidenceItems = await getExistingRecords(
+    records,
+    'evidence',
+    firstTrials.map(trial => trial.evidenceId),
+  );
+  const evidenceById = new Map(
+    evidenceItems.map(evidence => [evidence.id, evidence]),
+  );
+  const firstTrialSet = new Set(firstTrials);
+
+  function isDisposable(trial: Filing): boolean {
+    const evidence = evidenceById.get(trial.evidenceId);
+    if (!evidence?.sitting || trial.goalIds.length > 1) return false;
+    const holdsNote = evidence.text !== null && firstTrialSet.has(trial);
+    return !holdsNote && trial.caption === null && trial.matrixId === null;
+  }
+  return new Set(trials.filter(isDisposable));
 }
 
 /** Trials move a goal between `active` and `met`, so an edit that has seen or sets one conflicts with neither. */
@@ -89,9 +125,15 @@ export const goalCommands = {
       ]);
       assertConfirmed(trials, confirmedIds);
       records.remove('goals', id);
+      const disposableTrials = await findDisposableTrials(records, trials);
       await writeFilings(
         records,
-        trials.map(previous => ({ previous, next: detachGoal(previous, id) })),
+        trials.map(previous => ({
+          previous,
+          next: disposableTrials.has(previous)
+            ? undefined
+            : detachGoal(previous, id),
+        })),
       );
       return goal;
     },

@@ -1,9 +1,16 @@
+import type { Evidence } from '../models/evidence';
 import type { RecordOf, Resource } from '../records/resources';
 import { hasTeacherInput } from '../rules/grades';
+import { isTrial } from '../rules/trials';
 import type { CommandCall } from './registry';
 
+type GetEvidence = (id: string) => Evidence | undefined;
+
 const callBuilders: {
-  [R in Resource]: (record: RecordOf<R>) => CommandCall | undefined;
+  [R in Resource]: (
+    record: RecordOf<R>,
+    getEvidence: GetEvidence,
+  ) => CommandCall | undefined;
 } = {
   classes: input => ({ name: 'createClass', input }),
   students: input => ({ name: 'createStudent', input }),
@@ -12,8 +19,23 @@ const callBuilders: {
   activities: input => ({ name: 'createActivity', input }),
   goals: input => ({ name: 'createGoal', input }),
   announcements: input => ({ name: 'createAnnouncement', input }),
-  evidence: input => ({ name: 'createEvidence', input }),
-  filings: filing => ({ name: 'createFilings', input: { items: [filing] } }),
+  evidence: input =>
+    input.sitting && input.text === null
+      ? undefined
+      : { name: 'createEvidence', input },
+  filings(filing, getEvidence) {
+    const evidence = getEvidence(filing.evidenceId);
+    return evidence?.sitting && isTrial(filing)
+      ? {
+          name: 'recordTrial',
+          input: {
+            ...filing,
+            trialMet: filing.trialMet === true,
+            capturedAt: evidence.capturedAt,
+          },
+        }
+      : { name: 'createFilings', input: { items: [filing] } };
+  },
   grades: grade =>
     hasTeacherInput(grade)
       ? {
@@ -31,6 +53,7 @@ const callBuilders: {
 export function buildRecreateCall<R extends Resource>(
   resource: R,
   record: RecordOf<R>,
+  getEvidence: GetEvidence,
 ): CommandCall | undefined {
-  return callBuilders[resource](record);
+  return callBuilders[resource](record, getEvidence);
 }

@@ -1,7 +1,9 @@
 import type { z } from 'zod';
 import { activityCommands } from './activities';
 import { announcementCommands } from './announcements';
+import { bulkDeleteCommands } from './bulkDeletes';
 import { classCommands } from './classes';
+import { copyCommands } from './copies';
 import { evidenceCommands } from './evidence';
 import { filingCommands } from './filings';
 import { goalCommands } from './goals';
@@ -9,6 +11,7 @@ import { gradeCommands } from './grades';
 import { matrixCommands } from './matrices';
 import { moduleCommands } from './modules';
 import { studentCommands } from './students';
+import { trialCommands } from './trials';
 
 /** Every command that a client may send. The names are stored in device outboxes, so they must not change. */
 export const commands = {
@@ -16,12 +19,15 @@ export const commands = {
   ...studentCommands,
   ...evidenceCommands,
   ...filingCommands,
+  ...bulkDeleteCommands,
   ...activityCommands,
   ...matrixCommands,
   ...gradeCommands,
   ...goalCommands,
+  ...trialCommands,
   ...moduleCommands,
   ...announcementCommands,
+  ...copyCommands,
 };
 
 export type CommandName = keyof typeof commands;

@@ -12,7 +12,7 @@ export type EvidenceKind = (typeof EVIDENCE_KINDS)[number];
 export type MediaKind = Exclude<EvidenceKind, 'text'>;
 
 export const evidenceFieldsSchema = z.object({
-  /** The note: required for kind `text`, optional for media. */
+  /** The note: required for kind `text`, optional for media and for a sitting. */
   text: createNullableTextSchema(LIMITS.longTextLength),
   capturedAt: instantSchema,
 });
@@ -25,6 +25,8 @@ export const evidenceSchema = evidenceFieldsSchema.extend({
   /** Records hold `local` or `uploaded`. The other two states exist only in a device's upload queue. */
   uploadState: z.enum(['local', 'uploading', 'uploaded', 'failed']),
   filed: z.boolean(),
+  /** Text evidence that groups the trials which `recordTrial` filed to it. */
+  sitting: z.boolean(),
 });
 export type Evidence = z.output<typeof evidenceSchema>;
 export type UploadState = Evidence['uploadState'];

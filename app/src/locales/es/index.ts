@@ -23,3 +23,6 @@ export { announcements } from './announcements';
 export { reminders } from './reminders';
 export { crash } from './crash';
 export { account } from './account';
+export { trials } from './trials';
+export { copies } from './copies';
+export { coverage } from './coverage';

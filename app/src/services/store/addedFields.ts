@@ -6,7 +6,11 @@ import type { RecordOf, Resource } from '@noticebook/domain';
  */
 export const ADDED_FIELD_DEFAULTS: {
   [R in Resource]?: Partial<RecordOf<R>>;
-} = {};
+} = {
+  students: { email: null },
+  evidence: { sitting: false },
+  filings: { promptLevel: null },
+};
 
 /** Completes a row that an older release saved, or that an older server sent. */
 export function addMissingFields(

@@ -69,13 +69,16 @@ function buildEnrolmentCalls(deviceRow: Row, serverRow: Row): CommandCall[] {
 
 /** `serverRow` is undefined if the server never had the record, and null if it has removed it since. */
 function buildRestoreCalls(
+  store: WorkspaceStore,
   { resource, record: deviceRow }: RecordChange,
   serverRow: Row | null | undefined,
 ): CommandCall[] {
   if (!deviceRow || serverRow === null || isEqual(deviceRow, serverRow))
     return [];
   if (serverRow === undefined) {
-    const call = buildRecreateCall(resource, deviceRow);
+    const call = buildRecreateCall(resource, deviceRow, id =>
+      store.getSnapshotRecord('evidence', id),
+    );
     return call ? [call] : [];
   }
   return [
@@ -103,7 +106,7 @@ export function findLostRecords(
     ({ resource }) => RESOURCES.indexOf(resource),
   );
   return snapshotRecords.flatMap(change =>
-    buildRestoreCalls(change, serverRows.get(getRecordKey(change)))
+    buildRestoreCalls(store, change, serverRows.get(getRecordKey(change)))
       .filter(call => !offeredCalls.has(JSON.stringify(call)))
       .map(call => ({ id: change.id, call })),
   );

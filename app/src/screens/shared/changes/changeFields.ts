@@ -12,9 +12,12 @@ type HiddenField =
   | 'items'
   | 'createdAt'
   | 'gradedAt'
+  | 'unseenFilingIds'
   | 'kind'
   | 'durationSec'
   | 'evidenceId'
+  | 'evidenceIds'
+  | 'filingIds'
   | 'replacesId'
   | 'confirmedIds'
   | 'deleteEvidenceIds'
@@ -37,6 +40,7 @@ export type FieldType =
   | 'boolean'
   | 'option'
   | 'colour'
+  | 'promptLevel'
   | 'ratings'
   | 'newStudents'
   | 'criteria'
@@ -51,6 +55,7 @@ export const fieldTypes: Record<ChangeField, FieldType> = {
   firstName: 'text',
   lastName: 'text',
   externalId: 'text',
+  email: 'text',
   score: 'number',
   maxPoints: 'number',
   targetTrials: 'number',
@@ -69,6 +74,7 @@ export const fieldTypes: Record<ChangeField, FieldType> = {
   activityId: 'activities',
   goalIds: 'goals',
   trialMet: 'boolean',
+  promptLevel: 'promptLevel',
   moduleId: 'modules',
   moduleIds: 'modules',
   position: 'index',
@@ -86,6 +92,8 @@ export const fieldTypes: Record<ChangeField, FieldType> = {
   excused: 'boolean',
   published: 'boolean',
   archived: 'boolean',
+  keepStudents: 'boolean',
+  archivePrevious: 'boolean',
 };
 
 export const CHANGE_FIELDS = Object.keys(fieldTypes) as ChangeField[];

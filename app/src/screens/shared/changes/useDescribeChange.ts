@@ -5,6 +5,7 @@ import {
   type CommandName,
 } from '@noticebook/domain';
 import type { TFunction } from 'i18next';
+import uniq from 'lodash/uniq';
 import { useTranslation } from 'react-i18next';
 import {
   getRecordName,
@@ -73,7 +74,7 @@ function createDescriptions(
     };
   }
 
-  function formatFiling(id: string, newStudentId?: string) {
+  function formatFiling(id: Id, newStudentId?: string) {
     const filing = findRecord('filings', id);
     return formatParticipants(
       'evidence',
@@ -82,10 +83,20 @@ function createDescriptions(
     );
   }
 
+  function formatEvidenceList(ids: Id[]): string {
+    return ids.length > 1
+      ? t('evidence.captureCount', { count: ids.length })
+      : formatRecord('evidence', ids[0]);
+  }
+
   return {
     createClass: ({ name }) => describeCreate('classes', name),
     updateClass: describeUpdate('classes'),
     deleteClass: describeDelete('classes'),
+    rollOverClass: ({ classId }) =>
+      t('changes.actions.rollOverClass', {
+        subject: formatRecord('classes', classId),
+      }),
     createStudent: ({ firstName, lastName }) =>
       t('changes.actions.createStudent', {
         student: formatStudentName({
@@ -114,17 +125,21 @@ function createDescriptions(
     createEvidence: ({ kind }) => t(`changes.actions.capture.${kind}`),
     updateEvidence: describeUpdate('evidence'),
     deleteEvidence: describeDelete('evidence'),
-    createFilings({ items: [firstItem, ...otherItems] }) {
-      const names = formatParticipants(
-        'evidence',
-        firstItem?.evidenceId,
-        firstItem?.studentId,
+    deleteEvidenceBatch: ({ evidenceIds }) =>
+      t('changes.actions.delete', { subject: formatEvidenceList(evidenceIds) }),
+    createFilings({ items }) {
+      const [studentId, ...otherStudentIds] = uniq(
+        items.map(item => item.studentId),
       );
-      return otherItems.length === 0
+      const names = {
+        subject: formatEvidenceList(uniq(items.map(item => item.evidenceId))),
+        student: formatRecord('students', studentId),
+      };
+      return otherStudentIds.length === 0
         ? t('changes.actions.file', names)
         : t('changes.actions.fileToGroup', {
             ...names,
-            count: otherItems.length,
+            count: otherStudentIds.length,
           });
     },
     updateFiling: ({ id, studentId }) =>
@@ -134,9 +149,18 @@ function createDescriptions(
       ),
     deleteFiling: ({ id }) =>
       t('changes.actions.deleteFiling', formatFiling(id)),
+    deleteFilings: ({ filingIds }) =>
+      filingIds.length > 1
+        ? t('changes.actions.deleteFilings', { count: filingIds.length })
+        : t('changes.actions.deleteFiling', formatFiling(filingIds[0])),
     createActivity: ({ title }) => describeCreate('activities', title),
     updateActivity: describeUpdate('activities'),
     deleteActivity: describeDelete('activities'),
+    copyActivity: ({ id, items }) =>
+      t('changes.actions.copyActivity', {
+        subject: formatRecord('activities', id),
+        count: items.length,
+      }),
     saveGrade: ({ id, studentId }) =>
       t(
         'changes.actions.saveGrade',
@@ -152,6 +176,10 @@ function createDescriptions(
       }),
     updateGoal: describeUpdate('goals'),
     deleteGoal: describeDelete('goals'),
+    recordTrial: ({ studentId }) =>
+      t('changes.actions.recordTrial', {
+        student: formatRecord('students', studentId),
+      }),
     createModule: ({ title }) => describeCreate('modules', title),
     updateModule: describeUpdate('modules'),
     deleteModule: describeDelete('modules'),

@@ -3,6 +3,7 @@ import {
   type Criterion,
   type Level,
   type NewStudent,
+  type PromptLevel,
   type QualityMatrix,
   type Ratings,
 } from '@noticebook/domain';
@@ -90,12 +91,15 @@ export function useFormatField(): (
         const color = classColors.find(candidate => candidate.value === value);
         return color ? t(`common.colors.${color.name}`) : String(value);
       }
+      case 'promptLevel':
+        return t(`trials.promptLevels.${value as PromptLevel}`);
       case 'ratings':
         return formatRatings(value as Ratings, source);
       case 'newStudents': {
-        const { firstName, lastName, externalId, notes } = value as NewStudent;
+        const { firstName, lastName, externalId, email, notes } =
+          value as NewStudent;
         const name = compact([firstName, lastName]).join(' ');
-        return compact([name, externalId, notes]).join(' · ');
+        return compact([name, externalId, email, notes]).join(' · ');
       }
       case 'criteria': {
         const { label, descriptors = {} } = value as Criterion;

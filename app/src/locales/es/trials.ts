@@ -1,0 +1,38 @@
+import type { trials as english } from '../en/trials';
+
+export const trials: typeof english = {
+  record: 'Registrar intentos',
+  title: 'Intentos',
+  tally: '{{metCount, number}} de {{trialCount, number}} logrados',
+  resultFor: '{{result}}: {{name}}, {{goal}}',
+  promptLevel: 'Nivel de ayuda',
+  promptLevels: {
+    independent: 'Sin ayuda',
+    verbal: 'Verbal',
+    gesture: 'Gestual',
+    model: 'Modelado',
+    physical: 'Física',
+  },
+  promptLevelFor: 'Nivel de ayuda para {{name}}, {{goal}}: {{level}}',
+  undo: 'Deshacer el último intento',
+  addNote: 'Añadir observación',
+  editNote: 'Editar observación',
+  unsaved_one: 'No se ha guardado {{count, number}} intento',
+  unsaved_other: 'No se han guardado {{count, number}} intentos',
+  chooseGoals: 'Elige los objetivos que vais a trabajar.',
+  start: 'Empezar',
+  trialNumber: 'Intento {{number, number}}',
+  result: 'Resultado',
+  deleteTrial: 'Eliminar intento',
+  trialDeleted: 'Intento eliminado',
+  deleteAll: 'Eliminar estos intentos',
+  deleteAllTitle_one: '¿Eliminar {{count, number}} intento?',
+  deleteAllTitle_other: '¿Eliminar {{count, number}} intentos?',
+  deleteAllMessage: 'Cambia el progreso de {{name}} y no se puede deshacer.',
+  deleteAllNote: 'La observación pasa a la Bandeja.',
+  allDeleted: 'Intentos eliminados',
+  accuracy: 'Aciertos',
+  chartSummary_one: 'Aciertos y nivel de ayuda. {{days}}.',
+  chartSummary_other:
+    'Aciertos y nivel de ayuda en {{count, number}} días: del {{first}} el {{firstDate}} al {{last}} el {{lastDate}}. Últimos días: {{days}}.',
+};
