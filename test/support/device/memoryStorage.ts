@@ -10,8 +10,10 @@ export function createMemoryStorage() {
     capacityBytes: Infinity,
     /** The key of every successful `setItem`, in order. */
     writtenKeys: [],
-    /** Awaited before each single-key write or removal. */
-    beforeWrite: async _key => {},
+    /** Awaited before each single-key write or removal. A removal has no `value`. */
+    beforeWrite: async (_key, _value) => {},
+    /** Called for each write that exceeds `capacityBytes`. */
+    onFull: () => {},
 
     listKeys: (fragment = '') =>
       [...values.keys()].filter(key => key.includes(fragment)),
@@ -26,9 +28,9 @@ export function createMemoryStorage() {
     /** A `DeviceStorage` for one app instance. Once `killSignal` aborts, its operations never settle. */
     connect(killSignal: AbortSignal) {
       const suspendIfKilled = () => killSignal.aborted && new Promise(() => {});
-      async function awaitWriteAccess(key) {
+      async function awaitWriteAccess(key, value?) {
         await suspendIfKilled();
-        await storage.beforeWrite(key);
+        await storage.beforeWrite(key, value);
         await suspendIfKilled();
       }
       return {
@@ -40,9 +42,11 @@ export function createMemoryStorage() {
           return value;
         },
         async setItem(key, value) {
-          await awaitWriteAccess(key);
-          if (exceedsCapacity(key, value))
+          await awaitWriteAccess(key, value);
+          if (exceedsCapacity(key, value)) {
+            storage.onFull();
             throw new Error('database or disk is full');
+          }
           values.set(key, value);
           storage.writtenKeys.push(key);
         },

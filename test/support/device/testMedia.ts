@@ -80,6 +80,7 @@ export function createTestMedia() {
     },
     writeCameraFile: (kind, bytes) =>
       writeFile(CAMERA_DIRECTORY, bytes, EXTENSIONS[kind]),
+    writeTemporaryFile: bytes => writeFile(TEMPORARY_DIRECTORY, bytes),
 
     openDirectories: scope => ({
       unsent: openDirectory(`file:///${scope}/unsent/`),
