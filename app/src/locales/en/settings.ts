@@ -30,6 +30,8 @@ export const settings = {
   signOutUnsentTitle_other: '{{count, number}} items are not sent yet',
   signOutUnsentMessage:
     'Unsent work stays on this device, hidden from other teachers, and is sent when you sign in here again. Everything else is removed.',
+  noteDraft: 'Unfinished note',
+  noteDraftHint: 'Waits in Capture until you save it',
   signOutAnyway: 'Sign out anyway',
   staySignedIn: 'Stay signed in',
 };

@@ -4,21 +4,40 @@ import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/layouts';
 import { Body } from '@/components/texts';
 import { Button, Dialog } from '@/components/ui';
+import { useStoredNoteDraft } from '@/hooks/capture/note';
 import { useSessionController } from '@/hooks/session';
 import { UnsyncedItemRow } from '../../shared/changes/UnsyncedItemRow';
-import { useUnsyncedItems } from '../../shared/changes/unsyncedItems';
+import {
+  useUnsyncedItems,
+  type UnsyncedItem,
+} from '../../shared/changes/unsyncedItems';
 import { UnsyncedList } from '../../shared/changes/UnsyncedList';
 
 /** Up to this many items the dialog fits its content. A longer list is virtualised. */
 const MAX_INLINE_COUNT = 4;
 
-function SignOutDialog({ onClose }: { onClose: () => void }): ReactElement {
+/** Everything that stays on the device after a sign-out. Undefined until the note draft has been read. */
+function useRemainingItems(): UnsyncedItem[] | undefined {
+  const items = useUnsyncedItems().all;
+  const draft = useStoredNoteDraft();
+  if (draft === undefined) return undefined;
+  return draft
+    ? [{ type: 'noteDraft', key: 'noteDraft', text: draft.text }, ...items]
+    : items;
+}
+
+function SignOutDialog({
+  onClose,
+}: {
+  onClose: () => void;
+}): ReactElement | null {
   const { t } = useTranslation();
   const controller = useSessionController();
-  const items = useUnsyncedItems().all;
+  const items = useRemainingItems();
   const signOutMutation = useMutation({
     mutationFn: () => controller.signOut(),
   });
+  if (!items) return null;
   const hasUnsentWork = items.length > 0;
   const isInline = items.length <= MAX_INLINE_COUNT;
   const message = (

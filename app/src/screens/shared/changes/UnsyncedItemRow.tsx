@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ChangeRow } from './ChangeRow';
+import { NoteDraftRow } from './NoteDraftRow';
 import { ProblemCard } from './ProblemCard';
 import type { UnsyncedItem } from './unsyncedItems';
 import { UploadRow } from './UploadRow';
@@ -16,5 +17,7 @@ export function UnsyncedItemRow({
       return <UploadRow upload={item.upload} />;
     case 'change':
       return <ChangeRow entry={item.entry} />;
+    case 'noteDraft':
+      return <NoteDraftRow text={item.text} />;
   }
 }

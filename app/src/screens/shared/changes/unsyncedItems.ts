@@ -10,6 +10,7 @@ export type UnsyncedItem = { key: string } & (
   | { type: 'problem'; problem: SyncProblem }
   | { type: 'upload'; upload: PendingUpload }
   | { type: 'change'; entry: OutboxEntry }
+  | { type: 'noteDraft'; text: string }
 );
 
 export const UNSYNCED_GROUPS = ['problems', 'uploads', 'changes'] as const;

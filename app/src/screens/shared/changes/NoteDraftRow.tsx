@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Caption } from '@/components/texts';
+import { ListRow, StatusDisc } from '@/components/ui';
+import { evidenceKindStyles } from '../evidenceKindStyles';
+
+export function NoteDraftRow({ text }: { text: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      leading={
+        <StatusDisc icon={evidenceKindStyles.text.icon} tone="neutral" />
+      }
+      title={t('settings.noteDraft')}
+      subtitle={t('settings.noteDraftHint')}>
+      <Caption tone="body" numberOfLines={1}>
+        {text}
+      </Caption>
+    </ListRow>
+  );
+}
