@@ -24,6 +24,15 @@ function collectPageErrors(context, pageErrors: string[]) {
   });
 }
 
+function collectOrigins(context, contactedOrigins: Set<string>) {
+  const addOrigin = connection => {
+    const { protocol, origin } = new URL(connection.url());
+    if (/^(http|ws)s?:$/.test(protocol)) contactedOrigins.add(origin);
+  };
+  context.on('request', addOrigin);
+  context.on('page', page => page.on('websocket', addOrigin));
+}
+
 export const test = baseTest.extend({
   /** The real server on a database of its own, serving the release web build. One per worker. */
   server: [
@@ -60,10 +69,27 @@ export const test = baseTest.extend({
     { auto: true },
   ],
 
+  /**
+   * Fails the test if a page contacted any origin but the server's and its Sentry's.
+   * A request that the content security policy blocks fails it through `pageErrors`.
+   */
+  contactedOrigins: [
+    async ({ context, server, baseURL }, provide) => {
+      const contactedOrigins = new Set<string>();
+      collectOrigins(context, contactedOrigins);
+      await provide(contactedOrigins);
+      contactedOrigins.delete(new URL(baseURL).origin);
+      contactedOrigins.delete(server.app.settings.sentryOrigin);
+      expect([...contactedOrigins], 'other origins contacted').toEqual([]);
+    },
+    { auto: true },
+  ],
+
   /** A page in a second browser, which shares no storage with `page`. */
-  secondPage: async ({ browser, pageErrors }, provide) => {
+  secondPage: async ({ browser, pageErrors, contactedOrigins }, provide) => {
     const context = await browser.newContext();
     collectPageErrors(context, pageErrors);
+    collectOrigins(context, contactedOrigins);
     await provide(await context.newPage());
     await context.close();
   },
