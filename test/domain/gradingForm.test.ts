@@ -47,18 +47,19 @@ describe('calculateNextScore', () => {
     ).toBeNull();
   });
 
-  it.each([null, 5])(
-    'keeps a score of %s when the activity has maxPoints',
-    score => {
-      expect(
-        calculateNextScore(
-          scaledScoring,
-          { score, ratings: RATINGS_WORTH_5 },
-          RATINGS_WORTH_2,
-        ),
-      ).toBe(score);
-    },
-  );
+  it.each([
+    ['suggests a score for a blank one', null, 3.33],
+    ['follows the suggestion', 8.33, 3.33],
+    ['keeps a typed score', 5, 5],
+  ])('with maxPoints, %s', (_, score, expectedScore) => {
+    expect(
+      calculateNextScore(
+        scaledScoring,
+        { score, ratings: RATINGS_WORTH_5 },
+        RATINGS_WORTH_2,
+      ),
+    ).toBe(expectedScore);
+  });
 });
 
 describe('suggestScore', () => {

@@ -1,6 +1,8 @@
+import intersection from 'lodash/intersection.js';
 import isEqual from 'lodash/isEqual.js';
+import { LIMITS } from '../limits';
 import type { Activity } from '../models/activity';
-import { idSchema, instantSchema } from '../models/fields';
+import { createIdListSchema, idSchema, instantSchema } from '../models/fields';
 import { gradeFieldsSchema, type Grade } from '../models/grade';
 import type { RecordReader } from '../records/records';
 import { Refusal } from '../refusal';
@@ -78,10 +80,13 @@ export const gradeCommands = {
       id: idSchema.describe('The activity id'),
       studentId: idSchema,
       gradedAt: instantSchema.nullish(),
+      unseenFilingIds: createIdListSchema(LIMITS.rosterRowCount)
+        .nullish()
+        .describe('The submissions that still count as new evidence'),
     }),
     async apply(
       records,
-      { id: activityId, studentId, gradedAt, ...edit },
+      { id: activityId, studentId, gradedAt, unseenFilingIds, ...edit },
       context,
     ) {
       const blankGrade = createBlankGrade(activityId, studentId);
@@ -109,17 +114,20 @@ export const gradeCommands = {
       if (grade.score !== null)
         await assertScoreInRange(records, activity, grade.score);
 
-      const submissionsByStudent = hasMark(grade)
-        ? {}
-        : await findSubmissions(records, activityId);
+      const submissionsByStudent =
+        hasMark(grade) && !unseenFilingIds
+          ? {}
+          : await findSubmissions(records, activityId);
+      const submissionIds = (submissionsByStudent[studentId] ?? []).map(
+        submission => submission.id,
+      );
       return records.put('grades', {
         ...grade,
         gradedAt: resolveGradedAt(previous, grade, gradedAt, context.now),
-        status: deriveGradeStatus(
-          grade,
-          submissionsByStudent[studentId]?.length ?? 0,
-        ),
-        newFilingIds: [],
+        status: deriveGradeStatus(grade, submissionIds.length),
+        newFilingIds: hasMark(grade)
+          ? intersection(submissionIds, unseenFilingIds).sort()
+          : [],
       });
     },
   }),

@@ -47,6 +47,11 @@ export function hasTeacherInput(grade: Grade): boolean {
   return hasMark(grade) || grade.feedback !== null || grade.excused;
 }
 
+/** Whether the grade stays listed after its student has left the class. */
+export function hasGradeHistory(grade: Grade): boolean {
+  return hasTeacherInput(grade) || grade.status === 'submitted';
+}
+
 export function deriveGradeStatus(
   grade: Pick<Grade, 'score' | 'ratings'>,
   submissionCount: number,

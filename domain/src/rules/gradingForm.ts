@@ -1,5 +1,6 @@
 import maxBy from 'lodash/maxBy.js';
 import { buildEdit, type Edit } from '../commands/edits';
+import type { CommandInput } from '../commands/registry';
 import type { Filing } from '../models/filing';
 import type { Grade } from '../models/grade';
 import type { Ratings } from '../models/matrix';
@@ -20,18 +21,17 @@ function calculateDefaultScore(
     : null;
 }
 
-/** The form's score after its ratings change. It follows the total unless the teacher has made it differ. */
+/** The form's score after its ratings change. It follows the total, scaled to any `maxPoints`, unless the teacher has made it differ. */
 export function calculateNextScore(
   scoring: Scoring,
   current: Pick<Grade, 'score' | 'ratings'>,
   nextRatings: Ratings,
 ): number | null {
+  const deriveScore = (ratings: Ratings): number | null =>
+    calculateDefaultScore(scoring, ratings) ?? suggestScore(scoring, ratings);
   const isFollowingTotal =
-    current.score === null ||
-    current.score === calculateDefaultScore(scoring, current.ratings);
-  return isFollowingTotal
-    ? calculateDefaultScore(scoring, nextRatings)
-    : current.score;
+    current.score === null || current.score === deriveScore(current.ratings);
+  return isFollowingTotal ? deriveScore(nextRatings) : current.score;
 }
 
 /** The complete total scaled to `maxPoints`, for an activity with both a matrix and `maxPoints`. Otherwise null. */
@@ -77,4 +77,17 @@ export function buildGradeEdit(
     edit.was = { ...edit.was, score: [grade.score] };
   }
   return { ...edit, id: grade.activityId, studentId: grade.studentId };
+}
+
+/** The `saveGrade` input that turns `context.grade` back into `previous`, with its time and new evidence. */
+export function buildGradeUndo(
+  context: GradeContext,
+  previous: Grade,
+): CommandInput<'saveGrade'> {
+  const { score, feedback, ratings, excused } = previous;
+  return {
+    ...buildGradeEdit(context, { score, feedback, ratings, excused }),
+    gradedAt: previous.gradedAt,
+    unseenFilingIds: previous.newFilingIds,
+  };
 }
