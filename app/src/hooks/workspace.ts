@@ -12,6 +12,12 @@ import {
   useEffect,
   useSyncExternalStore,
 } from 'react';
+import {
+  findEditConflict,
+  resolveConflicts,
+  type ConflictChoices,
+  type EditConflict,
+} from '@/services/store/conflicts';
 import type { WorkspaceRecords } from '@/services/store/workspaceRecords';
 import type { Completeness } from '@/services/store/workspaceStore';
 import type { Workspace } from '@/services/workspace';
@@ -19,6 +25,13 @@ import type { Workspace } from '@/services/workspace';
 const RECORDS_QUERY_KEY = 'records';
 
 export const WorkspaceContext = createContext<Workspace | null>(null);
+
+/** Asks which value of each conflicting field to keep. Resolves to undefined if the teacher cancels. */
+export type ConflictPrompt = (
+  conflict: EditConflict,
+) => Promise<ConflictChoices | undefined>;
+
+export const ConflictPromptContext = createContext<ConflictPrompt | null>(null);
 
 export function useWorkspace(): Workspace {
   const workspace = useContext(WorkspaceContext);
@@ -46,10 +59,12 @@ export function useRecordsInvalidation(): void {
  * Reads from the device's records. The first render already has the result, and the
  * component renders again only when the result differs. `select` reruns after every
  * change, so it should use indexes. `key` must cover everything that it depends on.
+ * While `isPaused`, the last result stays and `select` does not rerun.
  */
 export function useRecords<Result>(
   key: readonly unknown[],
   select: (records: WorkspaceRecords) => Result,
+  { isPaused = false }: { isPaused?: boolean } = {},
 ): Result {
   const { store } = useWorkspace();
   // React Query rejects `undefined` as data, so the result is wrapped.
@@ -61,6 +76,7 @@ export function useRecords<Result>(
     queryFn: readResult,
     initialData: readResult,
     staleTime: Infinity,
+    enabled: !isPaused,
   });
   return query.data.result;
 }
@@ -83,14 +99,28 @@ export function useCompleteness(): Completeness {
 /**
  * Returns a function that runs the command on the device and resolves once it is saved
  * in the outbox. The input must hold the ids and times of the records that it creates.
+ * If an edit conflicts with the stored record, the teacher first chooses between the values.
  */
 export function useCommand<Name extends CommandName>(
   name: Name,
 ): (input: CommandInput<Name>) => Promise<void> {
   const { store, sync } = useWorkspace();
+  const promptForChoices = useContext(ConflictPromptContext);
+
+  async function executeCall(call: CommandCall): Promise<void> {
+    try {
+      await store.execute(call);
+    } catch (error) {
+      const conflict = findEditConflict(store, call, error);
+      const choices = conflict && (await promptForChoices?.(conflict));
+      if (!choices) throw error;
+      await executeCall(resolveConflicts(call, conflict.conflicts, choices));
+    }
+  }
+
   const mutation = useMutation({
     mutationFn: (input: CommandInput<Name>) =>
-      store.execute({ name, input } as CommandCall),
+      executeCall({ name, input } as CommandCall),
     onSuccess: () => void sync.requestSync(),
   });
   return mutation.mutateAsync;

@@ -17,6 +17,7 @@ import { usePublicationSync } from '@/hooks/announcements';
 import { usePendingLink } from '@/hooks/signIn';
 import { useSyncTriggers } from '@/hooks/sync';
 import { useRecordsInvalidation } from '@/hooks/workspace';
+import { ConflictPromptProvider } from '@/screens/shared/changes/ConflictPromptProvider';
 import { useWindowLayout } from '@/themes';
 import { Menu } from './components/Menu';
 import { WorkspaceStack } from './WorkspaceStack';
@@ -72,44 +73,46 @@ export function WorkspaceNavigation({
     // Toasts and confirmations name students, so these providers end with the session.
     <ToastProvider>
       <ConfirmProvider>
-        <NavigationContainer
-          ref={containerRef}
-          linking={linking}
-          onReady={showPendingLink}
-          initialState={startsAtDashboard ? DASHBOARD_STATE : undefined}
-          // Screen titles hold students' names, which must stay out of the browser's history.
-          documentTitle={{ formatter: () => t('common.appName') }}
-          theme={{
-            ...DefaultTheme,
-            dark: scheme === 'dark',
-            colors: {
-              ...DefaultTheme.colors,
-              background: colors.page,
-              card: colors.card,
-              border: colors.hairline,
-            },
-          }}>
-          <Drawer.Navigator
-            drawerContent={props => (
-              <Menu {...props} containerRef={containerRef} />
-            )}
-            screenOptions={{
-              headerShown: false,
-              drawerType: isWide ? 'permanent' : 'front',
-              drawerPosition: isWide ? 'left' : 'right',
-              drawerStyle: {
-                width: isWide
-                  ? sizes.rail + insets.left
-                  : DRAWER_WIDTH + insets.right,
+        <ConflictPromptProvider>
+          <NavigationContainer
+            ref={containerRef}
+            linking={linking}
+            onReady={showPendingLink}
+            initialState={startsAtDashboard ? DASHBOARD_STATE : undefined}
+            // Screen titles hold students' names, which must stay out of the browser's history.
+            documentTitle={{ formatter: () => t('common.appName') }}
+            theme={{
+              ...DefaultTheme,
+              dark: scheme === 'dark',
+              colors: {
+                ...DefaultTheme.colors,
+                background: colors.page,
+                card: colors.card,
+                border: colors.hairline,
               },
-              overlayColor: colors.backdrop,
-              overlayAccessibilityLabel: t('shell.closeMenu'),
-              // An edge swipe would compete with Android's back gesture.
-              swipeEdgeWidth: 0,
             }}>
-            <Drawer.Screen name="Workspace" component={WorkspaceScreens} />
-          </Drawer.Navigator>
-        </NavigationContainer>
+            <Drawer.Navigator
+              drawerContent={props => (
+                <Menu {...props} containerRef={containerRef} />
+              )}
+              screenOptions={{
+                headerShown: false,
+                drawerType: isWide ? 'permanent' : 'front',
+                drawerPosition: isWide ? 'left' : 'right',
+                drawerStyle: {
+                  width: isWide
+                    ? sizes.rail + insets.left
+                    : DRAWER_WIDTH + insets.right,
+                },
+                overlayColor: colors.backdrop,
+                overlayAccessibilityLabel: t('shell.closeMenu'),
+                // An edge swipe would compete with Android's back gesture.
+                swipeEdgeWidth: 0,
+              }}>
+              <Drawer.Screen name="Workspace" component={WorkspaceScreens} />
+            </Drawer.Navigator>
+          </NavigationContainer>
+        </ConflictPromptProvider>
       </ConfirmProvider>
     </ToastProvider>
   );

@@ -1,6 +1,7 @@
 import {
   commands,
   findConflicts,
+  Refusal,
   type CommandCall,
   type Edit,
   type FieldConflict,
@@ -69,8 +70,34 @@ export function listConflicts(
   return [...conflictByField.values()];
 }
 
+/** An edit that the device refused because a pull changed its fields while the form was open. */
+export interface EditConflict {
+  call: CommandCall;
+  storedRecord: FieldValues;
+  conflicts: FieldConflict[];
+}
+
+/** Undefined unless `error`, which executing `call` threw, is such a conflict. */
+export function findEditConflict(
+  store: WorkspaceStore,
+  call: CommandCall,
+  error: unknown,
+): EditConflict | undefined {
+  if (!(error instanceof Refusal) || error.code !== 'conflict')
+    return undefined;
+  const recordId = error.details.ids?.[0];
+  const storedRecord =
+    recordId && store.records.get(commands[call.name].resource, recordId);
+  if (!storedRecord) return undefined;
+  const conflicts = findConflicts(
+    storedRecord,
+    call.input as Edit<FieldValues>,
+  );
+  return conflicts.length > 0 ? { call, storedRecord, conflicts } : undefined;
+}
+
 /** Returns the edit with each conflicting field either left out or allowed to overwrite. Its other fields stay. */
-function resolveConflicts(
+export function resolveConflicts(
   call: CommandCall,
   conflicts: FieldConflict[],
   choices: ConflictChoices,

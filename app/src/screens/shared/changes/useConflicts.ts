@@ -1,6 +1,6 @@
 import type { FieldConflict } from '@noticebook/domain';
 import { useProblemDetails } from '@/hooks/problems';
-import type { ConflictChoice } from '@/services/store/conflicts';
+import type { ConflictChoice, EditConflict } from '@/services/store/conflicts';
 import type { SyncProblem } from '@/services/store/problems';
 import type { ChangeField } from './changeFields';
 import { useFormatField } from './useFormatField';
@@ -10,24 +10,34 @@ export interface DescribedConflict extends FieldConflict {
   texts: Record<ConflictChoice, string>;
 }
 
-/** The fields of a refused edit that were changed in the meantime, with both values in the teacher's words. */
-export function useConflicts(problem: SyncProblem): DescribedConflict[] {
+/** Returns a function that words both values of each conflicting field for the teacher. */
+export function useDescribeConflicts(): (
+  editConflict: EditConflict,
+) => DescribedConflict[] {
   const formatField = useFormatField();
+  return ({ call, storedRecord, conflicts }) =>
+    conflicts.map(conflict => {
+      const field = conflict.field as ChangeField;
+      const submittedFields = {
+        ...call.input,
+        [field]: conflict.submittedValue,
+      };
+      return {
+        ...conflict,
+        field,
+        texts: {
+          submitted: formatField(field, submittedFields),
+          stored: formatField(field, storedRecord),
+        },
+      };
+    });
+}
+
+/** The fields of a refused edit that were changed in the meantime. */
+export function useConflicts(problem: SyncProblem): DescribedConflict[] {
+  const describeConflicts = useDescribeConflicts();
   const { storedRecord, conflicts } = useProblemDetails(problem);
-  if (!storedRecord) return [];
-  return conflicts.map(conflict => {
-    const field = conflict.field as ChangeField;
-    const submittedFields = {
-      ...problem.entry.call.input,
-      [field]: conflict.submittedValue,
-    };
-    return {
-      ...conflict,
-      field,
-      texts: {
-        submitted: formatField(field, submittedFields),
-        stored: formatField(field, storedRecord),
-      },
-    };
-  });
+  return storedRecord
+    ? describeConflicts({ call: problem.entry.call, storedRecord, conflicts })
+    : [];
 }

@@ -1,0 +1,105 @@
+import {
+  useCallback,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import uniqueId from 'lodash/uniqueId';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { Body } from '@/components/texts';
+import { Button, Dialog, Notice } from '@/components/ui';
+import { ConflictPromptContext, type ConflictPrompt } from '@/hooks/workspace';
+import type { ConflictChoices, EditConflict } from '@/services/store/conflicts';
+import { ConflictQuestion } from './ConflictQuestion';
+import { useDescribeConflicts } from './useConflicts';
+
+interface PromptRequest {
+  id: string;
+  editConflict: EditConflict;
+  resolve(choices: ConflictChoices | undefined): void;
+}
+
+interface ConflictDialogProps {
+  editConflict: EditConflict;
+  onSettle: PromptRequest['resolve'];
+}
+
+function ConflictDialog({
+  editConflict,
+  onSettle,
+}: ConflictDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const conflicts = useDescribeConflicts()(editConflict);
+  const [choices, setChoices] = useState<ConflictChoices>({});
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const isComplete = conflicts.every(({ field }) => choices[field]);
+
+  function submitChoices(): void {
+    setIsSubmitted(true);
+    if (isComplete) onSettle(choices);
+  }
+
+  return (
+    <Dialog
+      visible
+      title={t('changes.editConflictTitle')}
+      onClose={() => onSettle(undefined)}
+      footer={
+        <>
+          {isSubmitted && !isComplete && (
+            <Notice tone="error" message={t('changes.choicesMissing')} />
+          )}
+          <Button label={t('changes.saveChoices')} onPress={submitChoices} />
+        </>
+      }>
+      <Body>{t('changes.editConflictMessage')}</Body>
+      {conflicts.map(conflict => (
+        <ConflictQuestion
+          key={conflict.field}
+          conflict={conflict}
+          value={choices[conflict.field]}
+          onChange={choice =>
+            setChoices({ ...choices, [conflict.field]: choice })
+          }
+          isMissing={isSubmitted && !choices[conflict.field]}
+        />
+      ))}
+    </Dialog>
+  );
+}
+
+/** Shows the conflicts that `useCommand` meets, one edit at a time. */
+export function ConflictPromptProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const [[request], setRequests] = useState<PromptRequest[]>([]);
+
+  const promptForChoices = useCallback<ConflictPrompt>(editConflict => {
+    Keyboard.dismiss();
+    const id = uniqueId();
+    return new Promise(resolve =>
+      setRequests(requests => [...requests, { id, editConflict, resolve }]),
+    );
+  }, []);
+
+  function settleRequest(choices: ConflictChoices | undefined): void {
+    setRequests(requests => requests.filter(other => other !== request));
+    request?.resolve(choices);
+  }
+
+  return (
+    <ConflictPromptContext value={promptForChoices}>
+      {children}
+      {request && (
+        <ConflictDialog
+          key={request.id}
+          editConflict={request.editConflict}
+          onSettle={settleRequest}
+        />
+      )}
+    </ConflictPromptContext>
+  );
+}
