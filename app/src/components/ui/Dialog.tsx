@@ -54,7 +54,7 @@ const Header = styled.View`
   flex-direction: row;
   align-items: center;
   justify-content: space-between;
-  padding: 12px 8px 0px 16px;
+  padding: 12px 8px 4px 16px;
 `;
 
 const FixedContent = styled.View`

@@ -5,6 +5,7 @@ import { Button, EmptyState, IconButton, type Action } from '@/components/ui';
 import { useArchivedClassCount, useClassSummaries } from '@/hooks/classes';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCompleteness } from '@/hooks/workspace';
+import { useWindowLayout } from '@/themes';
 import { CaptureButton } from '../shared/CaptureButton';
 import { RecordsLoading } from '../shared/RecordsLoading';
 import { WorkspaceScreen } from '../shared/WorkspaceScreen';
@@ -15,6 +16,7 @@ import { InboxShortcut } from './components/InboxShortcut';
 export function DashboardScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const { columnCount } = useWindowLayout();
   const summaries = useClassSummaries();
   const archivedCount = useArchivedClassCount();
   const hasRosters = useCompleteness() !== 'none';
@@ -67,7 +69,7 @@ export function DashboardScreen(): ReactElement {
       {!isEmpty && (
         <>
           <Section title={t('dashboard.yourClasses')} action={createAction}>
-            <CardGrid>
+            <CardGrid gap={columnCount === 1 ? 'md' : 'xl'}>
               {summaries.map(summary => (
                 <ClassCard key={summary.schoolClass.id} summary={summary} />
               ))}

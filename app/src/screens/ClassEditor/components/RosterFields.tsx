@@ -23,7 +23,7 @@ export function RosterFields({ form }: { form: ClassForm }): ReactElement {
     });
 
   return (
-    <Section title={t('students.title')}>
+    <Section title={t('students.title')} gap="md">
       {enrolledStudents.length > 0 && (
         <Card gap="none" padding="md">
           {enrolledStudents.map(({ student }) => {

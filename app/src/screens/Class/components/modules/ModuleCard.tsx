@@ -2,7 +2,7 @@ import { buildEdit } from '@noticebook/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
-import { Column, DragHandle, Row } from '@/components/layouts';
+import { DragHandle, Row } from '@/components/layouts';
 import { Caption, Heading } from '@/components/texts';
 import { Card, Icon, SwitchRow, Touchable } from '@/components/ui';
 import { useModuleActivityCount } from '@/hooks/modules';
@@ -12,6 +12,11 @@ import { useRunAction } from '../../../shared/useRunAction';
 import { AttachActivitiesDialog } from './AttachActivitiesDialog';
 import { ModuleActivities } from './ModuleActivities';
 import { ModuleMenu, type ModuleMenuProps } from './ModuleMenu';
+
+const TitleSlot = styled.View`
+  flex: 1;
+  padding: ${({ theme }) => theme.space.sm}px 0px;
+`;
 
 const Details = styled.View`
   padding: 0px ${({ theme }) => theme.space.md}px;
@@ -59,11 +64,11 @@ export function ModuleCard(
     <Card padding="xs" gap="none">
       <Row gap="none">
         <DragHandle label={t('modules.drag', { title })} />
-        <Column grow>
+        <TitleSlot>
           <Heading size="small" aria-level={3}>
             {title}
           </Heading>
-        </Column>
+        </TitleSlot>
         <SyncBadge recordId={id} />
         <ModuleMenu {...props} onAttach={openAttachDialog} />
       </Row>

@@ -1,0 +1,54 @@
+import { formatStudentName, LOOKBACK_WEEK_COUNT } from '@noticebook/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardGrid, Section } from '@/components/layouts';
+import { Avatar, ListRow } from '@/components/ui';
+import { useMostOverdueStudents } from '@/hooks/coverage';
+import { useStackNavigation } from '@/hooks/navigation';
+import { useWindowLayout } from '@/themes';
+import { RecencyLabel } from '../../shared/RecencyLabel';
+import { StudentCaptureButton } from '../../shared/StudentCaptureButton';
+
+const STUDENT_COUNT = 3;
+
+/** The students who have gone longest without evidence. Left out if nobody is overdue. */
+export function OverdueStudents(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { columnCount } = useWindowLayout();
+  const overdueStudents = useMostOverdueStudents(STUDENT_COUNT);
+  if (!overdueStudents?.length) return null;
+  return (
+    <Section title={t('coverage.dashboardTitle')}>
+      <CardGrid gap={columnCount === 1 ? 'sm' : 'xl'}>
+        {overdueStudents.map(({ student, schoolClass, dayCount }) => (
+          <ListRow
+            key={student.id}
+            leading={
+              <Avatar name={formatStudentName(student)} seed={student.id} />
+            }
+            title={formatStudentName(student)}
+            subtitle={t('dashboard.inClass', { name: schoolClass.name })}
+            actions={
+              <StudentCaptureButton
+                studentId={student.id}
+                classId={schoolClass.id}
+              />
+            }
+            onPress={() =>
+              navigation.navigate('Coverage', { classId: schoolClass.id })
+            }>
+            <RecencyLabel
+              isOverdue
+              text={
+                dayCount === null
+                  ? t('coverage.gapOverWeeks', { count: LOOKBACK_WEEK_COUNT })
+                  : t('coverage.gapDays', { count: dayCount })
+              }
+            />
+          </ListRow>
+        ))}
+      </CardGrid>
+    </Section>
+  );
+}
