@@ -42,9 +42,9 @@ const ALERT_IMPORT = {
 };
 
 const DOMAIN_PACKAGE_IMPORTS = {
-  regex: '^(?!\\.|zod$|uuid$|lodash/)',
+  regex: '^(?!\\.|zod$|uuid$|papaparse$|lodash/)',
   message:
-    'The domain is pure: it imports only zod, uuid and lodash functions.',
+    'The domain is pure: it imports only zod, uuid, papaparse and lodash functions.',
 };
 
 const PACKAGE_ROOT_IMPORTS = {

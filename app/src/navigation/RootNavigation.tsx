@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
+import { useExportCleanup } from '@/hooks/exports';
 import {
   SessionContext,
   useSessionLifecycle,
@@ -17,6 +18,7 @@ import { WorkspaceNavigation } from './WorkspaceNavigation';
 export function RootNavigation(): ReactElement {
   useSessionLifecycle();
   useSignInLinkListener();
+  useExportCleanup();
   const state = useSessionState();
   const pendingLink = usePendingLink();
   const isReady = useFontsReady() && state.status !== 'starting';

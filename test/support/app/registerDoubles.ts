@@ -39,3 +39,5 @@ jest.mock('expo-linking', () => require('./doubles/linking'));
 beforeEach(() => require('./doubles/captureDevices').resetCaptureDevices());
 jest.mock('expo-clipboard', () => require('./doubles/clipboard'));
 jest.mock('react-native-sortables', () => require('./doubles/sortables'));
+jest.mock('expo-sharing', () => require('./doubles/sharing'));
+jest.mock('expo-image-picker', () => require('./doubles/imagePicker'));
