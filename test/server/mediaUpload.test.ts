@@ -286,3 +286,14 @@ describe('a refused upload leaves nothing', () => {
     expect(await listStoredFiles()).toEqual([]);
   });
 });
+
+test('a repeated upload takes no new version', async () => {
+  const { client } = fixture;
+  const id = await createEvidenceId('photo');
+  await uploadFiles(client, id, { file: photo });
+  const { body: expected } = await client.get('/changes');
+
+  await uploadFiles(client, id, { file: photo });
+
+  expect((await client.get('/changes')).body.version).toBe(expected.version);
+});

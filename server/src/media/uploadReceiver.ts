@@ -225,6 +225,7 @@ export class UploadReceiver {
         if (current && (await store.getSize(remotePath)) === undefined) {
           throw new Error(`Object ${remotePath} was removed during its upload`);
         }
+        if (current?.remotePath === remotePath) return current;
         return attachMediaCommand.apply(records, input, context);
       },
     };
