@@ -37,6 +37,7 @@ function describeRoute({ method: methods, url, schema = {} }) {
       return {
         name: `${method} ${url}${index > 0 ? ` (body ${index + 1})` : ''}`,
         operationId: schema.operationId,
+        resource: schema.tags?.[0],
         method,
         url,
         isMultipart,

@@ -32,6 +32,7 @@ const ID_KINDS = {
 /** By operation id: what `:id` names, where that is not the preceding path segment. */
 const PATH_ID_KINDS = {
   recordTrial: 'filings',
+  rollOverClass: 'classes',
   getMedia: 'photos',
   getThumbnail: 'photos',
   getMediaUrl: 'photos',
@@ -130,13 +131,13 @@ function getFieldName(path) {
   return path.findLast(key => typeof key === 'string');
 }
 
-function getIdKind({ url, operationId }, path) {
+function getIdKind({ url, operationId, resource }, path) {
   const fieldName = getFieldName(path);
   if (fieldName !== 'id')
     return ID_KINDS[fieldName.match(/([A-Z]?[a-z]+)Ids?$/)?.[1].toLowerCase()];
   if (path[0] === 'params')
     return PATH_ID_KINDS[operationId] ?? url.match(/([^/]+)\/:id/)[1];
-  return path.includes('newStudents') ? 'students' : url.split('/')[1];
+  return path.includes('newStudents') ? 'students' : resource;
 }
 
 /** The id in `workspace` of the kind that the field at `path` holds. */
