@@ -34,13 +34,22 @@ export function summarizeActivity(
 }
 
 /** Latest due date first. An activity without one sorts by its creation time. */
+export function listActivities(
+  records: WorkspaceRecords,
+  classId: string,
+): Activity[] {
+  return orderBy(
+    records.find('activities', 'classId', classId),
+    [activity => activity.dueAt ?? activity.createdAt, 'id'],
+    'desc',
+  );
+}
+
 export function useActivitySummaries(classId: string): ActivitySummary[] {
   return useRecords(['activitySummaries', classId], records =>
-    orderBy(
-      records.find('activities', 'classId', classId),
-      [activity => activity.dueAt ?? activity.createdAt, 'id'],
-      'desc',
-    ).map(activity => summarizeActivity(records, activity)),
+    listActivities(records, classId).map(activity =>
+      summarizeActivity(records, activity),
+    ),
   );
 }
 
@@ -51,6 +60,17 @@ export function useActivitySummary(
     const activity = records.get('activities', activityId);
     return activity && summarizeActivity(records, activity);
   });
+}
+
+/** The classes that are not archived and have an activity called `title`. */
+export function useClassIdsWithActivity(title: string): string[] {
+  return useRecords(['classIdsWithActivity', title], records =>
+    records
+      .find('classes', 'archived', false)
+      .flatMap(({ id }) => records.find('activities', 'classId', id))
+      .filter(activity => activity.title === title)
+      .map(activity => activity.classId),
+  );
 }
 
 /** The marks that deleting an activity would remove, and the filings that it would detach. */

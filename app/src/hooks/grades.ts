@@ -1,7 +1,7 @@
 import {
   compareStudents,
   createBlankGrade,
-  hasTeacherInput,
+  hasGradeHistory,
   isAwaitingGrading,
   type GradeContext,
   type Student,
@@ -57,7 +57,7 @@ function listQueueEntries(
   );
   const roster = records.find('students', 'classIds', classId);
   const formerStudents = grades
-    .filter(grade => hasTeacherInput(grade) || grade.status === 'submitted')
+    .filter(hasGradeHistory)
     .flatMap(grade => records.get('students', grade.studentId) ?? [])
     .filter(student => !student.classIds.includes(classId));
 

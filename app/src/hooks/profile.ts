@@ -2,7 +2,7 @@ import {
   calculateAverageScore,
   countEvidenceByKind,
   createBlankGrade,
-  hasTeacherInput,
+  hasGradeHistory,
   OVERVIEW_DAY_COUNT,
   OVERVIEW_FILING_COUNT,
   type AverageScore,
@@ -18,7 +18,7 @@ import orderBy from 'lodash/orderBy';
 import { useState } from 'react';
 import type { WorkspaceRecords } from '@/services/store/workspaceRecords';
 import { useAppActivation } from './appState';
-import { joinFilings, type FilingDetails } from './filings';
+import { joinFilingsBySitting, type FilingDetails } from './filings';
 import { getSortedClasses } from './students';
 import { useRecords } from './workspace';
 
@@ -60,7 +60,7 @@ export function useStudentOverview(studentId: string): StudentOverview {
   const [periodStart, setPeriodStart] = useState(getPeriodStart);
   useAppActivation(() => setPeriodStart(getPeriodStart()));
   return useRecords(['studentOverview', studentId, periodStart], records => {
-    const filings = joinFilings(
+    const filings = joinFilingsBySitting(
       records,
       records.find('filings', 'studentId', studentId),
     );
@@ -87,7 +87,7 @@ function listClassGrades(
   const classIds = records.get('students', studentId)?.classIds ?? [];
   const storedGrades = records
     .find('grades', 'studentId', studentId)
-    .filter(grade => hasTeacherInput(grade) || grade.status === 'submitted');
+    .filter(hasGradeHistory);
   const storedActivityIds = new Set(
     storedGrades.map(grade => grade.activityId),
   );

@@ -1,18 +1,17 @@
 import { listReminders, type Reminder, type Student } from '@noticebook/domain';
-import { endOfYesterday } from 'date-fns/endOfYesterday';
 import type { TFunction } from 'i18next';
 import throttle from 'lodash/throttle';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ReminderScheduler,
   type ReminderNotification,
 } from '@/services/reminders/reminderScheduler';
 import type { WorkspaceRecords } from '@/services/store/workspaceRecords';
+import { useStartOfToday } from './clock';
 import { useServices, useSessionState } from './session';
 import { useRecords } from './workspace';
 
-const DATE_CHECK_INTERVAL_MS = 60_000;
 const RESCHEDULE_INTERVAL_MS = 500;
 
 /** Reads no record of an archived class. Texts that mention one of `redactedStudents` are null. */
@@ -37,16 +36,9 @@ function findReminders(
   );
 }
 
-function subscribeToClock(onTick: () => void): () => void {
-  const intervalId = setInterval(onTick, DATE_CHECK_INTERVAL_MS);
-  return () => clearInterval(intervalId);
-}
-
 /** The reminders of today and later, earliest first. They are shown inside the app, so nothing is redacted. */
 export function useUpcomingReminders(): Reminder[] {
-  const after = useSyncExternalStore(subscribeToClock, () =>
-    endOfYesterday().toISOString(),
-  );
+  const after = new Date(useStartOfToday() - 1).toISOString();
   return useRecords(['upcomingReminders', after], records =>
     findReminders(records, [], after),
   );

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { pressButton, startRecording } from '../../support/app/capture';
 import { setOnline } from '../../support/app/renderApp';
 import { RATINGS_WORTH_5 } from '../../support/memoryWorkspace';
-import { pressText } from '../filing/steps';
+import { expectFilings, pressText } from '../filing/steps';
 import {
   expectFieldValue,
   expectText,
@@ -105,9 +106,19 @@ describe('matrix', () => {
     });
   });
 
-  test('with points, the scaled total is suggested', async () => {
+  test('with points, a complete rating fills in the scaled total', async () => {
     await renderAdaForm({ maxPoints: 10 });
     await rateThreeAndTwo();
+
+    await expectFieldValue('Score', '8.33');
+    await expectText('Score from the rating: 8.33 / 10');
+  });
+
+  test('with points, a saved rating without a score only offers one', async () => {
+    await renderAdaForm({ maxPoints: 10 }, ({ ada, saveGrade }) =>
+      saveGrade(ada, { ratings: RATINGS_WORTH_5 }),
+    );
+    await expectFieldValue('Score', '');
     await pressLabel('Use suggested score: 8.33');
 
     await expectFieldValue('Score', '8.33');
@@ -198,6 +209,78 @@ describe('moving between students', () => {
   });
 });
 
+describe('live grading', () => {
+  test('Undo restores the earlier grade offline, and returns to its student', async () => {
+    const { getSyncedGrade } = await renderAdaForm(
+      OUT_OF_TEN,
+      async ({ ada, saveGrade, fileNote }) => {
+        await saveGrade(ada, { score: 6 });
+        await fileNote(ada, 'Second attempt');
+      },
+    );
+    const earlierGrade = await getSyncedGrade();
+    await setOnline(false);
+    await fillField('Score', '9');
+    await pressLabel('Save and next');
+    await expectText('Saved for Ada: 9 / 10');
+    await pressLabel('Undo');
+
+    await expectText('1 of 3');
+    await expectFieldValue('Score', '6');
+    await setOnline(true);
+    expect(await getSyncedGrade()).toEqual(earlierGrade);
+  });
+
+  test('the toast goes when the next student is rated', async () => {
+    await renderAdaForm();
+    await rateThreeAndTwo();
+    await pressLabel('Save and next');
+    await expectText('Undo');
+    await rateCriterion('Method', 'Secure');
+
+    expect(screen.queryByText('Undo')).not.toBeOnTheScreen();
+  });
+
+  test('a double tap on Excuse excuses one student and opens the next', async () => {
+    const { ben, getSyncedGrade } = await renderAdaForm();
+    const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+    await pressLabel('Excuse');
+    await screen.findByText('2 of 3');
+    await pressLabel('Excuse');
+    nowSpy.mockRestore();
+
+    expect(await getSyncedGrade()).toMatchObject({ excused: true });
+    expect(await getSyncedGrade(ben)).toBeUndefined();
+  });
+
+  test('feedback is offered for the next student, without the name', async () => {
+    await renderAdaForm();
+    await fillField('Feedback', 'Well done, Ada\nLabel the roots');
+    await pressLabel('Save and next');
+    await expectText('Used before');
+    expect(screen.queryByText('Well done, Ada')).not.toBeOnTheScreen();
+    await pressLabel('Label the roots');
+
+    await expectFieldValue('Feedback', 'Label the roots');
+  });
+
+  test('a video is filed as a submission, and the form keeps its input', async () => {
+    const { api, ada, activity } = await renderAdaForm();
+    await rateThreeAndTwo();
+    await pressLabel('Record video');
+    await startRecording(5);
+    await pressButton('Stop recording');
+    await screen.findByLabelText('Retake');
+    await pressLabel('Save');
+
+    await expectFieldValue('Score', '5');
+    await screen.findByLabelText('Open filing');
+    await expectFilings(api, [
+      { studentId: ada.id, activityId: activity.id, purpose: 'submission' },
+    ]);
+  });
+});
+
 describe('status', () => {
   test('opening a submitted student and going back changes nothing', async () => {
     const { getSyncedGrade } = await renderAdaForm({}, ({ ada, fileNote }) =>
@@ -285,8 +368,9 @@ describe('a grade from another device', () => {
     await expectText('Graded');
     await pressLabel('Save');
 
-    await expectText(/Score: 9 \/ 10/);
-    await pressLabel('Save mine instead');
+    await screen.findByLabelText('Saved in the meantime: 9');
+    await pressLabel('Your change: 7');
+    await pressLabel('Save my choice');
     await expectText('7 / 10');
     expect(await getSyncedGrade()).toMatchObject({ score: 7 });
   });

@@ -57,6 +57,7 @@ const REQUEST_OVERRIDES = {
     },
   updateFiling: (_workspace, path) =>
     path.includes('goalIds') && { body: TRIAL_FIELDS },
+  previewRoster: () => ({ file: new Blob([`Name\n${LOG_MARKER}`]) }),
   uploadMedia: ({ ids }, [location]) => ({
     file: new Blob([VIDEO_BYTES]),
     query:

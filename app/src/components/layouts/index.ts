@@ -6,3 +6,5 @@ export { Section } from './Section';
 export { Separator } from './Separator';
 export { DragHandle, SortableList } from './SortableList';
 export { ScreenFocusContext } from './ScreenFocusContext';
+export { StickyColumn } from './StickyColumn';
+export type { StickyColumnProps } from './stickyColumnProps';

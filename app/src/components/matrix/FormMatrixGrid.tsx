@@ -3,19 +3,18 @@ import { useController, type FieldValues } from 'react-hook-form';
 import type { BindingProps } from '../forms/bindingProps';
 import { Column } from '../layouts';
 import { FieldError } from '../ui';
-import type { RatingProps } from './LevelCell';
-import { MatrixGrid } from './MatrixGrid';
+import { MatrixGrid, type MatrixGridProps } from './MatrixGrid';
 
-interface GridProps extends Pick<RatingProps, 'matrix'> {
+interface GridProps extends Pick<MatrixGridProps, 'matrix' | 'hasShortcuts'> {
   /** Called with the new ratings while the form still holds the previous ones. */
-  onBeforeChange?: RatingProps['onChange'];
+  onBeforeChange?: MatrixGridProps['onChange'];
 }
 
 export function FormMatrixGrid<Values extends FieldValues, Output>({
   control,
   name,
-  matrix,
   onBeforeChange,
+  ...gridProps
 }: BindingProps<GridProps, Values, Output>): ReactElement {
   const {
     field: { value, onChange },
@@ -24,7 +23,7 @@ export function FormMatrixGrid<Values extends FieldValues, Output>({
   return (
     <Column gap="sm">
       <MatrixGrid
-        matrix={matrix}
+        {...gridProps}
         ratings={value}
         onChange={ratings => {
           onBeforeChange?.(ratings);

@@ -10,11 +10,18 @@ import { Touchable } from '../ui';
 import type { MatrixAxes } from './gridLayout';
 import { LevelMarker } from './LevelMarker';
 
+/** The criterion that the digit keys rate next. */
+export interface CriterionCursor {
+  criterionId: string | undefined;
+  moveTo(criterionId: string): void;
+}
+
 export interface RatingProps {
   matrix: MatrixAxes;
   ratings: Ratings;
   /** Omit for a read-only grid. */
   onChange?: (ratings: Ratings) => void;
+  cursor?: CriterionCursor;
 }
 
 /** `tile` omits the descriptor, `table` omits the label and points, and `row` shows all three. */
@@ -46,6 +53,7 @@ export function LevelCell({
   matrix,
   ratings,
   onChange,
+  cursor,
   criterion,
   level,
   variant,
@@ -67,7 +75,11 @@ export function LevelCell({
     );
   }
 
-  const marker = <LevelMarker isSelected={isSelected} />;
+  const digit =
+    cursor?.criterionId === criterion.id
+      ? matrix.levels.indexOf(level) + 1
+      : undefined;
+  const marker = <LevelMarker isSelected={isSelected} digit={digit} />;
   const pointsText = (
     <Caption strong tone={tone}>
       {formatNumber(level.points)}
@@ -98,6 +110,7 @@ export function LevelCell({
       // In a browser, Tab moves between criteria and the arrow keys between levels.
       tabIndex={Platform.OS === 'web' && !isTabStop ? -1 : undefined}
       disabled={!onChange}
+      onFocus={() => cursor?.moveTo(criterion.id)}
       onPress={toggleLevel}>
       {variant === 'tile' && (
         <>

@@ -1,14 +1,38 @@
 import type { ReactElement } from 'react';
 import { Circle, Path, Svg } from 'react-native-svg';
-import { useTheme } from 'styled-components/native';
+import { styled, useTheme } from 'styled-components/native';
+import { Typography } from '../texts';
 
-/** An empty ring, or a check mark on the selected level. */
+interface LevelMarkerProps {
+  isSelected: boolean;
+  /** The key that selects this level. */
+  digit: number | undefined;
+}
+
+const KeyCap = styled.View`
+  align-items: center;
+  width: 22px;
+  height: 22px;
+  border: 2px solid ${({ theme }) => theme.tones.primary.fill};
+  border-radius: 6px;
+  background-color: ${({ theme }) => theme.colors.card};
+`;
+
+/** An empty ring, a check mark on the selected level, or the level's key. */
 export function LevelMarker({
   isSelected,
-}: {
-  isSelected: boolean;
-}): ReactElement {
+  digit,
+}: LevelMarkerProps): ReactElement {
   const { colors, tones } = useTheme();
+  if (digit !== undefined && !isSelected) {
+    return (
+      <KeyCap aria-hidden>
+        <Typography variant="tiny" tone="primary">
+          {digit}
+        </Typography>
+      </KeyCap>
+    );
+  }
   return (
     <Svg width={22} height={22} style={{ flexShrink: 0 }}>
       <Circle

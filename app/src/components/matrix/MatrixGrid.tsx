@@ -1,5 +1,4 @@
-import { findRatedLevel, type Ratings } from '@noticebook/domain';
-import pickBy from 'lodash/pickBy';
+import { pickKnownRatings } from '@noticebook/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -18,15 +17,11 @@ import {
 import type { RatingProps } from './LevelCell';
 import { MatrixTable } from './MatrixTable';
 import { RatingTotal } from './RatingTotal';
+import { useRatingShortcuts } from './useRatingShortcuts';
 
-/** Unsaved ratings may name cells that an edit has since removed from the matrix. */
-function pickKnownRatings(matrix: MatrixAxes, ratings: Ratings): Ratings {
-  return pickBy(
-    ratings,
-    (_, criterionId) =>
-      matrix.criteria.some(({ id }) => id === criterionId) &&
-      findRatedLevel(matrix, ratings, criterionId),
-  );
+export interface MatrixGridProps extends Omit<RatingProps, 'cursor'> {
+  /** Lets the digit keys rate. At most one grid may have this at a time. */
+  hasShortcuts?: boolean;
 }
 
 /** Rates with one tap per criterion and shows the total. It is a table where one fits, and tiles otherwise. */
@@ -34,7 +29,8 @@ export function MatrixGrid({
   matrix,
   ratings,
   onChange,
-}: RatingProps): ReactElement {
+  hasShortcuts = false,
+}: MatrixGridProps): ReactElement {
   const { t } = useTranslation();
   const { sizes, space } = useTheme();
   const window = useWindowDimensions();
@@ -55,16 +51,18 @@ export function MatrixGrid({
     ratings: pickKnownRatings(matrix, ratings),
     onChange,
   };
+  const cursor = useRatingShortcuts(ratingProps, hasShortcuts);
 
   return (
     <Card padding="md">
       <View
         onLayout={event => setMeasuredWidth(event.nativeEvent.layout.width)}>
         {isTable ? (
-          <MatrixTable {...ratingProps} />
+          <MatrixTable {...ratingProps} cursor={cursor} />
         ) : (
           <CriterionTiles
             {...ratingProps}
+            cursor={cursor}
             columnCount={canExpand && showsDescriptors ? 1 : columnCount}
           />
         )}

@@ -13,6 +13,8 @@ type Timestamp = string | number | Date;
 export interface Formatters {
   /** "8 Jan 2027" */
   formatDate: (timestamp: Timestamp) => string;
+  /** "8 Jan" */
+  formatDay: (timestamp: Timestamp) => string;
   /** "10:42" */
   formatTime: (timestamp: Timestamp) => string;
   /** "8 Jan 2027, 10:42" */
@@ -76,6 +78,7 @@ function createFormatters(language: string, t: TFunction): Formatters {
   return {
     formatTime,
     formatDuration,
+    formatDay: timestamp => getFormats().day.format(new Date(timestamp)),
     formatDate: timestamp => getFormats().date.format(new Date(timestamp)),
     formatDateTime: timestamp =>
       getFormats().dateTime.format(new Date(timestamp)),

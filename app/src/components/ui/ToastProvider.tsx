@@ -15,6 +15,7 @@ import { ToastCard, type ToastOptions } from './ToastCard';
 
 interface ToastController {
   showToast: (options: ToastOptions) => void;
+  dismissToast: () => void;
   /** Returns a function that releases the reservation. */
   reserveHeight: (height: number) => () => void;
 }
@@ -46,6 +47,7 @@ export function ToastProvider({
     () => ({
       showToast: options =>
         setToast(previous => ({ key: (previous?.key ?? 0) + 1, options })),
+      dismissToast,
       reserveHeight: height => {
         const reservation = { height };
         setReservations(previous => [...previous, reservation]);
@@ -55,7 +57,7 @@ export function ToastProvider({
           );
       },
     }),
-    [],
+    [dismissToast],
   );
 
   const clearance = Math.max(
@@ -93,6 +95,10 @@ function useToastController(): ToastController {
 /** Returns a function that shows a toast, replacing the current one. */
 export function useToast(): (options: ToastOptions) => void {
   return useToastController().showToast;
+}
+
+export function useDismissToast(): () => void {
+  return useToastController().dismissToast;
 }
 
 /** Keeps toasts above the bottom `height` points while the caller is mounted. */

@@ -26,6 +26,11 @@ export { Field, FieldError } from './Field';
 export { FloatingButton } from './FloatingButton';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
+export {
+  hasCommandKey,
+  hasHardwareKeyboard,
+  useKeyboardShortcuts,
+} from './keyboard';
 export { ListRow } from './ListRow';
 export { LoadingState } from './LoadingState';
 export { Notice } from './Notice';
@@ -42,7 +47,7 @@ export { StatusStrip } from './StatusStrip';
 export { TabBar } from './TabBar';
 export { TextField, type TextFieldProps } from './TextField';
 export type { ToastOptions } from './ToastCard';
-export { ToastProvider, useToast } from './ToastProvider';
+export { ToastProvider, useDismissToast, useToast } from './ToastProvider';
 export { Touchable } from './Touchable';
 export { UiProvider } from './UiProvider';
 export { useAnnouncement } from './useAnnouncement';

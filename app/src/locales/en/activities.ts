@@ -3,6 +3,7 @@ export const activities = {
   count_other: '{{count, number}} activities',
   add: 'Add activity',
   edit: 'Edit activity',
+  actions: 'Activity actions',
   added: 'Activity added',
   saved: 'Activity saved',
   emptyTitle: 'No activities yet',

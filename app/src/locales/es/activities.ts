@@ -5,6 +5,7 @@ export const activities: typeof english = {
   count_other: '{{count, number}} actividades',
   add: 'Añadir actividad',
   edit: 'Editar actividad',
+  actions: 'Acciones de la actividad',
   added: 'Actividad añadida',
   saved: 'Actividad guardada',
   emptyTitle: 'Aún no hay actividades',

@@ -1,6 +1,8 @@
 import { ArchivedClassesScreen } from '@/screens/ArchivedClasses/ArchivedClassesScreen';
 import { ClassScreen } from '@/screens/Class/ClassScreen';
 import { ClassEditorScreen } from '@/screens/ClassEditor/ClassEditorScreen';
+import { ClassRolloverScreen } from '@/screens/ClassRollover/ClassRolloverScreen';
+import { CoverageScreen } from '@/screens/Coverage/CoverageScreen';
 import { DashboardScreen } from '@/screens/Dashboard/DashboardScreen';
 
 export const classRoutes = {
@@ -11,4 +13,9 @@ export const classRoutes = {
     linking: 'archived-classes',
   },
   Class: { screen: ClassScreen, linking: 'classes/:classId' },
+  Coverage: { screen: CoverageScreen, linking: 'classes/:classId/coverage' },
+  ClassRollover: {
+    screen: ClassRolloverScreen,
+    linking: 'classes/:classId/new-term',
+  },
 };

@@ -12,6 +12,7 @@ import { WorkspaceScreen } from '../shared/WorkspaceScreen';
 import { Agenda } from './components/Agenda';
 import { ClassCard } from './components/ClassCard';
 import { InboxShortcut } from './components/InboxShortcut';
+import { OverdueStudents } from './components/OverdueStudents';
 
 export function DashboardScreen(): ReactElement {
   const { t } = useTranslation();
@@ -75,6 +76,7 @@ export function DashboardScreen(): ReactElement {
               ))}
             </CardGrid>
           </Section>
+          <OverdueStudents />
           <Agenda summaries={summaries} />
           {hasArchive && (
             <Row>

@@ -7,6 +7,7 @@ import { useStackNavigation } from '@/hooks/navigation';
 import { useCompleteness } from '@/hooks/workspace';
 import { MissingRecordScreen } from '../shared/MissingRecordScreen';
 import { StudentGrading } from './components/StudentGrading';
+import { useGradeSaver } from './useGradeSaver';
 
 type GradingParams = {
   activityId: string;
@@ -23,6 +24,10 @@ function GradingSequence({
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const queue = useGradingQueue(activityId);
+  const saver = useGradeSaver(undoneStudentId => {
+    if (navigation.isFocused())
+      navigation.setParams({ studentId: undoneStudentId });
+  });
   // Fixed on opening, so that a student who has just been graded stays in the sequence.
   const [studentIds] = useState(
     () =>
@@ -44,6 +49,7 @@ function GradingSequence({
       <StudentGrading
         key={entry.grade.id}
         entry={entry}
+        saver={saver}
         index={index}
         count={entries.length}
         onSelect={nextIndex =>

@@ -1,34 +1,36 @@
 import {
   buildGradeEdit,
-  findConflicts,
   formatStudentName,
   gradeFieldsSchema,
+  pickKnownRatings,
   type Grade,
 } from '@noticebook/domain';
 import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
-import mapValues from 'lodash/mapValues';
 import { useEffect } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { useConfirm, useToast } from '@/components/ui';
+import { useConfirm } from '@/components/ui';
 import type { ValidatedForm } from '@/hooks/forms';
 import type { QueueEntry } from '@/hooks/grades';
-import { useCommand } from '@/hooks/workspace';
 import { useFormatMark } from '../shared/GradeLabels';
 import { useEditorForm } from '../shared/useEditorForm';
+import type { GradeSaver } from './useGradeSaver';
 
 type GradeFormValues = z.input<typeof gradeFieldsSchema>;
 type GradeFields = z.output<typeof gradeFieldsSchema>;
 export type GradeForm = UseFormReturn<GradeFormValues, unknown, GradeFields>;
 
-interface GradeEditor extends ValidatedForm<GradeFormValues, GradeFields> {
+export interface GradeEditor extends ValidatedForm<
+  GradeFormValues,
+  GradeFields
+> {
   /** Asks, then removes the saved score and ratings. Other unsaved input stays in the form. */
   clearGrade(): Promise<void>;
 }
 
-function buildFormValues(grade: Grade): GradeFormValues {
+function buildFormValues(grade: GradeFields): GradeFormValues {
   return {
     score: String(grade.score ?? ''),
     feedback: grade.feedback ?? '',
@@ -45,15 +47,14 @@ export function setScore(form: GradeForm, score: number | null): void {
 /** The form for one student's grade. Submitting it unchanged writes nothing, except to dismiss "New evidence". */
 export function useGradeForm(
   entry: QueueEntry,
+  { saveWithUndo }: GradeSaver,
   onSaved: () => void,
 ): GradeEditor {
   const { grade, student } = entry;
   const name = formatStudentName(student);
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const showToast = useToast();
   const formatMark = useFormatMark();
-  const saveGrade = useCommand('saveGrade');
   const { form, submit, formError } = useEditorForm({
     schema: gradeFieldsSchema,
     defaultValues: buildFormValues(grade),
@@ -69,36 +70,35 @@ export function useGradeForm(
       form.reset(storedValues);
   }, [form, grade, isDirty, defaultValues]);
 
-  function confirmOverwrite(): Promise<boolean> {
-    const storedValues = [
-      { label: t('grading.score'), value: formatMark(entry) },
-      { label: t('grading.feedback'), value: grade.feedback },
-    ].map(({ label, value }) =>
-      t('grading.conflictValue', { label, value: value ?? t('grading.none') }),
-    );
-    return confirm({
-      title: t('grading.conflictTitle'),
-      message: [t('grading.conflictMessage'), ...storedValues].join('\n'),
-      confirmLabel: t('grading.conflictConfirm'),
-    });
+  function describeSave(savedGrade: Grade): string {
+    if (savedGrade.excused) return t('grading.savedExcused', { name });
+    const mark = formatMark({ ...entry, grade: savedGrade });
+    return mark === undefined
+      ? t('grading.saved', { name })
+      : t('grading.savedWithMark', { name, mark });
   }
 
   async function saveFields(fields: GradeFields): Promise<void> {
     const loadedGrade = { ...grade, ...gradeFieldsSchema.parse(defaultValues) };
-    // A pull may remove the activity's matrix while the form holds ratings.
-    const ratings = entry.matrix ? fields.ratings : {};
+    // A pull may change or remove the activity's matrix while the form holds ratings.
+    const ratings = entry.matrix
+      ? pickKnownRatings(entry.matrix, fields.ratings)
+      : {};
     const edit = buildGradeEdit(
       { ...entry, grade: loadedGrade },
       { ...fields, ratings },
     );
     if (isEmpty(edit.was) && grade.newFilingIds.length === 0) return;
-    // If the teacher declines, `saveGrade` refuses and the form shows the conflict.
-    if (findConflicts(grade, edit).length > 0 && (await confirmOverwrite()))
-      edit.was = mapValues(edit.was, (_, field) => [
-        grade[field as keyof Grade],
-      ]);
-    await saveGrade({ ...edit, gradedAt: new Date().toISOString() });
-    showToast({ message: t('grading.saved', { name }) });
+    await saveWithUndo({
+      context: entry,
+      edit: { ...edit, gradedAt: new Date().toISOString() },
+      describeResult: describeSave,
+    });
+  }
+
+  function resetMarkFields({ score, ratings }: GradeFormValues): void {
+    form.resetField('score', { defaultValue: score });
+    form.resetField('ratings', { defaultValue: ratings });
   }
 
   async function clearGrade(): Promise<void> {
@@ -110,12 +110,14 @@ export function useGradeForm(
     });
     if (!isConfirmed) return;
     const { feedback, excused } = grade;
-    await saveGrade(
-      buildGradeEdit(entry, { score: null, ratings: {}, feedback, excused }),
-    );
-    form.resetField('score', { defaultValue: '' });
-    form.resetField('ratings', { defaultValue: {} });
-    showToast({ message: t('grading.cleared') });
+    const clearedFields = { score: null, ratings: {}, feedback, excused };
+    await saveWithUndo({
+      context: entry,
+      edit: buildGradeEdit(entry, clearedFields),
+      describeResult: () => t('grading.cleared'),
+      onUndone: () => resetMarkFields(buildFormValues(grade)),
+    });
+    resetMarkFields(buildFormValues(clearedFields));
   }
 
   return { form, submit, formError, clearGrade };

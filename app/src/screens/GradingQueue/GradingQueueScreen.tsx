@@ -2,7 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, List } from '@/components/layouts';
-import { ChipGroup, EmptyState, IconButton } from '@/components/ui';
+import { ActionMenu, ChipGroup, EmptyState, IconButton } from '@/components/ui';
 import { useActivitySummary } from '@/hooks/activities';
 import {
   filterQueue,
@@ -48,11 +48,27 @@ export function GradingQueueScreen({
       recordIds={[activityId]}
       scroll={false}
       headerActions={
-        <IconButton
-          icon="edit"
-          label={t('activities.edit')}
-          onPress={() => navigation.navigate('ActivityEditor', { activityId })}
-        />
+        <>
+          <IconButton
+            icon="edit"
+            label={t('activities.edit')}
+            onPress={() =>
+              navigation.navigate('ActivityEditor', { activityId })
+            }
+          />
+          <ActionMenu
+            label={t('activities.actions')}
+            title={title}
+            actions={[
+              {
+                icon: 'content-copy',
+                label: t('copies.copyActivity'),
+                onPress: () =>
+                  navigation.navigate('ActivityCopy', { activityId }),
+              },
+            ]}
+          />
+        </>
       }
       floatingAction={
         <CaptureButton classId={classId} activityId={activityId} />

@@ -1,6 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { styled } from 'styled-components/native';
-import { Column } from '@/components/layouts';
+import {
+  Column,
+  StickyColumn,
+  type StickyColumnProps,
+} from '@/components/layouts';
 
 const Container = styled.View<{ $isSideBySide: boolean }>`
   flex-direction: ${({ $isSideBySide }) => ($isSideBySide ? 'row' : 'column')};
@@ -10,6 +14,8 @@ const Container = styled.View<{ $isSideBySide: boolean }>`
 interface MatrixColumnsProps {
   isSideBySide: boolean;
   aside: ReactNode;
+  /** With the Screen's `scrollRef`, `aside` stays in view beside `children`. */
+  scrollRef?: StickyColumnProps['scrollRef'];
   children: ReactNode;
 }
 
@@ -17,13 +23,16 @@ interface MatrixColumnsProps {
 export function MatrixColumns({
   isSideBySide,
   aside,
+  scrollRef,
   children,
 }: MatrixColumnsProps): ReactElement {
   return (
     <Container $isSideBySide={isSideBySide}>
-      <Column gap="xxl" style={isSideBySide && { flex: 2 }}>
-        {aside}
-      </Column>
+      <StickyColumn
+        scrollRef={isSideBySide ? scrollRef : undefined}
+        style={isSideBySide && { flex: 2 }}>
+        <Column gap="xxl">{aside}</Column>
+      </StickyColumn>
       <Column gap="xl" style={isSideBySide && { flex: 3 }}>
         {children}
       </Column>

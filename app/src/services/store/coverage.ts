@@ -194,13 +194,11 @@ export function listOverdueStudents(
   const overdueEnrolments = records
     .find('classes', 'archived', false)
     .flatMap(schoolClass =>
-      records
-        .find('students', 'classIds', schoolClass.id)
-        .map(student => ({
-          student,
-          schoolClass,
-          gap: findGap(student, schoolClass),
-        })),
+      records.find('students', 'classIds', schoolClass.id).map(student => ({
+        student,
+        schoolClass,
+        gap: findGap(student, schoolClass),
+      })),
     )
     .filter(({ gap }) => isOverdue(gap, recentSince))
     .sort((first, second) => compareStudents(first.student, second.student));

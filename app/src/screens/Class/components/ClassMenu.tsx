@@ -2,6 +2,7 @@ import type { SchoolClass } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu, type MenuAction } from '@/components/ui';
+import { useStackNavigation } from '@/hooks/navigation';
 import { useCompleteness } from '@/hooks/workspace';
 import { useSetClassArchived } from '../../shared/useSetClassArchived';
 import { useDeleteClass } from '../useDeleteClass';
@@ -12,10 +13,17 @@ export function ClassMenu({
   schoolClass: SchoolClass;
 }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const setClassArchived = useSetClassArchived();
   const deleteClass = useDeleteClass();
   const isLoaded = useCompleteness() === 'all';
 
+  const rolloverAction: MenuAction = {
+    label: t('copies.rollOver'),
+    icon: 'event-repeat',
+    onPress: () =>
+      navigation.navigate('ClassRollover', { classId: schoolClass.id }),
+  };
   const archiveAction: MenuAction = {
     label: t('classes.archive'),
     icon: 'archive',
@@ -39,7 +47,9 @@ export function ClassMenu({
       label={t('classes.actions')}
       title={schoolClass.name}
       actions={
-        schoolClass.archived ? [restoreAction, deleteAction] : [archiveAction]
+        schoolClass.archived
+          ? [rolloverAction, restoreAction, deleteAction]
+          : [rolloverAction, archiveAction]
       }
     />
   );

@@ -1,11 +1,12 @@
 import { formatStudentName } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { List, Section } from '@/components/layouts';
+import { Column, List, Section } from '@/components/layouts';
 import { Avatar, EmptyState, ListRow, type Action } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useRoster } from '@/hooks/students';
 import { SyncBadge } from '../../shared/SyncBadge';
+import { CoverageShortcut } from './CoverageShortcut';
 
 export function StudentsTab({ classId }: { classId: string }): ReactElement {
   const { t } = useTranslation();
@@ -24,10 +25,13 @@ export function StudentsTab({ classId }: { classId: string }): ReactElement {
       keyExtractor={student => student.id}
       header={
         students.length > 0 ? (
-          <Section
-            title={t('students.count', { count: students.length })}
-            action={addAction}
-          />
+          <Column gap="lg">
+            <CoverageShortcut classId={classId} />
+            <Section
+              title={t('students.count', { count: students.length })}
+              action={addAction}
+            />
+          </Column>
         ) : null
       }
       empty={

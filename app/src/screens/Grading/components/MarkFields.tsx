@@ -20,10 +20,15 @@ import { ScoreSuggestion } from './ScoreSuggestion';
 interface MarkFieldsProps {
   form: GradeForm;
   entry: QueueEntry;
+  hasShortcuts: boolean;
 }
 
 /** The matrix grid and the score that follows from it. */
-export function MarkFields({ form, entry }: MarkFieldsProps): ReactElement {
+export function MarkFields({
+  form,
+  entry,
+  hasShortcuts,
+}: MarkFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { control } = form;
   const { activity, matrix, filings } = entry;
@@ -75,6 +80,7 @@ export function MarkFields({ form, entry }: MarkFieldsProps): ReactElement {
             control={control}
             name="ratings"
             matrix={matrix}
+            hasShortcuts={hasShortcuts}
             onBeforeChange={followRatings}
           />
         </Section>
@@ -87,6 +93,7 @@ export function MarkFields({ form, entry }: MarkFieldsProps): ReactElement {
           hint={maximum === null ? undefined : t('grading.outOf', { maximum })}
           inputMode="decimal"
           autoComplete="off"
+          autoFocus={hasShortcuts && !matrix}
           selectTextOnFocus
           enterKeyHint="next"
           submitBehavior="submit"

@@ -2,6 +2,7 @@ import { parseDecimal, suggestScore } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Caption } from '@/components/texts';
 import { Button } from '@/components/ui';
 import type { QueueEntry } from '@/hooks/grades';
 import { setScore, type GradeForm } from '../useGradeForm';
@@ -9,7 +10,7 @@ import { setScore, type GradeForm } from '../useGradeForm';
 interface ScoreSuggestionProps {
   form: GradeForm;
   entry: QueueEntry;
-  /** A blank score is easy to overlook, so its suggestion shows in the footer. Any other shows at the field. */
+  /** The field may be scrolled out of view, so a blank or suggested score shows in the footer. */
   placement: 'field' | 'footer';
 }
 
@@ -25,8 +26,19 @@ export function ScoreSuggestion({
   });
   const score = parseDecimal(String(scoreText));
   const suggestedScore = suggestScore(entry, ratings);
-  if (suggestedScore === null || suggestedScore === score) return null;
-  if (placement !== (score === null ? 'footer' : 'field')) return null;
+  const isTyped = score !== null && score !== suggestedScore;
+  if (suggestedScore === null || placement !== (isTyped ? 'field' : 'footer'))
+    return null;
+  if (score === suggestedScore) {
+    return (
+      <Caption strong tone="heading" align="center">
+        {t('grading.suggestedScore', {
+          score,
+          maximum: entry.activity.maxPoints,
+        })}
+      </Caption>
+    );
+  }
   return (
     <Button
       variant="tertiary"

@@ -1,111 +1,130 @@
 import { formatStudentName, hasMark } from '@noticebook/domain';
-import { useRef, useState, type ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormSwitch, FormTextField } from '@/components/forms';
-import { Row } from '@/components/layouts';
-import { Button, IconButton, Notice } from '@/components/ui';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useAnimatedRef } from 'react-native-reanimated';
+import { FormSwitch } from '@/components/forms';
+import { Column, Row } from '@/components/layouts';
+import {
+  Button,
+  Chip,
+  hasHardwareKeyboard,
+  Notice,
+  useDismissToast,
+} from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useWindowLayout } from '@/themes';
 import { MatrixColumns } from '../../shared/MatrixColumns';
-import { useConfirmDiscard } from '../../shared/useConfirmDiscard';
+import { StudentCaptureButton } from '../../shared/StudentCaptureButton';
 import { useRunAction } from '../../shared/useRunAction';
 import { WorkspaceScreen } from '../../shared/WorkspaceScreen';
-import { useGradeForm } from '../useGradeForm';
+import type { GradeSaver } from '../useGradeSaver';
+import { useGradingActions } from '../useGradingActions';
+import { useGradingShortcuts } from '../useGradingShortcuts';
 import { EvidencePanel } from './EvidencePanel';
+import { FeedbackField } from './FeedbackField';
 import { MarkFields } from './MarkFields';
 import { ScoreSuggestion } from './ScoreSuggestion';
+import { ShortcutHelp } from './ShortcutHelp';
 import { StudentPager, type StudentPagerProps } from './StudentPager';
 
-const DOUBLE_TAP_INTERVAL_MS = 400;
-
 /** The grading screen for one student. */
-export function StudentGrading(pagerProps: StudentPagerProps): ReactElement {
-  const { entry, index, count, onSelect } = pagerProps;
+export function StudentGrading({
+  saver,
+  ...pagerProps
+}: StudentPagerProps & { saver: GradeSaver }): ReactElement {
+  const { entry, index } = pagerProps;
   const { activity, student, grade } = entry;
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const confirmDiscard = useConfirmDiscard();
   const runAction = useRunAction();
+  const dismissToast = useDismissToast();
   const { isWide } = useWindowLayout();
-  const [mountedAt] = useState(() => Date.now());
-  const shouldAdvanceRef = useRef(false);
-  const { form, submit, formError, clearGrade } = useGradeForm(entry, () =>
-    shouldAdvanceRef.current ? onSelect(index + 1) : navigation.goBack(),
-  );
+  const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
+  const actions = useGradingActions(pagerProps, saver);
+  const { form, formError, hasNextStudent } = actions;
   const { isDirty } = form.formState;
-  const hasNextStudent = index < count - 1;
+  const hasShortcuts = useIsFocused() && hasHardwareKeyboard();
+  useGradingShortcuts({ actions, saver, index, isEnabled: hasShortcuts });
 
-  function saveAndClose(): Promise<void> {
-    shouldAdvanceRef.current = false;
-    return submit();
-  }
+  // The previous student's toast covers part of the matrix, where a tap for a level would hit Undo.
+  useEffect(() => {
+    if (isDirty) dismissToast();
+  }, [isDirty, dismissToast]);
 
-  async function saveAndAdvance(): Promise<void> {
-    // The second tap of a double tap lands on the next student's form, and must not skip that student.
-    if (!isDirty && Date.now() - mountedAt < DOUBLE_TAP_INTERVAL_MS) return;
-    shouldAdvanceRef.current = true;
-    await submit();
-  }
-
-  async function selectStudent(nextIndex: number): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onSelect(nextIndex);
-  }
+  const target = {
+    classId: activity.classId,
+    activityId: activity.id,
+    studentId: student.id,
+  };
 
   return (
     <WorkspaceScreen
       title={formatStudentName(student)}
       subtitle={activity.title}
       recordIds={[grade.id]}
-      headerActions={
-        entry.isEnrolled && (
-          <IconButton
-            icon="photo-camera"
-            label={t('grading.captureFor', {
-              name: formatStudentName(student),
-            })}
-            onPress={() =>
-              navigation.navigate('Capture', {
-                classId: activity.classId,
-                activityId: activity.id,
-                studentId: student.id,
-              })
-            }
-          />
-        )
+      scrollRef={scrollRef}
+      headerActions={entry.isEnrolled && <StudentCaptureButton {...target} />}
+      toolbar={
+        <StudentPager {...pagerProps} onSelect={actions.selectStudent} />
       }
-      toolbar={<StudentPager {...pagerProps} onSelect={selectStudent} />}
       footer={
         <>
           {formError ? <Notice tone="error" message={formError} /> : null}
           <ScoreSuggestion form={form} entry={entry} placement="footer" />
           <Row>
-            <Button
-              grow
-              variant={hasNextStudent ? 'secondary' : 'primary'}
-              label={t('common.save')}
-              onPress={saveAndClose}
-            />
             {hasNextStudent && (
               <Button
                 grow
-                label={t('grading.saveAndNext')}
-                onPress={saveAndAdvance}
+                variant="secondary"
+                label={t('common.save')}
+                onPress={actions.saveAndClose}
               />
             )}
+            <Button
+              grow
+              label={
+                hasNextStudent ? t('grading.saveAndNext') : t('common.save')
+              }
+              onPress={actions.saveAndAdvance}
+            />
           </Row>
+          {hasShortcuts && (
+            <ShortcutHelp levelCount={entry.matrix?.levels.length} />
+          )}
         </>
       }>
       <MatrixColumns
         isSideBySide={isWide}
-        aside={<EvidencePanel entry={entry} />}>
-        <MarkFields form={form} entry={entry} />
-        <FormTextField
-          control={form.control}
-          name="feedback"
-          label={t('grading.feedback')}
-          multiline
-          minLines={3}
-        />
+        scrollRef={scrollRef}
+        aside={
+          <Column>
+            {(isWide || entry.filings.length > 0) && (
+              <EvidencePanel entry={entry} />
+            )}
+            {entry.isEnrolled && (
+              <Row wrap justify={isWide ? 'flex-start' : 'center'}>
+                <Chip
+                  icon="videocam"
+                  label={t('grading.record')}
+                  onPress={() =>
+                    navigation.navigate('Capture', { ...target, mode: 'video' })
+                  }
+                />
+                {!grade.excused && (
+                  <Chip
+                    icon="remove-circle-outline"
+                    label={t('grading.excuse')}
+                    onPress={actions.excuseAndAdvance}
+                  />
+                )}
+              </Row>
+            )}
+          </Column>
+        }>
+        <MarkFields form={form} entry={entry} hasShortcuts={hasShortcuts} />
+        <FeedbackField form={form} activityId={activity.id} />
         <FormSwitch
           control={form.control}
           name="excused"
@@ -118,7 +137,7 @@ export function StudentGrading(pagerProps: StudentPagerProps): ReactElement {
             size="medium"
             icon="backspace"
             label={t('grading.clear')}
-            onPress={() => runAction(clearGrade)}
+            onPress={() => runAction(actions.clearGrade)}
           />
         )}
       </MatrixColumns>

@@ -1,40 +1,13 @@
 import { getPossiblePoints } from '@noticebook/domain';
-import truncate from 'lodash/truncate';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Row } from '@/components/layouts';
 import { Body, Caption, useFormatters } from '@/components/texts';
-import { Badge, Button, Card, ProgressRing } from '@/components/ui';
+import { Badge, Card, ProgressRing } from '@/components/ui';
 import type { ActivitySummary } from '@/hooks/activities';
 import { useRecord } from '@/hooks/workspace';
+import { ExpandableText } from '../../shared/ExpandableText';
 import { SyncBadge } from '../../shared/SyncBadge';
-
-const EXCERPT_LENGTH = 160;
-
-function Description({ text }: { text: string }): ReactElement {
-  const { t } = useTranslation();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const excerpt = truncate(text, {
-    length: EXCERPT_LENGTH,
-    separator: ' ',
-    omission: '…',
-  });
-  return (
-    <Column gap="none" align="flex-start">
-      <Caption tone="body" selectable>
-        {isExpanded ? text : excerpt}
-      </Caption>
-      {excerpt !== text && (
-        <Button
-          variant="tertiary"
-          size="small"
-          label={isExpanded ? t('grading.showLess') : t('grading.showMore')}
-          onPress={() => setIsExpanded(!isExpanded)}
-        />
-      )}
-    </Column>
-  );
-}
 
 export function ActivityDetails({
   summary: { activity, gradedCount, studentCount },
@@ -75,7 +48,7 @@ export function ActivityDetails({
         </Column>
       </Row>
       {activity.description ? (
-        <Description text={activity.description} />
+        <ExpandableText text={activity.description} />
       ) : null}
       {(classModule || matrix) && (
         <Row wrap gap="xs">

@@ -9,6 +9,7 @@ import { useStackNavigation } from '@/hooks/navigation';
 import { evidenceKindStyles } from '../../shared/evidenceKindStyles';
 import { EvidenceThumbnail } from '../../shared/EvidenceThumbnail';
 import { GradeBadges, GradeDisc, GradeScore } from '../../shared/GradeLabels';
+import { StudentCaptureButton } from '../../shared/StudentCaptureButton';
 
 /** One line for the newest evidence, and how much more there is. */
 function LinkedEvidence({
@@ -63,6 +64,15 @@ export const QueueRow = memo(function QueueRow({
       leading={<GradeDisc grade={grade} />}
       title={formatStudentName(student)}
       trailing={renderTrailing(entry)}
+      actions={
+        isEnrolled && (
+          <StudentCaptureButton
+            studentId={student.id}
+            classId={activity.classId}
+            activityId={activity.id}
+          />
+        )
+      }
       onPress={() =>
         navigation.navigate('Grading', {
           activityId: activity.id,

@@ -1,0 +1,40 @@
+import type { CommandInput } from '@noticebook/domain';
+import { useServices } from './session';
+import { useCommand, useRecords } from './workspace';
+
+type RolloverFields = Omit<CommandInput<'rollOverClass'>, 'id' | 'createdAt'>;
+
+interface RolloverCounts {
+  moduleCount: number;
+  activityCount: number;
+  studentCount: number;
+}
+
+export function useRolloverCounts(classId: string): RolloverCounts {
+  return useRecords(['rolloverCounts', classId], records => ({
+    moduleCount: records.count('modules', 'classId', classId),
+    activityCount: records.count('activities', 'classId', classId),
+    studentCount: records.count('students', 'classIds', classId),
+  }));
+}
+
+/** Returns a function that rolls a class over, and resolves to the function that undoes that. */
+export function useRollOverClass(): (
+  fields: RolloverFields,
+) => Promise<() => Promise<void>> {
+  const { generateId } = useServices();
+  const rollOverClass = useCommand('rollOverClass');
+  const updateClass = useCommand('updateClass');
+  const deleteClass = useCommand('deleteClass');
+  return async fields => {
+    const id = generateId();
+    await rollOverClass({ ...fields, id, createdAt: new Date().toISOString() });
+    return async () => {
+      if (fields.archivePrevious)
+        await updateClass({ id: fields.classId, archived: false });
+      // Only an archived class can be deleted.
+      await updateClass({ id, archived: true });
+      await deleteClass({ id, confirmedIds: [] });
+    };
+  };
+}

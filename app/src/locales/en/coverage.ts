@@ -1,0 +1,28 @@
+export const coverage = {
+  title: 'Coverage',
+  shortcutHint: 'See who has waited longest',
+  overdueStudents_one: '{{count, number}} student overdue',
+  overdueStudents_other: '{{count, number}} students overdue',
+  overdueGoals_one: '{{count, number}} goal overdue',
+  overdueGoals_other: '{{count, number}} goals overdue',
+  studentsTab: 'Evidence by week',
+  goalsTab: 'Goals to try ({{count, number}})',
+  order: 'Longest wait first',
+  noneYet: 'None yet',
+  daysAgo: '{{count, number}} days ago',
+  overdue: 'Overdue',
+  lastEvidence: 'Last evidence: {{recency}}',
+  weekCount_one: '{{count, number}} capture in the week of {{date}}',
+  weekCount_other: '{{count, number}} captures in the week of {{date}}',
+  legend:
+    'Each square counts the captures in the week from that Monday. A clock marks {{count, number}} days or more without any.',
+  goalsHint: 'Active goals with no trial in the last {{count, number}} days.',
+  noTrials: 'Not tried yet',
+  lastTrial: 'Last trial {{count, number}} days ago',
+  goalsEmptyTitle: 'No goal is waiting',
+  goalsEmptyMessage:
+    'An active goal shows here when it has had no trial for {{count, number}} days.',
+  dashboardTitle: 'Longest without evidence',
+  gapDays: 'Nothing for {{count, number}} days',
+  gapOverWeeks: 'Nothing for over {{count, number}} weeks',
+};

@@ -1,0 +1,130 @@
+import { classFieldsSchema, type SchoolClass } from '@noticebook/domain';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { FormSwitch, FormTextField } from '@/components/forms';
+import { Column } from '@/components/layouts';
+import { Notice } from '@/components/ui';
+import { useStackNavigation } from '@/hooks/navigation';
+import { useRollOverClass, useRolloverCounts } from '@/hooks/rollover';
+import { useRecord } from '@/hooks/workspace';
+import { MissingRecordScreen } from '../shared/MissingRecordScreen';
+import { SaveFooter } from '../shared/SaveFooter';
+import { useEditorForm } from '../shared/useEditorForm';
+import { useUndoToast } from '../shared/useUndoToast';
+import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+
+const rolloverFormSchema = z.object({
+  name: classFieldsSchema.shape.name,
+  // The term tells the two classes apart.
+  term: classFieldsSchema.shape.term.min(1),
+  keepStudents: z.boolean(),
+  archivePrevious: z.boolean(),
+});
+
+function ClassRolloverForm({
+  schoolClass,
+}: {
+  schoolClass: SchoolClass;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const showUndoToast = useUndoToast();
+  const rollOverClass = useRollOverClass();
+  const { moduleCount, activityCount, studentCount } = useRolloverCounts(
+    schoolClass.id,
+  );
+  const [canArchive] = useState(!schoolClass.archived);
+
+  const { form, submit, formError } = useEditorForm({
+    schema: rolloverFormSchema,
+    defaultValues: {
+      name: schoolClass.name,
+      term: '',
+      keepStudents: true,
+      archivePrevious: canArchive,
+    },
+    async save(fields) {
+      const undo = await rollOverClass({ ...fields, classId: schoolClass.id });
+      showUndoToast({
+        message: t('copies.rolledOver', { name: fields.name }),
+        undo,
+      });
+    },
+    // The Dashboard shows the result, and remains after an undo deletes the new class.
+    onSaved: () => navigation.popTo('Dashboard'),
+  });
+  const { control } = form;
+
+  return (
+    <WorkspaceScreen
+      width="form"
+      title={t('copies.rollOver')}
+      subtitle={schoolClass.name}
+      footer={
+        <SaveFooter
+          label={t('copies.startTerm')}
+          onSave={submit}
+          error={formError}
+        />
+      }>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('classes.name')}
+        autoCapitalize="words"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('term')}
+      />
+      <FormTextField
+        control={control}
+        name="term"
+        label={t('copies.newTerm')}
+        placeholder={t('classes.termPlaceholder')}
+        hint={
+          schoolClass.term
+            ? t('copies.previousTerm', { term: schoolClass.term })
+            : undefined
+        }
+        autoCapitalize="words"
+      />
+      <Column gap="xs">
+        {studentCount > 0 && (
+          <FormSwitch
+            control={control}
+            name="keepStudents"
+            label={t('copies.keepStudents', { count: studentCount })}
+            description={t('copies.keepStudentsHint')}
+          />
+        )}
+        {canArchive && (
+          <FormSwitch
+            control={control}
+            name="archivePrevious"
+            label={t('copies.archivePrevious')}
+            description={t('copies.archivePreviousHint')}
+          />
+        )}
+      </Column>
+      <Notice
+        icon="content-copy"
+        title={t('copies.rolloverContent', {
+          modules: t('modules.count', { count: moduleCount }),
+          activities: t('activities.count', { count: activityCount }),
+        })}
+        message={t('copies.rolloverHint')}
+      />
+    </WorkspaceScreen>
+  );
+}
+
+export function ClassRolloverScreen({
+  route,
+}: StaticScreenProps<{ classId: string }>): ReactElement {
+  const { t } = useTranslation();
+  const schoolClass = useRecord('classes', route.params.classId);
+  if (!schoolClass) return <MissingRecordScreen title={t('copies.rollOver')} />;
+  return <ClassRolloverForm key={schoolClass.id} schoolClass={schoolClass} />;
+}

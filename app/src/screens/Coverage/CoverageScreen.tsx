@@ -1,0 +1,50 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TabBar } from '@/components/ui';
+import { useClassCoverage } from '@/hooks/coverage';
+import { useRecord } from '@/hooks/workspace';
+import { MissingRecordScreen } from '../shared/MissingRecordScreen';
+import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+import { GoalGaps } from './components/GoalGaps';
+import { HeatMap } from './components/HeatMap';
+import { useHeatMapLayout } from './useHeatMapLayout';
+
+/** Who in a class has gone longest without evidence, and which goals without a trial. */
+export function CoverageScreen({
+  route,
+}: StaticScreenProps<{ classId: string }>): ReactElement {
+  const { classId } = route.params;
+  const { t } = useTranslation();
+  const schoolClass = useRecord('classes', classId);
+  const coverage = useClassCoverage(classId, useHeatMapLayout().weekCount);
+  const [tab, setTab] = useState<'students' | 'goals'>('students');
+  if (!schoolClass || !coverage)
+    return <MissingRecordScreen title={t('coverage.title')} />;
+
+  return (
+    <WorkspaceScreen
+      title={t('coverage.title')}
+      subtitle={schoolClass.name}
+      scroll={false}
+      toolbar={
+        <TabBar
+          tabs={[
+            { value: 'students', label: t('coverage.studentsTab') },
+            {
+              value: 'goals',
+              label: t('coverage.goalsTab', { count: coverage.goals.length }),
+            },
+          ]}
+          value={tab}
+          onChange={setTab}
+        />
+      }>
+      {tab === 'students' ? (
+        <HeatMap classId={classId} students={coverage.students} />
+      ) : (
+        <GoalGaps classId={classId} goals={coverage.goals} />
+      )}
+    </WorkspaceScreen>
+  );
+}

@@ -1,0 +1,73 @@
+import { formatStudentName, OVERDUE_DAY_COUNT } from '@noticebook/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { List } from '@/components/layouts';
+import { Caption } from '@/components/texts';
+import { EmptyState, ListRow } from '@/components/ui';
+import { useStackNavigation } from '@/hooks/navigation';
+import type { GoalCoverage } from '@/services/store/coverage';
+import { useWindowLayout } from '@/themes';
+import { RecencyLabel } from '../../shared/RecencyLabel';
+import { StudentCaptureButton } from '../../shared/StudentCaptureButton';
+
+interface GoalGapsProps {
+  classId: string;
+  goals: GoalCoverage[];
+}
+
+/** The active goals without a recent trial. */
+export function GoalGaps({ classId, goals }: GoalGapsProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { isWide } = useWindowLayout();
+  return (
+    <List
+      layout="grid"
+      columnCount={isWide ? 2 : 1}
+      gap="sm"
+      data={goals}
+      keyExtractor={({ goal }) => goal.id}
+      header={
+        goals.length > 0 ? (
+          <Caption>
+            {t('coverage.goalsHint', { count: OVERDUE_DAY_COUNT })}
+          </Caption>
+        ) : null
+      }
+      renderItem={({ item: { goal, student, dayCount, isOverdue } }) => (
+        <ListRow
+          title={goal.title}
+          subtitle={formatStudentName(student)}
+          actions={
+            <StudentCaptureButton
+              studentId={student.id}
+              classId={classId}
+              goalId={goal.id}
+            />
+          }
+          onPress={() =>
+            navigation.navigate('Goal', { goalId: goal.id, classId })
+          }>
+          <RecencyLabel
+            isOverdue={isOverdue}
+            text={
+              dayCount === null
+                ? t('coverage.noTrials')
+                : t('coverage.lastTrial', { count: dayCount })
+            }
+          />
+        </ListRow>
+      )}
+      empty={
+        <EmptyState
+          icon="done-all"
+          tone="success"
+          title={t('coverage.goalsEmptyTitle')}
+          message={t('coverage.goalsEmptyMessage', {
+            count: OVERDUE_DAY_COUNT,
+          })}
+        />
+      }
+    />
+  );
+}

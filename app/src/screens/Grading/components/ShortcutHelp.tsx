@@ -1,0 +1,70 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column, Row } from '@/components/layouts';
+import { Body, Caption } from '@/components/texts';
+import {
+  Badge,
+  Button,
+  Dialog,
+  hasCommandKey,
+  useKeyboardShortcuts,
+} from '@/components/ui';
+
+/** The main keys in one line, and a dialog with all of them. `levelCount` is undefined without a matrix. */
+export function ShortcutHelp({
+  levelCount,
+}: {
+  levelCount: number | undefined;
+}): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  useKeyboardShortcuts([{ key: '?', run: () => setIsOpen(true) }], true);
+
+  const [primaryKey, altKey] = hasCommandKey() ? ['⌘', '⌥'] : ['Ctrl', 'Alt'];
+  const levelKeys = levelCount === undefined ? undefined : `1–${levelCount}`;
+  const saveKeys = `${primaryKey}+Enter`;
+  const shortcuts = [
+    ['rate', levelKeys],
+    ['previousCriterion', levelKeys && t('grading.shortcuts.backspaceKey')],
+    ['score', 'S'],
+    ['feedback', 'F'],
+    ['leaveField', 'Esc'],
+    ['save', saveKeys],
+    ['excuse', `${primaryKey}+E`],
+    ['undo', `${primaryKey}+Z`],
+    ['changeStudent', `${altKey}+↑ ↓`],
+    ['help', '?'],
+  ] as const;
+
+  return (
+    <Row justify="space-between">
+      <Caption>
+        {levelKeys
+          ? t('grading.shortcuts.matrixHint', { levelKeys, saveKeys })
+          : t('grading.shortcuts.hint', { saveKeys })}
+      </Caption>
+      <Button
+        variant="tertiary"
+        size="small"
+        icon="keyboard"
+        label={t('grading.shortcuts.open')}
+        onPress={() => setIsOpen(true)}
+      />
+      <Dialog
+        visible={isOpen}
+        title={t('grading.shortcuts.title')}
+        onClose={() => setIsOpen(false)}>
+        <Column>
+          {shortcuts.map(([action, keys]) =>
+            keys ? (
+              <Row key={action} justify="space-between">
+                <Body>{t(`grading.shortcuts.actions.${action}`)}</Body>
+                <Badge label={keys} />
+              </Row>
+            ) : null,
+          )}
+        </Column>
+      </Dialog>
+    </Row>
+  );
+}

@@ -1,0 +1,75 @@
+import {
+  buildGradeUndo,
+  type CommandInput,
+  type Grade,
+  type GradeContext,
+} from '@noticebook/domain';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToast } from '@/components/ui';
+import { useCommand, useWorkspace } from '@/hooks/workspace';
+import { useRunAction } from '../shared/useRunAction';
+import { useUndoToast } from '../shared/useUndoToast';
+
+interface GradeSave {
+  context: GradeContext;
+  edit: CommandInput<'saveGrade'>;
+  /** Returns the toast's message. */
+  describeResult(savedGrade: Grade): string;
+  onUndone?(): void;
+}
+
+export interface GradeSaver {
+  /** Saves, and shows a toast with Undo. */
+  saveWithUndo(save: GradeSave): Promise<void>;
+  /** Does what the last toast's Undo does, also after that toast has gone. */
+  undoLastSave(): Promise<void>;
+}
+
+/** Outlives each student's form. After an undo, it calls `showStudent` with the student concerned. */
+export function useGradeSaver(
+  showStudent: (studentId: string) => void,
+): GradeSaver {
+  const { t } = useTranslation();
+  const { store } = useWorkspace();
+  const showToast = useToast();
+  const showUndoToast = useUndoToast();
+  const runAction = useRunAction();
+  const saveGrade = useCommand('saveGrade');
+  const lastUndoRef = useRef<() => Promise<void>>(undefined);
+  const undoneMessage = t('grading.undone');
+
+  async function saveWithUndo({
+    context,
+    edit,
+    describeResult,
+    onUndone,
+  }: GradeSave): Promise<void> {
+    const readGrade = (): Grade =>
+      store.records.get('grades', context.grade.id) ?? context.grade;
+    const previousGrade = readGrade();
+    await saveGrade(edit);
+    const savedGrade = readGrade();
+
+    async function undo(): Promise<void> {
+      lastUndoRef.current = undefined;
+      await saveGrade(
+        buildGradeUndo({ ...context, grade: savedGrade }, previousGrade),
+      );
+      onUndone?.();
+      showStudent(savedGrade.studentId);
+    }
+    lastUndoRef.current = undo;
+    showUndoToast({ message: describeResult(savedGrade), undo, undoneMessage });
+  }
+
+  function undoLastSave(): Promise<void> {
+    return runAction(async () => {
+      if (!lastUndoRef.current) return;
+      await lastUndoRef.current();
+      showToast({ message: undoneMessage, tone: 'info' });
+    });
+  }
+
+  return { saveWithUndo, undoLastSave };
+}

@@ -1,0 +1,200 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { subDays } from 'date-fns/subDays';
+import { pressButton } from '../../support/app/capture';
+import { setOnline } from '../../support/app/renderApp';
+import { pressText } from '../filing/steps';
+import {
+  expectFieldValue,
+  expectText,
+  fillField,
+  openQueue,
+  pressLabel,
+  renderGradingClass,
+} from './steps';
+
+const getInstant = daysAgo => subDays(new Date(), daysAgo).toISOString();
+
+async function listSyncedRecords({ api, sync }, path) {
+  await setOnline(true);
+  await sync();
+  return (await api.get(path)).body.items;
+}
+
+describe('copying an activity offline', () => {
+  let context;
+  beforeEach(async () => {
+    context = await renderGradingClass({}, async ({ api }) => {
+      for (const name of ['Year 4', 'Year 5'])
+        await api.create('/classes', { name });
+    });
+    await openQueue();
+    await setOnline(false);
+    await pressLabel('Activity actions');
+    await pressLabel('Copy to other classes');
+    await pressText('Year 4');
+    await pressText('Year 5');
+    await pressLabel('Copy activity');
+    await screen.findByText('Copied to 2 classes');
+  });
+
+  test('gives each chosen class a copy', async () => {
+    const activities = await listSyncedRecords(context, '/activities');
+
+    expect(new Set(activities.map(({ classId }) => classId)).size).toBe(3);
+  });
+
+  test('can be undone', async () => {
+    await pressLabel('Undo');
+    await expectText('Undone');
+
+    expect(await listSyncedRecords(context, '/activities')).toEqual([
+      context.activity,
+    ]);
+  });
+});
+
+describe('rolling a class over offline', () => {
+  let context;
+  beforeEach(async () => {
+    context = await renderGradingClass({}, ({ ada, saveGrade }) =>
+      saveGrade(ada, { score: 4 }),
+    );
+    await pressText('Year 3 Science');
+    await setOnline(false);
+    await pressLabel('Class actions');
+    await pressLabel('Roll into a new term');
+    await fillField('New term', 'Summer');
+    await pressLabel('Start new term');
+    await screen.findByText('Archived classes (1)');
+  });
+
+  test('gives a class without marks, which can be graded before it syncs', async () => {
+    await openQueue();
+    await expectText('0 of 3 graded');
+    await pressText('Ben');
+    await fillField('Score', '5');
+    await pressLabel('Save');
+    await expectText('1 of 3 graded');
+
+    expect(
+      await listSyncedRecords(context, `/grades?studentId=${context.ben.id}`),
+    ).toMatchObject([{ score: 5 }]);
+  });
+
+  test('can be undone', async () => {
+    await pressLabel('Undo');
+    await expectText('Undone');
+
+    expect(await listSyncedRecords(context, '/classes')).toEqual([
+      context.schoolClass,
+    ]);
+    expect(await listSyncedRecords(context, '/students')).toContainEqual(
+      context.ada,
+    );
+  });
+});
+
+describe('coverage', () => {
+  /** Ada, Ben and Cleo are also in a class that was made today. */
+  beforeEach(() =>
+    renderGradingClass({}, async ({ api, ada, ben, fileNote }) => {
+      const createdAt = getInstant(90);
+      const { id: classId } = await api.create('/classes', {
+        name: 'Art',
+        createdAt,
+        enrolStudentIds: [ada.id, ben.id],
+      });
+      const filingFields = { classId, activityId: null, purpose: 'artifact' };
+      await fileNote(ada, 'Mixed green', filingFields);
+      const { evidenceId } = await fileNote(ben, 'Drew a fern', filingFields);
+      await api.patch(`/evidence/${evidenceId}`, {
+        capturedAt: getInstant(15),
+      });
+      await api.create('/goals', {
+        studentId: ada.id,
+        title: 'Holds a brush',
+        targetTrials: 3,
+        createdAt,
+      });
+    }),
+  );
+
+  test('a capture from the Dashboard takes the student off its list', async () => {
+    await expectText('Nothing for 15 days');
+    await pressLabel('Capture for Ben');
+    await pressButton('Take photo');
+    await pressLabel('Save');
+    await expectText('Your classes');
+
+    await waitFor(() =>
+      expect(
+        screen.queryByText('Longest without evidence'),
+      ).not.toBeOnTheScreen(),
+    );
+  });
+
+  test('a screen reader gets each row as sentences, longest gap first', async () => {
+    await pressText('Ben');
+
+    const rows = await screen.findAllByLabelText(/Last evidence/);
+    expect(rows[0]).toHaveAccessibleName(
+      /^Ben\. Overdue\. Last evidence: 15 days ago\. 1 capture in the week of /,
+    );
+    expect(rows[1]).toHaveAccessibleName(/^Ada\. Last evidence: Today/);
+  });
+
+  test('a class leads to its goals without a recent trial', async () => {
+    await pressText('Art');
+    await pressText('1 student overdue · 1 goal overdue');
+    await pressText('Goals to try (1)');
+
+    await expectText('Holds a brush');
+  });
+});
+
+describe('a pull that changes a field of an open editor', () => {
+  let context;
+  beforeEach(async () => {
+    context = await renderGradingClass();
+    await openQueue();
+    await pressLabel('Edit activity');
+    await fillField('Title', 'Bean log');
+    await fillField('Points', '20');
+    await context.api.patch(`/activities/${context.activity.id}`, {
+      title: 'Seed diary',
+    });
+    await context.sync();
+    await pressLabel('Save');
+  });
+
+  test.each([
+    ['Your change: Bean log', 'Bean log'],
+    ['Saved in the meantime: Seed diary', 'Seed diary'],
+  ])(
+    'lets the teacher pick "%s", and saves the other fields',
+    async (choice, expectedTitle) => {
+      await pressLabel(choice);
+      await pressLabel('Save my choice');
+      await expectText('Activity saved');
+
+      expect(await listSyncedRecords(context, '/activities')).toMatchObject([
+        { title: expectedTitle, maxPoints: 20 },
+      ]);
+    },
+  );
+
+  test('needs a choice', async () => {
+    await pressLabel('Save my choice');
+
+    await expectText('Choose one');
+  });
+
+  test('keeps the form and saves nothing if the question is closed', async () => {
+    await pressLabel('Close');
+
+    await expectFieldValue('Title', 'Bean log');
+    expect(await listSyncedRecords(context, '/activities')).toMatchObject([
+      { title: 'Seed diary', maxPoints: null },
+    ]);
+  });
+});
