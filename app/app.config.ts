@@ -85,6 +85,11 @@ const config: ExpoConfig = {
       'expo-video',
       { supportsBackgroundPlayback: false, supportsPictureInPicture: false },
     ],
+    // The system's picker runs outside the app, so it needs no access to the photo library.
+    [
+      'expo-image-picker',
+      { photosPermission: false, cameraPermission, microphonePermission },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-localization', { supportedLocales: Object.keys(permissionTexts) }],
     [

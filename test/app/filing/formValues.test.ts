@@ -1,8 +1,8 @@
-import { buildTargetValues } from '@/screens/FileEvidence/targetValues';
 import {
   buildFilingDrafts,
   buildFormValues,
 } from '@/screens/shared/filingForm/filingFormValues';
+import { buildTargetValues } from '@/screens/shared/filingForm/targetValues';
 import { Classroom, UNKNOWN_ID } from '../../support/memoryWorkspace';
 
 let classroom;

@@ -4,6 +4,7 @@ import { GridCellContext } from '../layouts/GridCellContext';
 import { Body, Caption } from '../texts';
 import { cardSurface } from './Card';
 import { Icon } from './Icon';
+import { SelectionIndicator } from './SelectionIndicator';
 import { Touchable } from './Touchable';
 
 interface ListRowProps {
@@ -19,6 +20,8 @@ interface ListRowProps {
   /** Non-interactive content below the subtitle, such as badges. */
   children?: ReactNode;
   onPress?: () => void;
+  /** Makes the row a checkbox, which `onPress` toggles. */
+  checked?: boolean;
   /** `plain` has no surface, for use inside a Card or Dialog. */
   variant?: 'card' | 'plain';
   'aria-label'?: string;
@@ -84,11 +87,13 @@ export function ListRow({
   actions,
   children,
   onPress,
+  checked,
   variant = 'card',
   'aria-label': accessibleName,
 }: ListRowProps): ReactElement {
   const isInGrid = useContext(GridCellContext);
   const isCard = variant === 'card';
+  const isCheckbox = checked !== undefined;
   const contentProps = { $isCard: isCard, $hasActions: Boolean(actions) };
   const content = (
     <>
@@ -108,10 +113,15 @@ export function ListRow({
       {onPress ? (
         <PressableContent
           {...contentProps}
+          role={isCheckbox ? 'checkbox' : 'button'}
+          aria-checked={checked}
           aria-label={accessibleName}
           onPress={onPress}>
           {content}
-          {!trailing && !actions && (
+          {isCheckbox && (
+            <SelectionIndicator kind="checkbox" checked={checked} />
+          )}
+          {!isCheckbox && !trailing && !actions && (
             <Icon name="chevron-right" tone="secondary" />
           )}
         </PressableContent>

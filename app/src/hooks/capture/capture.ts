@@ -1,3 +1,4 @@
+import type { Evidence } from '@noticebook/domain';
 import { useFocusEffect } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useCallback, useState, useSyncExternalStore } from 'react';
@@ -21,6 +22,7 @@ export {
 
 export interface Capture {
   state: CaptureState;
+  burstPhotos: Evidence[] | undefined;
   controller: CaptureController;
   startAudioRecording(): void;
 }
@@ -36,6 +38,10 @@ export function useCapture(): Capture {
   const state = useSyncExternalStore(
     controller.subscribe,
     () => controller.state,
+  );
+  const burstPhotos = useSyncExternalStore(
+    controller.subscribe,
+    () => controller.burstPhotos,
   );
   useUnloadWarning(hasUnsavedCapture(state));
 
@@ -54,6 +60,7 @@ export function useCapture(): Capture {
 
   return {
     state,
+    burstPhotos,
     controller,
     startAudioRecording: () =>
       controller.startRecording('audio', startAudioRecorder),

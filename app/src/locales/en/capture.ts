@@ -84,4 +84,15 @@ export const capture = {
     return:
       'Come back to this page. If nothing changes, allow your browser in the device’s privacy settings too.',
   },
+  saveAs: 'Save as {{result}}',
+  burst: {
+    label: 'Burst',
+    hint: 'Keep shooting. Each photo is saved at once.',
+    count_one: '{{count, number}} saved',
+    count_other: '{{count, number}} saved',
+    file_one: 'File {{count, number}} photo',
+    file_other: 'File {{count, number}} photos',
+    savedToInbox_one: '{{count, number}} photo saved to Inbox',
+    savedToInbox_other: '{{count, number}} photos saved to Inbox',
+  },
 };

@@ -66,4 +66,54 @@ export const evidence = {
   inboxCount_other: '{{count, number}} captures to file',
   inboxEmptyTitle: 'Nothing to file',
   inboxEmptyMessage: 'Captures that you save for later wait here.',
+  captureCount_one: '{{count, number}} capture',
+  captureCount_other: '{{count, number}} captures',
+  selection: {
+    start: 'Select',
+    all: 'Select all',
+    newest: 'Select newest {{limit, number}}',
+    none: 'Select none',
+    hint: 'Tap captures to select them',
+    count_one: '{{count, number}} selected',
+    count_other: '{{count, number}} selected',
+    limit: 'You can select up to {{limit, number}} captures at a time.',
+    file_one: 'File {{count, number}} capture',
+    file_other: 'File {{count, number}} captures',
+    delete: 'Delete selected',
+    deleteTitle_one: 'Delete this capture?',
+    deleteTitle_other: 'Delete {{count, number}} captures?',
+    deleteMessage_one: 'It has not been filed. This cannot be undone.',
+    deleteMessage_other: 'They have not been filed. This cannot be undone.',
+    deleted_one: 'Capture deleted',
+    deleted_other: '{{count, number}} captures deleted',
+  },
+  import: {
+    action: 'Import',
+    label: 'Import photos and videos',
+    running: 'Importing',
+    progress: 'File {{number, number}} of {{total, number}}',
+    stop: 'Stop',
+    done_one: 'Imported to your Inbox',
+    done_other: '{{count, number}} files imported to your Inbox',
+    refusedTitle_one: '{{count, number}} file was not imported',
+    refusedTitle_other: '{{count, number}} files were not imported',
+    othersImported_one: 'The other file is in your Inbox.',
+    othersImported_other:
+      'The other {{count, number}} files are in your Inbox.',
+    unnamedFile: 'File {{number, number}}',
+    pickerFailed:
+      'Your photo library could not hand over one of these files, so none was imported. Try fewer at a time.',
+    reasons: {
+      tooLong:
+        'This video is longer than {{minutes, number}} minutes. Trim it, then import it again.',
+      tooLarge:
+        'This video is larger than {{gigabytes, number}} GB. Trim it, then import it again.',
+      unsupported: 'Only photos and MP4 or MOV videos can be imported.',
+      embeddedLocation:
+        'This video may hold a location that cannot be removed. Export it as a plain MP4 first.',
+      unreadable:
+        'This file is damaged, or this device cannot open its format.',
+      storageFull: 'Storage is full. Free some space, then import it again.',
+    },
+  },
 };

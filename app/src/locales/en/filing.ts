@@ -63,4 +63,19 @@ export const filing = {
     'It is removed from {{name}}. The evidence and its {{count, number}} other filings stay.',
   deleted: 'Filing deleted',
   deletedLast: 'Filing deleted. The evidence is in your Inbox.',
+  batchFiled_one: '{{captureCount, number}} captures filed to {{name}}',
+  batchFiled_other:
+    '{{captureCount, number}} captures filed to {{count, number}} students',
+  batchTrialHint:
+    'Each of the {{captureCount, number}} captures counts as a trial.',
+  batchTooLarge:
+    '{{captureCount, number}} captures for {{studentCount, number}} students make {{filingCount, number}} filings, and one save holds {{limit, number}}. Choose fewer students or captures.',
+  backInInbox_one: 'Undone. It is back in your Inbox.',
+  backInInbox_other:
+    'Undone. {{count, number}} captures are back in your Inbox.',
+  lastActivity: 'Last used: {{title}}',
+  perStudent: 'Note or rate each student',
+  noteFor: 'Note for {{name}}',
+  notePlaceholder: 'Note (optional)',
+  detailsOf: 'Note and rating for {{name}}',
 };

@@ -90,4 +90,15 @@ export const capture: typeof english = {
     return:
       'Vuelve a esta página. Si nada cambia, da permiso también a tu navegador en los ajustes de privacidad del dispositivo.',
   },
+  saveAs: 'Guardar como {{result}}',
+  burst: {
+    label: 'Ráfaga',
+    hint: 'Sigue disparando. Cada foto se guarda al momento.',
+    count_one: '{{count, number}} guardada',
+    count_other: '{{count, number}} guardadas',
+    file_one: 'Asignar {{count, number}} foto',
+    file_other: 'Asignar {{count, number}} fotos',
+    savedToInbox_one: '{{count, number}} foto guardada en la Bandeja',
+    savedToInbox_other: '{{count, number}} fotos guardadas en la Bandeja',
+  },
 };

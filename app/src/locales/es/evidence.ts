@@ -71,4 +71,54 @@ export const evidence: typeof english = {
   inboxCount_other: '{{count, number}} capturas por asignar',
   inboxEmptyTitle: 'Nada por asignar',
   inboxEmptyMessage: 'Aquí esperan las capturas que guardas para más tarde.',
+  captureCount_one: '{{count, number}} captura',
+  captureCount_other: '{{count, number}} capturas',
+  selection: {
+    start: 'Seleccionar',
+    all: 'Seleccionar todo',
+    newest: 'Las {{limit, number}} más recientes',
+    none: 'Quitar selección',
+    hint: 'Toca para seleccionar',
+    count_one: '{{count, number}} seleccionada',
+    count_other: '{{count, number}} seleccionadas',
+    limit: 'Puedes seleccionar hasta {{limit, number}} capturas a la vez.',
+    file_one: 'Asignar {{count, number}} captura',
+    file_other: 'Asignar {{count, number}} capturas',
+    delete: 'Eliminar la selección',
+    deleteTitle_one: '¿Eliminar esta captura?',
+    deleteTitle_other: '¿Eliminar {{count, number}} capturas?',
+    deleteMessage_one: 'No está asignada. Esto no se puede deshacer.',
+    deleteMessage_other: 'No están asignadas. Esto no se puede deshacer.',
+    deleted_one: 'Captura eliminada',
+    deleted_other: '{{count, number}} capturas eliminadas',
+  },
+  import: {
+    action: 'Importar',
+    label: 'Importar fotos y vídeos',
+    running: 'Importando',
+    progress: 'Archivo {{number, number}} de {{total, number}}',
+    stop: 'Detener',
+    done_one: 'Importado a tu Bandeja',
+    done_other: '{{count, number}} archivos importados a tu Bandeja',
+    refusedTitle_one: '{{count, number}} archivo sin importar',
+    refusedTitle_other: '{{count, number}} archivos sin importar',
+    othersImported_one: 'El otro archivo está en tu Bandeja.',
+    othersImported_other:
+      'Los otros {{count, number}} archivos están en tu Bandeja.',
+    unnamedFile: 'Archivo {{number, number}}',
+    pickerFailed:
+      'Tu galería no pudo entregar uno de estos archivos, así que no se importó ninguno. Prueba con menos a la vez.',
+    reasons: {
+      tooLong:
+        'Este vídeo dura más de {{minutes, number}} minutos. Recórtalo y vuelve a importarlo.',
+      tooLarge:
+        'Este vídeo ocupa más de {{gigabytes, number}} GB. Recórtalo y vuelve a importarlo.',
+      unsupported: 'Solo se pueden importar fotos y vídeos MP4 o MOV.',
+      embeddedLocation:
+        'Este vídeo puede contener una ubicación que no se puede quitar. Expórtalo antes como MP4 normal.',
+      unreadable:
+        'El archivo está dañado o este dispositivo no puede abrir su formato.',
+      storageFull: 'No queda espacio. Libera un poco y vuelve a importarlo.',
+    },
+  },
 };

@@ -66,4 +66,19 @@ export const filing: typeof english = {
     'Se quita de {{name}}. La evidencia y sus otras {{count, number}} asignaciones se conservan.',
   deleted: 'Asignación eliminada',
   deletedLast: 'Asignación eliminada. La evidencia está en tu bandeja.',
+  batchFiled_one: '{{captureCount, number}} capturas asignadas a {{name}}',
+  batchFiled_other:
+    '{{captureCount, number}} capturas asignadas a {{count, number}} estudiantes',
+  batchTrialHint:
+    'Cada una de las {{captureCount, number}} capturas cuenta como un intento.',
+  batchTooLarge:
+    '{{captureCount, number}} capturas para {{studentCount, number}} estudiantes son {{filingCount, number}} asignaciones, y caben {{limit, number}} de una vez. Elige menos estudiantes o capturas.',
+  backInInbox_one: 'Se ha deshecho. Vuelve a estar en tu Bandeja.',
+  backInInbox_other:
+    'Se ha deshecho. {{count, number}} capturas vuelven a estar en tu Bandeja.',
+  lastActivity: 'Última usada: {{title}}',
+  perStudent: 'Anotar o valorar a cada estudiante',
+  noteFor: 'Nota para {{name}}',
+  notePlaceholder: 'Nota (opcional)',
+  detailsOf: 'Nota y valoración de {{name}}',
 };

@@ -1,5 +1,8 @@
 import { EvidenceEditorScreen } from '@/screens/EvidenceEditor/EvidenceEditorScreen';
-import { FileEvidenceScreen } from '@/screens/FileEvidence/FileEvidenceScreen';
+import {
+  FileBatchScreen,
+  FileEvidenceScreen,
+} from '@/screens/FileEvidence/FileEvidenceScreen';
 import { FilingScreen } from '@/screens/Filing/FilingScreen';
 import { FilingEditorScreen } from '@/screens/FilingEditor/FilingEditorScreen';
 import { InboxScreen } from '@/screens/Inbox/InboxScreen';
@@ -11,6 +14,14 @@ export const evidenceRoutes = {
   FileEvidence: {
     screen: FileEvidenceScreen,
     linking: 'evidence/:evidenceId/file',
+  },
+  FileBatch: {
+    screen: FileBatchScreen,
+    linking: {
+      path: 'inbox/file/:evidenceIds',
+      parse: { evidenceIds: (text: string) => text.split(',') },
+      stringify: { evidenceIds: (ids: string[]) => ids.join(',') },
+    },
   },
   EvidenceEditor: {
     screen: EvidenceEditorScreen,

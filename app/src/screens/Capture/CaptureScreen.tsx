@@ -1,4 +1,8 @@
-import { formatStudentName, type EvidenceKind } from '@noticebook/domain';
+import {
+  EVIDENCE_KINDS,
+  formatStudentName,
+  type EvidenceKind,
+} from '@noticebook/domain';
 import { useIsFocused, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,41 +17,55 @@ import { usePreferences } from '@/hooks/session';
 import { useRecord } from '@/hooks/workspace';
 import type { CameraOptions } from '@/services/capture/types';
 import type { FilingTarget } from '../shared/filingTarget';
+import { playHaptic } from '../shared/haptics';
+import { ImportButton } from '../shared/ImportButton';
 import { WorkspaceScreen } from '../shared/WorkspaceScreen';
 import { AudioMode } from './components/AudioMode';
+import { BurstControls } from './components/BurstControls';
 import { CameraMode } from './components/CameraMode';
 import { CapturePreview } from './components/CapturePreview';
 import { ModeSwitcher } from './components/ModeSwitcher';
 import { TextMode } from './components/TextMode';
-import { playHaptic } from './haptics';
+import { useQuickFiling } from './useQuickFiling';
 import { useSaveBeforeLeaving } from './useSaveBeforeLeaving';
+
+type CaptureParams = FilingTarget & {
+  /** The mode to open in, instead of the one that was used last. */
+  mode?: EvidenceKind;
+};
 
 export function CaptureScreen({
   route,
-}: StaticScreenProps<
-  (FilingTarget & { mode?: EvidenceKind }) | undefined
->): ReactElement {
+}: StaticScreenProps<CaptureParams | undefined>): ReactElement {
+  const { mode: initialMode, ...target } = route.params ?? {};
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const showToast = useToast();
   const confirm = useConfirm();
-  const [{ captureMode: mode = 'photo' }, updatePreferences] = usePreferences();
+  const [{ captureMode: lastMode = 'photo' }, updatePreferences] =
+    usePreferences();
+  // A link can carry any text as `mode`.
+  const [mode, setMode] = useState(
+    EVIDENCE_KINDS.find(kind => kind === initialMode) ?? lastMode,
+  );
   const [facing, setFacing] = useState<CameraOptions['facing']>('back');
   const capture = useCapture();
-  const { state, controller } = capture;
+  const { state, burstPhotos, controller } = capture;
   // A link can open another screen above this one, which must turn the camera off.
   const needsCamera = useIsFocused() || hasUnsavedCapture(state);
   useWakeLock();
 
-  const target = route.params;
-  const student = useRecord('students', target?.studentId);
-  const schoolClass = useRecord('classes', target?.classId);
-  const subtitle = student ? formatStudentName(student) : schoolClass?.name;
+  const quickFiling = useQuickFiling(target, closeScreen);
+  const schoolClass = useRecord('classes', target.classId);
+  const subtitle = quickFiling
+    ? formatStudentName(quickFiling.student)
+    : schoolClass?.name;
 
   /** Leaves the current capture in the Inbox. Resolves to false if it is not saved. */
   async function finishCapture(): Promise<boolean> {
     await controller.finishCapture('requested');
     const result = controller.state;
+    const count = controller.burstPhotos?.length;
     if (result.status === 'saved')
       showToast({ message: t('capture.savedToInbox') });
     else if (result.status === 'idle' && result.failure && result !== state)
@@ -55,6 +73,8 @@ export function CaptureScreen({
         message: t(`capture.failures.${result.failure}`),
         tone: 'error',
       });
+    else if (count && !hasUnsavedCapture(result))
+      showToast({ message: t('capture.burst.savedToInbox', { count }) });
     return !hasUnsavedCapture(result);
   }
 
@@ -69,8 +89,13 @@ export function CaptureScreen({
   }
 
   useSaveBeforeLeaving(
-    state.status === 'saved' || hasUnsavedCapture(state),
-    async () => (await finishCapture()) || confirmLeavingUnsaved(),
+    state.status === 'saved' ||
+      hasUnsavedCapture(state) ||
+      Boolean(burstPhotos?.length),
+    async () =>
+      quickFiling?.isFiled() ||
+      (await finishCapture()) ||
+      confirmLeavingUnsaved(),
   );
 
   async function changeMode(captureMode: EvidenceKind): Promise<void> {
@@ -78,13 +103,32 @@ export function CaptureScreen({
     playHaptic('selection');
     if (!(await finishCapture())) return;
     controller.dismissResult();
+    controller.setBurstEnabled(false);
+    setMode(captureMode);
     updatePreferences({ captureMode });
+  }
+
+  async function toggleBurst(): Promise<void> {
+    playHaptic('selection');
+    if (!burstPhotos) controller.setBurstEnabled(true);
+    else if (await finishCapture()) controller.setBurstEnabled(false);
   }
 
   // The screen takes taps during its exit animation, when it is no longer focused.
   function openFiling(evidenceId: string): void {
     if (navigation.isFocused())
       navigation.replace('FileEvidence', { evidenceId, ...target });
+  }
+
+  /** Files the burst together with `importedIds`, once its last photo is saved. */
+  async function openBatchFiling(importedIds: string[]): Promise<void> {
+    await controller.finishCapture('requested');
+    if (hasUnsavedCapture(controller.state) || !navigation.isFocused()) return;
+    const photoIds = controller.burstPhotos?.map(({ id }) => id) ?? [];
+    navigation.replace('FileBatch', {
+      evidenceIds: [...photoIds, ...importedIds],
+      ...target,
+    });
   }
 
   function closeScreen(): void {
@@ -97,6 +141,7 @@ export function CaptureScreen({
         evidence={state.evidence}
         stopReason={state.stopReason}
         subtitle={subtitle}
+        quickFiling={quickFiling}
         onRetake={() => controller.dismissResult()}
         onContinue={openFiling}
         onClose={closeScreen}
@@ -121,24 +166,45 @@ export function CaptureScreen({
     );
   }
 
+  const isCameraMode = mode === 'photo' || mode === 'video';
+  const canImport =
+    mode === 'photo' || (mode === 'video' && state.status === 'idle');
   return (
     <WorkspaceScreen
       title={t('evidence.capture')}
       subtitle={subtitle}
+      headerActions={
+        canImport && (
+          <ImportButton variant="icon" onImported={openBatchFiling} />
+        )
+      }
       scroll={false}>
       <ModeSwitcher mode={mode} onChange={changeMode}>
-        {needsCamera && (mode === 'photo' || mode === 'video') && (
+        {needsCamera && isCameraMode && (
           <CameraMode
             key={mode}
             mode={mode}
             facing={facing}
             capture={capture}
+            overlay={
+              mode === 'photo' && (
+                <BurstControls
+                  photos={burstPhotos}
+                  onToggle={toggleBurst}
+                  onFile={() => openBatchFiling([])}
+                />
+              )
+            }
             onFacingChange={setFacing}
           />
         )}
         {mode === 'audio' && <AudioMode capture={capture} />}
         {mode === 'text' && (
-          <TextMode onContinue={openFiling} onClose={closeScreen} />
+          <TextMode
+            quickFiling={quickFiling}
+            onContinue={openFiling}
+            onClose={closeScreen}
+          />
         )}
       </ModeSwitcher>
     </WorkspaceScreen>

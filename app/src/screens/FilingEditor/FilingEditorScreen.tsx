@@ -8,6 +8,7 @@ import { Notice, useToast } from '@/components/ui';
 import { useFiling, type FilingDetails } from '@/hooks/filings';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCommand, useWorkspace } from '@/hooks/workspace';
+import { EvidencePreview } from '../shared/filingForm/EvidencePreview';
 import { FilingFormLayout } from '../shared/filingForm/FilingFormLayout';
 import {
   buildFilingDrafts,
@@ -56,7 +57,7 @@ function FilingEditorForm({
     <FilingFormLayout
       title={t('filing.moveTitle')}
       form={form}
-      evidence={details.evidence}
+      preview={<EvidencePreview evidence={details.evidence} />}
       classId={filing.classId ?? undefined}
       singleStudent
       footer={

@@ -1,37 +1,49 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { List } from '@/components/layouts';
-import { useFormatters } from '@/components/texts';
-import { EmptyState, IconButton } from '@/components/ui';
+import { EmptyState } from '@/components/ui';
 import { useInbox } from '@/hooks/evidence';
-import { useStackNavigation } from '@/hooks/navigation';
 import { useCompleteness } from '@/hooks/workspace';
 import { useWindowLayout } from '@/themes';
 import { CaptureButton } from '../shared/CaptureButton';
-import { EvidenceRow } from '../shared/EvidenceRow';
 import { RecordsLoading } from '../shared/RecordsLoading';
 import { useDeleteEvidence } from '../shared/useDeleteEvidence';
 import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+import { InboxRow } from './components/InboxRow';
+import { InboxToolbar } from './components/InboxToolbar';
+import { SelectionActions } from './components/SelectionActions';
+import { useInboxSelection } from './useInboxSelection';
 
 export function InboxScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
-  const { formatRelativeDateTime } = useFormatters();
   const deleteEvidence = useDeleteEvidence();
   const { isWide } = useWindowLayout();
   const inbox = useInbox();
   const isLoaded = useCompleteness() === 'all';
+  const selection = useInboxSelection(inbox);
+
+  function getSubtitle(): string | undefined {
+    const count = selection.evidenceIds.length;
+    if (count > 0) return t('evidence.selection.count', { count });
+    if (selection.isActive) return t('evidence.selection.hint');
+    return inbox.length > 0
+      ? t('evidence.inboxCount', { count: inbox.length })
+      : undefined;
+  }
+
   return (
     <WorkspaceScreen
       isDestination
       title={t('evidence.inbox')}
-      subtitle={
-        inbox.length > 0
-          ? t('evidence.inboxCount', { count: inbox.length })
-          : undefined
-      }
+      subtitle={getSubtitle()}
       scroll={false}
-      floatingAction={<CaptureButton />}>
+      toolbar={<InboxToolbar inbox={inbox} selection={selection} />}
+      footer={
+        selection.isActive && (
+          <SelectionActions evidenceIds={selection.evidenceIds} />
+        )
+      }
+      floatingAction={!selection.isActive && <CaptureButton />}>
       <List
         layout="grid"
         columnCount={isWide ? 2 : 1}
@@ -39,22 +51,10 @@ export function InboxScreen(): ReactElement {
         data={inbox}
         keyExtractor={evidence => evidence.id}
         renderItem={({ item }) => (
-          <EvidenceRow
+          <InboxRow
             evidence={item}
-            onPress={() =>
-              navigation.navigate('FileEvidence', { evidenceId: item.id })
-            }
-            actions={
-              <IconButton
-                icon="delete-outline"
-                tone="secondary"
-                label={t('evidence.deleteItem', {
-                  kind: t(`evidence.kinds.${item.kind}`),
-                  time: formatRelativeDateTime(item.capturedAt),
-                })}
-                onPress={() => deleteEvidence(item.id)}
-              />
-            }
+            selection={selection}
+            onDelete={deleteEvidence}
           />
         )}
         empty={

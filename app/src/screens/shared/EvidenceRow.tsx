@@ -16,6 +16,7 @@ interface EvidenceRowProps {
   /** Shown above the badges. */
   context?: ReactNode;
   onPress?: () => void;
+  checked?: boolean;
   trailing?: ReactNode;
   actions?: ReactNode;
   /** Further badges. */

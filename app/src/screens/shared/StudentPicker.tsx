@@ -34,6 +34,7 @@ interface StudentPickerProps {
   onChange(studentIds: string[]): void;
   /** The class whose students are offered first. */
   initialClassId?: string;
+  onClassChange?: (classId: string) => void;
   /** A tap replaces the selection. */
   single?: boolean;
   /** Once someone is selected, lists only the selection until the teacher asks for more. */
@@ -53,6 +54,7 @@ export function StudentPicker({
   selectedIds,
   onChange,
   initialClassId,
+  onClassChange,
   single = false,
   collapsible = false,
   onSearchStart,
@@ -90,6 +92,11 @@ export function StudentPicker({
   function changeQuery(text: string): void {
     if (query === '') onSearchStart?.();
     setQuery(text);
+  }
+
+  function changeClass(id: string): void {
+    setChosenClassId(id);
+    onClassChange?.(id);
   }
 
   function toggleStudent(id: string): void {
@@ -161,7 +168,7 @@ export function StudentPicker({
             label: formatClassLabel([schoolClass]),
           }))}
           value={classId}
-          onChange={setChosenClassId}
+          onChange={changeClass}
         />
       ) : null}
       <FieldError message={error} />

@@ -1,3 +1,4 @@
+import { RECENT_TARGET_KEY } from '../capture/recentTarget';
 import { clearSyncedMedia } from '../media/mediaService';
 import { clearStorage, scopeStorage } from '../storage/keyValueStorage';
 import { Outbox, OUTBOX_SCOPE } from '../store/outbox';
@@ -33,13 +34,14 @@ export async function setRetention(
   );
 }
 
-/** Removes the scope's snapshot, acknowledged entries and cached media. Unsent work stays. */
+/** Removes the scope's snapshot, recent target, acknowledged entries and cached media. Unsent work stays. */
 export async function clearSyncedData(
   services: AppServices,
   scope: string,
 ): Promise<void> {
   const storage = scopeStorage(services.storage, scope);
   await clearStorage(scopeStorage(storage, SNAPSHOT_SCOPE));
+  await storage.removeItems([RECENT_TARGET_KEY]);
   const outbox = new Outbox(
     scopeStorage(storage, OUTBOX_SCOPE),
     services.generateId,

@@ -18,10 +18,12 @@ const FINISH_TIMEOUT_MS = 8000;
 
 /**
  * Takes a capture from the shutter to the Inbox. It holds no reference to the screen,
- * so a capture is still saved after the screen unmounts. Emits when `state` changes.
+ * so a capture is still saved after the screen unmounts. Emits when a public field changes.
  */
 export class CaptureController extends Emitter {
   state: CaptureState = IDLE_STATE;
+  /** The photos saved in the current burst, which get no preview. Undefined outside a burst. */
+  burstPhotos: Evidence[] | undefined;
   private readonly media: MediaService;
   private readonly reportError: (error: unknown) => void;
   private session: RecordingSession | undefined;
@@ -39,6 +41,7 @@ export class CaptureController extends Emitter {
   takePhoto(takePicture: () => Promise<string>): void {
     const now = performance.now();
     const isDoubleTap =
+      !this.burstPhotos &&
       this.state.status !== 'idle' &&
       now - this.lastPhotoTime < DOUBLE_TAP_INTERVAL_MS;
     if (isDoubleTap || !canStartCapture(this.state)) return;
@@ -65,6 +68,12 @@ export class CaptureController extends Emitter {
         this.runRecording(kind, marker, startRecorder),
       ),
     );
+  }
+
+  /** The photos of an ended burst stay in the Inbox. */
+  setBurstEnabled(isEnabled: boolean): void {
+    this.burstPhotos = isEnabled ? [] : undefined;
+    this.emit();
   }
 
   setPaused(isPaused: boolean): void {
@@ -109,7 +118,12 @@ export class CaptureController extends Emitter {
   private async publishOutcome(outcome: Promise<CaptureEvent>): Promise<void> {
     const work = this.pendingWork.then(() => outcome);
     this.pendingWork = work;
-    const event = await work;
+    let event = await work;
+    if (event.type === 'saved' && this.burstPhotos) {
+      this.burstPhotos = [...this.burstPhotos, event.evidence];
+      this.emit();
+      event = { type: 'addedToBurst' };
+    }
     if (this.pendingWork !== work) return;
     this.dispatch(this.saveRetries.length > 0 ? { type: 'saveFailed' } : event);
   }

@@ -28,7 +28,7 @@ export type CaptureEvent =
   | { type: 'progressed'; elapsedSec: number }
   | { type: 'failed'; failure: CaptureFailure }
   | { type: 'saved'; evidence: Evidence; stopReason: StopReason }
-  | { type: 'saveFailed' | 'cancelled' | 'dismissed' };
+  | { type: 'addedToBurst' | 'saveFailed' | 'cancelled' | 'dismissed' };
 
 export const IDLE_STATE: CaptureState = { status: 'idle' };
 
@@ -89,6 +89,8 @@ export function reduceCaptureState(
         evidence: event.evidence,
         stopReason: event.stopReason,
       };
+    case 'addedToBurst':
+      return IDLE_STATE;
     case 'saveFailed':
       return { status: 'saveFailed' };
     case 'dismissed':

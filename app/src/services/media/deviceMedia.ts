@@ -9,7 +9,9 @@ import { recorderOutput } from './native/recorderOutput';
 /** Where a kill can leave copies of media. expo-file-system builds multipart bodies in `uploads` on iOS. */
 const TEMPORARY_DIRECTORY_NAMES = [
   TRANSFER_DIRECTORY_NAME,
+  'DocumentPicker',
   'ImageManipulator',
+  'ImagePicker',
   'uploads',
 ];
 

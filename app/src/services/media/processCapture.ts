@@ -3,7 +3,7 @@ import type { CaptureRegistry } from './captureRegistry';
 import type { ImageOptions, ImageRenderer } from './deviceTypes';
 
 /** Keeps handwriting on a photographed page legible. */
-const PHOTO_OPTIONS: ImageOptions = { maxEdge: 2048, quality: 0.8 };
+export const PHOTO_OPTIONS: ImageOptions = { maxEdge: 2048, quality: 0.8 };
 export const THUMBNAIL_OPTIONS: ImageOptions = { maxEdge: 480, quality: 0.7 };
 
 async function createThumbnail(

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import type { Capture } from '@/hooks/capture/capture';
 import { useDeviceAccess } from '@/hooks/capture/deviceAccess';
 import type { CameraOptions } from '@/services/capture/types';
@@ -6,6 +6,8 @@ import { CameraSession } from './CameraSession';
 
 interface CameraModeProps extends Pick<CameraOptions, 'mode' | 'facing'> {
   capture: Capture;
+  /** Shown over the bottom of the viewfinder. */
+  overlay: ReactNode;
   onFacingChange(facing: CameraOptions['facing']): void;
 }
 
@@ -14,6 +16,7 @@ export function CameraMode({
   mode,
   facing,
   capture,
+  overlay,
   onFacingChange,
 }: CameraModeProps): ReactElement {
   const [retryCount, setRetryCount] = useState(0);
@@ -52,6 +55,7 @@ export function CameraMode({
       mode={mode}
       facing={facing}
       capture={capture}
+      overlay={overlay}
       cameraAccess={camera.access}
       microphoneAccess={microphone.access}
       onFlip={isOtherCameraMissing ? undefined : flipCamera}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui';
 import type { Capture } from '@/hooks/capture/capture';
@@ -17,6 +17,7 @@ import { Viewfinder } from './Viewfinder';
 
 interface CameraSessionProps extends Pick<CameraOptions, 'mode' | 'facing'> {
   capture: Capture;
+  overlay: ReactNode;
   cameraAccess: DeviceAccess | undefined;
   microphoneAccess: DeviceAccess | undefined;
   /** Undefined when the other camera is known to be missing. */
@@ -30,6 +31,7 @@ export function CameraSession({
   mode,
   facing,
   capture,
+  overlay,
   cameraAccess,
   microphoneAccess,
   onFlip,
@@ -73,10 +75,12 @@ export function CameraSession({
         )
       }
       notice={
-        soundAccess &&
-        soundAccess !== 'granted' && (
-          <SilentVideoNotice problem={soundAccess} isCompact={!isIdle} />
-        )
+        <>
+          {soundAccess && soundAccess !== 'granted' && (
+            <SilentVideoNotice problem={soundAccess} isCompact={!isIdle} />
+          )}
+          {overlay}
+        </>
       }
       shutter={
         <Shutter

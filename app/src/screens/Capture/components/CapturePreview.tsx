@@ -2,10 +2,10 @@ import type { Evidence } from '@noticebook/domain';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
-import { Column, Row } from '@/components/layouts';
+import { Column } from '@/components/layouts';
 import { Heading, useFormatters } from '@/components/texts';
 import {
-  Button,
+  IconButton,
   Notice,
   StatusDisc,
   useAnnouncement,
@@ -17,9 +17,11 @@ import { evidenceKindStyles } from '../../shared/evidenceKindStyles';
 import { EvidenceViewer } from '../../shared/EvidenceViewer';
 import { useRunAction } from '../../shared/useRunAction';
 import { WorkspaceScreen } from '../../shared/WorkspaceScreen';
-import { playHaptic } from '../haptics';
+import { playHaptic } from '../../shared/haptics';
 import { useIsCompactLandscape } from '../useIsCompactLandscape';
-import { ActionGroup, CapturePage } from './CapturePage';
+import type { QuickFiling } from '../useQuickFiling';
+import { CapturePage } from './CapturePage';
+import { PreviewActions, QuickPreviewActions } from './PreviewActions';
 
 /** Retake asks before it deletes a recording of at least this duration. */
 const LONG_RECORDING_SEC = 10;
@@ -29,6 +31,7 @@ interface CapturePreviewProps {
   evidence: Evidence;
   stopReason: StopReason;
   subtitle: string | undefined;
+  quickFiling: QuickFiling | undefined;
   onRetake(): void;
   onContinue(evidenceId: string): void;
   onClose(): void;
@@ -68,6 +71,7 @@ export function CapturePreview({
   evidence: savedEvidence,
   stopReason,
   subtitle,
+  quickFiling,
   onRetake,
   onContinue,
   onClose,
@@ -98,16 +102,23 @@ export function CapturePreview({
     await runAction(() => media.discardCapture(evidence.id));
   }
 
-  const SecondaryActions = isLandscape ? Column : Row;
-  const secondaryProps = {
-    grow: !isLandscape,
-    size: 'medium',
-    variant: 'secondary',
-  } as const;
+  const callbacks = {
+    onRetake: retakeCapture,
+    onContinue: () => onContinue(evidence.id),
+  };
   return (
     <WorkspaceScreen
       title={t('capture.preview')}
-      subtitle={subtitle}
+      subtitle={quickFiling ? undefined : subtitle}
+      headerActions={
+        quickFiling && (
+          <IconButton
+            icon="move-to-inbox"
+            label={t('capture.saveToInbox')}
+            onPress={onClose}
+          />
+        )
+      }
       scroll={false}>
       <CapturePage>
         <Column grow gap="sm">
@@ -122,27 +133,15 @@ export function CapturePreview({
             <EvidenceViewer evidence={evidence} fill />
           )}
         </Column>
-        <ActionGroup $isLandscape={isLandscape}>
-          {/* Continue takes the shutter's position, so a stray second tap cannot hit Retake. */}
-          <Button
-            label={t('common.continue')}
-            onPress={() => onContinue(evidence.id)}
+        {quickFiling ? (
+          <QuickPreviewActions
+            {...callbacks}
+            quickFiling={quickFiling}
+            evidenceId={evidence.id}
           />
-          <SecondaryActions gap="sm" wrap={!isLandscape}>
-            <Button
-              {...secondaryProps}
-              icon="inbox"
-              label={t('capture.saveToInbox')}
-              onPress={onClose}
-            />
-            <Button
-              {...secondaryProps}
-              icon="replay"
-              label={t('capture.retake')}
-              onPress={retakeCapture}
-            />
-          </SecondaryActions>
-        </ActionGroup>
+        ) : (
+          <PreviewActions {...callbacks} onClose={onClose} />
+        )}
       </CapturePage>
     </WorkspaceScreen>
   );

@@ -11,7 +11,7 @@ import {
 } from '@/hooks/capture/capture';
 import type { CaptureState } from '@/services/capture/captureState';
 import { evidenceKindStyles } from '../../shared/evidenceKindStyles';
-import { playHaptic } from '../haptics';
+import { playHaptic } from '../../shared/haptics';
 
 /** Stop is disabled until then, so that a double tap does not end the recording it started. */
 const MIN_RECORDING_SEC = 1;

@@ -9,10 +9,13 @@ import { useNoteForm, useStoredNoteDraft } from '@/hooks/capture/note';
 import type { NoteDraft } from '@/services/capture/noteDraft';
 import { useConfirmDiscard } from '../../shared/useConfirmDiscard';
 import { useIsCompactLandscape } from '../useIsCompactLandscape';
+import type { QuickFiling } from '../useQuickFiling';
 import { useSaveBeforeLeaving } from '../useSaveBeforeLeaving';
 import { ActionGroup, OrientedStack } from './CapturePage';
+import { QuickSaveButtons } from './QuickSaveButtons';
 
 interface TextModeProps {
+  quickFiling: QuickFiling | undefined;
   onContinue(evidenceId: string): void;
   onClose(): void;
 }
@@ -20,12 +23,14 @@ interface TextModeProps {
 /** In landscape the buttons are at the top, above the keyboard. */
 const Actions = styled(ActionGroup)`
   flex-direction: ${({ $isLandscape }) => ($isLandscape ? 'column' : 'row')};
+  flex-wrap: ${({ $isLandscape }) => ($isLandscape ? 'nowrap' : 'wrap')};
   align-self: ${({ $isLandscape }) => ($isLandscape ? 'flex-start' : 'center')};
   gap: ${({ theme }) => theme.space.sm}px;
 `;
 
 function NoteEditor({
   initialDraft,
+  quickFiling,
   onContinue,
   onClose,
 }: TextModeProps & { initialDraft: NoteDraft | null }): ReactElement {
@@ -45,6 +50,7 @@ function NoteEditor({
     error ?? (hasDraftWriteFailed ? t('capture.note.draftFailed') : undefined);
 
   useSaveBeforeLeaving(capturedAt !== undefined, async () => {
+    if (quickFiling?.isFiled()) return true;
     if (await saveNote()) {
       showToast({ message: t('capture.savedToInbox') });
       return true;
@@ -55,16 +61,21 @@ function NoteEditor({
   });
 
   async function submitNote(
-    onSaved: (evidenceId: string) => void,
+    onSaved: (evidenceId: string) => Promise<void> | void,
   ): Promise<void> {
     const evidenceId = await saveNote();
-    if (evidenceId) onSaved(evidenceId);
+    if (evidenceId) await onSaved(evidenceId);
   }
 
+  const isTrial = quickFiling?.goal !== undefined;
   const buttonProps = {
     grow: !isLandscape,
-    size: isLandscape ? 'medium' : 'large',
+    size: isLandscape || isTrial ? 'medium' : 'large',
   } as const;
+  const continueAction = {
+    label: t('common.continue'),
+    onPress: () => submitNote(onContinue),
+  };
   return (
     <OrientedStack $isLandscape={isLandscape}>
       <Column grow gap="xs">
@@ -105,17 +116,32 @@ function NoteEditor({
         <FieldError id={errorId} message={message} />
       </Column>
       <Actions $isLandscape={isLandscape}>
-        <Button
-          {...buttonProps}
-          variant="secondary"
-          label={t('capture.saveToInbox')}
-          onPress={() => submitNote(onClose)}
-        />
-        <Button
-          {...buttonProps}
-          label={t('common.continue')}
-          onPress={() => submitNote(onContinue)}
-        />
+        {quickFiling ? (
+          <>
+            <Button
+              {...continueAction}
+              size={buttonProps.size}
+              variant="tertiary"
+            />
+            <QuickSaveButtons
+              {...buttonProps}
+              isTrial={isTrial}
+              onSave={trialMet =>
+                submitNote(id => quickFiling.fileEvidence(id, trialMet))
+              }
+            />
+          </>
+        ) : (
+          <>
+            <Button
+              {...buttonProps}
+              variant="secondary"
+              label={t('capture.saveToInbox')}
+              onPress={() => submitNote(onClose)}
+            />
+            <Button {...buttonProps} {...continueAction} />
+          </>
+        )}
       </Actions>
     </OrientedStack>
   );

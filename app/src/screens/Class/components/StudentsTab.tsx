@@ -5,6 +5,7 @@ import { Column, List, Section } from '@/components/layouts';
 import { Avatar, EmptyState, ListRow, type Action } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useRoster } from '@/hooks/students';
+import { StudentCaptureButton } from '../../shared/StudentCaptureButton';
 import { SyncBadge } from '../../shared/SyncBadge';
 import { CoverageShortcut } from './CoverageShortcut';
 
@@ -16,6 +17,10 @@ export function StudentsTab({ classId }: { classId: string }): ReactElement {
     label: t('students.add'),
     icon: 'person-add-alt',
     onPress: () => navigation.navigate('StudentEditor', { classId }),
+  };
+  const importAction: Action = {
+    label: t('rosters.open'),
+    onPress: () => navigation.navigate('RosterImport', { classId }),
   };
   return (
     <List
@@ -30,6 +35,10 @@ export function StudentsTab({ classId }: { classId: string }): ReactElement {
             <Section
               title={t('students.count', { count: students.length })}
               action={addAction}
+              secondaryAction={{
+                ...importAction,
+                label: t('rosters.openShort'),
+              }}
             />
           </Column>
         ) : null
@@ -40,6 +49,7 @@ export function StudentsTab({ classId }: { classId: string }): ReactElement {
           title={t('students.emptyTitle')}
           message={t('students.emptyMessage')}
           action={addAction}
+          secondaryAction={{ ...importAction, icon: 'upload-file' }}
         />
       }
       renderItem={({ item: student }) => (
@@ -50,6 +60,9 @@ export function StudentsTab({ classId }: { classId: string }): ReactElement {
           title={formatStudentName(student)}
           subtitle={student.externalId ?? undefined}
           trailing={<SyncBadge recordId={student.id} />}
+          actions={
+            <StudentCaptureButton studentId={student.id} classId={classId} />
+          }
           onPress={() =>
             navigation.navigate('StudentProfile', {
               studentId: student.id,

@@ -10,10 +10,11 @@ export function useOpenChangeEditor(): (entry: OutboxEntry) => void {
     // A failed filing may have been stored, and File Evidence would duplicate it under new ids.
     const evidenceId =
       call.name === 'createFilings' && state.type === 'refused'
-        ? call.input.items[0]?.evidenceId
+        ? call.input.items
+            .map(item => item.evidenceId)
+            .find(id => store.records.get('evidence', id))
         : undefined;
-    if (evidenceId && store.records.get('evidence', evidenceId))
-      navigation.push('FileEvidence', { evidenceId, entryId });
+    if (evidenceId) navigation.push('FileEvidence', { evidenceId, entryId });
     else navigation.push('RefusedChange', { entryId });
   };
 }

@@ -4,11 +4,12 @@ import {
   type FilingPurpose,
 } from '@noticebook/domain';
 import { useState, type ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
-import { FormTextField } from '@/components/forms';
-import { Column, Section } from '@/components/layouts';
+import { FormSwitch, FormTextField } from '@/components/forms';
+import { Column, Row, Section } from '@/components/layouts';
+import { Chip } from '@/components/ui';
 import { useStudentsWithClasses } from '@/hooks/students';
 import { useRecord } from '@/hooks/workspace';
 import { StudentPicker } from '../StudentPicker';
@@ -17,12 +18,18 @@ import type { FilingForm } from './filingFormValues';
 import { PurposePicker } from './PurposePicker';
 import { RatingPicker } from './RatingPicker';
 import { ScrollTarget } from './ScrollTarget';
+import { StudentFields } from './StudentFields';
+import { getDefaultPurpose } from './targetValues';
 import { TrialCard } from './TrialCard';
 
 export interface FilingFieldsProps {
   form: FilingForm;
   /** The class whose students and activities are offered first. */
   classId: string | undefined;
+  /** Called when the teacher opens another class's students. */
+  onClassChange?: (classId: string) => void;
+  /** Offered as one tap while its class is the one in view. */
+  recentActivity?: Activity;
   /** Allows exactly one student. */
   singleStudent?: boolean;
   scrollIntoView(view: View): void;
@@ -31,6 +38,8 @@ export interface FilingFieldsProps {
 export function FilingFields({
   form: { control, setFocus },
   classId,
+  onClassChange,
+  recentActivity,
   singleStudent = false,
   scrollIntoView,
 }: FilingFieldsProps): ReactElement {
@@ -47,6 +56,7 @@ export function FilingFields({
     control,
     name: 'ratingsByMatrixId',
   }).field;
+  const isPerStudent = useWatch({ control, name: 'isPerStudent' });
 
   const isTrial = purpose.value === 'goalTrial';
   const isSubmission = purpose.value === 'submission';
@@ -63,6 +73,7 @@ export function FilingFields({
     classId,
     ...studentClassIds,
   ].filter(id => id !== undefined);
+  const classIdsInView = classId ? [classId] : studentClassIds;
 
   function changeActivity(nextActivity: Activity | undefined): void {
     activityId.field.onChange(nextActivity?.id ?? null);
@@ -75,6 +86,13 @@ export function FilingFields({
     purpose.onChange(nextPurpose);
     if (nextPurpose === 'submission' && activity?.type === 'activity')
       changeActivity(undefined);
+  }
+
+  function toggleRecentActivity(): void {
+    const nextActivity =
+      activity?.id === recentActivity?.id ? undefined : recentActivity;
+    changeActivity(nextActivity);
+    purpose.onChange(getDefaultPurpose(nextActivity));
   }
 
   function getStudentsTitle(): string {
@@ -108,6 +126,21 @@ export function FilingFields({
             />
           </ScrollTarget>
         )}
+        {!isTrial &&
+          recentActivity &&
+          classIdsInView.includes(recentActivity.classId) && (
+            <Row>
+              <Chip
+                role="checkbox"
+                icon="history"
+                label={t('filing.lastActivity', {
+                  title: recentActivity.title,
+                })}
+                selected={activity?.id === recentActivity.id}
+                onPress={toggleRecentActivity}
+              />
+            </Row>
+          )}
       </Column>
       <ScrollTarget field={studentIds.field} scrollIntoView={scrollIntoView}>
         <Section title={getStudentsTitle()}>
@@ -115,6 +148,7 @@ export function FilingFields({
             selectedIds={students.map(({ student }) => student.id)}
             onChange={studentIds.field.onChange}
             initialClassId={preferredClassIds[0]}
+            onClassChange={onClassChange}
             single={singleStudent}
             // Scrolls the picker to the top, so that the keyboard does not cover the matches.
             onSearchStart={() => setFocus('studentIds')}
@@ -155,7 +189,15 @@ export function FilingFields({
         multiline
         minLines={2}
       />
+      {(students.length > 1 || isPerStudent) && (
+        <FormSwitch
+          control={control}
+          name="isPerStudent"
+          label={t('filing.perStudent')}
+        />
+      )}
       <RatingPicker
+        hideGrid={isPerStudent}
         matrixId={matrixId.value}
         onChangeMatrix={
           !isTrial && activity?.matrixId ? undefined : matrixId.onChange
@@ -169,6 +211,16 @@ export function FilingFields({
           })
         }
       />
+      {isPerStudent &&
+        students.map(({ student }) => (
+          <StudentFields
+            key={student.id}
+            control={control}
+            student={student}
+            matrixId={matrixId.value}
+            groupRatings={ratings}
+          />
+        ))}
     </>
   );
 }

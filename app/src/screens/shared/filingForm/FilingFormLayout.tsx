@@ -1,10 +1,8 @@
-import type { Evidence } from '@noticebook/domain';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { EvidenceColumns } from '../EvidenceColumns';
 import { WorkspaceScreen } from '../WorkspaceScreen';
-import { EvidencePreview } from './EvidencePreview';
 import { FilingFields, type FilingFieldsProps } from './FilingFields';
 
 interface FilingFormLayoutProps extends Omit<
@@ -12,9 +10,8 @@ interface FilingFormLayoutProps extends Omit<
   'scrollIntoView'
 > {
   title: string;
-  evidence: Evidence;
-  /** Shown below the evidence. */
-  hint?: ReactNode;
+  /** The evidence that is being filed. */
+  preview: ReactNode;
   headerActions?: ReactNode;
   footer: ReactNode;
 }
@@ -22,8 +19,7 @@ interface FilingFormLayoutProps extends Omit<
 /** The screen for filing evidence and for moving a filing. */
 export function FilingFormLayout({
   title,
-  evidence,
-  hint,
+  preview,
   headerActions,
   footer,
   ...fieldsProps
@@ -56,13 +52,7 @@ export function FilingFormLayout({
       footer={footer}
       scrollRef={scrollRef}>
       <View ref={contentRef} collapsable={false}>
-        <EvidenceColumns
-          evidence={
-            <>
-              <EvidencePreview evidence={evidence} />
-              {hint}
-            </>
-          }>
+        <EvidenceColumns evidence={preview}>
           <FilingFields {...fieldsProps} scrollIntoView={scrollIntoView} />
         </EvidenceColumns>
       </View>

@@ -16,6 +16,8 @@ interface RatingPickerProps {
   ratings: Ratings;
   onChangeRatings(matrixId: string, ratings: Ratings): void;
   error?: string;
+  /** For a caller that shows one grid per student instead. */
+  hideGrid?: boolean;
   /** Shown below the grid. */
   children?: ReactNode;
 }
@@ -27,6 +29,7 @@ export function RatingPicker({
   ratings,
   onChangeRatings,
   error,
+  hideGrid = false,
   children,
 }: RatingPickerProps): ReactElement {
   const { t } = useTranslation();
@@ -62,7 +65,7 @@ export function RatingPicker({
       ) : (
         <Body strong>{matrix?.name}</Body>
       )}
-      {matrix && (
+      {matrix && !hideGrid && (
         <MatrixGrid
           matrix={matrix}
           ratings={ratings}

@@ -1,15 +1,15 @@
 import {
   filingFieldsSchema,
-  findRatedLevel,
   hasRatings,
   idSchema,
   LIMITS,
+  pickKnownRatings,
   ratingsSchema,
   type Filing,
-  type QualityMatrix,
   type Ratings,
 } from '@noticebook/domain';
-import pick from 'lodash/pick';
+import isEqual from 'lodash/isEqual';
+import uniqBy from 'lodash/uniqBy';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import type { WorkspaceRecords } from '@/services/store/workspaceRecords';
@@ -23,13 +23,27 @@ function isTrialComplete({ goalIds, trialMet }: Trial = NO_TRIAL): boolean {
   return goalIds.length > 0 && trialMet !== null;
 }
 
+const ratingsByMatrixIdSchema = z.record(idSchema, ratingsSchema);
+
+/** `note` is validated as part of the caption, and only while it applies. */
+const studentDetailsSchema = z
+  .object({ note: z.string(), ratingsByMatrixId: ratingsByMatrixIdSchema })
+  .partial();
+
+/** A filing has one caption: the group's, followed by the student's own note. */
+function joinCaption(caption: string | null, note = ''): string | null {
+  return [caption, note.trim()].filter(Boolean).join('\n') || null;
+}
+
 /** The values for every purpose and matrix are kept, so switching between them loses nothing. */
 export const filingFormSchema = filingFieldsSchema
   .pick({ purpose: true, activityId: true, caption: true, matrixId: true })
   .extend({
     studentIds: z.array(idSchema).min(1).max(LIMITS.filingStudentCount),
     trialsByStudentId: z.record(idSchema, trialSchema),
-    ratingsByMatrixId: z.record(idSchema, ratingsSchema),
+    ratingsByMatrixId: ratingsByMatrixIdSchema,
+    isPerStudent: z.boolean(),
+    detailsByStudentId: z.record(idSchema, studentDetailsSchema),
   })
   .refine(
     ({ purpose, activityId }) =>
@@ -41,7 +55,19 @@ export const filingFormSchema = filingFieldsSchema
       purpose !== 'goalTrial' ||
       studentIds.every(id => isTrialComplete(trialsByStudentId[id])),
     { path: ['trialsByStudentId'] },
-  );
+  )
+  .superRefine((values, context) => {
+    if (!values.isPerStudent) return;
+    for (const id of values.studentIds) {
+      const { error } = filingFieldsSchema.shape.caption.safeParse(
+        joinCaption(values.caption, values.detailsByStudentId[id]?.note),
+      );
+      const path = ['detailsByStudentId', id, 'note'];
+      // Without its message, the issue is worded by the form's resolver.
+      for (const issue of error?.issues ?? [])
+        context.addIssue({ ...issue, path, message: undefined });
+    }
+  });
 
 export type FilingFormValues = z.output<typeof filingFormSchema>;
 export type FilingForm = UseFormReturn<
@@ -67,38 +93,61 @@ type PartialDraft = {
   [Field in keyof FilingDraft]?: FilingDraft[Field] | null;
 };
 
-/** A refused filing may hold cells that its matrix no longer has. */
-function pickKnownRatings(matrix: QualityMatrix, ratings: Ratings): Ratings {
-  const criterionIds = matrix.criteria
-    .map(({ id }) => id)
-    .filter(id => findRatedLevel(matrix, ratings, id));
-  return pick(ratings, criterionIds);
+function hasDifferentDetails(
+  first: PartialDraft,
+  second: PartialDraft,
+): boolean {
+  return (
+    (first.caption ?? '') !== (second.caption ?? '') ||
+    !isEqual(first.ratings ?? {}, second.ratings ?? {})
+  );
 }
 
-/** The values for `drafts`, which differ only in their student and trial. References to deleted records are dropped. */
+/** The values for `drafts`, which share their purpose, activity and matrix. References to deleted records and cells are dropped. */
 export function buildFormValues(
   records: WorkspaceRecords,
   drafts: PartialDraft[],
 ): FilingFormValues {
-  const { purpose, activityId, caption, matrixId, ratings } = drafts[0] ?? {};
+  const [firstDraft = {}] = drafts;
+  const { purpose, activityId } = firstDraft;
+  const matrixId = drafts.find(draft => draft.matrixId)?.matrixId;
   const activity = activityId
     ? records.get('activities', activityId)
     : undefined;
   const matrix = matrixId ? records.get('matrices', matrixId) : undefined;
+  const isPerStudent = drafts.some(draft =>
+    hasDifferentDetails(draft, firstDraft),
+  );
+
+  function buildRatingsByMatrixId({
+    ratings,
+  }: PartialDraft): Record<string, Ratings> {
+    return matrix
+      ? { [matrix.id]: pickKnownRatings(matrix, ratings ?? {}) }
+      : {};
+  }
+
   const values: FilingFormValues = {
     purpose: purpose ?? 'artifact',
     activityId: activity?.id ?? null,
-    caption: caption ?? '',
+    caption: isPerStudent ? '' : (firstDraft.caption ?? ''),
     matrixId: matrix?.id ?? activity?.matrixId ?? null,
-    ratingsByMatrixId: matrix
-      ? { [matrix.id]: pickKnownRatings(matrix, ratings ?? {}) }
-      : {},
+    ratingsByMatrixId: isPerStudent ? {} : buildRatingsByMatrixId(firstDraft),
     studentIds: [],
     trialsByStudentId: {},
+    isPerStudent,
+    detailsByStudentId: {},
   };
-  for (const { studentId, goalIds, trialMet } of drafts) {
+  for (const draft of uniqBy(drafts, 'studentId')) {
+    const { studentId, goalIds, trialMet, caption } = draft;
     if (!studentId || !records.get('students', studentId)) continue;
     values.studentIds.push(studentId);
+    if (isPerStudent) {
+      values.detailsByStudentId[studentId] = {
+        note: caption ?? '',
+        ratingsByMatrixId: buildRatingsByMatrixId(draft),
+      };
+    }
     if (purpose !== 'goalTrial') continue;
     values.trialsByStudentId[studentId] = {
       goalIds: (goalIds ?? []).filter(id => records.get('goals', id)),
@@ -112,14 +161,23 @@ export function buildFormValues(
 export function buildFilingDrafts(values: FilingFormValues): FilingDraft[] {
   const { purpose, caption, matrixId } = values;
   const isTrial = purpose === 'goalTrial';
-  const ratings = (matrixId && values.ratingsByMatrixId[matrixId]) || {};
-  return values.studentIds.map(studentId => ({
-    studentId,
-    purpose,
-    caption,
-    activityId: isTrial ? null : values.activityId,
-    ...((isTrial && values.trialsByStudentId[studentId]) || NO_TRIAL),
-    matrixId: hasRatings(ratings) ? matrixId : null,
-    ratings,
-  }));
+  return values.studentIds.map(studentId => {
+    const details = values.isPerStudent
+      ? values.detailsByStudentId[studentId]
+      : undefined;
+    const ratingsByMatrixId = {
+      ...values.ratingsByMatrixId,
+      ...details?.ratingsByMatrixId,
+    };
+    const ratings = (matrixId && ratingsByMatrixId[matrixId]) || {};
+    return {
+      studentId,
+      purpose,
+      caption: joinCaption(caption, details?.note),
+      activityId: isTrial ? null : values.activityId,
+      ...((isTrial && values.trialsByStudentId[studentId]) || NO_TRIAL),
+      matrixId: hasRatings(ratings) ? matrixId : null,
+      ratings,
+    };
+  });
 }

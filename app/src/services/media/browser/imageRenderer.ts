@@ -21,6 +21,9 @@ async function renderJpeg(
     );
     const context = canvas.getContext('2d');
     if (!context) throw new Error('OffscreenCanvas has no 2d context');
+    // JPEG has no transparency, and would turn it black.
+    context.fillStyle = 'white';
+    context.fillRect(0, 0, canvas.width, canvas.height);
     context.imageSmoothingQuality = 'high';
     context.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
     return createObjectUrl(

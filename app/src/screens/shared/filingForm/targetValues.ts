@@ -1,19 +1,29 @@
+import type { Activity, FilingPurpose } from '@noticebook/domain';
 import type { WorkspaceRecords } from '@/services/store/workspaceRecords';
-import {
-  buildFormValues,
-  type FilingFormValues,
-} from '../shared/filingForm/filingFormValues';
-import type { FilingTarget } from '../shared/filingTarget';
+import { buildFormValues, type FilingFormValues } from './filingFormValues';
+import type { FilingTarget } from '../filingTarget';
+
+export function getDefaultPurpose(
+  activity: Activity | undefined,
+): FilingPurpose {
+  return activity?.type === 'assignment' ? 'submission' : 'artifact';
+}
 
 /** Preselects where the capture was started. Deleted records are left out. */
 export function buildTargetValues(
   records: WorkspaceRecords,
   target: FilingTarget,
+  trialMet?: boolean,
 ): FilingFormValues {
   const goal = target.goalId ? records.get('goals', target.goalId) : undefined;
   if (goal)
     return buildFormValues(records, [
-      { studentId: goal.studentId, purpose: 'goalTrial', goalIds: [goal.id] },
+      {
+        studentId: goal.studentId,
+        purpose: 'goalTrial',
+        goalIds: [goal.id],
+        trialMet,
+      },
     ]);
   const activity = target.activityId
     ? records.get('activities', target.activityId)
@@ -22,7 +32,7 @@ export function buildTargetValues(
     {
       studentId: target.studentId,
       activityId: activity?.id,
-      purpose: activity?.type === 'assignment' ? 'submission' : 'artifact',
+      purpose: getDefaultPurpose(activity),
     },
   ]);
 }

@@ -1,0 +1,35 @@
+import { formatStudentName } from '@noticebook/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column, Row } from '@/components/layouts';
+import { Body, Caption } from '@/components/texts';
+import { Avatar, Card } from '@/components/ui';
+import { getDefaultPurpose } from '../../shared/filingForm/targetValues';
+import type { QuickFiling } from '../useQuickFiling';
+
+/** What Save files the capture to. */
+export function TargetSummary({
+  student,
+  activity,
+  goal,
+}: QuickFiling): ReactElement {
+  const { t } = useTranslation();
+  const name = formatStudentName(student);
+  const purpose = goal ? 'goalTrial' : getDefaultPurpose(activity);
+  const details = [t(`filing.purposes.${purpose}`), (goal ?? activity)?.title];
+  return (
+    <Card padding="md">
+      <Row accessible gap="md">
+        <Avatar name={name} seed={student.id} />
+        <Column grow gap="none">
+          <Body strong numberOfLines={1}>
+            {name}
+          </Body>
+          <Caption numberOfLines={2}>
+            {details.filter(Boolean).join(' · ')}
+          </Caption>
+        </Column>
+      </Row>
+    </Card>
+  );
+}

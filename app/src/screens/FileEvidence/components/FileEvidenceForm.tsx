@@ -1,0 +1,127 @@
+import { formatStudentName, type Evidence } from '@noticebook/domain';
+import uniq from 'lodash/uniq';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Caption } from '@/components/texts';
+import { useRecentTarget } from '@/hooks/capture/recentTarget';
+import { useStackNavigation } from '@/hooks/navigation';
+import type { RefusedCommand } from '@/hooks/sync';
+import { useRecord, useWorkspace } from '@/hooks/workspace';
+import { EvidencePreview } from '../../shared/filingForm/EvidencePreview';
+import { FilingFormLayout } from '../../shared/filingForm/FilingFormLayout';
+import {
+  buildFormValues,
+  filingFormSchema,
+} from '../../shared/filingForm/filingFormValues';
+import { buildTargetValues } from '../../shared/filingForm/targetValues';
+import { useSaveFilings } from '../../shared/filingForm/useSaveFilings';
+import type { FilingTarget } from '../../shared/filingTarget';
+import { useEditorForm } from '../../shared/useEditorForm';
+import { BatchPreview } from './BatchPreview';
+import { EvidenceMenu } from './EvidenceMenu';
+import { FilingFooter } from './FilingFooter';
+
+interface FileEvidenceFormProps {
+  evidenceList: Evidence[];
+  target: FilingTarget;
+  /** The refused outbox entry that this form corrects. */
+  refusedCommand: RefusedCommand<'createFilings'> | undefined;
+}
+
+export function FileEvidenceForm({
+  evidenceList,
+  target,
+  refusedCommand,
+}: FileEvidenceFormProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { store } = useWorkspace();
+  const saveFilings = useSaveFilings();
+  const recentTarget = useRecentTarget();
+  const evidenceIds = evidenceList.map(({ id }) => id);
+  const refusedItems = refusedCommand?.input.items ?? [];
+  const captureClass = useRecord(
+    'classes',
+    refusedItems[0]?.classId ?? target.classId,
+  );
+  // Read once, so that the filings being saved do not appear here as the screen closes.
+  const [existingFilings] = useState(() =>
+    evidenceIds
+      .flatMap(id => store.records.find('filings', 'evidenceId', id))
+      .filter(filing => !refusedItems.some(item => item.id === filing.id)),
+  );
+  const [chosenClassId, setChosenClassId] = useState<string>();
+  // A preselected student's own classes come before the last class.
+  const hasPreselectedStudent = Boolean(target.studentId ?? refusedCommand);
+  const rosterClassId =
+    chosenClassId ??
+    captureClass?.id ??
+    existingFilings[0]?.classId ??
+    (hasPreselectedStudent ? undefined : recentTarget.classId);
+
+  const { form, submit, formError, allowLeaving } = useEditorForm({
+    schema: filingFormSchema,
+    defaultValues: refusedCommand
+      ? buildFormValues(store.records, refusedItems)
+      : buildTargetValues(store.records, target),
+    save: values =>
+      saveFilings({
+        evidenceIds,
+        values,
+        classId: captureClass?.id,
+        rosterClassId,
+        refusedCommand,
+      }),
+    onSaved: () => navigation.goBack(),
+  });
+
+  function closeAfterDelete(): void {
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  const singleEvidence =
+    evidenceList.length === 1 ? evidenceList[0] : undefined;
+  const filedNames = uniq(existingFilings.map(filing => filing.studentId))
+    .flatMap(id => store.records.get('students', id) ?? [])
+    .map(formatStudentName);
+  return (
+    <FilingFormLayout
+      title={t('filing.title')}
+      form={form}
+      preview={
+        <>
+          {singleEvidence ? (
+            <EvidencePreview evidence={singleEvidence} />
+          ) : (
+            <BatchPreview evidenceList={evidenceList} />
+          )}
+          {filedNames.length > 0 && (
+            <Caption numberOfLines={2}>
+              {t('filing.alreadyFiled', { names: filedNames.join(', ') })}
+            </Caption>
+          )}
+        </>
+      }
+      classId={rosterClassId}
+      onClassChange={setChosenClassId}
+      recentActivity={target.activityId ? undefined : recentTarget.activity}
+      headerActions={
+        singleEvidence && (
+          <EvidenceMenu
+            evidenceId={singleEvidence.id}
+            onDeleted={closeAfterDelete}
+          />
+        )
+      }
+      footer={
+        <FilingFooter
+          control={form.control}
+          captureCount={evidenceList.length}
+          error={formError}
+          onSave={submit}
+        />
+      }
+    />
+  );
+}
