@@ -417,7 +417,5 @@ test('12. modules reordered to C, A, B keep that order after a restart', async (
   const restartedPage = await restartApp(page);
   await openClassTab(restartedPage, 'Modules');
 
-  await expect
-    .poll(() => getModuleTitles(restartedPage))
-    .toEqual(['C', 'A', 'B']);
+  await expect(getModuleTitles(restartedPage)).toHaveText(['C', 'A', 'B']);
 });
