@@ -22,7 +22,7 @@ export interface ScreenProps extends Partial<ScreenHeaderProps> {
   /** Buttons pinned to the bottom edge, or above the open keyboard. */
   footer?: ReactNode;
   floatingAction?: ReactNode;
-  width?: 'content' | 'form';
+  width?: 'content' | 'form' | 'full';
   /** Pass false for a List: `children` then fill the page, with no margins. */
   scroll?: boolean;
   /** Centers scrolling content vertically. */
@@ -40,10 +40,10 @@ const Main = styled.View`
   flex: 1;
 `;
 
-const Constrained = styled.View<{ $maxWidth: number }>`
+const Constrained = styled.View<{ $maxWidth: number | undefined }>`
   align-self: center;
   width: 100%;
-  max-width: ${({ theme, $maxWidth }) => $maxWidth + 2 * theme.sizes.pageMargin}px;
+  ${({ theme, $maxWidth }) => $maxWidth && `max-width: ${$maxWidth + 2 * theme.sizes.pageMargin}px;`}
 `;
 
 const Toolbar = styled(Constrained)`
@@ -98,7 +98,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
 
-  const maxWidth = width === 'form' ? sizes.formWidth : sizes.contentWidth;
+  const headerWidth = width === 'full' ? undefined : sizes.contentWidth;
+  const maxWidth = width === 'form' ? sizes.formWidth : headerWidth;
   const footerHeight = footer ? measuredFooterHeight : 0;
   const bottomInset = footer ? 0 : insets.bottom;
   const floatingHeight = floatingAction
@@ -120,7 +121,7 @@ export function Screen({
         paddingRight: insets.right,
       }}>
       {title !== undefined && (
-        <Constrained $maxWidth={sizes.contentWidth}>
+        <Constrained $maxWidth={headerWidth}>
           <ScreenHeader title={title} {...headerProps} />
         </Constrained>
       )}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui';
 import { useRecordSyncState } from '@/hooks/sync';
 
-const badgeStyles = {
+export const syncStateStyles = {
   pending: { tone: 'neutral', icon: 'schedule' },
   stale: { tone: 'warning', icon: 'sync-problem' },
   refused: { tone: 'error', icon: 'error-outline' },
@@ -18,6 +18,6 @@ export function SyncBadge({
   const { t } = useTranslation();
   const state = useRecordSyncState(recordId);
   return state === 'synced' ? null : (
-    <Badge label={t(`shell.syncStates.${state}`)} {...badgeStyles[state]} />
+    <Badge label={t(`shell.syncStates.${state}`)} {...syncStateStyles[state]} />
   );
 }

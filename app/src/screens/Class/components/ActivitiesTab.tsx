@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { List, Section } from '@/components/layouts';
+import { Column, List, Section } from '@/components/layouts';
 import { EmptyState, type Action } from '@/components/ui';
 import { useActivitySummaries } from '@/hooks/activities';
 import { useStackNavigation } from '@/hooks/navigation';
@@ -8,6 +8,7 @@ import { useCompleteness } from '@/hooks/workspace';
 import { useWindowLayout } from '@/themes';
 import { ActivityRow } from '../../shared/ActivityRow';
 import { RecordsLoading } from '../../shared/RecordsLoading';
+import { GradebookShortcut } from './GradebookShortcut';
 
 export function ActivitiesTab({ classId }: { classId: string }): ReactElement {
   const { t } = useTranslation();
@@ -30,10 +31,13 @@ export function ActivitiesTab({ classId }: { classId: string }): ReactElement {
       renderItem={({ item }) => <ActivityRow summary={item} />}
       header={
         summaries.length > 0 ? (
-          <Section
-            title={t('activities.count', { count: summaries.length })}
-            action={addAction}
-          />
+          <Column>
+            <GradebookShortcut classId={classId} />
+            <Section
+              title={t('activities.count', { count: summaries.length })}
+              action={addAction}
+            />
+          </Column>
         ) : null
       }
       empty={

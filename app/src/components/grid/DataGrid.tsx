@@ -1,0 +1,181 @@
+import {
+  Fragment,
+  startTransition,
+  useCallback,
+  useContext,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Dimensions, type LayoutChangeEvent } from 'react-native';
+import { styled } from 'styled-components/native';
+import { ScreenFocusContext } from '../layouts/ScreenFocusContext';
+import type {
+  CellPlacement,
+  GridViewportHandle,
+  ScrollOffset,
+} from './gridElementProps';
+import { GridRow, GridViewport } from './GridElements';
+import {
+  countCellsPerPage,
+  getFirstVisibleIndex,
+  getKeyTarget,
+  getRevealOffset,
+  listMountedIndexes,
+  type GridMetrics,
+  type GridPosition,
+  type GridShape,
+} from './gridGeometry';
+
+const OVERSCAN_ROW_COUNT = 4;
+const OVERSCAN_COLUMN_COUNT = 2;
+
+interface DataGridProps extends GridShape {
+  label: string;
+  /** Must keep its identity between renders. */
+  metrics: GridMetrics;
+  activePosition: GridPosition;
+  /** While true, an editor has the focus, and the active cell stays in view as the keyboard opens. */
+  isEditing: boolean;
+  /** Returns a `GridCell` with these props. */
+  renderCell(placement: CellPlacement): ReactNode;
+  /** Called for a navigation key. */
+  onMove(position: GridPosition): void;
+  /** Called for a tap, Enter and Space. */
+  onPress(position: GridPosition): void;
+  /** Called for any other key. Returns whether it handled the key. */
+  onKey(key: string): boolean;
+}
+
+const Container = styled.View`
+  flex: 1;
+`;
+
+/** A table that is virtualized in both directions, with its first row and first column pinned. */
+export function DataGrid({
+  label,
+  metrics,
+  rowCount,
+  columnCount,
+  activePosition,
+  isEditing,
+  renderCell,
+  onMove,
+  onPress,
+  onKey,
+}: DataGridProps): ReactElement {
+  const { rowIndex: activeRowIndex, columnIndex: activeColumnIndex } =
+    activePosition;
+  const isScreenFocused = useContext(ScreenFocusContext);
+  const viewportRef = useRef<GridViewportHandle>(null);
+  const offsetRef = useRef<ScrollOffset>({ x: 0, y: 0 });
+  const [size, setSize] = useState<{ width: number; height: number }>(() =>
+    Dimensions.get('window'),
+  );
+  const [firstRowIndex, setFirstRowIndex] = useState(1);
+  const [firstColumnIndex, setFirstColumnIndex] = useState(1);
+  const rowsPerPage = countCellsPerPage(metrics.rows, size.height);
+
+  const onPressRef = useRef(onPress);
+  useLayoutEffect(() => {
+    onPressRef.current = onPress;
+  });
+  const handlePress = useCallback(
+    (position: GridPosition) => onPressRef.current(position),
+    [],
+  );
+
+  const revealActiveCell = useEffectEvent(() => {
+    const { x, y } = offsetRef.current;
+    viewportRef.current?.scrollTo({
+      x: getRevealOffset(metrics.columns, activeColumnIndex, x, size.width),
+      y: getRevealOffset(metrics.rows, activeRowIndex, y, size.height),
+    });
+  });
+  const sizeWhileEditing = isEditing ? size : undefined;
+  useLayoutEffect(() => {
+    revealActiveCell();
+  }, [activeRowIndex, activeColumnIndex, sizeWhileEditing]);
+
+  useLayoutEffect(() => {
+    if (isScreenFocused && !isEditing) viewportRef.current?.focusActiveCell?.();
+  }, [activeRowIndex, activeColumnIndex, isEditing, isScreenFocused]);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // In a browser, a covered screen measures zero.
+    if (layout.width > 0) setSize(layout);
+  }
+
+  function handleScroll(change: Partial<ScrollOffset>): void {
+    const offset = { ...offsetRef.current, ...change };
+    offsetRef.current = offset;
+    // A transition renders the new cells in slices, between frames.
+    startTransition(() => {
+      setFirstRowIndex(getFirstVisibleIndex(metrics.rows, offset.y));
+      setFirstColumnIndex(getFirstVisibleIndex(metrics.columns, offset.x));
+    });
+  }
+
+  function handleKey(key: string): boolean {
+    const target = getKeyTarget(
+      key,
+      activePosition,
+      { rowCount, columnCount },
+      rowsPerPage,
+    );
+    if (target) onMove(target);
+    else if (key === 'Enter' || key === ' ') onPress(activePosition);
+    else return onKey(key);
+    return true;
+  }
+
+  const rowIndexes = listMountedIndexes({
+    count: rowCount,
+    firstVisibleIndex: firstRowIndex,
+    cellsPerPage: rowsPerPage,
+    overscanCount: OVERSCAN_ROW_COUNT,
+    activeIndex: activeRowIndex,
+  });
+  const columnIndexes = listMountedIndexes({
+    count: columnCount,
+    firstVisibleIndex: firstColumnIndex,
+    cellsPerPage: countCellsPerPage(metrics.columns, size.width),
+    overscanCount: OVERSCAN_COLUMN_COUNT,
+    activeIndex: activeColumnIndex,
+  });
+  const [headerRow, ...bodyRows] = rowIndexes.map(rowIndex => (
+    <GridRow key={rowIndex} rowIndex={rowIndex} metrics={metrics}>
+      {columnIndexes.map(columnIndex => (
+        <Fragment key={columnIndex}>
+          {renderCell({
+            rowIndex,
+            columnIndex,
+            metrics,
+            isActive:
+              rowIndex === activeRowIndex && columnIndex === activeColumnIndex,
+            onPress: handlePress,
+          })}
+        </Fragment>
+      ))}
+    </GridRow>
+  ));
+
+  return (
+    <Container onLayout={handleLayout}>
+      <GridViewport
+        ref={viewportRef}
+        label={label}
+        metrics={metrics}
+        rowCount={rowCount}
+        columnCount={columnCount}
+        headerRow={headerRow}
+        onScroll={handleScroll}
+        onKey={handleKey}>
+        {bodyRows}
+      </GridViewport>
+    </Container>
+  );
+}

@@ -1,0 +1,162 @@
+import {
+  useImperativeHandle,
+  useRef,
+  type CSSProperties,
+  type KeyboardEvent,
+  type MouseEvent,
+  type ReactElement,
+} from 'react';
+import { useTheme } from 'styled-components/native';
+import type {
+  GridCellProps,
+  GridRowProps,
+  GridViewportProps,
+} from './gridElementProps';
+import {
+  getCellLength,
+  getCellOffset,
+  type GridPosition,
+} from './gridGeometry';
+
+const CELL_STYLE: CSSProperties = {
+  display: 'flex',
+  flexDirection: 'column',
+  justifyContent: 'center',
+  boxSizing: 'border-box',
+  height: '100%',
+  contain: 'strict',
+  cursor: 'pointer',
+  outlineOffset: -2,
+};
+
+/** One element scrolls in both directions, and the headers are `position: sticky`. */
+export function GridViewport({
+  label,
+  metrics,
+  rowCount,
+  columnCount,
+  headerRow,
+  children,
+  onScroll,
+  onKey,
+  ref,
+}: GridViewportProps): ReactElement {
+  const elementRef = useRef<HTMLDivElement>(null);
+  useImperativeHandle(ref, () => ({
+    scrollTo: ({ x, y }) => elementRef.current?.scrollTo(x, y),
+    focusActiveCell: () =>
+      elementRef.current
+        ?.querySelector<HTMLElement>('[tabindex="0"]')
+        ?.focus({ preventScroll: true }),
+  }));
+
+  function handleKeyDown(event: KeyboardEvent): void {
+    const isShortcut = event.ctrlKey || event.metaKey || event.altKey;
+    if (isShortcut || event.target instanceof HTMLInputElement) return;
+    if (onKey(event.key)) event.preventDefault();
+  }
+
+  return (
+    <div
+      ref={elementRef}
+      role="grid"
+      aria-label={label}
+      aria-rowcount={rowCount}
+      aria-colcount={columnCount}
+      style={{
+        position: 'absolute',
+        inset: 0,
+        overflow: 'auto',
+        // A sideways swipe on a trackpad would otherwise navigate back.
+        overscrollBehavior: 'none',
+        scrollPaddingTop: metrics.rows.headerLength,
+        scrollPaddingLeft: metrics.columns.headerLength,
+      }}
+      onKeyDown={handleKeyDown}
+      onScroll={({ currentTarget }) =>
+        onScroll({ x: currentTarget.scrollLeft, y: currentTarget.scrollTop })
+      }>
+      <div
+        role="rowgroup"
+        style={{
+          position: 'relative',
+          minWidth: '100%',
+          width: getCellOffset(metrics.columns, columnCount),
+          height: getCellOffset(metrics.rows, rowCount),
+        }}>
+        {headerRow}
+        {children}
+      </div>
+    </div>
+  );
+}
+
+export function GridRow({
+  rowIndex,
+  metrics: { rows },
+  children,
+}: GridRowProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <div
+      role="row"
+      aria-rowindex={rowIndex + 1}
+      style={{
+        position: rowIndex === 0 ? 'sticky' : 'absolute',
+        zIndex: rowIndex === 0 ? 2 : undefined,
+        display: 'flex',
+        boxSizing: 'border-box',
+        top: getCellOffset(rows, rowIndex),
+        width: '100%',
+        height: getCellLength(rows, rowIndex),
+        borderBottom: `1px solid ${colors.hairline}`,
+      }}>
+      {children}
+    </div>
+  );
+}
+
+function getCellRole({ rowIndex, columnIndex }: GridPosition): string {
+  if (rowIndex === 0) return 'columnheader';
+  return columnIndex === 0 ? 'rowheader' : 'gridcell';
+}
+
+/** Focus follows the active cell, so a refused click must not take it from an editor. */
+function preventFocusChange(event: MouseEvent): void {
+  if (!(event.target instanceof HTMLInputElement)) event.preventDefault();
+}
+
+export function GridCell({
+  rowIndex,
+  columnIndex,
+  metrics: { columns },
+  isActive,
+  label,
+  backgroundColor,
+  onPress,
+  children,
+}: GridCellProps): ReactElement {
+  const { colors, tones } = useTheme();
+  const position = { rowIndex, columnIndex };
+  return (
+    <div
+      role={getCellRole(position)}
+      aria-colindex={columnIndex + 1}
+      aria-label={label}
+      tabIndex={isActive ? 0 : undefined}
+      style={{
+        ...CELL_STYLE,
+        position: columnIndex === 0 ? 'sticky' : 'absolute',
+        zIndex: columnIndex === 0 ? 1 : undefined,
+        left: getCellOffset(columns, columnIndex),
+        width: getCellLength(columns, columnIndex),
+        borderRight: `1px solid ${colors.hairline}`,
+        outlineColor: tones.primary.fill,
+        backgroundColor,
+      }}
+      onMouseDown={preventFocusChange}
+      onClick={() => onPress(position)}>
+      {children}
+    </div>
+  );
+}

@@ -1,0 +1,44 @@
+import {
+  formatStudentName,
+  formatTrialsCsv,
+  type Goal,
+} from '@noticebook/domain';
+import { lightFormat } from 'date-fns/lightFormat';
+import { useTranslation } from 'react-i18next';
+import type { MenuAction } from '@/components/ui';
+import { exportFile, getDecimalSeparator } from '@/hooks/exports';
+import { useCompleteness, useRecord, useWorkspace } from '@/hooks/workspace';
+import { useRunAction } from '../shared/useRunAction';
+
+export function useExportTrialsAction(goal: Goal): MenuAction {
+  const { t } = useTranslation();
+  const { store } = useWorkspace();
+  const runAction = useRunAction();
+  const student = useRecord('students', goal.studentId);
+  const isLoaded = useCompleteness() === 'all';
+
+  function exportTrials(): Promise<void> {
+    const text = formatTrialsCsv(store.records, goal, {
+      decimalSeparator: getDecimalSeparator(),
+      formatHeading: column => t(`gradebook.trials.headings.${column}`),
+      formatPromptLevel: level => t(`trials.promptLevels.${level}`),
+      // Spreadsheets in every region read this pattern as a date.
+      formatInstant: instant => lightFormat(instant, 'yyyy-MM-dd HH:mm'),
+    });
+    return exportFile({
+      title: t('gradebook.trials.fileTitle', {
+        name: student && formatStudentName(student),
+        title: goal.title,
+      }),
+      extension: 'csv',
+      content: { text },
+    });
+  }
+
+  return {
+    icon: 'ios-share',
+    label: t('gradebook.trials.action'),
+    disabled: !isLoaded,
+    onPress: () => runAction(exportTrials),
+  };
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
+import { Row } from '@/components/layouts';
+import { Button, FieldError } from '@/components/ui';
+import { GradeBadges } from '../../shared/GradeLabels';
+import type { GradebookEditor } from '../useGradebookEditor';
+import { ExcusedChip, SelectionTitle } from './SelectionControls';
+
+const Bar = styled(Row)`
+  min-height: ${({ theme }) => theme.sizes.touchTarget}px;
+`;
+
+/** Describes the active cell and holds its actions, where the score is typed in the cell itself. */
+export function SelectionToolbar({
+  editor,
+}: {
+  editor: GradebookEditor;
+}): ReactElement {
+  const { selection, error } = editor;
+  const { mark } = selection;
+  const { t } = useTranslation();
+
+  /** Ending the edit returns the focus to the grid. */
+  function runCellAction(action: () => Promise<void>): void {
+    editor.cancelEditing();
+    void action();
+  }
+
+  return (
+    <Bar>
+      <SelectionTitle {...selection} />
+      {mark && (
+        <>
+          {error ? <FieldError message={error} /> : <GradeBadges {...mark} />}
+          <ExcusedChip
+            mark={mark}
+            onPress={() => runCellAction(editor.toggleExcused)}
+          />
+          <Button
+            variant="tertiary"
+            size="medium"
+            label={t('grading.clear')}
+            disabled={!editor.canClear}
+            onPress={() => runCellAction(editor.clearMark)}
+          />
+          <Button
+            variant="secondary"
+            size="medium"
+            label={t('gradebook.openGrading')}
+            onPress={editor.openSelection}
+          />
+        </>
+      )}
+    </Bar>
+  );
+}
