@@ -31,6 +31,8 @@ export const errorResponseSchema = z.object({
     field: z.string().optional(),
     ids: z.array(z.string()).optional(),
     limit: z.number().optional(),
+    /** The row of a roster file. */
+    row: z.number().optional(),
   }),
 });
 export type ApiErrorBody = z.output<typeof errorResponseSchema>['error'];

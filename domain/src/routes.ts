@@ -22,6 +22,7 @@ export const commandRoutes: Record<CommandName, CommandRoute> = {
     method: 'DELETE',
     path: '/classes/:id/students/:studentId',
   },
+  importStudents: { method: 'POST', path: '/classes/:id/students' },
   createStudent: { method: 'POST', path: '/students' },
   updateStudent: { method: 'PATCH', path: '/students/:id' },
   deleteStudent: { method: 'DELETE', path: '/students/:id' },

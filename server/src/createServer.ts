@@ -32,6 +32,7 @@ import { changesRoutes } from './records/changesRoutes';
 import { readRoutes } from './records/readRoutes';
 import { Workspaces } from './records/workspaces';
 import { writeRoutes } from './records/writeRoutes';
+import { rosterRoutes } from './rosters/rosterRoutes';
 import { ensureMediaDirectory, type Settings } from './settings';
 
 declare module 'fastify' {
@@ -83,6 +84,7 @@ async function registerRoutes(
   await app.register(readRoutes);
   await app.register(writeRoutes);
   await app.register(changesRoutes);
+  await app.register(rosterRoutes);
   await app.register(mediaRoutes, { store: mediaStore });
   if (browserAppDirectory)
     await app.register(browserAppRoutes, { directory: browserAppDirectory });

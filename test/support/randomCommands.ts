@@ -292,6 +292,16 @@ function createInputBuilders(random, records) {
     deleteClass: [1, () => buildDelete('classes')],
     enrolStudent: [2, buildEnrolment],
     unenrolStudent: [1, buildEnrolment],
+    importStudents: [
+      1,
+      () => ({
+        id: pickId('classes'),
+        newStudents: [{ ...buildStudent(), id: nextId() }],
+        matchedStudents: [
+          { studentId: pickId('students'), externalId: pickOptionalText() },
+        ],
+      }),
+    ],
     createStudent: [1, buildNewStudent],
     updateStudent: [1, () => buildUpdate('students', buildStudent)],
     deleteStudent: [1, buildStudentDelete],

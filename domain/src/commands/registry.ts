@@ -10,6 +10,7 @@ import { goalCommands } from './goals';
 import { gradeCommands } from './grades';
 import { matrixCommands } from './matrices';
 import { moduleCommands } from './modules';
+import { studentImportCommands } from './studentImport';
 import { studentCommands } from './students';
 import { trialCommands } from './trials';
 
@@ -17,6 +18,7 @@ import { trialCommands } from './trials';
 export const commands = {
   ...classCommands,
   ...studentCommands,
+  ...studentImportCommands,
   ...evidenceCommands,
   ...filingCommands,
   ...bulkDeleteCommands,

@@ -1,17 +1,19 @@
-import type { RefusalDetails } from '@noticebook/domain';
+import type { ApiErrorBody } from '@noticebook/domain';
+
+type ErrorDetails = Omit<ApiErrorBody, 'code' | 'message'>;
 
 /** Thrown to answer `statusCode` with `{error: {code, message, ...details}}`. */
 export class HttpError extends Error {
   override readonly name = 'HttpError';
   readonly statusCode: number;
   readonly code: string;
-  readonly details: RefusalDetails;
+  readonly details: ErrorDetails;
 
   constructor(
     statusCode: number,
     code: string,
     message: string,
-    details: RefusalDetails = {},
+    details: ErrorDetails = {},
   ) {
     super(message);
     this.statusCode = statusCode;

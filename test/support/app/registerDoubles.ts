@@ -41,3 +41,4 @@ jest.mock('expo-clipboard', () => require('./doubles/clipboard'));
 jest.mock('react-native-sortables', () => require('./doubles/sortables'));
 jest.mock('expo-sharing', () => require('./doubles/sharing'));
 jest.mock('expo-image-picker', () => require('./doubles/imagePicker'));
+jest.mock('expo-document-picker', () => require('./doubles/documentPicker'));

@@ -7,6 +7,8 @@ import { Column, Row } from './Flex';
 interface SectionProps {
   title: string;
   action?: Action;
+  /** Precedes `action`. */
+  secondaryAction?: Action;
   /** Gap between `children`. */
   gap?: SpaceStep;
   children?: ReactNode;
@@ -15,6 +17,7 @@ interface SectionProps {
 export function Section({
   title,
   action,
+  secondaryAction,
   gap = 'sm',
   children,
 }: SectionProps): ReactElement {
@@ -24,7 +27,14 @@ export function Section({
         <MonoLabel role="heading" aria-level={2}>
           {title}
         </MonoLabel>
-        {action && <Button {...action} variant="tertiary" size="small" />}
+        {action && (
+          <Row gap="none" wrap style={{ flexShrink: 1 }}>
+            {secondaryAction && (
+              <Button {...secondaryAction} variant="tertiary" size="small" />
+            )}
+            <Button {...action} variant="tertiary" size="small" />
+          </Row>
+        )}
       </Row>
       <Column gap={gap}>{children}</Column>
     </Column>

@@ -14,6 +14,8 @@ export interface TextFieldProps
   password?: boolean;
   /** Minimum height of a `multiline` field, in lines. */
   minLines?: number;
+  /** Beyond this many lines, a `multiline` field scrolls instead of growing. */
+  maxLines?: number;
   disabled?: boolean;
   ref?: Ref<TextInput>;
 }
@@ -26,6 +28,7 @@ export function TextField({
   error,
   password = false,
   minLines = 4,
+  maxLines,
   disabled = false,
   onFocus,
   onBlur,
@@ -41,6 +44,7 @@ export function TextField({
   const multilineStyle: TextStyle = {
     lineHeight,
     minHeight: minLines * lineHeight + 2 * space.md,
+    maxHeight: maxLines && maxLines * lineHeight + 2 * space.md,
     textAlignVertical: 'top',
   };
 

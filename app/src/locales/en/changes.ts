@@ -68,6 +68,9 @@ export const changes = {
     delete: 'Deleted {{subject}}',
     archive: 'Archived {{subject}}',
     unarchive: 'Restored {{subject}}',
+    importStudents_one: 'Imported {{count, number}} student into {{subject}}',
+    importStudents_other:
+      'Imported {{count, number}} students into {{subject}}',
     createStudent: 'Added {{student}}',
     updateStudent: 'Edited the details of {{student}}',
     deleteStudent: 'Deleted {{student}}',
@@ -124,6 +127,7 @@ export const changes = {
     term: 'Term',
     colour: 'Colour',
     archived: 'Archived',
+    matchedStudents: 'Existing students',
     newStudents: 'New students',
     enrolStudentIds: 'Students added',
     unenrolStudentIds: 'Students removed',

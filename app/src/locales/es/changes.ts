@@ -72,6 +72,9 @@ export const changes: typeof english = {
     delete: 'Eliminaste {{subject}}',
     archive: 'Archivaste {{subject}}',
     unarchive: 'Restauraste {{subject}}',
+    importStudents_one: 'Importaste {{count, number}} estudiante a {{subject}}',
+    importStudents_other:
+      'Importaste {{count, number}} estudiantes a {{subject}}',
     createStudent: 'Añadiste a {{student}}',
     updateStudent: 'Editaste los datos de {{student}}',
     deleteStudent: 'Eliminaste a {{student}}',
@@ -128,6 +131,7 @@ export const changes: typeof english = {
     term: 'Periodo',
     colour: 'Color',
     archived: 'Archivada',
+    matchedStudents: 'Estudiantes existentes',
     newStudents: 'Estudiantes nuevos',
     enrolStudentIds: 'Estudiantes añadidos',
     unenrolStudentIds: 'Estudiantes quitados',

@@ -26,3 +26,5 @@ export { account } from './account';
 export { trials } from './trials';
 export { copies } from './copies';
 export { coverage } from './coverage';
+export { gradebook } from './gradebook';
+export { rosters } from './rosters';

@@ -1,5 +1,6 @@
 import { GoalScreen } from '@/screens/Goal/GoalScreen';
 import { GoalEditorScreen } from '@/screens/GoalEditor/GoalEditorScreen';
+import { RosterImportScreen } from '@/screens/RosterImport/RosterImportScreen';
 import { StudentDeletionScreen } from '@/screens/StudentDeletion/StudentDeletionScreen';
 import { StudentEditorScreen } from '@/screens/StudentEditor/StudentEditorScreen';
 import { StudentProfileScreen } from '@/screens/StudentProfile/StudentProfileScreen';
@@ -8,6 +9,10 @@ import { StudentSearchScreen } from '@/screens/StudentSearch/StudentSearchScreen
 export const studentRoutes = {
   StudentSearch: { screen: StudentSearchScreen, linking: 'search' },
   StudentEditor: { screen: StudentEditorScreen, linking: 'student-editor' },
+  RosterImport: {
+    screen: RosterImportScreen,
+    linking: 'classes/:classId/import',
+  },
   StudentProfile: {
     screen: StudentProfileScreen,
     linking: 'students/:studentId',

@@ -1,7 +1,7 @@
 import { buildEdit, type SchoolClass } from '@noticebook/domain';
 import type { StaticScreenProps } from '@react-navigation/native';
 import difference from 'lodash/difference';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormColorPicker, FormTextField } from '@/components/forms';
 import { useToast } from '@/components/ui';
@@ -33,6 +33,8 @@ function ClassEditor({
   const createClass = useCommand('createClass');
   const updateClass = useCommand('updateClass');
   const roster = useRoster(schoolClass?.id);
+  const [classId] = useState(() => schoolClass?.id ?? generateId());
+  const opensImportRef = useRef(false);
   // An edit is relative to what the teacher saw on opening the form, even if a pull changes the class meanwhile.
   const [initialValues] = useState<ClassFormValues>({
     name: schoolClass?.name ?? '',
@@ -62,7 +64,7 @@ function ClassEditor({
           ...rosterChanges,
         })
       : createClass({
-          id: generateId(),
+          id: classId,
           createdAt: new Date().toISOString(),
           ...fields,
           ...rosterChanges,
@@ -77,9 +79,17 @@ function ClassEditor({
       showToast({
         message: schoolClass ? t('classes.saved') : t('classes.created'),
       });
-      navigation.goBack();
+      if (opensImportRef.current)
+        navigation.replace('RosterImport', { classId });
+      else navigation.goBack();
     },
   });
+
+  async function saveAndImport(): Promise<void> {
+    opensImportRef.current = true;
+    await submit();
+    opensImportRef.current = false;
+  }
 
   return (
     <WorkspaceScreen
@@ -111,7 +121,7 @@ function ClassEditor({
         label={t('classes.colour')}
         optional
       />
-      <RosterFields form={form} />
+      <RosterFields form={form} onImport={saveAndImport} />
     </WorkspaceScreen>
   );
 }

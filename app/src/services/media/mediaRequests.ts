@@ -8,6 +8,7 @@ import {
 import type { ApiClient } from '../api/apiClient';
 import type { ApiResult } from '../api/apiResult';
 import type { FileRange, FileTransfers, UploadRequest } from './deviceTypes';
+import { postFile } from './postFile';
 import { runWithStallTimeout } from './stallTimeout';
 
 export type UploadResult = ApiResult<UploadResponse> & { httpStatus?: number };
@@ -18,14 +19,6 @@ interface FileUpload extends Pick<
 > {
   part?: FileRange & { fileBytes: number };
   onProgress?: UploadRequest['onProgress'];
-}
-
-function parseBody(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return text;
-  }
 }
 
 /** The server's media routes. Every response passes through the API client, which handles a 401. */
@@ -45,33 +38,19 @@ export class MediaRequests {
     });
   }
 
-  async uploadFile(
+  uploadFile(
     evidenceId: string,
-    upload: FileUpload,
+    { part, ...upload }: FileUpload,
   ): Promise<UploadResult> {
-    const { fieldName, uri, part } = upload;
     const query = part
       ? `?uploadId=${evidenceId}&offset=${part.offset}&size=${part.fileBytes}`
       : '';
-    const url = `${this.api.serverUrl}/evidence/${evidenceId}/upload${query}`;
-    const headers = this.api.authHeaders;
-    const response = await runWithStallTimeout(upload, controls =>
-      this.transfers.uploadFile({
-        url,
-        headers,
-        fieldName,
-        uri,
-        range: part,
-        ...controls,
-      }),
-    ).catch(() => undefined);
-    if (!response) return { kind: 'unreachable' };
-    const { status, body } = response;
-    const result = this.api.handleResponse(
-      { status, body: parseBody(body), headers: {} },
-      uploadResponseSchema,
-    );
-    return { ...result, httpStatus: status };
+    return postFile(this.api, this.transfers, {
+      ...upload,
+      path: `/evidence/${evidenceId}/upload${query}`,
+      range: part,
+      responseSchema: uploadResponseSchema,
+    });
   }
 
   fetchSignedUrl(

@@ -9,7 +9,15 @@ import { useStudentsWithClasses } from '@/hooks/students';
 import { BLANK_STUDENT_DRAFT, type ClassForm } from '../classForm';
 import { NewStudentCard } from './NewStudentCard';
 
-export function RosterFields({ form }: { form: ClassForm }): ReactElement {
+interface RosterFieldsProps {
+  form: ClassForm;
+  onImport(): Promise<void>;
+}
+
+export function RosterFields({
+  form,
+  onImport,
+}: RosterFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { control } = form;
   const {
@@ -23,7 +31,14 @@ export function RosterFields({ form }: { form: ClassForm }): ReactElement {
     });
 
   return (
-    <Section title={t('students.title')} gap="md">
+    <Section
+      title={t('students.title')}
+      gap="md"
+      action={{
+        label: t('rosters.saveAndImport'),
+        icon: 'upload-file',
+        onPress: onImport,
+      }}>
       {enrolledStudents.length > 0 && (
         <Card gap="none" padding="md">
           {enrolledStudents.map(({ student }) => {

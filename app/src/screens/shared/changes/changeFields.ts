@@ -43,6 +43,7 @@ export type FieldType =
   | 'promptLevel'
   | 'ratings'
   | 'newStudents'
+  | 'matchedStudents'
   | 'criteria'
   | 'levels'
   | NamedResource;
@@ -83,6 +84,7 @@ export const fieldTypes: Record<ChangeField, FieldType> = {
   criteria: 'criteria',
   levels: 'levels',
   newStudents: 'newStudents',
+  matchedStudents: 'matchedStudents',
   enrolStudentIds: 'students',
   unenrolStudentIds: 'students',
   capturedAt: 'instant',

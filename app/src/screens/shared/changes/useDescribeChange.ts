@@ -97,6 +97,11 @@ function createDescriptions(
       t('changes.actions.rollOverClass', {
         subject: formatRecord('classes', classId),
       }),
+    importStudents: ({ id, newStudents, matchedStudents }) =>
+      t('changes.actions.importStudents', {
+        subject: formatRecord('classes', id),
+        count: (newStudents?.length ?? 0) + (matchedStudents?.length ?? 0),
+      }),
     createStudent: ({ firstName, lastName }) =>
       t('changes.actions.createStudent', {
         student: formatStudentName({

@@ -2,6 +2,7 @@ import {
   findRatedLevel,
   type Criterion,
   type Level,
+  type MatchedStudent,
   type NewStudent,
   type PromptLevel,
   type QualityMatrix,
@@ -100,6 +101,11 @@ export function useFormatField(): (
           value as NewStudent;
         const name = compact([firstName, lastName]).join(' ');
         return compact([name, externalId, email, notes]).join(' · ');
+      }
+      case 'matchedStudents': {
+        const { studentId, externalId, email } = value as MatchedStudent;
+        const name = formatValue('students', studentId, source);
+        return compact([name, externalId, email]).join(' · ');
       }
       case 'criteria': {
         const { label, descriptors = {} } = value as Criterion;

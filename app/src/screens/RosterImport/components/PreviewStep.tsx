@@ -1,0 +1,93 @@
+import type { SchoolClass } from '@noticebook/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardGrid } from '@/components/layouts';
+import { Button, Notice, useToast } from '@/components/ui';
+import { useDescribeError } from '@/hooks/errors';
+import {
+  useImportRoster,
+  useRosterRecords,
+  type RosterRecords,
+} from '@/hooks/rosters';
+import type { RosterSource } from '@/services/rosters/rosterFile';
+import { useWindowLayout } from '@/themes';
+import { WorkspaceScreen } from '../../shared/WorkspaceScreen';
+import { useRosterPlan, type Destination } from '../useRosterPlan';
+import { ClassesCard } from './ClassesCard';
+import { MappingCard } from './MappingCard';
+import { PreviewList } from './PreviewList';
+
+interface PreviewStepProps {
+  schoolClass: SchoolClass;
+  source: RosterSource;
+  onImported(destination: Destination): void;
+}
+
+export function PreviewStep({
+  schoolClass,
+  source,
+  onImported,
+}: PreviewStepProps): ReactElement {
+  const { t } = useTranslation();
+  const { isWide } = useWindowLayout();
+  const showToast = useToast();
+  const describeError = useDescribeError();
+  const importRoster = useImportRoster(schoolClass.term);
+  const currentRecords = useRosterRecords();
+  // Keeps the preview from matching each saved batch anew. After a failure it shows what remains.
+  const [recordsBeforeSave, setRecordsBeforeSave] = useState<RosterRecords>();
+  const [saveError, setSaveError] = useState<string>();
+  const plan = useRosterPlan(
+    source.tables,
+    schoolClass,
+    recordsBeforeSave ?? currentRecords,
+  );
+  const { destination, isMappingConfirmed } = plan.choices;
+  const count = plan.changes.length;
+  const hasClasses = plan.listedClasses.length > 1;
+
+  async function saveRoster(): Promise<void> {
+    setSaveError(undefined);
+    setRecordsBeforeSave(currentRecords);
+    try {
+      await importRoster(plan.changes);
+      showToast({ message: t('rosters.imported', { count }) });
+      onImported(destination);
+    } catch (error) {
+      setRecordsBeforeSave(undefined);
+      setSaveError(describeError(error));
+    }
+  }
+
+  function getButtonLabel(): string {
+    if (!isMappingConfirmed) return t('rosters.ambiguityTitle');
+    return count > 0
+      ? t('rosters.confirm', { count })
+      : t('rosters.nothingNew');
+  }
+
+  return (
+    <WorkspaceScreen
+      title={t('rosters.previewTitle')}
+      subtitle={schoolClass.name}
+      scroll={false}
+      footer={
+        <>
+          {saveError ? <Notice tone="error" message={saveError} /> : null}
+          <Button
+            label={getButtonLabel()}
+            disabled={!isMappingConfirmed || count === 0}
+            loading={recordsBeforeSave !== undefined}
+            onPress={saveRoster}
+          />
+        </>
+      }>
+      <PreviewList plan={plan}>
+        <CardGrid columnCount={isWide && hasClasses ? 2 : 1} gap="sm">
+          <MappingCard source={source} plan={plan} />
+          {hasClasses && <ClassesCard plan={plan} />}
+        </CardGrid>
+      </PreviewList>
+    </WorkspaceScreen>
+  );
+}

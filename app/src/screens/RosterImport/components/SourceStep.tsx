@@ -1,0 +1,99 @@
+import type { SchoolClass } from '@noticebook/domain';
+import { useState, type ReactElement } from 'react';
+import type { Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormTextField } from '@/components/forms';
+import { Column, Row } from '@/components/layouts';
+import { Body, Caption } from '@/components/texts';
+import { Button, Card, Icon, Notice, StatusDisc } from '@/components/ui';
+import { useDescribeRosterError, useRosterFile } from '@/hooks/rosters';
+import { useIsOnline } from '@/hooks/sync';
+import type { RosterSource } from '@/services/rosters/rosterFile';
+import { SaveFooter } from '../../shared/SaveFooter';
+import { WorkspaceScreen } from '../../shared/WorkspaceScreen';
+
+interface SourceStepProps {
+  schoolClass: SchoolClass;
+  control: Control<{ text: string }>;
+  textError: string | undefined;
+  onPreviewText(): Promise<void>;
+  /** `source` is undefined if the teacher picked no file. */
+  onReadFile(source: RosterSource | undefined): void;
+}
+
+export function SourceStep({
+  schoolClass,
+  control,
+  textError,
+  onPreviewText,
+  onReadFile,
+}: SourceStepProps): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const describeError = useDescribeRosterError();
+  const rosterFile = useRosterFile();
+  const [fileError, setFileError] = useState<string>();
+
+  async function chooseFile(): Promise<void> {
+    setFileError(undefined);
+    try {
+      onReadFile(await rosterFile.mutateAsync());
+    } catch (error) {
+      setFileError(describeError(error));
+    }
+  }
+
+  return (
+    <WorkspaceScreen
+      width="form"
+      title={t('rosters.title')}
+      subtitle={schoolClass.name}
+      footer={
+        <SaveFooter
+          label={t('rosters.preview')}
+          error={textError}
+          onSave={onPreviewText}
+        />
+      }>
+      <Card gap="md">
+        <Row gap="md" align="flex-start">
+          <StatusDisc icon="upload-file" tone="primary" />
+          <Column grow gap="none">
+            <Body strong>{t('rosters.fileTitle')}</Body>
+            <Caption>
+              {isOnline ? t('rosters.fileMessage') : t('rosters.fileOffline')}
+            </Caption>
+          </Column>
+        </Row>
+        {fileError ? <Notice tone="error" message={fileError} /> : null}
+        <Button
+          variant="secondary"
+          size="medium"
+          label={t('rosters.chooseFile')}
+          loading={rosterFile.isPending}
+          onPress={chooseFile}
+        />
+      </Card>
+      <FormTextField
+        control={control}
+        name="text"
+        label={t('rosters.pasteLabel')}
+        placeholder={t('rosters.pastePlaceholder')}
+        hint={t('rosters.pasteHint')}
+        multiline
+        minLines={6}
+        maxLines={8}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        spellCheck={false}
+      />
+      <Row align="flex-start">
+        <Icon name="lock-outline" size={20} tone="secondary" />
+        <Column grow>
+          <Caption>{t('rosters.privacy')}</Caption>
+        </Column>
+      </Row>
+    </WorkspaceScreen>
+  );
+}
