@@ -1,4 +1,4 @@
-import type { Activity, Announcement } from '@noticebook/domain';
+import type { Activity, Announcement, PromptLevel } from '@noticebook/domain';
 import type { MatrixKey } from './matrices';
 import type { StudentKey } from './students';
 
@@ -50,6 +50,15 @@ export interface GoalPlan {
   targetTrials: number;
   status?: 'closed';
   trials: (EvidencePlan & { trialMet: boolean; caption?: string })[];
+  sittings?: SittingPlan[];
+}
+
+/** `results` has a `+` for each met trial and a `-` for each other. */
+export interface SittingPlan {
+  day: number;
+  promptLevel: PromptLevel;
+  results: string;
+  text?: string;
 }
 
 interface AnnouncementPlan extends Pick<Announcement, 'title' | 'body'> {

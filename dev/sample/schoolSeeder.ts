@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Filing } from '@noticebook/domain';
 import memoize from 'lodash/memoize.js';
 import type {
@@ -6,6 +7,7 @@ import type {
   EvidencePlan,
   FilingPlan,
   GoalPlan,
+  SittingPlan,
 } from './classPlan';
 import { buildRatings, matrices, type MatrixKey } from './matrices';
 import { renderPicture } from './pictures/renderPicture';
@@ -20,6 +22,7 @@ import { students, type StudentKey } from './students';
 
 const CLASS_START_DAY = -60;
 const ARCHIVED_CLASS_START_DAY = -420;
+const TRIAL_INTERVAL_MS = 25_000;
 
 /** Turns plans into commands and uploads. */
 export class SchoolSeeder {
@@ -155,7 +158,7 @@ export class SchoolSeeder {
   }
 
   private async seedGoal(
-    { student, trials, ...fields }: GoalPlan,
+    { student, trials, sittings = [], ...fields }: GoalPlan,
     classId: string,
     createdAt: string,
   ): Promise<void> {
@@ -171,6 +174,35 @@ export class SchoolSeeder {
         { classId, purpose: 'goalTrial', goalIds: [goalId], trialMet },
       );
     }
+    for (const sitting of sittings)
+      await this.seedSitting(sitting, {
+        classId,
+        studentId,
+        goalIds: [goalId],
+      });
+  }
+
+  private async seedSitting(
+    { day, promptLevel, results, text }: SittingPlan,
+    fields: Pick<Filing, 'classId' | 'studentId' | 'goalIds'>,
+  ): Promise<void> {
+    const evidenceId = randomUUID();
+    const startTime = Date.parse(
+      getLessonTime(this.now, day, this.evidenceCount++),
+    );
+    for (const [index, result] of Array.from(results).entries()) {
+      await this.api.sendCommand('recordTrial', {
+        ...fields,
+        evidenceId,
+        promptLevel,
+        trialMet: result === '+',
+        createdAt: new Date(
+          startTime + index * TRIAL_INTERVAL_MS,
+        ).toISOString(),
+      });
+    }
+    if (text)
+      await this.api.sendCommand('updateEvidence', { id: evidenceId, text });
   }
 
   private async seedFilings(

@@ -1,5 +1,8 @@
 import {
   compareStudents,
+  isTrial,
+  sortTrials,
+  tallyTrials,
   type Activity,
   type Evidence,
   type Filing,
@@ -7,7 +10,11 @@ import {
   type IndexedField,
   type QualityMatrix,
   type Student,
+  type TrialTally,
 } from '@noticebook/domain';
+import groupBy from 'lodash/groupBy';
+import partition from 'lodash/partition';
+import uniq from 'lodash/uniq';
 import {
   compareNewestFirst,
   type WorkspaceRecords,
@@ -23,6 +30,12 @@ export interface FilingDetails {
   goals: Goal[];
   /** The matrix of the filing's rating. Undefined while it is unrated. */
   matrix: QualityMatrix | undefined;
+  /** Set if the item stands for a student's trials in a sitting. `filing` is then the last of them. */
+  tally?: TrialTally;
+}
+
+function getGoals(records: WorkspaceRecords, ids: string[]): Goal[] {
+  return ids.flatMap(id => records.get('goals', id) ?? []);
 }
 
 function joinFiling(
@@ -38,9 +51,34 @@ function joinFiling(
     evidence,
     student,
     activity: activityId ? records.get('activities', activityId) : undefined,
-    goals: goalIds.flatMap(id => records.get('goals', id) ?? []),
+    goals: getGoals(records, goalIds),
     matrix: matrixId ? records.get('matrices', matrixId) : undefined,
   };
+}
+
+function joinSitting(
+  records: WorkspaceRecords,
+  trials: Filing[],
+): FilingDetails | undefined {
+  const sortedTrials = sortTrials(trials);
+  const lastTrial = sortedTrials.at(-1);
+  const details = lastTrial && joinFiling(records, lastTrial);
+  const goalIds = uniq(sortedTrials.flatMap(trial => trial.goalIds));
+  return (
+    details && {
+      ...details,
+      goals: getGoals(records, goalIds),
+      tally: tallyTrials(trials),
+    }
+  );
+}
+
+function compareFilings(first: FilingDetails, second: FilingDetails): number {
+  return (
+    compareNewestFirst(first.evidence, second.evidence) ||
+    compareStudents(first.student, second.student) ||
+    (first.filing.id < second.filing.id ? -1 : 1)
+  );
 }
 
 /** Newest capture first, then by student. */
@@ -50,21 +88,35 @@ export function joinFilings(
 ): FilingDetails[] {
   return filings
     .flatMap(filing => joinFiling(records, filing) ?? [])
-    .sort(
-      (first, second) =>
-        compareNewestFirst(first.evidence, second.evidence) ||
-        compareStudents(first.student, second.student) ||
-        (first.filing.id < second.filing.id ? -1 : 1),
-    );
+    .sort(compareFilings);
 }
 
-/** The filings whose `field` references `id`, newest capture first. */
+/** As `joinFilings`, but with one item for each student's trials in a sitting. */
+export function joinFilingsBySitting(
+  records: WorkspaceRecords,
+  filings: Filing[],
+): FilingDetails[] {
+  const [sittingTrials, otherFilings] = partition(
+    filings,
+    filing =>
+      isTrial(filing) && records.get('evidence', filing.evidenceId)?.sitting,
+  );
+  const sittings = Object.values(
+    groupBy(sittingTrials, trial => trial.evidenceId),
+  ).flatMap(trials => Object.values(groupBy(trials, trial => trial.studentId)));
+  return [
+    ...otherFilings.flatMap(filing => joinFiling(records, filing) ?? []),
+    ...sittings.flatMap(trials => joinSitting(records, trials) ?? []),
+  ].sort(compareFilings);
+}
+
+/** The filings and sittings whose `field` references `id`, newest capture first. */
 export function useFilings(
   field: IndexedField<'filings'>,
   id: string,
 ): FilingDetails[] {
   return useRecords(['filings', field, id], records =>
-    joinFilings(records, records.find('filings', field, id)),
+    joinFilingsBySitting(records, records.find('filings', field, id)),
   );
 }
 

@@ -83,6 +83,11 @@ async function scanMentions(
   };
 }
 
+/** A sitting without a note holds nothing about a student whose trials are deleted. */
+function hasContent({ evidence }: RetainedItem): boolean {
+  return !evidence.sitting || evidence.text !== null;
+}
+
 function buildPreview(
   records: WorkspaceRecords,
   student: Student,
@@ -144,7 +149,11 @@ function buildPreview(
       evidence: unsharedItems.length,
     },
     countedIds: [...filings, ...grades].map(({ id }) => id),
-    retainedItems: [...groupItems, ...noteItems, ...captionItems],
+    retainedItems: [
+      ...groupItems.filter(hasContent),
+      ...noteItems,
+      ...captionItems,
+    ],
   };
 }
 

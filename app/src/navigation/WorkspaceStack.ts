@@ -7,6 +7,7 @@ import { evidenceRoutes } from './routes/evidence';
 import { planningRoutes } from './routes/planning';
 import { settingsRoutes } from './routes/settings';
 import { studentRoutes } from './routes/students';
+import { trialRoutes } from './routes/trials';
 
 /** Every signed-in screen. A route's parameter types come from its screen's props. */
 export const WorkspaceStack = createNativeStackNavigator({
@@ -16,6 +17,7 @@ export const WorkspaceStack = createNativeStackNavigator({
   screens: {
     ...classRoutes,
     ...studentRoutes,
+    ...trialRoutes,
     ...captureRoutes,
     ...evidenceRoutes,
     ...assessmentRoutes,

@@ -155,6 +155,32 @@ export const maths: ClassPlan = {
     },
     {
       student: 'mateo',
+      title: 'Read the teen numbers',
+      description: 'Names a card from 11 to 19 within five seconds.',
+      targetTrials: 50,
+      trials: [],
+      sittings: [
+        {
+          day: -29,
+          promptLevel: 'model',
+          results: '--+--+--',
+          text: 'Reads 13 as thirty-one. Built each number with a ten rod first.',
+        },
+        { day: -24, promptLevel: 'model', results: '-+-++--+' },
+        { day: -21, promptLevel: 'gesture', results: '--+-+-+-' },
+        { day: -15, promptLevel: 'gesture', results: '+-+-++-+-+' },
+        {
+          day: -10,
+          promptLevel: 'verbal',
+          results: '++-+-+++-+',
+          text: '“Look at the ten first” was enough today.',
+        },
+        { day: -7, promptLevel: 'verbal', results: '+-++-+-+' },
+        { day: -1, promptLevel: 'independent', results: '++-++++-++' },
+      ],
+    },
+    {
+      student: 'mateo',
       title: 'Count in tens from any number',
       description: 'Forwards and backwards within 100.',
       targetTrials: 4,

@@ -69,6 +69,18 @@ export const reading: ClassPlan = {
     },
     {
       student: 'ruby',
+      title: 'Read tricky words on sight',
+      description: 'From this term’s word cards, without sounding out.',
+      targetTrials: 30,
+      trials: [],
+      sittings: [
+        { day: -14, promptLevel: 'verbal', results: '-+-+--' },
+        { day: -8, promptLevel: 'verbal', results: '++-+-+' },
+        { day: -2, promptLevel: 'independent', results: '+++-++' },
+      ],
+    },
+    {
+      student: 'ruby',
       title: 'Choose a book independently',
       description: 'Closed early: she now does this every day.',
       targetTrials: 3,

@@ -1,5 +1,6 @@
 export const review = {
   title: 'Review',
+  search: 'Search captions and notes',
   filters: 'Filters',
   clearFilters: 'Clear filters',
   class: 'Class',
@@ -33,5 +34,6 @@ export const review = {
   emptyMessage: 'Evidence that you file to a student shows up here.',
   noMatchTitle: 'No evidence matches',
   noMatchMessage: 'Try fewer filters or a longer date range.',
+  noSearchMatchMessage: 'Try other words or fewer filters.',
   showAll: 'Show all evidence',
 };

@@ -22,14 +22,18 @@ export const trials = {
   trialNumber: 'Trial {{number, number}}',
   result: 'Result',
   deleteTrial: 'Delete trial',
-  trialDeleted: 'Trial deleted',
   deleteAll: 'Delete these trials',
-  deleteAllTitle_one: 'Delete {{count, number}} trial?',
-  deleteAllTitle_other: 'Delete {{count, number}} trials?',
-  deleteAllMessage:
-    'This changes the goal progress of {{name}}, and cannot be undone.',
-  deleteAllNote: 'The note moves to the Inbox.',
-  allDeleted: 'Trials deleted',
+  deleteTitle_one: 'Delete this trial?',
+  deleteTitle_other: 'Delete {{count, number}} trials?',
+  deleteMessage: 'This changes the goal’s progress, and cannot be undone.',
+  deleteLastMessage:
+    'This changes the goal’s progress, and cannot be undone. The note moves to your Inbox.',
+  deleted_one: 'Trial deleted',
+  deleted_other: '{{count, number}} trials deleted',
+  noteShared:
+    'The note and date are shared by all {{count, number}} students of this group.',
+  leave: 'Leave',
+  leaveMessage: 'If you leave now, what was not saved is lost.',
   accuracy: 'Accuracy',
   chartSummary_one: 'Accuracy and prompt level. {{days}}.',
   chartSummary_other:

@@ -2,6 +2,7 @@ import type { review as english } from '../en/review';
 
 export const review: typeof english = {
   title: 'Revisar',
+  search: 'Buscar en descripciones y observaciones',
   filters: 'Filtros',
   clearFilters: 'Quitar filtros',
   class: 'Clase',
@@ -36,5 +37,6 @@ export const review: typeof english = {
   emptyMessage: 'Aquí aparecen las evidencias que asignas a tus estudiantes.',
   noMatchTitle: 'Ninguna evidencia coincide',
   noMatchMessage: 'Prueba con menos filtros o con más fechas.',
+  noSearchMatchMessage: 'Prueba con otras palabras o con menos filtros.',
   showAll: 'Mostrar todas las evidencias',
 };

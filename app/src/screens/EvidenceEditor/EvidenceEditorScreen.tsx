@@ -42,7 +42,7 @@ function EvidenceEditorForm({
   const showToast = useToast();
   const updateEvidence = useCommand('updateEvidence');
   const updateFiling = useCommand('updateFiling');
-  const isNote = evidence.kind === 'text';
+  const isNote = evidence.kind === 'text' && !evidence.sitting;
   const filingCount = useFilings('evidenceId', evidence.id).length;
   // Edits are made against the values that the teacher saw, so that a change from another device is a conflict.
   const seenValuesRef = useRef({
@@ -101,7 +101,12 @@ function EvidenceEditorForm({
         label={t('evidence.capturedAt')}
       />
       {filingCount > 1 && (
-        <Notice message={t('evidence.detailsShared', { count: filingCount })} />
+        <Notice
+          message={t(
+            evidence.sitting ? 'trials.noteShared' : 'evidence.detailsShared',
+            { count: filingCount },
+          )}
+        />
       )}
     </WorkspaceScreen>
   );

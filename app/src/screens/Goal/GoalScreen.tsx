@@ -1,20 +1,33 @@
 import { formatStudentName, type Goal } from '@noticebook/domain';
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import sumBy from 'lodash/sumBy';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, List } from '@/components/layouts';
+import { TrialChart } from '@/components/charts';
+import { CardGrid, Column, List, Row } from '@/components/layouts';
 import { MonoLabel } from '@/components/texts';
-import { ActionMenu, EmptyState, IconButton, Notice } from '@/components/ui';
+import {
+  ActionMenu,
+  Button,
+  Card,
+  EmptyState,
+  IconButton,
+  Notice,
+  type MenuAction,
+} from '@/components/ui';
 import { useFilings } from '@/hooks/filings';
 import { useStackNavigation } from '@/hooks/navigation';
+import { useDailyTallies } from '@/hooks/trials';
 import { useCompleteness, useRecord } from '@/hooks/workspace';
 import { useWindowLayout } from '@/themes';
-import { CaptureButton } from '../shared/CaptureButton';
 import { FilingRow } from '../shared/FilingRow';
 import { MissingRecordScreen } from '../shared/MissingRecordScreen';
 import { RecordsLoading } from '../shared/RecordsLoading';
+import { StudentCaptureButton } from '../shared/StudentCaptureButton';
 import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+import { CopyGoalDialog } from './components/CopyGoalDialog';
 import { GoalSummary } from './components/GoalSummary';
+import { useExportTrialsAction } from './useExportTrialsAction';
 import { useGoalActions } from './useGoalActions';
 
 interface GoalDetailsProps {
@@ -29,12 +42,18 @@ function GoalDetails({ goal, classId }: GoalDetailsProps): ReactElement {
   const { isWide } = useWindowLayout();
   const student = useRecord('students', studentId);
   const trials = useFilings('goalIds', goalId);
+  const tallies = useDailyTallies(goalId);
   const isLoaded = useCompleteness() === 'all';
-  const { closeAction, reopenAction, deleteAction } = useGoalActions(
-    goal,
-    trials.map(({ filing }) => filing.id),
-  );
+  const { closeAction, reopenAction, deleteAction } = useGoalActions(goal);
+  const exportAction = useExportTrialsAction(goal);
+  const [isCopyDialogOpen, setIsCopyDialogOpen] = useState(false);
   const isClosed = goal.status === 'closed';
+  const trialCount = sumBy(tallies, tally => tally.trialCount);
+  const copyAction: MenuAction = {
+    icon: 'content-copy',
+    label: t('goals.copy'),
+    onPress: () => setIsCopyDialogOpen(true),
+  };
 
   return (
     <WorkspaceScreen
@@ -50,17 +69,35 @@ function GoalDetails({ goal, classId }: GoalDetailsProps): ReactElement {
             onPress={() => navigation.navigate('GoalEditor', { goalId })}
           />
           <ActionMenu
-            actions={[isClosed ? reopenAction : closeAction, deleteAction]}
+            actions={[
+              copyAction,
+              exportAction,
+              isClosed ? reopenAction : closeAction,
+              deleteAction,
+            ]}
           />
         </>
       }
-      floatingAction={
+      footer={
         !isClosed && (
-          <CaptureButton
-            studentId={studentId}
-            goalId={goalId}
-            classId={classId}
-          />
+          <Row gap="md">
+            <StudentCaptureButton
+              studentId={studentId}
+              goalId={goalId}
+              classId={classId}
+            />
+            <Button
+              grow
+              icon="rule"
+              label={t('trials.record')}
+              onPress={() =>
+                navigation.navigate('RecordTrials', {
+                  goalIds: [goalId],
+                  classId,
+                })
+              }
+            />
+          </Row>
         )
       }>
       <List
@@ -81,10 +118,17 @@ function GoalDetails({ goal, classId }: GoalDetailsProps): ReactElement {
                 actions={[reopenAction]}
               />
             )}
-            <GoalSummary goal={goal} />
-            {trials.length > 0 && (
+            <CardGrid columnCount={isWide && trialCount > 0 ? 2 : 1} gap="sm">
+              <GoalSummary goal={goal} />
+              {trialCount > 0 && (
+                <Card>
+                  <TrialChart tallies={tallies} />
+                </Card>
+              )}
+            </CardGrid>
+            {trialCount > 0 && (
               <MonoLabel role="heading" aria-level={2}>
-                {t('goals.trialCount', { count: trials.length })}
+                {t('goals.trialCount', { count: trialCount })}
               </MonoLabel>
             )}
           </Column>
@@ -101,6 +145,13 @@ function GoalDetails({ goal, classId }: GoalDetailsProps): ReactElement {
           )
         }
       />
+      {isCopyDialogOpen && (
+        <CopyGoalDialog
+          goal={goal}
+          classId={classId ?? student?.classIds[0]}
+          onClose={() => setIsCopyDialogOpen(false)}
+        />
+      )}
     </WorkspaceScreen>
   );
 }

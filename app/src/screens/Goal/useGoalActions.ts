@@ -2,7 +2,7 @@ import { buildEdit, type Goal, type GoalStatus } from '@noticebook/domain';
 import { useTranslation } from 'react-i18next';
 import { useConfirm, useToast, type MenuAction } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
-import { useCommand, useCompleteness } from '@/hooks/workspace';
+import { useCommand, useCompleteness, useWorkspace } from '@/hooks/workspace';
 import { useRunAction } from '../shared/useRunAction';
 
 interface GoalActions {
@@ -11,8 +11,9 @@ interface GoalActions {
   deleteAction: MenuAction;
 }
 
-export function useGoalActions(goal: Goal, trialIds: string[]): GoalActions {
+export function useGoalActions(goal: Goal): GoalActions {
   const { t } = useTranslation();
+  const { store } = useWorkspace();
   const navigation = useStackNavigation();
   const confirm = useConfirm();
   const showToast = useToast();
@@ -30,6 +31,9 @@ export function useGoalActions(goal: Goal, trialIds: string[]): GoalActions {
   }
 
   async function confirmAndDelete(): Promise<void> {
+    const trialIds = store.records
+      .find('filings', 'goalIds', goal.id)
+      .map(trial => trial.id);
     const isConfirmed = await confirm({
       title: t('goals.deleteTitle', { title: goal.title }),
       message:

@@ -1,10 +1,12 @@
+import { isSearchableQuery, splitSearchTerms } from '@noticebook/domain';
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { List } from '@/components/layouts';
-import { EmptyState } from '@/components/ui';
+import { EmptyState, LoadingState, SearchField } from '@/components/ui';
 import {
+  useIsSearchReady,
   useReviewItems,
   type FilingFilter,
   type ReviewFilter,
@@ -39,7 +41,7 @@ function ReviewGrid({
       columnCount={columnCount}
       gap={columnCount > 2 ? 'xl' : 'md'}
       data={items}
-      keyExtractor={({ details }) => details.evidence.id}
+      keyExtractor={({ details }) => details.filing.id}
       getItemType={({ details }) =>
         details.evidence.kind === 'text' ? 'note' : 'media'
       }
@@ -59,40 +61,74 @@ export function ReviewScreen({
   const [selection, setSelection] = useState<ReviewSelection>(
     route.params ?? {},
   );
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+  const terms = isSearchableQuery(deferredQuery)
+    ? splitSearchTerms(deferredQuery)
+    : [];
+  const isSearching = terms.length > 0;
+  const isSearchReady = useIsSearchReady();
   const { date = {}, ...otherFilters } = selection;
-  const filter = { ...otherFilters, ...resolveDateFilter(date, new Date()) };
+  const filter = {
+    ...otherFilters,
+    ...resolveDateFilter(date, new Date()),
+    terms,
+  };
 
-  const emptyState = Object.values(selection).some(Boolean) ? (
-    <EmptyState
-      icon="search-off"
-      title={t('review.noMatchTitle')}
-      message={t('review.noMatchMessage')}
-      secondaryAction={{
-        label: t('review.showAll'),
-        onPress: () => setSelection({}),
-      }}
-    />
-  ) : (
-    <EmptyState
-      icon="photo-library"
-      title={t('review.emptyTitle')}
-      message={t('review.emptyMessage')}
-    />
-  );
+  function showAll(): void {
+    setSelection({});
+    setQuery('');
+  }
+
+  const emptyState =
+    isSearching || Object.values(selection).some(Boolean) ? (
+      <EmptyState
+        icon="search-off"
+        title={t('review.noMatchTitle')}
+        message={
+          isSearching
+            ? t('review.noSearchMatchMessage')
+            : t('review.noMatchMessage')
+        }
+        secondaryAction={{
+          label: t('review.showAll'),
+          onPress: showAll,
+        }}
+      />
+    ) : (
+      <EmptyState
+        icon="photo-library"
+        title={t('review.emptyTitle')}
+        message={t('review.emptyMessage')}
+      />
+    );
 
   return (
     <WorkspaceScreen
       isDestination
       title={t('review.title')}
       scroll={false}
-      toolbar={<FilterChips selection={selection} onChange={setSelection} />}
+      toolbar={
+        <>
+          <SearchField
+            label={t('review.search')}
+            value={query}
+            onChangeText={setQuery}
+          />
+          <FilterChips selection={selection} onChange={setSelection} />
+        </>
+      }
       floatingAction={<CaptureButton />}>
       {/* The key resets the scroll position and the paging. */}
-      <ReviewGrid
-        key={JSON.stringify(filter)}
-        filter={filter}
-        empty={isLoaded ? emptyState : <RecordsLoading />}
-      />
+      {isSearching && !isSearchReady ? (
+        <LoadingState />
+      ) : (
+        <ReviewGrid
+          key={JSON.stringify(filter)}
+          filter={filter}
+          empty={isLoaded ? emptyState : <RecordsLoading />}
+        />
+      )}
     </WorkspaceScreen>
   );
 }

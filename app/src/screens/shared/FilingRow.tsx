@@ -4,6 +4,7 @@ import type { FilingDetails } from '@/hooks/filings';
 import { useStackNavigation } from '@/hooks/navigation';
 import { EvidenceRow } from './EvidenceRow';
 import { FilingPurposeLabel, FilingResultBadges } from './FilingLabels';
+import { SittingRow } from './SittingRow';
 
 interface FilingRowProps {
   details: FilingDetails;
@@ -14,7 +15,7 @@ interface FilingRowProps {
   showGoals?: boolean;
 }
 
-/** Evidence with what it is filed as. Opens the filing. */
+/** Evidence with what it is filed as, or a student's sitting. Opens it. */
 export function FilingRow({
   details,
   showStudent = false,
@@ -22,7 +23,16 @@ export function FilingRow({
   showGoals = true,
 }: FilingRowProps): ReactElement {
   const navigation = useStackNavigation();
-  const { filing, evidence, student } = details;
+  const { filing, evidence, student, tally } = details;
+  if (tally)
+    return (
+      <SittingRow
+        details={details}
+        tally={tally}
+        showStudent={showStudent}
+        showGoals={showGoals}
+      />
+    );
   const showPurpose = filing.purpose === 'goalTrial' ? showGoals : showActivity;
   return (
     <EvidenceRow

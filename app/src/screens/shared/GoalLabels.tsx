@@ -19,6 +19,9 @@ export function useGoalProgressLabel(goal: Goal): string {
   });
 }
 
+/** The number of characters that fit inside each size of ring. */
+const MAX_RING_TEXT_LENGTHS = { small: 4, large: 5 };
+
 interface GoalRingProps {
   goal: Goal;
   size: 'small' | 'large';
@@ -27,6 +30,7 @@ interface GoalRingProps {
 /** Decorative: state the progress in adjacent text as well. */
 export function GoalRing({ goal, size }: GoalRingProps): ReactElement {
   const label = useGoalProgressLabel(goal);
+  const fraction = `${goal.trialsMet}/${goal.targetTrials}`;
   return (
     <View aria-hidden>
       <ProgressRing
@@ -35,7 +39,11 @@ export function GoalRing({ goal, size }: GoalRingProps): ReactElement {
         label={label}
         value={goal.trialsMet}
         max={goal.targetTrials}
-        text={`${goal.trialsMet}/${goal.targetTrials}`}
+        text={
+          fraction.length <= MAX_RING_TEXT_LENGTHS[size]
+            ? fraction
+            : String(goal.trialsMet)
+        }
       />
     </View>
   );

@@ -8,6 +8,8 @@ import {
 } from '@noticebook/domain';
 import sortedIndex from 'lodash/sortedIndex';
 import sortedLastIndex from 'lodash/sortedLastIndex';
+import uniq from 'lodash/uniq';
+import { TextIndex } from './textIndex';
 
 /** `from` and `to` are inclusive UTC instants that bound `capturedAt`. */
 export interface EvidenceFilter {
@@ -43,8 +45,10 @@ export function compareNewestFirst(first: Evidence, second: Evidence): number {
   return first.id < second.id ? 1 : -1;
 }
 
-/** The records that screens read: `MemoryRecords` plus an index of evidence by capture day and kind. */
+/** The records that screens read: `MemoryRecords` plus indexes of evidence by capture day, kind and text. */
 export class WorkspaceRecords extends MemoryRecords {
+  /** Evidence by the words of its note and of its filings' captions. */
+  readonly textIndex = new TextIndex(id => this.readEvidenceText(id));
   private readonly evidenceByDay = new Map<
     string,
     Partial<Record<EvidenceKind, Set<Evidence>>>
@@ -57,12 +61,14 @@ export class WorkspaceRecords extends MemoryRecords {
   }
 
   override applyChange(change: RecordChange): void {
+    if (change.resource === 'filings') return this.applyFilingChange(change);
     if (change.resource !== 'evidence') return super.applyChange(change);
     const previous = this.get('evidence', change.id);
     if (previous) this.getDayBucket(previous).delete(previous);
     super.applyChange(change);
     const next = this.get('evidence', change.id);
     if (next) this.getDayBucket(next).add(next);
+    if (previous?.text || next?.text) this.textIndex.invalidate(change.id);
   }
 
   /** Lazy, so reading the first items costs the same however many there are. */
@@ -82,6 +88,21 @@ export class WorkspaceRecords extends MemoryRecords {
         .filter(evidence => matchesEvidenceFilter(evidence, filter))
         .sort(compareNewestFirst);
     }
+  }
+
+  private applyFilingChange(change: RecordChange): void {
+    const previous = this.get('filings', change.id);
+    super.applyChange(change);
+    const next = this.get('filings', change.id);
+    if (previous?.caption) this.textIndex.invalidate(previous.evidenceId);
+    if (next?.caption) this.textIndex.invalidate(next.evidenceId);
+  }
+
+  private readEvidenceText(id: string): string {
+    const captions = this.find('filings', 'evidenceId', id).map(
+      filing => filing.caption,
+    );
+    return [this.get('evidence', id)?.text, ...uniq(captions)].join(' ');
   }
 
   private getDayBucket({ capturedAt, kind }: Evidence): Set<Evidence> {

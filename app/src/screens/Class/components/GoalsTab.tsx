@@ -1,5 +1,5 @@
-import sumBy from 'lodash/sumBy';
-import type { ReactElement } from 'react';
+import type { Goal } from '@noticebook/domain';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { List, Section } from '@/components/layouts';
 import { EmptyState, type Action } from '@/components/ui';
@@ -7,15 +7,18 @@ import { useClassGoals } from '@/hooks/goals';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useRoster } from '@/hooks/students';
 import { useWindowLayout } from '@/themes';
+import { RecordTrialsButton } from '../../shared/RecordTrialsButton';
 import { StudentGoalsCard } from './StudentGoalsCard';
+import { TrialGroupDialog } from './TrialGroupDialog';
 
 export function GoalsTab({ classId }: { classId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { isWide } = useWindowLayout();
   const goalsByStudent = useClassGoals(classId);
+  const [offeredGoals, setOfferedGoals] = useState<Goal[]>();
   const hasStudents = useRoster(classId).length > 0;
-  const goalCount = sumBy(goalsByStudent, ({ goals }) => goals.length);
+  const classGoals = goalsByStudent.flatMap(({ goals }) => goals);
   const addGoalAction: Action = {
     label: t('goals.add'),
     icon: 'add',
@@ -26,34 +29,56 @@ export function GoalsTab({ classId }: { classId: string }): ReactElement {
     icon: 'person-add-alt',
     onPress: () => navigation.navigate('StudentEditor', { classId }),
   };
+
+  function startSitting(goalIds: string[]): void {
+    setOfferedGoals(undefined);
+    navigation.navigate('RecordTrials', { goalIds, classId });
+  }
+
   return (
-    <List
-      layout="grid"
-      columnCount={isWide ? 2 : 1}
-      gap="md"
-      data={goalsByStudent}
-      keyExtractor={({ student }) => student.id}
-      renderItem={({ item }) => (
-        <StudentGoalsCard {...item} classId={classId} />
-      )}
-      header={
-        goalCount > 0 ? (
-          <Section
-            title={t('goals.count', { count: goalCount })}
-            action={addGoalAction}
+    <>
+      <List
+        layout="grid"
+        columnCount={isWide ? 2 : 1}
+        gap="md"
+        data={goalsByStudent}
+        keyExtractor={({ student }) => student.id}
+        renderItem={({ item }) => (
+          <StudentGoalsCard {...item} classId={classId} />
+        )}
+        header={
+          classGoals.length > 0 ? (
+            <Section
+              title={t('goals.count', { count: classGoals.length })}
+              action={addGoalAction}>
+              <RecordTrialsButton
+                goals={classGoals}
+                classId={classId}
+                onChooseGoals={setOfferedGoals}
+              />
+            </Section>
+          ) : null
+        }
+        empty={
+          <EmptyState
+            icon="flag"
+            title={t('goals.emptyTitle')}
+            message={
+              hasStudents
+                ? t('goals.emptyMessage')
+                : t('goals.noStudentsMessage')
+            }
+            action={hasStudents ? addGoalAction : addStudentAction}
           />
-        ) : null
-      }
-      empty={
-        <EmptyState
-          icon="flag"
-          title={t('goals.emptyTitle')}
-          message={
-            hasStudents ? t('goals.emptyMessage') : t('goals.noStudentsMessage')
-          }
-          action={hasStudents ? addGoalAction : addStudentAction}
+        }
+      />
+      {offeredGoals && (
+        <TrialGroupDialog
+          goals={offeredGoals}
+          onStart={startSitting}
+          onClose={() => setOfferedGoals(undefined)}
         />
-      }
-    />
+      )}
+    </>
   );
 }

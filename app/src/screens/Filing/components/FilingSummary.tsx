@@ -11,6 +11,7 @@ import { useRecord } from '@/hooks/workspace';
 import { TrialBadge } from '../../shared/FilingLabels';
 import { filingPurposeIcons } from '../../shared/filingPurposeIcons';
 import { SyncBadge } from '../../shared/SyncBadge';
+import { PromptLevelBadge } from '../../shared/TrialLabels';
 import { useClassLabel } from '../../shared/useClassLabel';
 
 const CaptionText = styled(Body)`
@@ -30,8 +31,19 @@ export function FilingSummary({
   const schoolClass = useRecord('classes', filing.classId);
   const name = formatStudentName(student);
   const purposeName = t(`filing.purposes.${filing.purpose}`);
-  const linkedTitle =
-    activity?.title ?? goals.map(goal => goal.title).join('\n');
+  const purposeRowProps = {
+    variant: 'plain',
+    leading: (
+      <StatusDisc icon={filingPurposeIcons[filing.purpose]} tone="primary" />
+    ),
+    trailing: (
+      <Column gap="xs" align="flex-end">
+        {filing.trialMet !== null && <TrialBadge isMet={filing.trialMet} />}
+        <PromptLevelBadge level={filing.promptLevel} />
+        <SyncBadge recordId={filing.id} />
+      </Column>
+    ),
+  } as const;
   return (
     <Card gap="xs" padding="md">
       <ListRow
@@ -44,23 +56,27 @@ export function FilingSummary({
         }
       />
       <Separator />
-      <ListRow
-        variant="plain"
-        leading={
-          <StatusDisc
-            icon={filingPurposeIcons[filing.purpose]}
-            tone="primary"
-          />
-        }
-        title={linkedTitle || purposeName}
-        subtitle={linkedTitle && purposeName}
-        trailing={
-          <Column gap="xs" align="flex-end">
-            {filing.trialMet !== null && <TrialBadge isMet={filing.trialMet} />}
-            <SyncBadge recordId={filing.id} />
-          </Column>
-        }
-      />
+      {goals.map(goal => (
+        <ListRow
+          key={goal.id}
+          {...purposeRowProps}
+          title={goal.title}
+          subtitle={purposeName}
+          onPress={() =>
+            navigation.navigate('Goal', {
+              goalId: goal.id,
+              classId: schoolClass?.id,
+            })
+          }
+        />
+      ))}
+      {goals.length === 0 && (
+        <ListRow
+          {...purposeRowProps}
+          title={activity?.title ?? purposeName}
+          subtitle={activity && purposeName}
+        />
+      )}
       {filing.caption !== null && (
         <>
           <Separator />

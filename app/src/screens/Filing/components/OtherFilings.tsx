@@ -8,6 +8,7 @@ import {
   FilingPurposeLabel,
   FilingResultBadges,
 } from '../../shared/FilingLabels';
+import { FilingRow } from '../../shared/FilingRow';
 
 interface OtherFilingsProps {
   filing: Filing;
@@ -27,6 +28,10 @@ export function OtherFilings({
   return (
     <Section title={t('filing.alsoFiledTo')}>
       {otherFilings.map(details => {
+        if (details.tally)
+          return (
+            <FilingRow key={details.filing.id} details={details} showStudent />
+          );
         const name = formatStudentName(details.student);
         return (
           <ListRow

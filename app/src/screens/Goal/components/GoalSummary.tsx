@@ -26,7 +26,7 @@ export function GoalSummary({ goal }: { goal: Goal }): ReactElement {
         <Heading>{goal.title}</Heading>
         {goal.description ? <ExpandableText text={goal.description} /> : null}
       </Column>
-      <Row gap="lg">
+      <Row gap="lg" style={{ flexGrow: 1 }}>
         <GoalRing goal={goal} size="large" />
         <Column grow gap="xs">
           <Row wrap gap="xs">

@@ -1,4 +1,4 @@
-import { formatStudentName } from '@noticebook/domain';
+import { formatStudentName, type TrialTally } from '@noticebook/domain';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +6,7 @@ import { styled } from 'styled-components/native';
 import { Row } from '@/components/layouts';
 import { Body, Caption, Typography, useFormatters } from '@/components/texts';
 import { Card, Icon } from '@/components/ui';
+import type { FilingDetails } from '@/hooks/filings';
 import { useStackNavigation } from '@/hooks/navigation';
 import type { ReviewItem } from '@/hooks/review';
 import { EvidenceBadge } from '../../shared/EvidenceBadge';
@@ -15,6 +16,7 @@ import {
   FilingPurposeLabel,
   FilingResultBadges,
 } from '../../shared/FilingLabels';
+import { AccuracyRing, useTallyLabel } from '../../shared/TrialLabels';
 
 const NOTE_LINE_COUNT = 4;
 
@@ -44,42 +46,76 @@ const Details = styled.View`
     ${({ theme }) => theme.space.xs}px;
 `;
 
+const TallyFrame = styled(NotePreview)`
+  align-items: center;
+  gap: ${({ theme }) => theme.space.xs}px;
+  background-color: ${({ theme }) => theme.tones.success.tint};
+`;
+
+function TallyPreview({ tally }: { tally: TrialTally }): ReactElement {
+  const label = useTallyLabel(tally);
+  return (
+    <TallyFrame>
+      <AccuracyRing tally={tally} size="small" />
+      <Caption strong tone="heading" align="center">
+        {label}
+      </Caption>
+    </TallyFrame>
+  );
+}
+
+function Preview({ evidence, tally }: FilingDetails): ReactElement {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+  if (tally) return <TallyPreview tally={tally} />;
+  if (evidence.kind === 'text')
+    return (
+      <NotePreview>
+        <Caption tone="body" numberOfLines={NOTE_LINE_COUNT}>
+          {evidence.text}
+        </Caption>
+      </NotePreview>
+    );
+  return (
+    <View role="img" aria-label={t(`evidence.kinds.${evidence.kind}`)}>
+      <EvidenceThumbnail evidence={evidence} size="large" />
+      {evidence.durationSec !== null && (
+        <DurationPill>
+          <Icon name="play-arrow" tone="onMedia" size={16} />
+          <Typography variant="small" tone="onMedia">
+            {formatDuration(evidence.durationSec)}
+          </Typography>
+        </DurationPill>
+      )}
+    </View>
+  );
+}
+
 export const ReviewCard = memo(function ReviewCard({
   details,
   filingCount,
   studentCount,
 }: ReviewItem): ReactElement {
   const { t } = useTranslation();
-  const { formatDuration, formatRelativeDate } = useFormatters();
+  const { formatRelativeDate } = useFormatters();
   const navigation = useStackNavigation();
-  const { filing, evidence, student } = details;
+  const { filing, evidence, student, tally } = details;
   const name = formatStudentName(student);
-  const isNote = evidence.kind === 'text';
+  const isNote = evidence.kind === 'text' && !tally;
   const description = filing.caption ?? (isNote ? null : evidence.text);
   return (
     <Card
       padding="sm"
       gap="sm"
-      onPress={() => navigation.navigate('Filing', { filingId: filing.id })}>
-      {isNote ? (
-        <NotePreview>
-          <Caption tone="body" numberOfLines={NOTE_LINE_COUNT}>
-            {evidence.text}
-          </Caption>
-        </NotePreview>
-      ) : (
-        <View role="img" aria-label={t(`evidence.kinds.${evidence.kind}`)}>
-          <EvidenceThumbnail evidence={evidence} size="large" />
-          {evidence.durationSec !== null && (
-            <DurationPill>
-              <Icon name="play-arrow" tone="onMedia" size={16} />
-              <Typography variant="small" tone="onMedia">
-                {formatDuration(evidence.durationSec)}
-              </Typography>
-            </DurationPill>
-          )}
-        </View>
-      )}
+      onPress={() =>
+        tally
+          ? navigation.navigate('Sitting', {
+              evidenceId: evidence.id,
+              studentId: student.id,
+            })
+          : navigation.navigate('Filing', { filingId: filing.id })
+      }>
+      <Preview {...details} />
       <Details>
         <Row gap="xs">
           <Body strong numberOfLines={1}>
@@ -100,7 +136,7 @@ export const ReviewCard = memo(function ReviewCard({
         <Row wrap gap="xs" justify="space-between">
           <Caption>{formatRelativeDate(evidence.capturedAt)}</Caption>
           {/* With several filings, one result would read as everyone's. */}
-          {filingCount === 1 && <FilingResultBadges {...details} />}
+          {filingCount === 1 && !tally && <FilingResultBadges {...details} />}
           <EvidenceBadge evidence={evidence} recordId={filing.id} />
         </Row>
       </Details>

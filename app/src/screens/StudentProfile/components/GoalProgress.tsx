@@ -5,6 +5,7 @@ import { Button, ListRow, StatusDisc } from '@/components/ui';
 import { useStudentGoals } from '@/hooks/goals';
 import { useStackNavigation } from '@/hooks/navigation';
 import { GoalRow } from '../../shared/GoalRow';
+import { RecordTrialsButton } from '../../shared/RecordTrialsButton';
 
 const MAX_GOAL_COUNT = 5;
 
@@ -30,6 +31,7 @@ export function GoalProgress({
       {visibleGoals.map(goal => (
         <GoalRow key={goal.id} goal={goal} classId={classId} />
       ))}
+      <RecordTrialsButton goals={goals} classId={classId} />
       {visibleGoals.length === 0 && (
         <ListRow
           leading={<StatusDisc icon="flag" />}

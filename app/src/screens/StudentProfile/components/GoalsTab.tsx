@@ -6,6 +6,7 @@ import { useStudentGoals } from '@/hooks/goals';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useWindowLayout } from '@/themes';
 import { GoalRow } from '../../shared/GoalRow';
+import { RecordTrialsButton } from '../../shared/RecordTrialsButton';
 import type { ProfileTabProps } from './profileTabProps';
 
 export function GoalsTab({ student, classId }: ProfileTabProps): ReactElement {
@@ -30,8 +31,9 @@ export function GoalsTab({ student, classId }: ProfileTabProps): ReactElement {
         goals.length > 0 ? (
           <Section
             title={t('goals.count', { count: goals.length })}
-            action={addAction}
-          />
+            action={addAction}>
+            <RecordTrialsButton goals={goals} classId={classId} />
+          </Section>
         ) : null
       }
       empty={

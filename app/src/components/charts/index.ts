@@ -1,0 +1,1 @@
+export { TrialChart } from './TrialChart';

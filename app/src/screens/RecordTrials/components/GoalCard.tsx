@@ -1,0 +1,68 @@
+import { formatStudentName, tallyTrials } from '@noticebook/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column, Row } from '@/components/layouts';
+import { Caption, Heading } from '@/components/texts';
+import { Avatar, Card, Chip } from '@/components/ui';
+import { usePromptLevel, type GoalTrials } from '@/hooks/trials';
+import { OptionDialog } from '../../shared/OptionDialog';
+import { usePromptLevelOptions } from '../../shared/TrialLabels';
+import type { RecordTrial } from '../useTrialRecorder';
+import { LiveTally } from './LiveTally';
+import { ResultButtons } from './ResultButtons';
+
+interface GoalCardProps extends GoalTrials {
+  showStudent: boolean;
+  onRecord: RecordTrial;
+}
+
+/** One of a sitting's several goals. It has its own buttons, so taking turns costs no extra tap. */
+export function GoalCard({
+  goal,
+  student,
+  trials,
+  showStudent,
+  onRecord,
+}: GoalCardProps): ReactElement {
+  const { t } = useTranslation();
+  const promptLevelOptions = usePromptLevelOptions();
+  const [promptLevel, setPromptLevel] = usePromptLevel(goal.id);
+  const [isChoosingLevel, setIsChoosingLevel] = useState(false);
+  const name = formatStudentName(student);
+  const subject = { name, goal: goal.title };
+  const level = t(`trials.promptLevels.${promptLevel}`);
+  return (
+    <Card padding="md" gap="sm" style={{ justifyContent: 'space-between' }}>
+      <Row gap="md">
+        {showStudent && <Avatar name={name} seed={student.id} />}
+        <Column grow gap="none">
+          <Heading size="small">{showStudent ? name : goal.title}</Heading>
+          {showStudent && <Caption numberOfLines={2}>{goal.title}</Caption>}
+        </Column>
+      </Row>
+      <Row justify="space-between">
+        <Chip
+          label={level}
+          aria-label={t('trials.promptLevelFor', { ...subject, level })}
+          trailingIcon="expand-more"
+          onPress={() => setIsChoosingLevel(true)}
+        />
+        <LiveTally tally={tallyTrials(trials)} variant="subheading" />
+      </Row>
+      <ResultButtons
+        size="medium"
+        subject={subject}
+        onPress={isMet => onRecord(goal, isMet, promptLevel)}
+      />
+      {isChoosingLevel && (
+        <OptionDialog
+          title={t('trials.promptLevel')}
+          options={promptLevelOptions}
+          value={promptLevel}
+          onChange={value => setPromptLevel(value ?? promptLevel)}
+          onClose={() => setIsChoosingLevel(false)}
+        />
+      )}
+    </Card>
+  );
+}

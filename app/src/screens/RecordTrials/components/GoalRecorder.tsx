@@ -1,0 +1,63 @@
+import { formatStudentName, tallyTrials } from '@noticebook/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { Column } from '@/components/layouts';
+import { Heading } from '@/components/texts';
+import { Card, ChipGroup } from '@/components/ui';
+import { usePromptLevel, type GoalTrials } from '@/hooks/trials';
+import { AccuracyRing, usePromptLevelOptions } from '../../shared/TrialLabels';
+import type { TrialRecorder } from '../useTrialRecorder';
+import { LiveTally } from './LiveTally';
+import { RecentTrials } from './RecentTrials';
+import { RecorderPage } from './RecorderPage';
+import { ResultButtons } from './ResultButtons';
+
+/** Window heights below which the ring, and then the large buttons, would push the prompt levels out of view. */
+const MIN_RING_WINDOW_HEIGHT = 760;
+const MIN_LARGE_BUTTON_WINDOW_HEIGHT = 600;
+
+/** A sitting on one goal, with its buttons pinned in thumb reach. */
+export function GoalRecorder({
+  goal,
+  student,
+  trials,
+  recorder,
+}: GoalTrials & { recorder: TrialRecorder }): ReactElement {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const promptLevelOptions = usePromptLevelOptions();
+  const [promptLevel, setPromptLevel] = usePromptLevel(goal.id);
+  const tally = tallyTrials(trials);
+  return (
+    <RecorderPage
+      recorder={recorder}
+      width="form"
+      subtitle={formatStudentName(student)}
+      footer={
+        <ResultButtons
+          size={height < MIN_LARGE_BUTTON_WINDOW_HEIGHT ? 'medium' : 'large'}
+          onPress={isMet => recorder.recordTrial(goal, isMet, promptLevel)}
+        />
+      }>
+      <Card style={{ flexGrow: 1, justifyContent: 'space-between' }}>
+        <Heading size="small" align="center">
+          {goal.title}
+        </Heading>
+        <Column align="center" gap="sm">
+          {height >= MIN_RING_WINDOW_HEIGHT && (
+            <AccuracyRing tally={tally} size="large" />
+          )}
+          <LiveTally tally={tally} variant="title" />
+        </Column>
+        <RecentTrials trials={trials} />
+      </Card>
+      <ChipGroup
+        label={t('trials.promptLevel')}
+        options={promptLevelOptions}
+        value={promptLevel}
+        onChange={setPromptLevel}
+      />
+    </RecorderPage>
+  );
+}

@@ -1,0 +1,26 @@
+import type { TrialTally } from '@noticebook/domain';
+import type { ReactElement } from 'react';
+import { Typography } from '@/components/texts';
+import { useAnnouncement } from '@/components/ui';
+import { useTallyLabel } from '../../shared/TrialLabels';
+
+interface LiveTallyProps {
+  tally: TrialTally;
+  variant: 'title' | 'subheading';
+}
+
+/** The running tally, which a screen reader announces after each trial. */
+export function LiveTally({ tally, variant }: LiveTallyProps): ReactElement {
+  const label = useTallyLabel(tally);
+  const hasTrials = tally.trialCount > 0;
+  useAnnouncement(hasTrials ? label : undefined);
+  return (
+    <Typography
+      role="status"
+      variant={variant}
+      tone={hasTrials ? 'heading' : 'secondary'}
+      align="center">
+      {label}
+    </Typography>
+  );
+}

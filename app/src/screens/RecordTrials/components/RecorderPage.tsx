@@ -1,0 +1,104 @@
+import { usePreventRemove } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row } from '@/components/layouts';
+import { Button, Notice, useConfirm } from '@/components/ui';
+import { useStackNavigation } from '@/hooks/navigation';
+import { useUnloadWarning } from '@/hooks/unloadWarning';
+import { useRecord } from '@/hooks/workspace';
+import {
+  WorkspaceScreen,
+  type WorkspaceScreenProps,
+} from '../../shared/WorkspaceScreen';
+import type { TrialRecorder } from '../useTrialRecorder';
+
+interface RecorderPageProps extends Pick<
+  WorkspaceScreenProps,
+  'subtitle' | 'width' | 'footer' | 'children'
+> {
+  recorder: TrialRecorder;
+}
+
+/** What every sitting has: Undo, the note, and the trials that could not be saved. */
+export function RecorderPage({
+  recorder,
+  footer,
+  ...screenProps
+}: RecorderPageProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const confirm = useConfirm();
+  const { evidenceId, failures } = recorder;
+  const evidence = useRecord('evidence', evidenceId);
+  const lastFailure = failures.at(-1);
+  const unsavedTitle = t('trials.unsaved', { count: failures.length });
+
+  useUnloadWarning(failures.length > 0);
+  usePreventRemove(failures.length > 0, async ({ data }) => {
+    const isConfirmed = await confirm({
+      title: unsavedTitle,
+      message: t('trials.leaveMessage'),
+      confirmLabel: t('trials.leave'),
+      destructive: true,
+    });
+    if (isConfirmed) navigation.dispatch(data.action);
+  });
+
+  return (
+    <WorkspaceScreen
+      {...screenProps}
+      title={t('trials.record')}
+      headerActions={
+        <Button
+          variant="tertiary"
+          size="medium"
+          label={t('common.done')}
+          onPress={() => navigation.goBack()}
+        />
+      }
+      footer={
+        <>
+          {lastFailure && (
+            <Notice
+              tone="error"
+              title={unsavedTitle}
+              message={lastFailure.message}
+              actions={[
+                { label: t('common.retry'), onPress: recorder.retryFailures },
+                {
+                  label: t('common.discard'),
+                  onPress: recorder.discardFailures,
+                },
+              ]}
+            />
+          )}
+          {footer}
+          {/* Lowest, so that a double tap on the button that opened this screen records nothing. */}
+          <Row wrap justify="space-between">
+            <Button
+              variant="tertiary"
+              size="medium"
+              icon="undo"
+              label={t('common.undo')}
+              aria-label={t('trials.undo')}
+              disabled={!evidence?.sitting}
+              onPress={recorder.undoLastTrial}
+            />
+            <Button
+              variant="tertiary"
+              size="medium"
+              icon="edit-note"
+              label={
+                evidence?.text ? t('trials.editNote') : t('trials.addNote')
+              }
+              disabled={!evidence}
+              onPress={() =>
+                navigation.navigate('EvidenceEditor', { evidenceId })
+              }
+            />
+          </Row>
+        </>
+      }
+    />
+  );
+}

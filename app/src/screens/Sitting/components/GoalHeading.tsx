@@ -1,0 +1,27 @@
+import { tallyTrials } from '@noticebook/domain';
+import type { ReactElement } from 'react';
+import { ListRow } from '@/components/ui';
+import { useStackNavigation } from '@/hooks/navigation';
+import type { GoalTrials } from '@/hooks/trials';
+import { AccuracyRing, useTallyLabel } from '../../shared/TrialLabels';
+
+/** A goal's tally in the sitting. Opens the goal. */
+export function GoalHeading({ goal, trials }: GoalTrials): ReactElement {
+  const navigation = useStackNavigation();
+  const tally = tallyTrials(trials);
+  const tallyLabel = useTallyLabel(tally);
+  return (
+    <ListRow
+      variant="plain"
+      leading={<AccuracyRing tally={tally} size="medium" />}
+      title={goal.title}
+      subtitle={tallyLabel}
+      onPress={() =>
+        navigation.navigate('Goal', {
+          goalId: goal.id,
+          classId: trials[0]?.classId ?? undefined,
+        })
+      }
+    />
+  );
+}

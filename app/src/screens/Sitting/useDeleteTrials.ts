@@ -1,0 +1,39 @@
+import { LIMITS, type Evidence, type Filing } from '@noticebook/domain';
+import chunk from 'lodash/chunk';
+import { useTranslation } from 'react-i18next';
+import { useConfirm, useToast } from '@/components/ui';
+import { useCommand, useWorkspace } from '@/hooks/workspace';
+import { useRunAction } from '../shared/useRunAction';
+
+/** Returns a function that deletes some of the trials of `sitting`, after a confirmation. */
+export function useDeleteTrials(
+  sitting: Evidence,
+): (trials: Filing[], onDeleted: () => void) => Promise<void> {
+  const { t } = useTranslation();
+  const { store } = useWorkspace();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const runAction = useRunAction();
+  const deleteFilings = useCommand('deleteFilings');
+
+  return (trials, onDeleted) =>
+    runAction(async () => {
+      const count = trials.length;
+      const leavesNoteUnfiled =
+        sitting.text !== null &&
+        store.records.count('filings', 'evidenceId', sitting.id) === count;
+      const isConfirmed = await confirm({
+        title: t('trials.deleteTitle', { count }),
+        message: leavesNoteUnfiled
+          ? t('trials.deleteLastMessage')
+          : t('trials.deleteMessage'),
+        confirmLabel: t('common.delete'),
+        destructive: true,
+      });
+      if (!isConfirmed) return;
+      for (const batch of chunk(trials, LIMITS.referenceCount))
+        await deleteFilings({ filingIds: batch.map(trial => trial.id) });
+      showToast({ message: t('trials.deleted', { count }) });
+      onDeleted();
+    });
+}

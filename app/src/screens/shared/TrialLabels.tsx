@@ -1,0 +1,61 @@
+import {
+  calculateAccuracy,
+  PROMPT_LEVELS,
+  type PromptLevel,
+  type TrialTally,
+} from '@noticebook/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormatters } from '@/components/texts';
+import { Badge, ProgressRing, type ChipOption } from '@/components/ui';
+
+/** "7 of 10 met" */
+export function useTallyLabel({ metCount, trialCount }: TrialTally): string {
+  const { t } = useTranslation();
+  return trialCount === 0
+    ? t('goals.noTrialsTitle')
+    : t('trials.tally', { metCount, trialCount });
+}
+
+export function usePromptLevelOptions(): ChipOption<PromptLevel>[] {
+  const { t } = useTranslation();
+  return PROMPT_LEVELS.map(value => ({
+    value,
+    label: t(`trials.promptLevels.${value}`),
+  }));
+}
+
+interface AccuracyRingProps {
+  tally: TrialTally;
+  size: 'small' | 'medium' | 'large';
+}
+
+/** Decorative: state the tally in adjacent text as well. */
+export function AccuracyRing({ tally, size }: AccuracyRingProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatPercent } = useFormatters();
+  const accuracy = calculateAccuracy(tally);
+  return (
+    <View aria-hidden>
+      <ProgressRing
+        size={size}
+        tone="success"
+        label={t('trials.accuracy')}
+        value={accuracy}
+        text={tally.trialCount > 0 ? formatPercent(accuracy) : '–'}
+      />
+    </View>
+  );
+}
+
+export function PromptLevelBadge({
+  level,
+}: {
+  level: PromptLevel | null;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  return (
+    level && <Badge tone="info" label={t(`trials.promptLevels.${level}`)} />
+  );
+}
