@@ -20,6 +20,12 @@ export async function openDestination(name) {
   fireEvent.press(await within(menu).findByText(name));
 }
 
+/** Waits for the dialog that shows `text`. Its button comes after any of the same name on the screen. */
+export async function confirmDialog(text, buttonName) {
+  await screen.findByText(text);
+  fireEvent.press(screen.getAllByRole('button', { name: buttonName }).at(-1));
+}
+
 export async function runMenuAction(label) {
   await press('button', 'More actions');
   await press('button', label);

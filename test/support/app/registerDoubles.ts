@@ -42,3 +42,4 @@ jest.mock('react-native-sortables', () => require('./doubles/sortables'));
 jest.mock('expo-sharing', () => require('./doubles/sharing'));
 jest.mock('expo-image-picker', () => require('./doubles/imagePicker'));
 jest.mock('expo-document-picker', () => require('./doubles/documentPicker'));
+jest.mock('expo-print', () => require('./doubles/print'));

@@ -19,6 +19,7 @@ import type { CameraOptions } from '@/services/capture/types';
 import type { FilingTarget } from '../shared/filingTarget';
 import { playHaptic } from '../shared/haptics';
 import { ImportButton } from '../shared/ImportButton';
+import { useDismissToastOnMount } from '../shared/useDismissToastOnMount';
 import { WorkspaceScreen } from '../shared/WorkspaceScreen';
 import { AudioMode } from './components/AudioMode';
 import { BurstControls } from './components/BurstControls';
@@ -54,6 +55,7 @@ export function CaptureScreen({
   // A link can open another screen above this one, which must turn the camera off.
   const needsCamera = useIsFocused() || hasUnsavedCapture(state);
   useWakeLock();
+  useDismissToastOnMount();
 
   const quickFiling = useQuickFiling(target, closeScreen);
   const schoolClass = useRecord('classes', target.classId);

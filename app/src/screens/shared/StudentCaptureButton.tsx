@@ -1,6 +1,7 @@
 import { formatStudentName } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
 import { FloatingButton, IconButton } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useRecord } from '@/hooks/workspace';
@@ -11,6 +12,11 @@ interface StudentCaptureButtonProps extends FilingTarget {
   /** `floating` is for a screen that is about this student alone. */
   variant?: 'icon' | 'floating';
 }
+
+/** Rows and headers leave room only for an icon without a background. */
+const Inset = styled.View`
+  padding-right: 6px;
+`;
 
 /** Opens the camera in Photo mode. Save on the preview then files to the target. */
 export function StudentCaptureButton({
@@ -27,7 +33,9 @@ export function StudentCaptureButton({
     onPress: () => navigation.navigate('Capture', { ...target, mode: 'photo' }),
   } as const;
   return variant === 'icon' ? (
-    <IconButton {...action} variant="tinted" />
+    <Inset>
+      <IconButton {...action} variant="tinted" />
+    </Inset>
   ) : (
     <FloatingButton
       {...action}

@@ -4,7 +4,7 @@ import { postMultipartFile, transferBytes } from '../../httpTransfers';
 
 const DEFAULT_CAPACITY_BYTES = 10 * 1024 ** 3;
 
-export const FileMode = { ReadOnly: 'r' };
+export const FileMode = { ReadOnly: 'r', ReadWrite: 'rw' };
 export const UploadType = { BINARY_CONTENT: 0, MULTIPART: 1 };
 
 /** The app's container, keyed by absolute URI. Lower `capacityBytes` to fill the disk. */
@@ -195,11 +195,15 @@ export class File {
     fileSystemState.files.set(this.uri, { bytes, modifiedAt: Date.now() });
   }
 
+  async base64() {
+    return requireFile(this.uri).bytes.toString('base64');
+  }
+
   bytesSync() {
     return this.open().readBytes(this.size);
   }
 
-  open() {
+  open(mode = FileMode.ReadWrite) {
     const { bytes } = requireFile(this.uri);
     return {
       offset: 0,
@@ -211,6 +215,13 @@ export class File {
           block.length,
         );
         return block;
+      },
+      /** Only overwrites existing bytes. */
+      writeBytes(block) {
+        if (mode === FileMode.ReadOnly)
+          throw new Error('File opened read-only');
+        bytes.set(block, this.offset);
+        this.offset += block.length;
       },
       close() {},
     };

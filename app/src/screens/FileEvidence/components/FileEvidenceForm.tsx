@@ -16,6 +16,7 @@ import {
 import { buildTargetValues } from '../../shared/filingForm/targetValues';
 import { useSaveFilings } from '../../shared/filingForm/useSaveFilings';
 import type { FilingTarget } from '../../shared/filingTarget';
+import { useDismissToastOnMount } from '../../shared/useDismissToastOnMount';
 import { useEditorForm } from '../../shared/useEditorForm';
 import { BatchPreview } from './BatchPreview';
 import { EvidenceMenu } from './EvidenceMenu';
@@ -38,6 +39,8 @@ export function FileEvidenceForm({
   const { store } = useWorkspace();
   const saveFilings = useSaveFilings();
   const recentTarget = useRecentTarget();
+  useDismissToastOnMount();
+
   const evidenceIds = evidenceList.map(({ id }) => id);
   const refusedItems = refusedCommand?.input.items ?? [];
   const captureClass = useRecord(

@@ -14,7 +14,7 @@ import { useStudentsWithClasses } from '@/hooks/students';
 import { useRecord } from '@/hooks/workspace';
 import { StudentPicker } from '../StudentPicker';
 import { ActivityPicker } from './ActivityPicker';
-import type { FilingForm } from './filingFormValues';
+import { buildFilingDrafts, type FilingForm } from './filingFormValues';
 import { PurposePicker } from './PurposePicker';
 import { RatingPicker } from './RatingPicker';
 import { ScrollTarget } from './ScrollTarget';
@@ -36,7 +36,7 @@ export interface FilingFieldsProps {
 }
 
 export function FilingFields({
-  form: { control, setFocus },
+  form: { control, getValues, setFocus },
   classId,
   onClassChange,
   recentActivity,
@@ -76,9 +76,12 @@ export function FilingFields({
   const classIdsInView = classId ? [classId] : studentClassIds;
 
   function changeActivity(nextActivity: Activity | undefined): void {
+    const isRated =
+      hasRatings(ratings) ||
+      buildFilingDrafts(getValues()).some(draft => hasRatings(draft.ratings));
     activityId.field.onChange(nextActivity?.id ?? null);
     matrixId.onChange(
-      nextActivity?.matrixId ?? (hasRatings(ratings) ? matrixId.value : null),
+      nextActivity?.matrixId ?? (isRated ? matrixId.value : null),
     );
   }
 
