@@ -61,3 +61,5 @@ export * from './exports/spreadsheet';
 export * from './exports/studentKeys';
 export * from './exports/trials';
 export * from './rules/gradebook';
+export * from './reports';
+export * from './rules/disclosure';

@@ -6,6 +6,7 @@ import { authRoutes } from './auth/authRoutes';
 import { magicLinkRoutes } from './auth/magicLinkRoutes';
 import { openDatabase } from './database/openDatabase';
 import type { Database } from './database/tables';
+import { exportRoutes } from './exports/exportRoutes';
 import { registerBodyParsers } from './http/bodyParsers';
 import { browserAppRoutes } from './http/browserAppRoutes';
 import {
@@ -24,16 +25,18 @@ import { registerSecurityHeaders } from './http/securityHeaders';
 import { registerSchemaCompilers } from './http/validation';
 import { startJobs } from './jobs/startJobs';
 import { createSmtpMailer } from './mail/smtpMailer';
-import { createDirectoryMediaStore } from './media/directoryMediaStore';
-import { assertSupportedLayout } from './media/layoutVersion';
 import { mediaRoutes } from './media/mediaRoutes';
 import type { MediaStore } from './media/mediaStore';
+import {
+  assertNoRestoreInProgress,
+  openMediaStore,
+} from './media/openMediaStore';
 import { changesRoutes } from './records/changesRoutes';
 import { readRoutes } from './records/readRoutes';
 import { Workspaces } from './records/workspaces';
 import { writeRoutes } from './records/writeRoutes';
 import { rosterRoutes } from './rosters/rosterRoutes';
-import { ensureMediaDirectory, type Settings } from './settings';
+import type { Settings } from './settings';
 
 declare module 'fastify' {
   interface FastifyInstance {
@@ -49,7 +52,7 @@ export interface ServerOptions {
   browserAppDirectory?: string;
   /** Other origins whose pages may call the API. */
   corsOrigins?: string[];
-  /** Defaults to a store in `settings.mediaDirectory`. */
+  /** Defaults to the store that `settings` name. */
   mediaStore?: MediaStore;
   /** Defaults to standard output. */
   logStream?: LogStream;
@@ -57,11 +60,6 @@ export interface ServerOptions {
 
 /** Requests have no overall timeout, because a video upload on a slow link may take hours. */
 const IDLE_SOCKET_TIMEOUT_MS = 120_000;
-
-async function openDefaultMediaStore(settings: Settings): Promise<MediaStore> {
-  await ensureMediaDirectory(settings);
-  return createDirectoryMediaStore(settings.mediaDirectory);
-}
 
 async function registerRoutes(
   app: FastifyInstance,
@@ -86,6 +84,7 @@ async function registerRoutes(
   await app.register(changesRoutes);
   await app.register(rosterRoutes);
   await app.register(mediaRoutes, { store: mediaStore });
+  await app.register(exportRoutes, { store: mediaStore });
   if (browserAppDirectory)
     await app.register(browserAppRoutes, { directory: browserAppDirectory });
 }
@@ -106,6 +105,8 @@ export async function createServer(
     return503OnClosing: false,
   });
 
+  const mediaStore = options.mediaStore ?? (await openMediaStore(settings));
+  await assertNoRestoreInProgress(mediaStore);
   const database = await openDatabase(settings.databaseUrl, error =>
     app.log.warn({ err: error }, 'database connection lost'),
   );
@@ -118,9 +119,6 @@ export async function createServer(
   });
 
   try {
-    const mediaStore =
-      options.mediaStore ?? (await openDefaultMediaStore(settings));
-    await assertSupportedLayout(mediaStore);
     await registerRoutes(app, options, mediaStore);
     const mailer = settings.mail && createSmtpMailer(settings.mail);
     const stopJobs = await startJobs(app, { mediaStore, mailer });

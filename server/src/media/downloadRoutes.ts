@@ -6,11 +6,8 @@ import {
   type Evidence,
   type MediaVariant,
 } from '@noticebook/domain';
-import type { FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { getSecret } from '../database/secrets';
-import { HttpError } from '../http/httpError';
 import { CONTENT_TYPES } from './mediaFormats';
 import { findThumbnailKey } from './mediaKeys';
 import type { MediaStore } from './mediaStore';
@@ -19,22 +16,12 @@ import {
   sendObject,
   type ServedObject,
 } from './sendObject';
-import { buildSignedPath, verifyGrant } from './signedUrls';
+import { createUrlSigner } from './signedUrls';
 
 /** A signed URL lasts this long plus the recording's duration, since a player keeps requesting ranges. */
 const SIGNED_URL_SECONDS = 10 * 60;
 
 const paramsSchema = z.object({ id: idSchema });
-
-const signedRequestSchema = z.object({
-  params: paramsSchema,
-  query: z.object({
-    teacherId: idSchema,
-    sessionId: idSchema,
-    expires: z.coerce.number(),
-    signature: z.string(),
-  }),
-});
 
 async function findObject(
   store: MediaStore,
@@ -57,33 +44,14 @@ async function findObject(
 export const downloadRoutes: FastifyPluginAsyncZod<{
   store: MediaStore;
 }> = async (app, { store }) => {
-  const secret = await getSecret(app.database, 'mediaUrl');
-
-  /** Sets `request.workspace` from the signed query if there is one, and otherwise from the bearer token. */
-  async function authorizeDownload(
-    request: FastifyRequest,
-    variant: MediaVariant,
-  ): Promise<void> {
-    const signedRequest = signedRequestSchema.safeParse(request).data;
-    if (!signedRequest) return app.authenticate(request);
-    const { signature, ...claims } = signedRequest.query;
-    const grant = { ...claims, evidenceId: signedRequest.params.id, variant };
-    if (!(await verifyGrant(app.database, secret, grant, signature))) {
-      throw new HttpError(
-        401,
-        'invalidSignature',
-        'The signed URL is invalid or has expired',
-      );
-    }
-    request.workspace = app.workspaces.open(grant.teacherId);
-  }
+  const { signPath, authorizeRequest } = await createUrlSigner(app);
 
   for (const variant of MEDIA_VARIANTS) {
     app.get(
       `/evidence/:id/${variant}`,
       {
         config: { isPublic: true },
-        onRequest: request => authorizeDownload(request, variant),
+        onRequest: authorizeRequest,
         schema: {
           operationId: variant === 'media' ? 'getMedia' : 'getThumbnail',
           summary: `Download the ${variant} file with a token or a signed URL`,
@@ -135,12 +103,10 @@ export const downloadRoutes: FastifyPluginAsyncZod<{
       );
       const expiresInSec =
         SIGNED_URL_SECONDS + Math.ceil(evidence.durationSec ?? 0);
-      const path = buildSignedPath(secret, {
-        teacherId,
-        sessionId: session.id,
-        evidenceId: evidence.id,
-        variant,
-        expires: Math.floor(Date.now() / 1000) + expiresInSec,
+      const path = signPath({
+        session,
+        path: `/evidence/${evidence.id}/${variant}`,
+        expiresInSec,
       });
       return { path, expiresInSec, sizeBytes };
     },

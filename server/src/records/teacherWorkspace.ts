@@ -5,6 +5,7 @@ import {
   type Command,
   type RecordChange,
   type RecordOf,
+  type RecordReader,
   type Resource,
 } from '@noticebook/domain';
 import type { z } from 'zod';
@@ -32,6 +33,11 @@ export class TeacherWorkspace {
     this.teacherId = scope.teacherId;
     this.scope = scope;
     this.notifyCommit = notifyCommit;
+  }
+
+  /** A reader that batches concurrent reads and caches their results. */
+  createReader(): RecordReader {
+    return new PostgresRecords(this.scope);
   }
 
   getRecord<R extends Resource>(

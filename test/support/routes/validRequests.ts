@@ -41,7 +41,7 @@ const PATH_ID_KINDS = {
 };
 
 /** Valid text for the fields that have a format. */
-const TEXT_VALUES = { colour: '#0B5FFF', code: '12345678' };
+const TEXT_VALUES = { colour: '#0B5FFF', code: '12345678', timeZone: 'UTC' };
 
 const TRIAL_FIELDS = { purpose: 'goalTrial', trialMet: true };
 

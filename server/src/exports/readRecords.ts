@@ -1,0 +1,124 @@
+import {
+  MemoryRecords,
+  type RecordOf,
+  type Resource,
+  type Student,
+} from '@noticebook/domain';
+import compact from 'lodash/compact.js';
+import uniq from 'lodash/uniq.js';
+import type { TeacherWorkspace } from '../records/teacherWorkspace';
+
+const PAGE_RECORD_COUNT = 1000;
+
+/** Reads a page at a time, and holds no database connection between pages. */
+export async function* iterateRecords<R extends Resource>(
+  workspace: TeacherWorkspace,
+  resource: R,
+): AsyncGenerator<RecordOf<R>> {
+  let after: string | undefined;
+  do {
+    const page = await workspace.listRecords(resource, {
+      filters: {},
+      limit: PAGE_RECORD_COUNT,
+      after,
+    });
+    yield* page.items;
+    after = page.next ?? undefined;
+  } while (after);
+}
+
+function addRecords<R extends Resource>(
+  target: MemoryRecords,
+  resource: R,
+  records: RecordOf<R>[],
+): void {
+  for (const record of records)
+    target.applyChange({ resource, id: record.id, record });
+}
+
+/** Adds every record of `resource` to `target`. */
+export async function loadResource(
+  workspace: TeacherWorkspace,
+  resource: Resource,
+  target: MemoryRecords,
+): Promise<void> {
+  for await (const record of iterateRecords(workspace, resource))
+    addRecords(target, resource, [record]);
+}
+
+/** The student with their goals, grades and filings, and the records that those reference. */
+export async function loadStudentRecords(
+  workspace: TeacherWorkspace,
+  student: Student,
+): Promise<MemoryRecords> {
+  const reader = workspace.createReader();
+  const records = new MemoryRecords();
+
+  async function loadOwned(
+    resource: 'goals' | 'grades' | 'filings',
+  ): Promise<void> {
+    addRecords(
+      records,
+      resource,
+      await reader.find(resource, 'studentId', student.id),
+    );
+  }
+
+  async function loadByIds(
+    resource: Resource,
+    ids: (string | null)[],
+  ): Promise<void> {
+    const loadedRecords = await Promise.all(
+      uniq(compact(ids)).map(async id => reader.get(resource, id)),
+    );
+    addRecords(records, resource, compact(loadedRecords));
+  }
+
+  addRecords(records, 'students', [student]);
+  await Promise.all([
+    loadOwned('goals'),
+    loadOwned('grades'),
+    loadOwned('filings'),
+  ]);
+  const filings = records.list('filings');
+  const results = [...filings, ...records.list('grades')];
+  await Promise.all([
+    loadByIds(
+      'evidence',
+      filings.map(filing => filing.evidenceId),
+    ),
+    loadByIds(
+      'activities',
+      results.map(result => result.activityId),
+    ),
+  ]);
+  const activities = records.list('activities');
+  await Promise.all([
+    loadByIds('classes', [
+      ...student.classIds,
+      ...[...filings, ...activities].map(record => record.classId),
+    ]),
+    loadByIds(
+      'matrices',
+      [...results, ...activities].map(record => record.matrixId),
+    ),
+  ]);
+  return records;
+}
+
+/** As `loadStudentRecords`, plus what `discloseStudentRecords` needs to know about other students. */
+export async function loadDisclosureSource(
+  workspace: TeacherWorkspace,
+  student: Student,
+): Promise<MemoryRecords> {
+  const records = await loadStudentRecords(workspace, student);
+  const reader = workspace.createReader();
+  const filings = await Promise.all(
+    records
+      .list('evidence')
+      .map(async ({ id }) => reader.find('filings', 'evidenceId', id)),
+  );
+  addRecords(records, 'filings', filings.flat());
+  await loadResource(workspace, 'students', records);
+  return records;
+}
