@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { MATRIX_FIELDS } from './memoryWorkspace';
 
 /** Ada and Ben in Science, Cleo in Art, and something of each kind to file to. */
@@ -58,6 +59,26 @@ export async function createFiledNote(
     })),
   });
   return { evidence, filings };
+}
+
+/** Records one trial for each of `results`, in a new sitting unless `evidenceId` names one. Returns the sitting's id. */
+export async function createSitting(
+  api,
+  goal,
+  results,
+  { text = undefined, evidenceId = randomUUID(), ...trialFields } = {},
+) {
+  for (const trialMet of results) {
+    await api.create('/trials', {
+      evidenceId,
+      studentId: goal.studentId,
+      goalIds: [goal.id],
+      trialMet,
+      ...trialFields,
+    });
+  }
+  if (text) await api.patch(`/evidence/${evidenceId}`, { text });
+  return evidenceId;
 }
 
 export async function listFilings(api) {

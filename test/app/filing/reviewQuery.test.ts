@@ -1,3 +1,4 @@
+import { splitSearchTerms } from '@noticebook/domain';
 import { listReviewItems } from '@/hooks/review';
 import { resolveDateFilter } from '@/screens/Review/dateFilter';
 import { WorkspaceRecords } from '@/services/store/workspaceRecords';
@@ -119,4 +120,92 @@ describe('listReviewItems', () => {
       expect(find).toHaveBeenCalledTimes(5);
     },
   );
+});
+
+describe('searching', () => {
+  const searchTexts = (query, filter = {}, limit = 10) =>
+    listTexts({ ...filter, terms: splitSearchTerms(query) }, limit);
+
+  it.each(['lukasz', 'ONEIL', 'o’n', 'weiss luk', 'ridg', '李明'])(
+    'finds a note by %s',
+    async query => {
+      const text = "Łukasz O'Neil, Weiß and 小李明 built a bridge.";
+      await fileEvidence(text);
+      await fileEvidence('Something else');
+      expect(searchTexts(query)).toEqual([text]);
+    },
+  );
+
+  it('requires every word, from the note or the caption', async () => {
+    await fileEvidence('red bridge', { caption: 'tall' });
+    await fileEvidence('blue bridge');
+    await fileEvidence('tall tower');
+    expect(searchTexts('bridge tall')).toEqual(['red bridge']);
+  });
+
+  it('leaves out the Inbox', async () => {
+    await classroom.addNote({ text: 'bridge' });
+    expect(searchTexts('bridge')).toEqual([]);
+  });
+
+  it('combines with the kind filter', async () => {
+    await fileEvidence('bridge note');
+    await fileEvidence('bridge photo', { kind: 'photo' });
+    expect(searchTexts('bridge', { kind: 'photo' })).toEqual(['bridge photo']);
+  });
+
+  it('does not match the filtered student by a classmate’s caption', async () => {
+    const classmate = await classroom.addStudent();
+    const { evidenceId } = await classroom.addFiling();
+    await classroom.addFiling({
+      evidenceId,
+      studentId: classmate.id,
+      caption: 'leader',
+    });
+
+    expect(searchTexts('leader', { studentId: classroom.student.id })).toEqual(
+      [],
+    );
+    expect(searchTexts('leader', { studentId: classmate.id })).toHaveLength(1);
+  });
+
+  it.each([
+    ['updateEvidence', 'evidenceId', 'text'],
+    ['updateFiling', 'id', 'caption'],
+  ])('follows %s', async (commandName, idField, textField) => {
+    const id = (await classroom.addFiling())[idField];
+    await classroom.run(commandName, { id, [textField]: 'bridge' });
+    expect(searchTexts('bridge')).toHaveLength(1);
+    await classroom.run(commandName, { id, [textField]: 'tower' });
+
+    expect(searchTexts('bridge')).toEqual([]);
+    expect(searchTexts('tower')).toHaveLength(1);
+  });
+
+  it('reads no record when nothing matches', async () => {
+    await fileEvidence('red bridge');
+    await fileEvidence('tall tower');
+    classroom.records.textIndex.refresh();
+    const spies = ['get', 'find', 'iterateEvidenceNewestFirst'].map(method =>
+      jest.spyOn(classroom.records, method),
+    );
+
+    expect(searchTexts('bridge tower')).toEqual([]);
+    for (const spy of spies) expect(spy).not.toHaveBeenCalled();
+  });
+
+  it('lists the newest of over a thousand matches', async () => {
+    for (let index = 0; index <= 1000; index++)
+      await fileEvidence(`bridge ${index}`, {
+        capturedAt: new Date(2027, 0, 1, index),
+      });
+    await fileEvidence('tower');
+    expect(searchTexts('bridge', {}, 2)).toEqual(['bridge 1000', 'bridge 999']);
+  });
+
+  it('indexes in batches', async () => {
+    for (const text of ['one', 'two', 'three']) await fileEvidence(text);
+    classroom.records.textIndex.refresh(2);
+    expect(classroom.records.textIndex.staleCount).toBe(1);
+  });
 });

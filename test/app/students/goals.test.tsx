@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { openCapture } from '../../support/app/capture';
+import { selectMode } from '../../support/app/capture';
 import { setOnline } from '../../support/app/renderApp';
 import { createFiledNote } from '../../support/filingRecords';
 import {
@@ -17,6 +17,8 @@ import {
 import {
   expectLabel,
   listTexts,
+  openClassGoals,
+  openCountingGoal,
   openProfile,
   pressMenuAction,
   renderSchool,
@@ -32,17 +34,6 @@ function seedTrials(...results) {
       });
     }
   };
-}
-
-async function openClassGoals() {
-  await pressText('Year 3 Science');
-  await pressText('Goals');
-}
-
-async function openCountingGoal() {
-  await openClassGoals();
-  await pressText('Count to twenty');
-  await screen.findByLabelText('Edit goal');
 }
 
 test('a goal added from the class, offline, belongs to the picked student', async () => {
@@ -113,7 +104,8 @@ test('a goal lists all its trials and counts the met ones', async () => {
 test('Capture preselects the student and the goal', async () => {
   const { api, ada, countingGoal, science } = await renderSchool();
   await openCountingGoal();
-  await openCapture('Text');
+  await pressLabel('Capture for Ada Okafor');
+  await selectMode('Text');
   await fillField('Note', 'Reached twenty');
   await pressLabel('Continue');
   await selectResult('Ada Okafor', 'Met');
@@ -140,13 +132,14 @@ test('lowering the target to the met trials meets the goal', async () => {
   await expectLabel('Status: Met');
 });
 
-test('a closed goal offers no Capture', async () => {
+test('a closed goal offers no way to add a trial', async () => {
   const { api, countingGoal } = await renderSchool();
   await openCountingGoal();
   await pressMenuAction('Close goal');
 
   await expectLabel('Status: Closed');
-  expect(screen.queryByLabelText('Capture')).toBeNull();
+  expect(screen.queryByLabelText(/^Capture/)).toBeNull();
+  expect(screen.queryByLabelText('Record trials')).toBeNull();
   await expectRecord(api, `/goals/${countingGoal.id}`, { status: 'closed' });
 });
 

@@ -21,6 +21,17 @@ export async function openProfile(name) {
   await screen.findByLabelText('Edit student');
 }
 
+export async function openClassGoals() {
+  await pressText('Year 3 Science');
+  await pressText('Goals');
+}
+
+export async function openCountingGoal() {
+  await openClassGoals();
+  await pressText('Count to twenty');
+  await screen.findByLabelText('Edit goal');
+}
+
 export async function pressMenuAction(label) {
   await pressLabel('More actions');
   await pressLabel(label);
