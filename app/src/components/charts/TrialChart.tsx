@@ -1,7 +1,7 @@
 import type { DailyTally } from '@noticebook/domain';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Circle, G, Line, Polyline, Svg, Text } from 'react-native-svg';
+import { G, Line, Path, Polyline, Svg, Text } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import {
   CHART_FONT_SIZE,
@@ -85,15 +85,13 @@ export function TrialChart({
               strokeWidth={2}
               strokeLinejoin="round"
             />
-            {points.map(({ x, y }) => (
-              <Circle
-                key={x}
-                cx={x}
-                cy={y}
-                r={pointRadius}
-                fill={seriesColors[name]}
-              />
-            ))}
+            {/* One path of round caps, since a year of days as circles is slow to mount. */}
+            <Path
+              d={points.map(({ x, y }) => `M${x},${y}h0.01`).join('')}
+              stroke={seriesColors[name]}
+              strokeWidth={2 * pointRadius}
+              strokeLinecap="round"
+            />
           </G>
         ))}
         {dateLabels.map(label => (

@@ -2,7 +2,7 @@ import type { review as english } from '../en/review';
 
 export const review: typeof english = {
   title: 'Revisar',
-  search: 'Buscar en descripciones y observaciones',
+  search: 'Buscar en tus textos',
   filters: 'Filtros',
   clearFilters: 'Quitar filtros',
   class: 'Clase',
