@@ -5,6 +5,7 @@ import { captureRoutes } from './routes/capture';
 import { classRoutes } from './routes/classes';
 import { evidenceRoutes } from './routes/evidence';
 import { planningRoutes } from './routes/planning';
+import { reportRoutes } from './routes/reports';
 import { settingsRoutes } from './routes/settings';
 import { studentRoutes } from './routes/students';
 import { trialRoutes } from './routes/trials';
@@ -22,6 +23,7 @@ export const WorkspaceStack = createNativeStackNavigator({
     ...evidenceRoutes,
     ...assessmentRoutes,
     ...planningRoutes,
+    ...reportRoutes,
     ...settingsRoutes,
   },
 });

@@ -21,7 +21,7 @@ function renderLevel(
   );
   return markup`
     <span class="steps">${steps}</span><strong><bdi>${level.label}</bdi></strong>
-    <p class="secondary"><bdi>${criterion.descriptors?.[level.id]}</bdi></p>`;
+    <bdi class="descriptor">${criterion.descriptors?.[level.id]}</bdi>`;
 }
 
 /** Each criterion with the chosen level and its descriptor. */

@@ -14,6 +14,11 @@ import type { ReportContext } from './reportContext';
 import { isReportEmpty, type StudentReport } from './studentReport';
 import { reportWords } from './words';
 
+/** The equivalent of `<bdi>` for plain text. */
+function isolateDirection(text: string): string {
+  return `\u2068${text}\u2069`;
+}
+
 function formatPeriod({
   period,
   createdAt,
@@ -66,7 +71,7 @@ export function renderStudentReport(
   ];
   return renderDocument({
     language,
-    title: `${words.title} · ${name}`,
+    title: `${words.title} · ${isolateDirection(name)}`,
     body,
     fontRules,
   });

@@ -38,7 +38,7 @@ export const REPORT_STYLES = `
 @page { @bottom-right { content: counter(page) ' / ' counter(pages); white-space: nowrap; } }
 * { box-sizing: border-box; margin: 0; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: 100%; }
-body { font: 10pt/1.5 ${bodyFont}; color: ${colors.body}; overflow-wrap: anywhere; }
+body { font: 10pt/1.5 ${bodyFont}; color: ${colors.body}; overflow-wrap: anywhere; text-rendering: geometricPrecision; }
 @media screen { body { max-width: 56em; margin: auto; padding: 1em; font-size: 12pt; } }
 h1, h2, h3, .score { font-family: ${displayFont}; font-weight: 700; line-height: 1.3; color: ${colors.heading}; }
 h1 { font-size: 2.5em; margin: 0.15em 0 0.3em; }
@@ -69,7 +69,10 @@ ${toneRules.join('\n')}
 .class-heading { padding: 0.4em 0 0.7em; }
 .mark { padding: 0.8em 0; border-top: 1px solid ${colors.hairline}; }
 .score { min-width: 4.2em; text-align: end; white-space: nowrap; }
-.rating th { width: 36%; }
+.rating th { width: 30%; }
+.descriptor { margin-left: 0.6em; color: ${colors.secondary}; }
+.pair .rating th { width: 45%; }
+.pair .descriptor { display: none; }
 .steps { margin-right: 0.5em; white-space: nowrap; }
 .steps > span { display: inline-block; width: 8px; height: 8px; margin-right: 3px; border: 1px solid ${tones.primary.fill}; border-radius: 50%; }
 .steps > .reached { background: ${tones.primary.fill}; }
@@ -77,5 +80,5 @@ blockquote { padding: 0.6em 1em; border-radius: 12px; background: ${colors.page}
 .pair { display: flex; justify-content: space-between; }
 .pair > .card { width: 49.1%; }
 @media screen and (max-width: 600px) { .pair { display: block; } .pair > .card { width: auto; } }
-.picture { display: block; width: 100%; height: 16em; border-radius: 12px; object-fit: contain; background: ${colors.subtle}; }
+.picture { display: block; width: 100%; height: 15.5em; border-radius: 12px; object-fit: contain; background: ${colors.subtle}; }
 `;

@@ -28,3 +28,5 @@ export { copies } from './copies';
 export { coverage } from './coverage';
 export { gradebook } from './gradebook';
 export { rosters } from './rosters';
+export { reports } from './reports';
+export { appLock } from './appLock';

@@ -4,6 +4,7 @@ import { Column } from '@/components/layouts';
 import { useWindowLayout } from '@/themes';
 import { WorkspaceScreen } from '../shared/WorkspaceScreen';
 import { AccountSection } from './components/AccountSection';
+import { ExportSection } from './components/ExportSection';
 import { LanguageSection } from './components/LanguageSection';
 import { SignOutButton } from './components/SignOutButton';
 import { SyncSections } from './components/SyncSections';
@@ -20,6 +21,7 @@ export function SettingsScreen(): ReactElement {
         <Column gap="xxl" grow={isWide}>
           <AccountSection />
           <LanguageSection />
+          <ExportSection />
           <SignOutButton />
         </Column>
       </Column>

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { ActionMenu, IconButton, TabBar } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useStudentsWithClasses } from '@/hooks/students';
-import { CaptureButton } from '../shared/CaptureButton';
 import { EnrolmentDialog } from '../shared/EnrolmentDialog';
 import { MissingRecordScreen } from '../shared/MissingRecordScreen';
+import { StudentCaptureButton } from '../shared/StudentCaptureButton';
 import { WorkspaceScreen } from '../shared/WorkspaceScreen';
 import { EvidenceTab } from './components/EvidenceTab';
 import { GoalsTab } from './components/GoalsTab';
@@ -64,6 +64,18 @@ export function StudentProfileScreen({
                 onPress: () => setIsEditingClasses(true),
               },
               {
+                icon: 'description',
+                label: t('reports.create'),
+                onPress: () =>
+                  navigation.navigate('StudentReport', { studentId }),
+              },
+              {
+                icon: 'download',
+                label: t('reports.export.title'),
+                onPress: () =>
+                  navigation.navigate('StudentExport', { studentId }),
+              },
+              {
                 icon: 'delete-outline',
                 label: t('studentDeletion.title'),
                 destructive: true,
@@ -85,7 +97,11 @@ export function StudentProfileScreen({
         />
       }
       floatingAction={
-        <CaptureButton studentId={studentId} classId={classId} />
+        <StudentCaptureButton
+          variant="floating"
+          studentId={studentId}
+          classId={classId}
+        />
       }>
       <activeTab.Content
         {...profile}

@@ -12,6 +12,7 @@ const TEMPORARY_DIRECTORY_NAMES = [
   'DocumentPicker',
   'ImageManipulator',
   'ImagePicker',
+  'Print',
   'uploads',
 ];
 

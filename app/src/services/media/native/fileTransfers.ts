@@ -7,7 +7,7 @@ export const TRANSFER_DIRECTORY_NAME = 'transfers';
 /** File handles are synchronous, so a part is copied in blocks with the UI running between them. */
 const COPY_BLOCK_BYTES = 512 * 1024;
 
-function createTemporaryFile(): File {
+export function createTemporaryFile(): File {
   const directory = ensureDirectory(
     new Directory(Paths.cache, TRANSFER_DIRECTORY_NAME),
   );

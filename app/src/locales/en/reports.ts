@@ -1,0 +1,76 @@
+export const reports = {
+  create: 'Create report',
+  title: 'Report',
+  fileTitle: '{{name}} report',
+  period: 'Period',
+  recentMonths_one: 'Past month',
+  recentMonths_other: '{{count, number}} months',
+  chooseDates: 'Choose dates',
+  reversedPeriod: 'The last day cannot be before the first',
+  contents: 'Include',
+  goals: 'Goals and charts ({{total, number}})',
+  marks: 'Marks and feedback ({{total, number}})',
+  evidence: 'Evidence',
+  evidenceHint: 'Check each picture for other children.',
+  selection:
+    'Evidence ticked: {{selectedCount, number}} of {{evidenceCount, number}}',
+  noEvidence: 'There is no evidence to choose from. Try a longer period.',
+  selectAll: 'Tick all',
+  selectNone: 'Untick all',
+  noPicture: 'No picture',
+  unavailablePictures_one:
+    '{{count, number}} ticked picture is not on this device. Only its text will be printed.',
+  unavailablePictures_other:
+    '{{count, number}} ticked pictures are not on this device. Only their text will be printed.',
+  unreadablePictures_one: '{{count, number}} picture could not be added',
+  unreadablePictures_other: '{{count, number}} pictures could not be added',
+  unreadableMessage:
+    'Where a picture is missing, the report shows only its date and text.',
+  tooManyPictures:
+    'A report holds up to {{limit, number}} pictures. Untick {{excessCount, number}} to continue.',
+  share: 'Share PDF',
+  print: 'Print or save as PDF',
+  privacy: {
+    title: 'Privacy',
+    leftOut: 'These are left out unless you tick them.',
+    nothingLeftOut:
+      'Nothing is left out: there are no private notes, shared evidence or names of other children.',
+    notes: 'Your private notes',
+    notesReason: 'From the profile, written for you alone.',
+    shared: 'Evidence shared with other children ({{total, number}})',
+    sharedReason: 'It may show or describe them.',
+    mentions: 'Text that names another child ({{total, number}})',
+    mentionsReason:
+      'It may reveal something about them, and so may its photo or recording.',
+    mentionsTitle: 'Text that names another child',
+    readMentions: 'Read the text',
+  },
+  export: {
+    section: 'Your data',
+    title: 'Export everything',
+    workspace: 'All classes and students',
+    workspaceWarningTitle: 'Not for families',
+    workspaceWarning:
+      'This file holds every child’s work and your private notes, and has no password. Store it where your school keeps student records. For one child, export from their profile.',
+    contents: 'In the ZIP file',
+    parts: {
+      index: {
+        title: 'Goals, marks and evidence',
+        description: 'Open index.html in any browser',
+      },
+      media: {
+        title: 'Photos, video and audio',
+        description: 'Each as its own file',
+      },
+      records: { title: 'Records', description: 'As JSON, for other systems' },
+    },
+    needsConnection:
+      'Your school’s server makes this file. Connect to download it.',
+    unsentWork:
+      'Some work on this device has not reached the server yet, and may be missing from the file.',
+    download: 'Download ZIP',
+    progress: '{{percent}} downloaded. Keep this screen open.',
+    started: 'Download started',
+    failed: 'The download did not finish',
+  },
+};

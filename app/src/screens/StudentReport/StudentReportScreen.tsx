@@ -1,0 +1,168 @@
+import {
+  DEFAULT_DISCLOSURE_OPTIONS,
+  formatStudentName,
+  hasPicture,
+  isReportEmpty,
+  type Student,
+} from '@noticebook/domain';
+import type { StaticScreenProps } from '@react-navigation/native';
+import sumBy from 'lodash/sumBy';
+import xor from 'lodash/xor';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column, List, Section } from '@/components/layouts';
+import { Caption } from '@/components/texts';
+import { Card, CheckboxRow } from '@/components/ui';
+import { useStudentReport, useUnavailablePictureIds } from '@/hooks/reports';
+import { useCompleteness, useRecord } from '@/hooks/workspace';
+import { MAX_PICTURE_COUNT } from '@/services/reports/pictures';
+import { useWindowLayout } from '@/themes';
+import { DisclosureFields } from '../shared/DisclosureFields';
+import { MissingRecordScreen } from '../shared/MissingRecordScreen';
+import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+import { EvidenceChoice } from './components/EvidenceChoice';
+import { PeriodFields } from './components/PeriodFields';
+import { ReportFooter } from './components/ReportFooter';
+import { convertToPeriod, getRecentRange, isRangeValid } from './reportPeriod';
+import { usePrintReport } from './usePrintReport';
+
+const DEFAULT_MONTH_COUNT = 3;
+
+function ReportForm({ student }: { student: Student }): ReactElement {
+  const { t } = useTranslation();
+  const { isWide } = useWindowLayout();
+  const printReport = usePrintReport();
+  const [range, setRange] = useState(() => getRecentRange(DEFAULT_MONTH_COUNT));
+  const [options, setOptions] = useState(DEFAULT_DISCLOSURE_OPTIONS);
+  const [includesGoals, setIncludesGoals] = useState(true);
+  const [includesMarks, setIncludesMarks] = useState(true);
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+
+  const period = convertToPeriod(range);
+  const { report: fullReport, sensitiveContent } = useStudentReport(student, {
+    ...options,
+    ...period,
+  });
+  const { goals, classMarks, evidenceItems } = fullReport;
+  const report = {
+    ...fullReport,
+    goals: includesGoals ? goals : [],
+    classMarks: includesMarks ? classMarks : [],
+    evidenceItems: evidenceItems.filter(({ evidence }) =>
+      selectedIds.includes(evidence.id),
+    ),
+  };
+  const selectedCount = report.evidenceItems.length;
+  const pictures = report.evidenceItems
+    .map(({ evidence }) => evidence)
+    .filter(hasPicture);
+  const unavailableIds = useUnavailablePictureIds(
+    pictures.slice(0, MAX_PICTURE_COUNT),
+  );
+  const expectedPictures = pictures.filter(
+    ({ id }) => !unavailableIds.includes(id),
+  );
+
+  const selectionAction =
+    selectedCount > 0
+      ? { label: t('reports.selectNone'), onPress: () => setSelectedIds([]) }
+      : {
+          label: t('reports.selectAll'),
+          onPress: () =>
+            setSelectedIds(evidenceItems.map(({ evidence }) => evidence.id)),
+        };
+
+  const header = (
+    <Column gap="xl">
+      <Column
+        gap={isWide ? 'md' : 'xl'}
+        style={isWide && { flexDirection: 'row' }}>
+        <Column gap="xl" grow={isWide}>
+          <PeriodFields range={range} onChange={setRange} />
+          <Section title={t('reports.contents')}>
+            <Card gap="none">
+              <CheckboxRow
+                label={t('reports.goals', { total: goals.length })}
+                checked={includesGoals}
+                onChange={setIncludesGoals}
+              />
+              <CheckboxRow
+                label={t('reports.marks', {
+                  total: sumBy(classMarks, ({ marks }) => marks.length),
+                })}
+                checked={includesMarks}
+                onChange={setIncludesMarks}
+              />
+            </Card>
+          </Section>
+        </Column>
+        <Column grow={isWide}>
+          <DisclosureFields
+            sensitiveContent={sensitiveContent}
+            options={options}
+            onChange={setOptions}
+          />
+        </Column>
+      </Column>
+      <Section
+        title={t('reports.evidence')}
+        action={evidenceItems.length > 0 ? selectionAction : undefined}>
+        <Caption>
+          {t(
+            evidenceItems.length > 0
+              ? 'reports.evidenceHint'
+              : 'reports.noEvidence',
+          )}
+        </Caption>
+      </Section>
+    </Column>
+  );
+
+  return (
+    <WorkspaceScreen
+      title={t('reports.title')}
+      subtitle={formatStudentName(student)}
+      scroll={false}
+      footer={
+        <ReportFooter
+          selectedCount={selectedCount}
+          evidenceCount={evidenceItems.length}
+          pictureCount={pictures.length}
+          unavailablePictureCount={unavailableIds.length}
+          disabled={!isRangeValid(range) || isReportEmpty(report)}
+          onPrint={signal =>
+            printReport({ report, period, expectedPictures }, signal)
+          }
+        />
+      }>
+      <List
+        layout="grid"
+        columnCount={isWide ? 2 : 1}
+        gap="md"
+        header={header}
+        data={[...evidenceItems].reverse()}
+        keyExtractor={({ evidence }) => evidence.id}
+        renderItem={({ item }) => (
+          <EvidenceChoice
+            item={item}
+            checked={selectedIds.includes(item.evidence.id)}
+            isPictureUnavailable={unavailableIds.includes(item.evidence.id)}
+            onToggle={() => setSelectedIds(ids => xor(ids, [item.evidence.id]))}
+          />
+        )}
+      />
+    </WorkspaceScreen>
+  );
+}
+
+export function StudentReportScreen({
+  route,
+}: StaticScreenProps<{ studentId: string }>): ReactElement {
+  const { t } = useTranslation();
+  const student = useRecord('students', route.params.studentId);
+  // Until every filing has loaded, shared evidence could pass as the student's own.
+  const isLoaded = useCompleteness() === 'all';
+  if (!student || !isLoaded)
+    return <MissingRecordScreen title={t('reports.title')} />;
+  return <ReportForm key={student.id} student={student} />;
+}

@@ -1,0 +1,50 @@
+import { File, FileMode, Paths } from 'expo-file-system';
+import { ApiError } from '../api/apiResult';
+import { deleteIfExists } from '../media/native/fileDirectory';
+import { createTemporaryFile } from '../media/native/fileTransfers';
+import { runWithStallTimeout } from '../media/stallTimeout';
+import { StorageWriteError } from '../store/outbox';
+import type { ArchiveDownload } from './types';
+
+/** Room for the pages and records, and for the app's own writes. */
+const RESERVE_BYTES = 128 * 1024 * 1024;
+
+const END_RECORD_BYTES = 22;
+const END_RECORD_SIGNATURE = [0x50, 0x4b, 0x05, 0x06];
+
+/** A proxy can present a cut-off stream as complete, but only a whole ZIP ends with this record. */
+function hasEndRecord(file: File): boolean {
+  const handle = file.open(FileMode.ReadOnly);
+  handle.offset = Math.max(0, file.size - END_RECORD_BYTES);
+  const bytes = handle.readBytes(END_RECORD_SIGNATURE.length);
+  handle.close();
+  return END_RECORD_SIGNATURE.every((byte, index) => byte === bytes[index]);
+}
+
+/** Downloads to a temporary file, and returns its URI. */
+export async function fetchArchive({
+  url,
+  mediaBytes,
+  ...controls
+}: ArchiveDownload): Promise<string> {
+  if (Paths.availableDiskSpace < mediaBytes + RESERVE_BYTES)
+    throw new StorageWriteError(
+      `No free space for an archive of ${mediaBytes} bytes`,
+    );
+  const file = createTemporaryFile();
+  try {
+    await runWithStallTimeout(controls, ({ signal, onProgress }) =>
+      File.downloadFileAsync(url, file, {
+        idempotent: true,
+        signal,
+        onProgress: ({ bytesWritten }) =>
+          onProgress(bytesWritten < mediaBytes ? bytesWritten / mediaBytes : 1),
+      }),
+    );
+    if (!hasEndRecord(file)) throw new Error('The archive is truncated');
+    return file.uri;
+  } catch {
+    deleteIfExists(file);
+    throw new ApiError({ kind: 'unreachable' });
+  }
+}
