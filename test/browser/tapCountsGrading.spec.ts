@@ -73,91 +73,92 @@ test('30 students get four ratings and a score in at most 152 taps', async ({
     );
 });
 
-test('on a laptop, the keyboard alone grades a class', async ({
-  page,
-  account,
-  api,
-}) => {
-  const { ada, ben, cleo, getGrade } = await createGradingClass(api, {
-    maxPoints: 12,
+test.describe('on a laptop', () => {
+  test.use({ hasTouch: false, viewport: { width: 1280, height: 800 } });
+
+  test('the keyboard alone grades a class', async ({ page, account, api }) => {
+    const { ada, ben, cleo, getGrade } = await createGradingClass(api, {
+      maxPoints: 12,
+    });
+    const getField = name => page.getByRole('textbox', { name });
+    await openQueue(page, account);
+
+    const tapCount = await countTaps(page, async () => {
+      await expect(async () => {
+        await pressKeys(page, 'Tab');
+        await expect(getRow(page, 'Ada')).toBeFocused({ timeout: 100 });
+      }).toPass({ intervals: [0] });
+      await pressKeys(page, 'Enter');
+
+      await test.step('rate, correct a level and write feedback', async () => {
+        await expect(page.getByText('1–3 to rate')).toBeVisible();
+        await pressKeys(page, '1', 'Backspace', '3', '2', 'f');
+        await expect(getField('Feedback')).toBeFocused();
+        await page.keyboard.type('Show 2 of the steps');
+        await pressKeys(page, 'ControlOrMeta+Enter');
+      });
+
+      await test.step('undo a save, then excuse instead', async () => {
+        await expectStudent(page, 'Ben');
+        await pressKeys(page, '1', '1', 'ControlOrMeta+Enter');
+        await expectStudent(page, 'Cleo');
+        await pressKeys(page, 'ControlOrMeta+z');
+        await expectStudent(page, 'Ben');
+        await expect(getField('Score')).toBeEmpty();
+        await pressKeys(page, 'ControlOrMeta+e');
+      });
+
+      await test.step('digits do not rate under the list of shortcuts', async () => {
+        await expectStudent(page, 'Cleo');
+        await pressKeys(page, '?');
+        await expect(page.getByText('Undo the last save')).toBeVisible();
+        await expectAccessible(page);
+        await pressKeys(page, '3', 'Escape');
+        await expect(page.getByRole('dialog')).toBeHidden();
+      });
+
+      await test.step('type a score and reuse feedback', async () => {
+        await pressKeys(page, 's');
+        await expect(getField('Score')).toBeFocused();
+        await pressKeys(page, '1', '1', 'Tab', 'Tab', 'Enter');
+        await pressKeys(page, 'ControlOrMeta+Enter');
+        await expect(getButton(page, 'Edit activity')).toBeVisible();
+      });
+    });
+
+    expect(tapCount).toBe(0);
+    await expect
+      .poll(() => Promise.all([ada, ben, cleo].map(getGrade)))
+      .toMatchObject([
+        {
+          score: 10,
+          ratings: RATINGS_WORTH_5,
+          feedback: 'Show 2 of the steps',
+        },
+        { score: null, excused: true },
+        { score: 11, matrixId: null, feedback: 'Show 2 of the steps' },
+      ]);
   });
-  const getField = name => page.getByRole('textbox', { name });
-  await page.setViewportSize({ width: 1280, height: 800 });
-  await openQueue(page, account);
 
-  const tapCount = await countTaps(page, async () => {
-    await expect(async () => {
-      await pressKeys(page, 'Tab');
-      await expect(getRow(page, 'Ada')).toBeFocused({ timeout: 100 });
-    }).toPass({ intervals: [0] });
-    await pressKeys(page, 'Enter');
-
-    await test.step('rate, correct a level and write feedback', async () => {
-      await expect(page.getByText('1–3 to rate')).toBeVisible();
-      await pressKeys(page, '1', 'Backspace', '3', '2', 'f');
-      await expect(getField('Feedback')).toBeFocused();
-      await page.keyboard.type('Show 2 of the steps');
-      await pressKeys(page, 'ControlOrMeta+Enter');
+  test('the evidence stays in view while rating scrolls the form', async ({
+    page,
+    account,
+    api,
+  }) => {
+    const { ada, matrix, fileNote } = await createGradingClass(api);
+    await api.patch(`/matrices/${matrix.id}`, {
+      criteria: range(16).map(index => ({ label: `Step ${index + 1}` })),
     });
+    await fileNote(ada, 'Measured daily');
+    await openQueue(page, account);
+    await getRow(page, 'Ada').click();
 
-    await test.step('undo a save, then excuse instead', async () => {
-      await expectStudent(page, 'Ben');
-      await pressKeys(page, '1', '1', 'ControlOrMeta+Enter');
-      await expectStudent(page, 'Cleo');
-      await pressKeys(page, 'ControlOrMeta+z');
-      await expectStudent(page, 'Ben');
-      await expect(getField('Score')).toBeEmpty();
-      await pressKeys(page, 'ControlOrMeta+e');
-    });
+    await expectStudent(page, 'Ada');
+    await page.keyboard.type('2'.repeat(16));
 
-    await test.step('digits do not rate under the list of shortcuts', async () => {
-      await expectStudent(page, 'Cleo');
-      await pressKeys(page, '?');
-      await expect(page.getByText('Undo the last save')).toBeVisible();
-      await expectAccessible(page);
-      await pressKeys(page, '3', 'Escape');
-      await expect(page.getByRole('dialog')).toBeHidden();
-    });
-
-    await test.step('type a score and reuse feedback', async () => {
-      await pressKeys(page, 's');
-      await expect(getField('Score')).toBeFocused();
-      await pressKeys(page, '1', '1', 'Tab', 'Tab', 'Enter');
-      await pressKeys(page, 'ControlOrMeta+Enter');
-      await expect(getButton(page, 'Edit activity')).toBeVisible();
-    });
+    await expect(page.getByRole('radio').first()).not.toBeInViewport();
+    await expect(
+      page.getByText('Measured daily').filter({ visible: true }),
+    ).toBeInViewport();
   });
-
-  expect(tapCount).toBe(0);
-  await expect
-    .poll(() => Promise.all([ada, ben, cleo].map(getGrade)))
-    .toMatchObject([
-      { score: 10, ratings: RATINGS_WORTH_5, feedback: 'Show 2 of the steps' },
-      { score: null, excused: true },
-      { score: 11, matrixId: null, feedback: 'Show 2 of the steps' },
-    ]);
-});
-
-test('on a wide window, the evidence stays in view while the form scrolls', async ({
-  page,
-  account,
-  api,
-}) => {
-  const { ada, matrix, fileNote } = await createGradingClass(api);
-  await api.patch(`/matrices/${matrix.id}`, {
-    criteria: range(16).map(index => ({ label: `Step ${index + 1}` })),
-  });
-  await fileNote(ada, 'Measured daily');
-  await page.setViewportSize({ width: 1280, height: 800 });
-  await openQueue(page, account);
-  await getRow(page, 'Ada').click();
-
-  await page
-    .getByRole('textbox', { name: 'Feedback' })
-    .scrollIntoViewIfNeeded();
-
-  await expect(page.getByRole('radio').first()).not.toBeInViewport();
-  await expect(
-    page.getByText('Measured daily').filter({ visible: true }),
-  ).toBeInViewport();
 });

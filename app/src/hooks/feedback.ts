@@ -1,4 +1,4 @@
-import { rankFeedbackPhrases } from '@noticebook/domain';
+import { rankFeedbackPhrases, type Activity } from '@noticebook/domain';
 import orderBy from 'lodash/orderBy';
 import uniq from 'lodash/uniq';
 import { useDeferredValue, useMemo } from 'react';
@@ -7,13 +7,25 @@ import { useWorkspace } from './workspace';
 
 const SOURCE_ACTIVITY_COUNT = 12;
 
+/** A copy in another class or term has the same title. */
+function isRelated(first: Activity, second: Activity): boolean {
+  return (
+    first.classId === second.classId ||
+    first.title === second.title ||
+    (first.matrixId !== null && first.matrixId === second.matrixId)
+  );
+}
+
 function listFeedbackPhrases(
   records: WorkspaceRecords,
   activityId: string,
 ): string[] {
+  const activity = records.get('activities', activityId);
+  if (!activity) return [];
   const activities = orderBy(
     records
       .list('activities')
+      .filter(other => isRelated(activity, other))
       .filter(({ id }) => records.count('grades', 'activityId', id) > 0),
     [({ id }) => id === activityId, 'createdAt'],
     ['desc', 'desc'],
@@ -34,7 +46,7 @@ function listFeedbackPhrases(
   );
 }
 
-/** Feedback from this activity and the newest graded ones. It is read once, after the first frame. */
+/** Feedback from this activity and the newest related ones. It is read once, after the first frame. */
 export function useFeedbackPhrases(activityId: string): string[] {
   const { store } = useWorkspace();
   const isMounted = useDeferredValue(true, false);

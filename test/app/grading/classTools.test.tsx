@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
+import { WorkspaceRecords } from '@/services/store/workspaceRecords';
 import { pressButton } from '../../support/app/capture';
 import { setOnline } from '../../support/app/renderApp';
 import { pressText } from '../filing/steps';
@@ -8,6 +9,7 @@ import {
   expectText,
   fillField,
   openQueue,
+  openStudent,
   pressLabel,
   renderGradingClass,
 } from './steps';
@@ -133,6 +135,19 @@ describe('coverage', () => {
     );
   });
 
+  test('a save on another screen does not recompute the Dashboard list', async () => {
+    await openStudent('Ada');
+    const scanSpy = jest.spyOn(
+      WorkspaceRecords.prototype,
+      'iterateEvidenceNewestFirst',
+    );
+    await pressLabel('Excuse');
+    await expectText('2 of 3');
+
+    expect(scanSpy).not.toHaveBeenCalled();
+    scanSpy.mockRestore();
+  });
+
   test('a screen reader gets each row as sentences, longest gap first', async () => {
     await pressText('Ben');
 
@@ -145,7 +160,7 @@ describe('coverage', () => {
 
   test('a class leads to its goals without a recent trial', async () => {
     await pressText('Art');
-    await pressText('1 student overdue · 1 goal overdue');
+    await pressText('Overdue: 1 student, 1 goal');
     await pressText('Goals to try (1)');
 
     await expectText('Holds a brush');

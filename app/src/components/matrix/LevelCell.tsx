@@ -1,8 +1,8 @@
 import type { Criterion, Level, Ratings } from '@noticebook/domain';
 import omit from 'lodash/omit';
-import { useId, type ReactElement } from 'react';
+import { useEffect, useId, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Platform, type View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { Column, Row } from '../layouts';
 import { Caption, Typography, useFormatters } from '../texts';
@@ -13,6 +13,8 @@ import { LevelMarker } from './LevelMarker';
 /** The criterion that the digit keys rate next. */
 export interface CriterionCursor {
   criterionId: string | undefined;
+  /** True after a key has moved the cursor. Focusing the criterion scrolls it into view. */
+  needsFocus: boolean;
   moveTo(criterionId: string): void;
 }
 
@@ -66,6 +68,13 @@ export function LevelCell({
   const isTabStop = level.id === (selectedLevelId ?? matrix.levels[0]?.id);
   const descriptor = criterion.descriptors?.[level.id];
   const tone = isSelected ? 'primary' : 'heading';
+  const hasCursor = cursor?.criterionId === criterion.id;
+  const needsFocus = hasCursor && cursor.needsFocus && isTabStop;
+  const cellRef = useRef<View>(null);
+
+  useEffect(() => {
+    if (needsFocus) cellRef.current?.focus();
+  }, [needsFocus]);
 
   function toggleLevel(): void {
     onChange?.(
@@ -75,10 +84,7 @@ export function LevelCell({
     );
   }
 
-  const digit =
-    cursor?.criterionId === criterion.id
-      ? matrix.levels.indexOf(level) + 1
-      : undefined;
+  const digit = hasCursor ? matrix.levels.indexOf(level) + 1 : undefined;
   const marker = <LevelMarker isSelected={isSelected} digit={digit} />;
   const pointsText = (
     <Caption strong tone={tone}>
@@ -97,6 +103,7 @@ export function LevelCell({
 
   return (
     <Cell
+      ref={cellRef}
       $variant={variant}
       $selected={isSelected}
       role="radio"

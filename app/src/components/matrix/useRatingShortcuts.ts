@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import { useState } from 'react';
 import { useKeyboardShortcuts } from '../ui';
 import type { CriterionCursor, RatingProps } from './LevelCell';
@@ -7,12 +8,17 @@ export function useRatingShortcuts(
   { matrix: { criteria, levels }, ratings, onChange }: RatingProps,
   isEnabled: boolean,
 ): CriterionCursor | undefined {
-  const [index, setIndex] = useState(0);
-  const criterionId = criteria[index % criteria.length]?.id;
+  const [cursor, setCursor] = useState({ index: 0, needsFocus: false });
+  const index = clamp(cursor.index, 0, criteria.length - 1);
+  const criterionId = criteria[index]?.id;
+
+  function moveCursor(offset: number): void {
+    setCursor({ index: index + offset, needsFocus: true });
+  }
 
   function rateAndAdvance(levelId: string): void {
     if (criterionId) onChange?.({ ...ratings, [criterionId]: levelId });
-    setIndex(index + 1);
+    moveCursor(1);
   }
 
   useKeyboardShortcuts(
@@ -21,7 +27,7 @@ export function useRatingShortcuts(
         key: String(levelIndex + 1),
         run: () => rateAndAdvance(level.id),
       })),
-      { key: 'Backspace', run: () => setIndex(Math.max(0, index - 1)) },
+      { key: 'Backspace', run: () => moveCursor(-1) },
     ],
     isEnabled,
   );
@@ -29,7 +35,11 @@ export function useRatingShortcuts(
   if (!isEnabled) return undefined;
   return {
     criterionId,
+    needsFocus: cursor.needsFocus,
     moveTo: id =>
-      setIndex(criteria.findIndex(criterion => criterion.id === id)),
+      setCursor({
+        index: criteria.findIndex(criterion => criterion.id === id),
+        needsFocus: false,
+      }),
   };
 }

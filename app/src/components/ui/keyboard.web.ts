@@ -3,7 +3,7 @@ import type { KeyboardShortcut } from './keyboardShortcut';
 
 /** Browsers do not report keyboards. A mouse or trackpad implies one. */
 export function hasHardwareKeyboard(): boolean {
-  return window.matchMedia('(pointer: fine)').matches;
+  return window.matchMedia('(any-pointer: fine)').matches;
 }
 
 export function hasCommandKey(): boolean {

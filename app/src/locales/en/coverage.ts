@@ -1,10 +1,7 @@
 export const coverage = {
   title: 'Coverage',
   shortcutHint: 'See who has waited longest',
-  overdueStudents_one: '{{count, number}} student overdue',
-  overdueStudents_other: '{{count, number}} students overdue',
-  overdueGoals_one: '{{count, number}} goal overdue',
-  overdueGoals_other: '{{count, number}} goals overdue',
+  overdueCounts: 'Overdue: {{counts}}',
   studentsTab: 'Evidence by week',
   goalsTab: 'Goals to try ({{count, number}})',
   order: 'Longest wait first',

@@ -3,10 +3,7 @@ import type { coverage as english } from '../en/coverage';
 export const coverage: typeof english = {
   title: 'Seguimiento',
   shortcutHint: 'Mira quién lleva más esperando',
-  overdueStudents_one: '{{count, number}} estudiante pendiente',
-  overdueStudents_other: '{{count, number}} estudiantes pendientes',
-  overdueGoals_one: '{{count, number}} objetivo pendiente',
-  overdueGoals_other: '{{count, number}} objetivos pendientes',
+  overdueCounts: 'Pendientes: {{counts}}',
   studentsTab: 'Por semana',
   goalsTab: 'Objetivos en espera ({{count, number}})',
   order: 'Más espera primero',

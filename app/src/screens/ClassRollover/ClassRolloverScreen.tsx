@@ -90,7 +90,7 @@ function ClassRolloverForm({
         }
         autoCapitalize="words"
       />
-      <Column gap="xs">
+      <Column gap="lg">
         {studentCount > 0 && (
           <FormSwitch
             control={control}

@@ -18,6 +18,8 @@ import { useFormatMark } from '../shared/GradeLabels';
 import { useEditorForm } from '../shared/useEditorForm';
 import type { GradeSaver } from './useGradeSaver';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 type GradeFormValues = z.input<typeof gradeFieldsSchema>;
 type GradeFields = z.output<typeof gradeFieldsSchema>;
 export type GradeForm = UseFormReturn<GradeFormValues, unknown, GradeFields>;
@@ -75,7 +77,10 @@ export function useGradeForm(
     const mark = formatMark({ ...entry, grade: savedGrade });
     return mark === undefined
       ? t('grading.saved', { name })
-      : t('grading.savedWithMark', { name, mark });
+      : t('grading.savedWithMark', {
+          name,
+          mark: mark.replaceAll(' ', NO_BREAK_SPACE),
+        });
   }
 
   async function saveFields(fields: GradeFields): Promise<void> {

@@ -16,20 +16,24 @@ export function CoverageShortcut({
   const coverage = useClassCoverage(classId);
   const studentCount = filter(coverage?.students, 'isOverdue').length;
   const goalCount = filter(coverage?.goals, 'isOverdue').length;
-  const summary = compact([
-    studentCount > 0 && t('coverage.overdueStudents', { count: studentCount }),
-    goalCount > 0 && t('coverage.overdueGoals', { count: goalCount }),
-  ]).join(' · ');
+  const counts = compact([
+    studentCount > 0 && t('students.count', { count: studentCount }),
+    goalCount > 0 && t('goals.count', { count: goalCount }),
+  ]).join(', ');
   return (
     <ListRow
       leading={
         <StatusDisc
           icon="calendar-view-month"
-          tone={summary ? 'warning' : 'primary'}
+          tone={counts ? 'warning' : 'primary'}
         />
       }
       title={t('coverage.title')}
-      subtitle={summary || t('coverage.shortcutHint')}
+      subtitle={
+        counts
+          ? t('coverage.overdueCounts', { counts })
+          : t('coverage.shortcutHint')
+      }
       onPress={() => navigation.navigate('Coverage', { classId })}
     />
   );

@@ -13,7 +13,7 @@ import { HeatMapRow } from './HeatMapRow';
 /** Its right padding matches the rows' capture buttons. */
 const HeaderRow = styled(Row)`
   margin: 8px ${({ theme }) => theme.sizes.pageMargin}px 0px;
-  padding-right: ${({ theme }) => theme.sizes.button.medium}px;
+  padding-right: ${({ theme }) => theme.sizes.button.medium + theme.space.sm}px;
 `;
 
 /** Hidden from screen readers, since each row names its weeks. */

@@ -18,6 +18,7 @@ const CELL_GAP = 3;
 const HIGH_EVIDENCE_COUNT = 3;
 
 const Container = styled(Row)`
+  padding-right: ${({ theme }) => theme.space.xs}px;
   border: 1px solid ${({ theme }) => theme.colors.hairline};
   border-radius: ${({ theme }) => theme.radii.media}px;
   background-color: ${({ theme }) => theme.colors.card};

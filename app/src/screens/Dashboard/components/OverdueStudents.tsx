@@ -2,7 +2,7 @@ import { formatStudentName, LOOKBACK_WEEK_COUNT } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardGrid, Section } from '@/components/layouts';
-import { Avatar, ListRow } from '@/components/ui';
+import { ListRow } from '@/components/ui';
 import { useMostOverdueStudents } from '@/hooks/coverage';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useWindowLayout } from '@/themes';
@@ -24,9 +24,6 @@ export function OverdueStudents(): ReactElement | null {
         {overdueStudents.map(({ student, schoolClass, dayCount }) => (
           <ListRow
             key={student.id}
-            leading={
-              <Avatar name={formatStudentName(student)} seed={student.id} />
-            }
             title={formatStudentName(student)}
             subtitle={t('dashboard.inClass', { name: schoolClass.name })}
             actions={

@@ -10,7 +10,7 @@ import { Chip, ChipRow } from '@/components/ui';
 import { useFeedbackPhrases } from '@/hooks/feedback';
 import type { GradeForm } from '../useGradeForm';
 
-const SUGGESTION_COUNT = 4;
+const SUGGESTION_COUNT = 3;
 const EXCERPT_OPTIONS = { length: 72, separator: ' ', omission: '…' };
 
 interface FeedbackFieldProps {

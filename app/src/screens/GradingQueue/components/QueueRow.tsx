@@ -6,6 +6,7 @@ import { Caption } from '@/components/texts';
 import { Badge, Icon, ListRow } from '@/components/ui';
 import type { QueueEntry, QueueFilter } from '@/hooks/grades';
 import { useStackNavigation } from '@/hooks/navigation';
+import { useWindowLayout } from '@/themes';
 import { evidenceKindStyles } from '../../shared/evidenceKindStyles';
 import { EvidenceThumbnail } from '../../shared/EvidenceThumbnail';
 import { GradeBadges, GradeDisc, GradeScore } from '../../shared/GradeLabels';
@@ -58,10 +59,11 @@ export const QueueRow = memo(function QueueRow({
 }: QueueRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const isPhonePortrait = useWindowLayout().columnCount === 1;
   const { activity, student, grade, filings, isEnrolled } = entry;
   return (
     <ListRow
-      leading={<GradeDisc grade={grade} />}
+      leading={isPhonePortrait ? undefined : <GradeDisc grade={grade} />}
       title={formatStudentName(student)}
       trailing={renderTrailing(entry)}
       actions={

@@ -1,10 +1,12 @@
+import uniqueId from 'lodash/uniqueId';
 import {
   useCallback,
+  useEffect,
+  useEffectEvent,
   useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import uniqueId from 'lodash/uniqueId';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Body } from '@/components/texts';
@@ -75,18 +77,25 @@ export function ConflictPromptProvider({
 }: {
   children: ReactNode;
 }): ReactElement {
-  const [[request], setRequests] = useState<PromptRequest[]>([]);
+  const [requests, setRequests] = useState<PromptRequest[]>([]);
+  const [request] = requests;
+
+  // A session can end while a prompt is open, and its command must still settle.
+  const cancelRequests = useEffectEvent(() => {
+    for (const { resolve } of requests) resolve(undefined);
+  });
+  useEffect(() => () => cancelRequests(), []);
 
   const promptForChoices = useCallback<ConflictPrompt>(editConflict => {
     Keyboard.dismiss();
     const id = uniqueId();
     return new Promise(resolve =>
-      setRequests(requests => [...requests, { id, editConflict, resolve }]),
+      setRequests(previous => [...previous, { id, editConflict, resolve }]),
     );
   }, []);
 
   function settleRequest(choices: ConflictChoices | undefined): void {
-    setRequests(requests => requests.filter(other => other !== request));
+    setRequests(previous => previous.filter(other => other !== request));
     request?.resolve(choices);
   }
 
