@@ -14,6 +14,8 @@ export const HEADERS = {
 export const ERROR_CODES = {
   /** 401 from sign-in. */
   wrongCredentials: 'wrongCredentials',
+  /** 401 from sign-in, only once the password, link or code has been verified. */
+  accountDisabled: 'accountDisabled',
   /** 401: a sign-in link's token is unknown, used or expired. */
   linkExpired: 'linkExpired',
   /** A mailed code is wrong, used or expired: 401 at sign-in, 422 when changing the password. */

@@ -1,5 +1,4 @@
 import { existsSync, readFileSync } from 'node:fs';
-import { access, constants, mkdir } from 'node:fs/promises';
 import { isIPv6 } from 'node:net';
 import path from 'node:path';
 import { parseEnv } from 'node:util';
@@ -9,6 +8,13 @@ import { OperatorError } from './operatorError';
 
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info'] as const;
 const WILDCARD_HOSTS = ['0.0.0.0', '::'];
+const REQUIRED_S3_NAMES = [
+  'S3_URL',
+  'S3_ACCESS_KEY_ID',
+  'S3_SECRET_ACCESS_KEY',
+] as const;
+/** A bucket, optionally followed by a key prefix. */
+const BUCKET_PATH = /^(\/[\w.-]+)+\/?$/;
 
 export type Environment = Record<string, string | undefined>;
 
@@ -17,14 +23,26 @@ export interface MailSettings {
   from: string;
 }
 
+export interface S3Settings {
+  endpoint: string;
+  bucket: string;
+  /** Empty, or ends in a slash. */
+  keyPrefix: string;
+  region: string;
+  accessKeyId: string;
+  secretAccessKey: string;
+}
+
 export interface Settings {
   databaseUrl: string;
   host: string;
   port: number;
   /** An origin, without a trailing slash. */
   publicUrl: string;
-  /** An absolute path. */
+  /** An absolute path. With `s3`, it holds only uploads that are being received. */
   mediaDirectory: string;
+  /** Null when media is kept in `mediaDirectory`. */
+  s3: S3Settings | null;
   /** The addresses and ranges whose `X-Forwarded-*` headers are trusted. */
   trustProxy: string[] | false;
   /** Null when the server sends no mail. */
@@ -69,6 +87,31 @@ const environmentSchema = z.object({
       'an http or https address without a path, such as https://noticebook.school.example',
     ),
   MEDIA_DIR: z.string().default('media').describe('a directory path'),
+  S3_URL: z
+    .url({ protocol: /^https?$/ })
+    .transform(url => new URL(url))
+    .refine(
+      url =>
+        url.href === url.origin + url.pathname &&
+        BUCKET_PATH.test(url.pathname),
+    )
+    .optional()
+    .describe(
+      "an object store's address and bucket, such as https://s3.school.example/noticebook",
+    ),
+  S3_REGION: z
+    .string()
+    .regex(/^[a-z\d-]+$/i)
+    .default('us-east-1')
+    .describe('a region name such as us-east-1'),
+  S3_ACCESS_KEY_ID: z
+    .string()
+    .optional()
+    .describe("the object store's access key"),
+  S3_SECRET_ACCESS_KEY: z
+    .string()
+    .optional()
+    .describe("the object store's secret key"),
   SMTP_URL: z
     .url({ protocol: /^smtps?$/, hostname: /./ })
     .optional()
@@ -117,6 +160,36 @@ function getMailSettings(
   return { smtpUrl, from };
 }
 
+function getS3Settings(
+  variables: z.output<typeof environmentSchema>,
+): S3Settings | null {
+  const {
+    S3_URL: url,
+    S3_REGION: region,
+    S3_ACCESS_KEY_ID: accessKeyId,
+    S3_SECRET_ACCESS_KEY: secretAccessKey,
+  } = variables;
+  if (!url && !accessKeyId && !secretAccessKey) return null;
+  if (!url || !accessKeyId || !secretAccessKey) {
+    const missingName = REQUIRED_S3_NAMES.find(name => !variables[name]);
+    throw new OperatorError(
+      `${missingName} is not set: an object store requires ${REQUIRED_S3_NAMES.join(', ')}`,
+    );
+  }
+  const [bucket = '', ...prefixSegments] = url.pathname
+    .split('/')
+    .filter(Boolean);
+  const keyPrefix = prefixSegments.map(segment => `${segment}/`).join('');
+  return {
+    endpoint: url.origin,
+    bucket,
+    keyPrefix,
+    region,
+    accessKeyId,
+    secretAccessKey,
+  };
+}
+
 /** The process environment over the `.env` file of the working directory. */
 export function loadEnvironment(): Environment {
   const fileVariables = existsSync('.env')
@@ -152,23 +225,10 @@ export function parseSettings(environment: Environment): Settings {
       variables.PUBLIC_URL?.origin ??
       `http://${isIPv6(host) ? `[${host}]` : host}:${port}`,
     mediaDirectory: path.resolve(variables.MEDIA_DIR),
+    s3: getS3Settings(result.data),
     trustProxy: variables.TRUST_PROXY,
     mail: getMailSettings(result.data),
     sentryOrigin: sentryDsn ? new URL(sentryDsn).origin : null,
     logLevel: variables.LOG_LEVEL,
   };
-}
-
-/** Creates the media directory if needed, so that a wrong path fails at start and not at the first upload. */
-export async function ensureMediaDirectory({
-  mediaDirectory,
-}: Settings): Promise<void> {
-  try {
-    await mkdir(mediaDirectory, { recursive: true, mode: 0o700 });
-    await access(mediaDirectory, constants.W_OK);
-  } catch (error) {
-    throw new OperatorError(
-      `MEDIA_DIR is not a writable directory: ${(error as Error).message}`,
-    );
-  }
 }

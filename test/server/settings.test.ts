@@ -11,6 +11,7 @@ test('only DATABASE_URL is required, and the defaults are safe', () => {
     port: 3000,
     publicUrl: 'http://127.0.0.1:3000',
     mediaDirectory: path.resolve('media'),
+    s3: null,
     trustProxy: false,
     mail: null,
     sentryOrigin: null,
@@ -43,6 +44,26 @@ test('a missing DATABASE_URL is named', () => {
   );
 });
 
+const S3_VARIABLES = {
+  S3_URL: 'https://s3.school.example:9000/school/noticebook/',
+  S3_ACCESS_KEY_ID: 'key',
+  S3_SECRET_ACCESS_KEY: 'secret',
+};
+
+test('S3_URL names an endpoint, a bucket and a key prefix', () => {
+  expect(parseSettings({ DATABASE_URL, ...S3_VARIABLES }).s3).toMatchObject({
+    endpoint: 'https://s3.school.example:9000',
+    bucket: 'school',
+    keyPrefix: 'noticebook/',
+  });
+});
+
+test.each(Object.keys(S3_VARIABLES))('an object store requires %s', name => {
+  expect(() =>
+    parseSettings({ DATABASE_URL, ...S3_VARIABLES, [name]: '' }),
+  ).toThrow(new RegExp(`^${name} is not set`));
+});
+
 test('SMTP_URL requires MAIL_FROM', () => {
   expect(() =>
     parseSettings({ DATABASE_URL, SMTP_URL: 'smtp://localhost' }),
@@ -67,6 +88,9 @@ test.each([
   ['PORT', '65536'],
   ['PUBLIC_URL', 'school.example'],
   ['PUBLIC_URL', 'https://school.example/noticebook'],
+  ['S3_URL', 'https://s3.school.example'],
+  ['S3_URL', 's3://noticebook'],
+  ['S3_URL', 'https://key:secret@s3.school.example/noticebook'],
   ['SMTP_URL', 'mail.school.example:587'],
   ['MAIL_FROM', 'Noticebook'],
   ['NOTICEBOOK_SENTRY_DSN', 'key'],

@@ -20,7 +20,7 @@ const procedures = {
       teacherId,
       method: 'password',
       deviceName: null,
-    }),
+    }).then(session => session.token),
   async expireSession(token) {
     await sql`
       update sessions set last_used_at = now() - interval '1 year'

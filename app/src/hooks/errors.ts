@@ -52,6 +52,8 @@ export function useDescribeError(): (error: unknown) => string {
       case 'unauthorized':
         if (failure.error.code === ERROR_CODES.wrongCode)
           return describeRefusal(failure.error);
+        if (failure.error.code === ERROR_CODES.accountDisabled)
+          return t('errors.accountDisabled');
         return failure.error.code === ERROR_CODES.wrongCredentials
           ? t('errors.wrongCredentials')
           : t('errors.signedOut');

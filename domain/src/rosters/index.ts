@@ -1,6 +1,7 @@
 export * from './buildTable';
-export { sampleColumn } from './cells';
+export { foldWords, normalizeCell, sampleColumn } from './cells';
 export * from './classAssignment';
+export { parseDelimitedText } from './delimitedText';
 export { buildClassKey } from './identity';
 export * from './importCalls';
 export * from './matching';

@@ -1,10 +1,11 @@
 import { ERROR_CODES, Refusal, type PasswordChange } from '@noticebook/domain';
+import { recordAuditEvent } from '../database/auditLog';
 import type { Database } from '../database/tables';
 import { HttpError } from '../http/httpError';
 import { hashPassword } from './passwords';
 import {
   endPasswordReset,
-  revokeOtherSessions,
+  revokeTeacherSessions,
   type Session,
 } from './sessions';
 import { deleteSignInLinks, redeemLinkCode } from './signInLinks';
@@ -62,9 +63,10 @@ export async function changePassword(
   const passwordHash = await hashPassword(request.newPassword);
   await database.transaction().execute(async transaction => {
     await updateTeacher(transaction, id, { passwordHash });
-    await revokeOtherSessions(transaction, session);
+    await revokeTeacherSessions(transaction, id, session.id);
     await endPasswordReset(transaction, session);
     await deleteSignInLinks(transaction, id);
     await clearAttempts(transaction, email);
+    await recordAuditEvent(transaction, 'passwordChanged', { teacherId: id });
   });
 }

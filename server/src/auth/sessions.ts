@@ -30,13 +30,13 @@ export interface Session {
   teacherId: string;
 }
 
-/** Returns the bearer token. Only its hash is stored. */
+/** Returns the session's id and bearer token. Only the token's hash is stored. */
 export async function createSession(
   database: Database,
   { teacherId, method, deviceName, userAgent }: NewSession,
-): Promise<string> {
+): Promise<{ id: string; token: string }> {
   const token = generateToken();
-  await database
+  const { id } = await database
     .insertInto('sessions')
     .values({
       teacher_id: teacherId,
@@ -46,8 +46,9 @@ export async function createSession(
       device_name: deviceName,
       user_agent: userAgent?.slice(0, MAX_USER_AGENT_LENGTH) ?? null,
     })
-    .execute();
-  return token;
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return { id, token };
 }
 
 async function setSessionTime(
@@ -62,6 +63,18 @@ async function setSessionTime(
     .where('id', '=', id)
     .executeTakeFirstOrThrow();
   return numUpdatedRows > 0;
+}
+
+async function isDeletedTeacherToken(
+  database: Database,
+  token: string,
+): Promise<boolean> {
+  const row = await database
+    .selectFrom('deleted_teacher_tokens')
+    .select('revoked_at')
+    .where('token_hash', '=', hashText(token))
+    .executeTakeFirst();
+  return row !== undefined;
 }
 
 /** Returns the session of `token` and extends it, or throws a 401. */
@@ -82,7 +95,10 @@ export async function resumeSession(
     ])
     .where('token_hash', '=', hashText(token))
     .executeTakeFirst();
-  if (row?.revoked_at)
+  const isRevoked = row
+    ? row.revoked_at !== null
+    : await isDeletedTeacherToken(database, token);
+  if (isRevoked)
     throw new HttpError(
       401,
       ERROR_CODES.sessionRevoked,
@@ -110,9 +126,10 @@ export function revokeSession(
 }
 
 /** In a transaction, its lock on the teacher also delays new sessions until the commit. */
-export async function revokeOtherSessions(
+export async function revokeTeacherSessions(
   database: Database,
-  { id, teacherId }: Session,
+  teacherId: string,
+  exceptSessionId: string | null = null,
 ): Promise<void> {
   await database
     .selectFrom('teachers')
@@ -124,7 +141,7 @@ export async function revokeOtherSessions(
     .updateTable('sessions')
     .set('revoked_at', sql<Date>`now()`)
     .where('teacher_id', '=', teacherId)
-    .where('id', '!=', id)
+    .where('id', 'is distinct from', exceptSessionId)
     .where('revoked_at', 'is', null)
     .execute();
 }
@@ -145,5 +162,9 @@ export async function purgeSessions(database: Database): Promise<void> {
         where('revoked_at', '<', sql<Date>`now() - ${REVOCATION_RETENTION}`),
       ]),
     )
+    .execute();
+  await database
+    .deleteFrom('deleted_teacher_tokens')
+    .where('revoked_at', '<', sql<Date>`now() - ${REVOCATION_RETENTION}`)
     .execute();
 }

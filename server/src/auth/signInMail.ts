@@ -5,7 +5,7 @@ import { enqueueJob, type JobPayloads } from '../jobs/jobQueue';
 import type { Mailer } from '../mail/mailer';
 import { buildSignInMessage } from '../mail/signInMessage';
 import { createSignInLink } from './signInLinks';
-import { findTeacherByEmail, getTeacher } from './teachers';
+import { findTeacherByEmail, getTeacher, isTeacherActive } from './teachers';
 
 /**
  * Enqueues a job for an unknown `email` too, so that timing does not reveal which
@@ -30,8 +30,9 @@ export async function sendSignInMail(
   services: { database: Database; mailer: Mailer; publicUrl: string },
   { teacherId, language }: JobPayloads['sendSignInMail'],
 ): Promise<void> {
-  if (teacherId === null) return;
   const { database, mailer, publicUrl } = services;
+  if (teacherId === null || !(await isTeacherActive(database, teacherId)))
+    return;
   const teacher = await getTeacher(database, teacherId);
   const link = await createSignInLink(database, teacher, publicUrl);
   await mailer.send(buildSignInMessage({ ...link, teacher, language }));

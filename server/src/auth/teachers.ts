@@ -14,7 +14,7 @@ import type { Database, Tables } from '../database/tables';
 import { hashPassword, verifyPassword } from './passwords';
 import type { Session } from './sessions';
 
-type TeacherRow = Selectable<Tables['teachers']>;
+type TeacherRow = Omit<Selectable<Tables['teachers']>, 'disabled_at'>;
 
 const TEACHER_COLUMNS = [
   'id',
@@ -24,7 +24,7 @@ const TEACHER_COLUMNS = [
   'created_at',
 ] as const;
 
-const newTeacherSchema = teacherSchema
+export const newTeacherSchema = teacherSchema
   .pick({ email: true, displayName: true })
   .extend({ password: newPasswordSchema.optional() });
 export type NewTeacher = z.input<typeof newTeacherSchema>;
@@ -87,6 +87,19 @@ export async function getTeacher(
   return convertToTeacher(row);
 }
 
+/** False for a disabled or deleted teacher. */
+export async function isTeacherActive(
+  database: Database,
+  id: string,
+): Promise<boolean> {
+  const row = await database
+    .selectFrom('teachers')
+    .select('disabled_at')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return row?.disabled_at === null;
+}
+
 export async function getAccount(
   database: Database,
   session: Session,
@@ -113,7 +126,7 @@ export async function getAccount(
 export async function updateTeacher(
   database: Database,
   id: string,
-  changes: { displayName?: string; passwordHash?: string },
+  changes: { displayName?: string; passwordHash?: string | null },
 ): Promise<void> {
   await database
     .updateTable('teachers')

@@ -1,7 +1,9 @@
 import { DEFAULT_MIGRATION_TABLE, sql } from 'kysely';
 import type { Database } from './tables';
 
-async function listAppliedMigrations(database: Database): Promise<string[]> {
+export async function listAppliedMigrations(
+  database: Database,
+): Promise<string[]> {
   const { rows: tables } = await sql`
     select where to_regclass(${DEFAULT_MIGRATION_TABLE}) is not null`.execute(
     database,

@@ -6,6 +6,7 @@ import { assertKnownMigrations } from './knownMigrations';
 import { initialMigration } from './migrations/0001-initial';
 import { trialsMigration } from './migrations/0002-trials';
 import { studentEmailMigration } from './migrations/0003-studentEmail';
+import { operationsMigration } from './migrations/0004-operations';
 import { createPool } from './pool';
 import type { Database, Tables } from './tables';
 
@@ -17,7 +18,10 @@ const migrations = {
   '0001-initial': initialMigration,
   '0002-trials': trialsMigration,
   '0003-studentEmail': studentEmailMigration,
+  '0004-operations': operationsMigration,
 };
+
+export const MIGRATION_NAMES = Object.keys(migrations);
 
 async function assertSupported(database: Database): Promise<void> {
   const { version, encoding } = await database
@@ -37,19 +41,24 @@ async function assertSupported(database: Database): Promise<void> {
 }
 
 /** The migrator runs in one transaction under an advisory lock, so servers may start concurrently. */
-async function migrateToLatest(database: Database): Promise<void> {
+export async function migrateDatabase(
+  database: Database,
+  databaseUrl: string,
+): Promise<void> {
   const migrator = new Migrator({
     db: database,
     provider: { getMigrations: async () => migrations },
   });
   const { error } = await migrator.migrateToLatest();
   if (error) throw error;
+  await migrateJobTables({ connectionString: databaseUrl });
 }
 
 /** Connects and migrates. `onConnectionError` reports a lost connection, which the pool replaces. */
 export async function openDatabase(
   databaseUrl: string,
   onConnectionError: (error: Error) => void,
+  { shouldMigrate = true } = {},
 ): Promise<Database> {
   const database = new Kysely<Tables>({
     dialect: new PostgresDialect({
@@ -58,9 +67,8 @@ export async function openDatabase(
   });
   try {
     await assertSupported(database);
-    await assertKnownMigrations(database, Object.keys(migrations));
-    await migrateToLatest(database);
-    await migrateJobTables({ connectionString: databaseUrl });
+    await assertKnownMigrations(database, MIGRATION_NAMES);
+    if (shouldMigrate) await migrateDatabase(database, databaseUrl);
     return database;
   } catch (error) {
     await database.destroy();

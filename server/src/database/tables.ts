@@ -6,6 +6,7 @@ interface TeachersTable {
   display_name: string;
   /** Null until the teacher sets a password. */
   password_hash: string | null;
+  disabled_at: Date | null;
   created_at: Generated<Date>;
 }
 
@@ -42,6 +43,20 @@ interface SecretsTable {
   value: Buffer;
 }
 
+/** Tells a deleted teacher's devices to remove their data, as a revoked session does. */
+interface DeletedTeacherTokensTable {
+  token_hash: Buffer;
+  revoked_at: Generated<Date>;
+}
+
+interface AuditEventsTable {
+  id: Generated<string>;
+  occurred_at: Generated<Date>;
+  action: string;
+  teacher_id: string | null;
+  subject_id: string | null;
+}
+
 /** Omits the record and sync tables on purpose: `TeacherWorkspace` is the only way to those. */
 export interface Tables {
   teachers: TeachersTable;
@@ -49,6 +64,8 @@ export interface Tables {
   sign_in_links: SignInLinksTable;
   sign_in_attempts: SignInAttemptsTable;
   secrets: SecretsTable;
+  deleted_teacher_tokens: DeletedTeacherTokensTable;
+  audit_events: AuditEventsTable;
 }
 
 /** The connection pool or a transaction. */

@@ -34,6 +34,8 @@ export function createStorageHandlers(
     async purgeMedia() {
       await purgeMedia({ store: mediaStore, database, workspaces });
     },
+    removeDeletedTeacherMedia: ({ teacherId }) =>
+      mediaStore.removePrefix(teacherId),
   };
 }
 

@@ -8,6 +8,7 @@ export interface JobPayloads {
   enqueueOverduePublications: Record<string, never>;
   purgeExpiredRows: Record<string, never>;
   purgeMedia: Record<string, never>;
+  removeDeletedTeacherMedia: { teacherId: string };
   /** `teacherId` is null for an address without an account. */
   sendSignInMail: { teacherId: string | null; language: MailLanguage };
 }

@@ -12,7 +12,7 @@ import {
   type StoredObject,
 } from './mediaStore';
 
-const STAGING_PREFIX = 'staging';
+export const STAGING_PREFIX = 'staging';
 const DIRECTORY_OPTIONS = { recursive: true, mode: 0o700 };
 const FILE_MODE = 0o600;
 const STREAM_BUFFER_BYTES = 1024 * 1024;

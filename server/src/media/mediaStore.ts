@@ -33,7 +33,7 @@ export interface MediaStore {
   read(key: string, range?: ByteRange): Promise<Readable | undefined>;
   /** The objects directly under `prefix`, in no particular order. */
   listObjects(prefix: string): Promise<StoredObject[]>;
-  /** The distinct segments that follow `prefix` in longer keys. */
+  /** The distinct segments that follow `prefix`, which may be empty, in longer keys. May include those of removed keys. */
   listSegments(prefix: string): Promise<string[]>;
   /** Has no effect if no object has `key`. */
   remove(key: string): Promise<void>;

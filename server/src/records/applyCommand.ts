@@ -8,6 +8,7 @@ import {
   type SyncCursor,
 } from '@noticebook/domain';
 import { sql, type RawBuilder } from 'kysely';
+import { recordAuditEvent } from '../database/auditLog';
 import {
   buildOutcomeInsert,
   checkGuards,
@@ -119,6 +120,20 @@ async function executeTogether(
   await sql`with ${sql.join(expressions)} select`.execute(database);
 }
 
+/** Whoever erased the student, a restore from an earlier backup must be able to repeat it. */
+async function recordStudentErasures(
+  { database, teacherId }: TeacherScope,
+  changes: RecordChange[],
+): Promise<void> {
+  for (const { resource, id, record } of changes) {
+    if (resource !== 'students' || record !== null) continue;
+    await recordAuditEvent(database, 'studentErased', {
+      teacherId,
+      subjectId: id,
+    });
+  }
+}
+
 /** Applies or replays a command under the teacher's lock. `scope.database` must be a transaction. */
 export async function applyCommand(
   scope: TeacherScope,
@@ -152,5 +167,6 @@ export async function applyCommand(
     statements.push(buildOutcomeInsert(teacherId, guards.idempotency, result));
   await executeTogether(scope, statements);
   await enqueueScheduledPublications(scope, changes);
+  await recordStudentErasures(scope, changes);
   return { result, changes };
 }

@@ -1,6 +1,8 @@
 export const errors = {
   noConnection: 'No connection',
   wrongCredentials: 'Wrong e-mail or password',
+  accountDisabled:
+    'Your school has turned off this account. Ask whoever runs Noticebook there.',
   serverFailed:
     'Your school’s server did not answer properly. If this Wi-Fi has a sign-in page, open that first.',
   throttled: 'Too many attempts. Wait a little, then try again.',

@@ -3,6 +3,8 @@ import type { errors as english } from '../en/errors';
 export const errors: typeof english = {
   noConnection: 'Sin conexión',
   wrongCredentials: 'Correo o contraseña incorrectos',
+  accountDisabled:
+    'Tu centro ha desactivado esta cuenta. Consulta a quien administra Noticebook.',
   serverFailed:
     'El servidor del centro no ha respondido bien. Si esta wifi tiene una página de acceso, ábrela primero.',
   throttled: 'Demasiados intentos. Espera un poco y vuelve a intentarlo.',

@@ -1,0 +1,19 @@
+import type { Database } from '../database/tables';
+import { removeDeletedMedia } from '../media/mediaCleanup';
+import type { MediaStore } from '../media/mediaStore';
+import { TeacherWorkspace } from '../records/teacherWorkspace';
+
+export interface StorageServices {
+  database: Database;
+  store: MediaStore;
+}
+
+/** A workspace outside a server. Its commands reject if a deleted record's media could not be removed. */
+export function openWorkspace(
+  { database, store }: StorageServices,
+  teacherId: string,
+): TeacherWorkspace {
+  return new TeacherWorkspace({ database, teacherId }, event =>
+    removeDeletedMedia(store, event),
+  );
+}

@@ -1,0 +1,80 @@
+import {
+  commands,
+  createMentionMatcher,
+  type Evidence,
+  type Student,
+} from '@noticebook/domain';
+import { sql } from 'kysely';
+import type { Database } from '../database/tables';
+import { iterateRecords } from '../exports/readRecords';
+import { getRecordTable } from '../records/recordTables';
+import type { TeacherWorkspace } from '../records/teacherWorkspace';
+
+export interface StudentMatch {
+  teacherId: string;
+  teacherEmail: string;
+  student: Student;
+}
+
+/** What an erasure keeps because it is not the student's alone. */
+export interface RetainedItem {
+  type: 'groupEvidence' | 'note' | 'caption';
+  evidence: Evidence;
+}
+
+/** Every teacher's students whose external ID, ignoring case, or record id is `studentId`. */
+export async function findStudents(
+  database: Database,
+  studentId: string,
+): Promise<StudentMatch[]> {
+  const { rows } = await sql<StudentMatch>`
+    select
+      teacher_id as "teacherId",
+      (select email from teachers where teachers.id = teacher_id) as "teacherEmail",
+      ${getRecordTable('students').recordJson} as student
+    from students
+    where lower(${studentId.trim()}) in (lower(external_id), id::text)
+    order by "teacherEmail", id`.execute(database);
+  return rows;
+}
+
+async function findRetainedItems(
+  workspace: TeacherWorkspace,
+  erasedStudent: Student,
+  filedEvidenceIds: Set<string>,
+): Promise<RetainedItem[]> {
+  const mentionsStudent = createMentionMatcher([erasedStudent]);
+  const items: RetainedItem[] = [];
+  for await (const evidence of iterateRecords(workspace, 'evidence')) {
+    const hasContent = evidence.kind !== 'text' || evidence.text !== null;
+    if (hasContent && filedEvidenceIds.has(evidence.id))
+      items.push({ type: 'groupEvidence', evidence });
+    else if (mentionsStudent(evidence.text))
+      items.push({ type: 'note', evidence });
+  }
+  for await (const { caption, evidenceId } of iterateRecords(
+    workspace,
+    'filings',
+  )) {
+    if (!mentionsStudent(caption)) continue;
+    const evidence = await workspace.getRecord('evidence', evidenceId);
+    if (evidence) items.push({ type: 'caption', evidence });
+  }
+  return items;
+}
+
+/** Erases `student` as their teacher would without selecting a shared item, and returns those items. */
+export async function eraseStudent(
+  workspace: TeacherWorkspace,
+  student: Student,
+): Promise<RetainedItem[]> {
+  const filings = await workspace
+    .createReader()
+    .find('filings', 'studentId', student.id);
+  await workspace.runCommand(commands.deleteStudent, { id: student.id });
+  return findRetainedItems(
+    workspace,
+    student,
+    new Set(filings.map(filing => filing.evidenceId)),
+  );
+}
