@@ -88,6 +88,33 @@ test('a mark on a submission that the backup holds is sent back', async () => {
   await expectConverged(device, api);
 });
 
+test('the submission and marks of a student who was unenrolled since are sent back', async () => {
+  const classroom = await createBackedUpClassroom();
+  const { device, api } = classroom;
+  const { classes, students } = await createOneOfEach(api);
+  const activity = await api.create('/activities', {
+    classId: classes.id,
+    title: 'Quiz',
+    type: 'activity',
+  });
+  await api.put(`/activities/${activity.id}/grades/${students.id}`, {
+    score: 8,
+  });
+  await api.delete(`/classes/${classes.id}/students/${students.id}`);
+  const listRecords = () =>
+    Promise.all(
+      ['students', 'filings', 'grades'].map(resource =>
+        listOnServer(api, resource),
+      ),
+    );
+  const expectedRecords = await listRecords();
+  await restoreBehindDevice(classroom);
+  await sendBack(device);
+
+  expect(await listRecords()).toEqual(expectedRecords);
+  await expectConverged(device, api);
+});
+
 test('a lost enrolment is sent back', async () => {
   const classroom = await createBackedUpClassroom();
   const { device, api, classId, studentId } = classroom;

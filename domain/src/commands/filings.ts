@@ -19,6 +19,7 @@ import {
   requireOptionalRecord,
   requireRecord,
 } from './lookups';
+import { restoredFlagSchema } from './restoredFlag';
 
 export const newFilingSchema = createInsertSchema(
   filingSchema.omit({ ratingTotal: true }),
@@ -96,13 +97,14 @@ export const filingCommands = {
     resource: 'filings',
     inputSchema: z.object({
       items: z.array(newFilingSchema).min(1).max(LIMITS.filingStudentCount),
+      isRestored: restoredFlagSchema,
     }),
-    async apply(records, { items }, context) {
+    async apply(records, { items, isRestored }, context) {
       assertDistinctIds(items, 'items');
       const filings = await Promise.all(
         items.map(item => buildFiling(records, item, context)),
       );
-      await assertStudentsEnrolled(records, filings);
+      if (!isRestored) await assertStudentsEnrolled(records, filings);
       await writeFilings(
         records,
         filings.map(next => ({ next })),

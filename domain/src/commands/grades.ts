@@ -18,6 +18,7 @@ import { createClassMismatchRefusal } from './filingValidation';
 import { findSubmissions } from './filingWrites';
 import { requireOptionalRecord, requireRecord } from './lookups';
 import { resolveRating } from './ratings';
+import { restoredFlagSchema } from './restoredFlag';
 
 /** Without `maxPoints`, the rating total is the score unless the teacher has set a different one. */
 function resolveScore(
@@ -83,10 +84,18 @@ export const gradeCommands = {
       unseenFilingIds: createIdListSchema(LIMITS.rosterRowCount)
         .nullish()
         .describe('The submissions that still count as new evidence'),
+      isRestored: restoredFlagSchema,
     }),
     async apply(
       records,
-      { id: activityId, studentId, gradedAt, unseenFilingIds, ...edit },
+      {
+        id: activityId,
+        studentId,
+        gradedAt,
+        unseenFilingIds,
+        isRestored,
+        ...edit
+      },
       context,
     ) {
       const blankGrade = createBlankGrade(activityId, studentId);
@@ -96,7 +105,11 @@ export const gradeCommands = {
         records.get('grades', blankGrade.id),
       ]);
       // An unenrolled student's existing grade stays editable.
-      if (!storedGrade && !student.classIds.includes(activity.classId))
+      if (
+        !storedGrade &&
+        !isRestored &&
+        !student.classIds.includes(activity.classId)
+      )
         throw createClassMismatchRefusal([studentId]);
 
       const previous = storedGrade ?? blankGrade;

@@ -34,7 +34,7 @@ const callBuilders: {
             capturedAt: evidence.capturedAt,
           },
         }
-      : { name: 'createFilings', input: { items: [filing] } };
+      : { name: 'createFilings', input: { items: [filing], isRestored: true } };
   },
   grades: grade =>
     hasTeacherInput(grade)
@@ -43,6 +43,7 @@ const callBuilders: {
           input: {
             ...grade,
             id: grade.activityId,
+            isRestored: true,
             was: { score: [null], feedback: [null], ratings: [{}] },
           },
         }

@@ -13,6 +13,7 @@ type HiddenField =
   | 'createdAt'
   | 'gradedAt'
   | 'unseenFilingIds'
+  | 'isRestored'
   | 'kind'
   | 'durationSec'
   | 'evidenceId'
