@@ -10,7 +10,11 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Dimensions, type LayoutChangeEvent } from 'react-native';
+import {
+  Dimensions,
+  type LayoutChangeEvent,
+  type LayoutRectangle,
+} from 'react-native';
 import { styled } from 'styled-components/native';
 import { ScreenFocusContext } from '../layouts/ScreenFocusContext';
 import type {
@@ -37,6 +41,7 @@ interface DataGridProps extends GridShape {
   label: string;
   /** Must keep its identity between renders. */
   metrics: GridMetrics;
+  /** The grid opens with this column beside the pinned one. */
   activePosition: GridPosition;
   /** While true, an editor has the focus, and the active cell stays in view as the keyboard opens. */
   isEditing: boolean;
@@ -71,12 +76,14 @@ export function DataGrid({
     activePosition;
   const isScreenFocused = useContext(ScreenFocusContext);
   const viewportRef = useRef<GridViewportHandle>(null);
-  const offsetRef = useRef<ScrollOffset>({ x: 0, y: 0 });
-  const [size, setSize] = useState<{ width: number; height: number }>(() =>
-    Dimensions.get('window'),
-  );
+  const offsetRef = useRef<ScrollOffset>({
+    x: Math.max(0, activeColumnIndex - 1) * metrics.columns.cellLength,
+    y: 0,
+  });
+  const [measuredSize, setMeasuredSize] = useState<LayoutRectangle>();
   const [firstRowIndex, setFirstRowIndex] = useState(1);
-  const [firstColumnIndex, setFirstColumnIndex] = useState(1);
+  const [firstColumnIndex, setFirstColumnIndex] = useState(activeColumnIndex);
+  const size = measuredSize ?? Dimensions.get('window');
   const rowsPerPage = countCellsPerPage(metrics.rows, size.height);
 
   const onPressRef = useRef(onPress);
@@ -95,10 +102,11 @@ export function DataGrid({
       y: getRevealOffset(metrics.rows, activeRowIndex, y, size.height),
     });
   });
-  const sizeWhileEditing = isEditing ? size : undefined;
+  const isMeasured = measuredSize !== undefined;
+  const sizeWhileEditing = isEditing && measuredSize;
   useLayoutEffect(() => {
     revealActiveCell();
-  }, [activeRowIndex, activeColumnIndex, sizeWhileEditing]);
+  }, [activeRowIndex, activeColumnIndex, isMeasured, sizeWhileEditing]);
 
   useLayoutEffect(() => {
     if (isScreenFocused && !isEditing) viewportRef.current?.focusActiveCell?.();
@@ -106,7 +114,7 @@ export function DataGrid({
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // In a browser, a covered screen measures zero.
-    if (layout.width > 0) setSize(layout);
+    if (layout.width > 0) setMeasuredSize(layout);
   }
 
   function handleScroll(change: Partial<ScrollOffset>): void {

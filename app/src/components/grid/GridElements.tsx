@@ -67,8 +67,8 @@ export function GridViewport({
   const [scrollX] = useState(() => new Animated.Value(0));
   useImperativeHandle(ref, () => ({
     scrollTo({ x, y }) {
-      horizontalRef.current?.scrollTo({ x });
-      verticalRef.current?.scrollTo({ y });
+      horizontalRef.current?.scrollTo({ x, animated: false });
+      verticalRef.current?.scrollTo({ y, animated: false });
     },
   }));
 
@@ -126,10 +126,9 @@ export function GridRow({
       style={[
         styles.row,
         { height: getCellLength(rows, rowIndex), borderColor: colors.hairline },
-        rowIndex > 0 && [
-          styles.bodyRow,
-          { top: (rowIndex - 1) * rows.cellLength },
-        ],
+        rowIndex === 0
+          ? { backgroundColor: colors.subtle }
+          : [styles.bodyRow, { top: (rowIndex - 1) * rows.cellLength }],
       ]}>
       {children}
     </View>

@@ -110,6 +110,7 @@ export function GridRow({
         width: '100%',
         height: getCellLength(rows, rowIndex),
         borderBottom: `1px solid ${colors.hairline}`,
+        backgroundColor: rowIndex === 0 ? colors.subtle : undefined,
       }}>
       {children}
     </div>

@@ -69,10 +69,11 @@ export function listMountedIndexes({
   activeIndex,
 }: AxisWindow): number[] {
   // A partly visible cell can show at each end of the page.
-  const lastVisibleIndex = firstVisibleIndex + cellsPerPage + 1;
+  const visibleCount = cellsPerPage + 2;
+  const startIndex = Math.min(firstVisibleIndex, count - visibleCount);
   const indexes = range(
-    firstVisibleIndex - overscanCount,
-    lastVisibleIndex + overscanCount + 1,
+    startIndex - overscanCount,
+    startIndex + visibleCount + overscanCount,
   );
   return union([0, activeIndex], indexes)
     .filter(index => index >= 0 && index < count)

@@ -8,7 +8,7 @@ export const MAX_FONT_SCALE = 2;
 const MAX_NAME_COLUMN_SHARE = 0.45;
 
 const LENGTHS = {
-  narrow: { headerHeight: 84, rowHeight: 52, nameWidth: 132, columnWidth: 92 },
+  narrow: { headerHeight: 84, rowHeight: 52, nameWidth: 132, columnWidth: 96 },
   wide: { headerHeight: 84, rowHeight: 48, nameWidth: 232, columnWidth: 124 },
 };
 

@@ -4,6 +4,7 @@ import {
   type Gradebook,
   type Student,
 } from '@noticebook/domain';
+import { endOfToday } from 'date-fns/endOfToday';
 import { useState } from 'react';
 import type { GridPosition } from '@/components/grid';
 import type { Mark } from './useMarkWriter';
@@ -34,14 +35,22 @@ export function getCellKey({ student, activity }: CellSubject): string {
   return `${activity?.id}/${student?.id}`;
 }
 
+/** Skips the activities that are not due yet, which usually have no marks. */
+function getInitialSubject({ rows, columns }: Gradebook): CellSubject {
+  const dueLimit = endOfToday().toISOString();
+  const column =
+    columns.find(
+      ({ activity: { dueAt } }) => dueAt === null || dueAt <= dueLimit,
+    ) ?? columns.at(-1);
+  return { student: rows[0]?.student, activity: column?.activity };
+}
+
 /** The active cell. It is tracked by ids, so a pull that inserts a row never moves it to another student. */
 export function useSelection(
   gradebook: Gradebook,
 ): [Selection, (subject: CellSubject) => void] {
   const { rows, columns } = gradebook;
-  const [subject, setSubject] = useState(() =>
-    getCellSubject(gradebook, { rowIndex: 1, columnIndex: 1 }),
-  );
+  const [subject, setSubject] = useState(() => getInitialSubject(gradebook));
   const studentIndex = rows.findIndex(
     ({ student }) => student.id === subject.student?.id,
   );

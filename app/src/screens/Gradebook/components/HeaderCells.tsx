@@ -18,7 +18,7 @@ import { CellText } from './CellText';
 
 const ColumnContent = styled.View`
   flex: 1;
-  padding: 6px ${({ theme }) => theme.space.sm}px 5px;
+  padding: 6px 6px 5px;
 `;
 
 const RowContent = styled.View`
@@ -70,7 +70,6 @@ export const ActivityCell = memo(function ActivityCell({
 }: ActivityCellProps): ReactElement {
   const { activity, matrix } = column;
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { formatNumber, formatPercent, formatDay } = useFormatters();
   const maximum = getPossiblePoints(activity, matrix);
   const date = activity.dueAt && formatDay(activity.dueAt);
@@ -82,14 +81,11 @@ export const ActivityCell = memo(function ActivityCell({
     percent && t('gradebook.average', { percent }),
   ];
   return (
-    <GridCell
-      {...placement}
-      label={compact(labelParts).join(', ')}
-      backgroundColor={colors.subtle}>
+    <GridCell {...placement} label={compact(labelParts).join(', ')}>
       <ColumnContent>
         <Row justify="space-between" gap="xs">
           <CellText variant="tiny" tone="secondary">
-            {date ?? '–'}
+            {date}
           </CellText>
           {maximum !== null && (
             <CellText variant="tiny" tone="secondary">

@@ -104,6 +104,8 @@ export const MarkCell = memo(function MarkCell({
   return (
     <GridCell
       {...placement}
+      // The input is the tab stop while it covers the cell.
+      isActive={placement.isActive && !input}
       label={labelParts.join(', ')}
       backgroundColor={tone && tones[tone].tint}>
       {input || text}

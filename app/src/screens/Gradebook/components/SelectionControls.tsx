@@ -4,17 +4,23 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/layouts';
 import { Body, Caption } from '@/components/texts';
-import { Chip } from '@/components/ui';
+import { Chip, FieldError } from '@/components/ui';
 import { formatPossiblePoints } from '../markLabels';
 import type { Mark } from '../useMarkWriter';
 import type { Selection } from '../useSelection';
+
+interface SelectionTitleProps extends Selection {
+  /** Replaces the second line. */
+  error?: string;
+}
 
 /** The active cell's headers, which the grid may have cut short. */
 export function SelectionTitle({
   student,
   activity,
   mark,
-}: Selection): ReactElement {
+  error,
+}: SelectionTitleProps): ReactElement {
   const { t } = useTranslation();
   const [title = t('students.title'), ...details] = compact([
     student && formatStudentName(student),
@@ -26,7 +32,8 @@ export function SelectionTitle({
       <Body strong numberOfLines={1}>
         {title}
       </Body>
-      {details.length > 0 && (
+      <FieldError message={error} />
+      {!error && details.length > 0 && (
         <Caption numberOfLines={1}>{details.join(' · ')}</Caption>
       )}
     </Column>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { Row } from '@/components/layouts';
-import { Button, FieldError } from '@/components/ui';
+import { Button, IconButton } from '@/components/ui';
 import { GradeBadges } from '../../shared/GradeLabels';
 import type { GradebookEditor } from '../useGradebookEditor';
 import { ExcusedChip, SelectionTitle } from './SelectionControls';
@@ -29,17 +29,17 @@ export function SelectionToolbar({
 
   return (
     <Bar>
-      <SelectionTitle {...selection} />
+      <SelectionTitle {...selection} error={error} />
       {mark && (
         <>
-          {error ? <FieldError message={error} /> : <GradeBadges {...mark} />}
+          {!error && <GradeBadges {...mark} />}
           <ExcusedChip
             mark={mark}
             onPress={() => runCellAction(editor.toggleExcused)}
           />
-          <Button
-            variant="tertiary"
-            size="medium"
+          <IconButton
+            icon="backspace"
+            tone="secondary"
             label={t('grading.clear')}
             disabled={!editor.canClear}
             onPress={() => runCellAction(editor.clearMark)}
