@@ -200,7 +200,7 @@ describe('File evidence', () => {
     await setOnline(true);
 
     await openDestination('Settings');
-    await press('button', /^Edit/);
+    await press('button', /^Edit: Filed/);
     await press('checkbox', 'Ben Hill');
     await press('button', 'Save');
     await expectFilings(api, [
