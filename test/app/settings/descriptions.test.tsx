@@ -64,7 +64,9 @@ function buildInput(id) {
     title: 'New',
     firstName: 'Ben',
     kind: 'photo',
-    items: [item, item, item],
+    evidenceIds: [id, 'second'],
+    filingIds: [id, 'second'],
+    items: [id, 'second', 'third'].map(studentId => ({ ...item, studentId })),
   };
 }
 
