@@ -63,6 +63,16 @@ describe('exports', () => {
       ['Eva | Diaz | 007 | 4B'],
     ],
     [
+      'a summary row whose label is not its first cell',
+      [
+        'Score,Student',
+        '(read only),Points Possible',
+        '8,Average',
+        '8,Eva Diaz',
+      ],
+      ['Eva | Diaz'],
+    ],
+    [
       'a Moodle gradebook in Spanish',
       [
         'Nombre,Apellido(s),"Número de ID",Institución,"Dirección de correo"',
@@ -284,6 +294,7 @@ test.each([
   ['noHeadings', 1, ['Diaz,Eva,Student', 'Boateng,Kofi,Student']],
   ['noNameColumn', 2, ['', 'Etunimi,Sukunimi,Email', 'Eva,Diaz,']],
   ['noNameColumn', 1, ['First name,Fam.', 'Eva,Diaz']],
+  ['noNameColumn', 1, ['Last name,ID', 'Diaz,7']],
   ['duplicateColumns', 1, ['Name,Name', 'Eva Diaz,Rosa Vega']],
   [
     'guardianEmail',
@@ -331,6 +342,7 @@ test.each([
       'Boateng,Kofi',
     ],
   ],
+  ['emptyRoster', undefined, ['Name,ID']],
   ['emptyRoster', undefined, [' ', ',,']],
 ])('%s refuses the whole text', (code, row, lines) => {
   expect(() => readLines(lines)).toThrow(

@@ -76,7 +76,7 @@ export function buildWorkbook(sheets) {
     const rowsXml =
       typeof rows === 'string' ? rows : rows.map(buildRowXml).join('');
     parts[`xl/worksheets/sheet${index}.xml`] =
-      `<worksheet><sheetData>${rowsXml}</sheetData></worksheet>`;
+      `<worksheet xmlns:r="${RELATIONSHIP_TYPES}"><sheetData>${rowsXml}</sheetData></worksheet>`;
   });
   return Buffer.from(
     zipSync(

@@ -44,6 +44,7 @@ function buildTable({ sheetName, grid }: RosterSheet): RosterTable | undefined {
   const markedRows = header
     ? markExclusions(filledRows, header, allHeadings)
     : filledRows;
+  if (markedRows.length === 0) return undefined;
 
   const columnIndexes = selectColumns(allHeadings, markedRows);
   const pickCells = (cells: string[]): string[] =>
@@ -79,7 +80,6 @@ export function buildRosterTables(sheets: RosterSheet[]): RosterTables {
   assertRowCount(tables);
   const [firstTable, ...otherTables] = sortBy(
     tables,
-    ({ rows }) => rows.length === 0,
     ({ headings }) => !headings.some(Boolean),
     ({ ambiguity }) => ambiguity !== null,
   );

@@ -163,7 +163,10 @@ function mapByHeadings(columns: Column[], rows: TableRow[]): MappingSuggestion {
         mapping: buildMapping({ ...fields, ...guessNameColumns(columns) }),
         ambiguity,
       };
-    if (columns.some(column => !column.match && holdsNames(column)))
+    if (
+      !names.firstName ||
+      columns.some(column => !column.match && holdsNames(column))
+    )
       return { mapping: buildMapping(fields), ambiguity };
   }
   const duplicate = Object.values(fields).find(

@@ -28,19 +28,16 @@ export function listNameIndexes({ columns }: ColumnMapping): number[] {
 
 /** Whether the row is a title, a footer, or a gradebook's row of dates, points or averages. */
 export function isNoteRow(cells: string[], mapping: ColumnMapping): boolean {
-  const labelIndex = cells.findIndex(Boolean);
-  const label = cells[labelIndex];
+  const label = cells.find(Boolean);
   if (!label || label.endsWith(':')) return true;
 
-  const nameIndexes = listNameIndexes(mapping);
-  const hasOtherName = nameIndexes.some(
-    index => index !== labelIndex && /^\p{L}/u.test(cells[index] ?? ''),
-  );
-  if (hasOtherName && !nameIndexes.includes(labelIndex)) return false;
-  const words = foldWords(label);
-  if (NOTE_PHRASE.test(words)) return true;
-  if (hasOtherName) return false;
-  if (SUMMARY_LABEL.test(words)) return true;
+  const names = listNameIndexes(mapping)
+    .map(index => foldWords(cells[index] ?? ''))
+    .filter(words => /^\p{L}/u.test(words));
+  if (names.some(words => NOTE_PHRASE.test(words))) return true;
+  if (names.length > 1) return false;
+  const [words = foldWords(label)] = names;
+  if (NOTE_PHRASE.test(words) || SUMMARY_LABEL.test(words)) return true;
   if (countFilledCells(cells) > 1) return false;
   return label.includes(': ') || (cells.length > 1 && PROSE.test(label));
 }

@@ -5,7 +5,12 @@ import { splitFullName, type NameParts } from './fullNames';
 import { isNoteRow } from './noteRows';
 import type { ColumnMapping, RosterField, TableRow } from './rosterTable';
 
-export const rosterStudentSchema = studentFieldsSchema.omit({ notes: true });
+export const rosterStudentSchema = studentFieldsSchema.pick({
+  firstName: true,
+  lastName: true,
+  externalId: true,
+  email: true,
+});
 export type RosterStudent = z.output<typeof rosterStudentSchema>;
 
 export const SKIP_CODES = [
@@ -45,7 +50,7 @@ const DAMAGED_ID =
   /^\d(?:[.,]\d+)?E\+\d+$|^\d{4}-\d\d-\d\dT|^#(?:#+|N\/A|[A-Z/0]+[!?])$/i;
 /** What a program writes for a letter that its encoding lacks. */
 const LOST_LETTER = /[?\uFFFD]/;
-const NON_NAME_CHARACTER = /[;|@=<>#]|,\S/;
+const NON_NAME_CHARACTER = /[;|@=<>#[\]]|,\S/;
 /** The account behind Canvas's student view. */
 const TEST_STUDENT =
   /^(?:student test|test ?student|estudiante de prueba|(?:de )?prueba estudiante(?: de)?|etudiant test|test etudiant)$/;

@@ -16,7 +16,7 @@ const errorMessages = {
   unsupportedRoster:
     'expected CSV, TSV or xlsx without a password. Export .xls, .ods, .numbers, PDF and other formats as one of these',
   damagedWorkbook: 'the xlsx workbook is damaged or incomplete',
-  emptyRoster: 'has no rows',
+  emptyRoster: 'has no rows of students',
   unbalancedQuote: 'a quoted cell does not end with a quotation mark',
   secondHeader:
     'a second table with other headings begins. Put each table in its own file',

@@ -7,7 +7,7 @@ const MAX_CELL_COUNT = 3_500_000;
 
 /** The `r` attribute of a row or cell. The second group matches if the element is empty. */
 const REFERENCE_ATTRIBUTE =
-  /\br\s*=\s*["']([^"']*)["']((?: [a-z]="\w*"){0,2} ?\/>)?/g;
+  /(?<![\w:])r\s*=\s*["']([^"']*)["']((?: [a-z]="\w*"){0,2} ?\/>)?/g;
 const REFERENCE = /^([A-Z]{0,3})(\d{1,7})$/;
 
 function parseColumnNumber(letters: string): number {

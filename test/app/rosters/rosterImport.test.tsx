@@ -123,7 +123,7 @@ describe('the preview', () => {
     const { api } = await openImport();
     await pasteLines('Ms Dale', 'Eva Diaz');
 
-    await pressLabel('Ms Dale');
+    await pressText('Ms Dale');
     await pressLabel('Import 1 student');
 
     await expectStudents(api, [{ firstName: 'Eva' }]);

@@ -109,9 +109,9 @@ export const rosters = {
     repeated: 'Repeats row {{otherRow}}',
   },
   questions: {
-    name: 'You already have a student of this name ({{details}}).',
-    externalId: 'Same ID as your student {{name}} ({{details}}).',
-    email: 'Same e-mail as your student {{name}} ({{details}}).',
+    name: 'You already have a student of this name:\n{{details}}',
+    externalId: 'Same ID as your student {{name}}:\n{{details}}',
+    email: 'Same e-mail as your student {{name}}:\n{{details}}',
   },
   questionLabel: 'Is {{name}} in row {{row}} the same child?',
   sameChild: 'Same child',
@@ -140,7 +140,7 @@ export const rosters = {
     unsupportedRoster:
       'Noticebook cannot read PDF, Word, Numbers, .ods, older Excel (.xls) or password-protected files. Save the list as .xlsx or CSV, or copy the names and paste them below.',
     damagedWorkbook: 'This workbook is damaged. Download or save it again.',
-    emptyRoster: 'This list is empty.',
+    emptyRoster: 'There are no students in this list.',
     unbalancedQuote:
       'Row {{row}} has a quotation mark (") out of place. Remove it and try again.',
     secondHeader:

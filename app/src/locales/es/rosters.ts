@@ -113,9 +113,9 @@ export const rosters: typeof english = {
     repeated: 'Repite la fila {{otherRow}}',
   },
   questions: {
-    name: 'Ya tienes a alguien con este nombre ({{details}}).',
-    externalId: 'Mismo ID que tu estudiante {{name}} ({{details}}).',
-    email: 'Mismo correo que tu estudiante {{name}} ({{details}}).',
+    name: 'Ya tienes a alguien con este nombre:\n{{details}}',
+    externalId: 'Mismo ID que tu estudiante {{name}}:\n{{details}}',
+    email: 'Mismo correo que tu estudiante {{name}}:\n{{details}}',
   },
   questionLabel: '¿Es {{name}}, de la fila {{row}}, la misma persona?',
   sameChild: 'Misma persona',
@@ -144,7 +144,7 @@ export const rosters: typeof english = {
     unsupportedRoster:
       'Noticebook no lee archivos PDF, Word, Numbers, .ods, de Excel antiguo (.xls) ni protegidos con contraseña. Guarda la lista como .xlsx o CSV, o copia los nombres y pégalos abajo.',
     damagedWorkbook: 'Este libro está dañado. Descárgalo o guárdalo de nuevo.',
-    emptyRoster: 'Esta lista está vacía.',
+    emptyRoster: 'No hay estudiantes en esta lista.',
     unbalancedQuote:
       'La fila {{row}} tiene unas comillas (") fuera de lugar. Quítalas y vuelve a intentarlo.',
     secondHeader:

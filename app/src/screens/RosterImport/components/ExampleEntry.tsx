@@ -1,4 +1,4 @@
-import type { ColumnMapping, RosterEntry } from '@noticebook/domain';
+import type { RosterEntry } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
@@ -24,20 +24,12 @@ const Value = styled.View`
 `;
 
 /** One entry with its fields labelled, in which a wrong column or name order is easy to see. */
-export function ExampleEntry({
-  entry,
-  columns,
-}: {
-  entry: RosterEntry;
-  columns: ColumnMapping['columns'];
-}): ReactElement {
+export function ExampleEntry({ entry }: { entry: RosterEntry }): ReactElement {
   const { t } = useTranslation();
   const fields = [
     'firstName',
     'lastName',
-    ...IDENTIFIER_FIELDS.filter(
-      field => columns[field] !== undefined || entry[field],
-    ),
+    ...IDENTIFIER_FIELDS.filter(field => entry[field]),
   ] as const;
   return (
     <Panel>

@@ -1,4 +1,6 @@
 import { NAME_ORDERS } from '@noticebook/domain';
+import compact from 'lodash/compact';
+import maxBy from 'lodash/maxBy';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/layouts';
@@ -23,8 +25,10 @@ export function MappingCard({
   const { table, mapping, isMappingConfirmed } = plan.choices;
   const { ambiguity } = table;
   const { columns } = mapping;
-  const exampleEntry = (
-    plan.matches.find(({ entry }) => entry.lastName) ?? plan.matches[0]
+  const exampleEntry = maxBy(
+    plan.matches,
+    ({ entry }) =>
+      compact([entry.lastName, entry.externalId, entry.email]).length,
   )?.entry;
   const hasFullNames = columns.fullName !== undefined;
 
@@ -71,7 +75,7 @@ export function MappingCard({
           ]}
         />
       )}
-      {exampleEntry && <ExampleEntry entry={exampleEntry} columns={columns} />}
+      {exampleEntry && <ExampleEntry entry={exampleEntry} />}
       <Row wrap>
         <Button
           variant="secondary"

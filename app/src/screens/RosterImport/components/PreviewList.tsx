@@ -30,7 +30,7 @@ type Group = PreviewItem['type'];
 /** What needs attention comes first. */
 const GROUPS: Group[] = ['problem', 'question', 'new', 'existing', 'skipped'];
 
-/** Every row of the roster, grouped by what importing does with it. `children` precede the groups. */
+/** Every row of the roster, grouped by what importing does with it. `children` precede the unfiltered list. */
 export function PreviewList({
   plan,
   children,
@@ -121,7 +121,10 @@ export function PreviewList({
     );
     return { key: group, title, heading, items };
   }).filter(({ items }) => items.length > 0);
-  const filteredSection = sections.find(({ key }) => key === filter);
+  const hasFilter = sections.length > 1;
+  const filteredSection = sections.find(
+    ({ key }) => hasFilter && key === filter,
+  );
 
   return (
     <SectionedList
@@ -133,11 +136,11 @@ export function PreviewList({
       renderItem={renderItem}
       header={
         <Column gap="lg">
-          {children}
-          {sections.length > 1 && (
+          {hasFilter && (
             <ChipGroup<Group | 'all'>
               label={t('rosters.show')}
               hideLabel
+              layout="scroll"
               options={[
                 { value: 'all', label: t('rosters.all') },
                 ...sections.map(({ key, title }) => ({
@@ -149,6 +152,7 @@ export function PreviewList({
               onChange={setFilter}
             />
           )}
+          {!filteredSection && children}
         </Column>
       }
       empty={

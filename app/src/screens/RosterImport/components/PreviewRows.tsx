@@ -17,7 +17,6 @@ import {
   Avatar,
   Badge,
   Card,
-  CheckboxRow,
   ChipGroup,
   ListRow,
   StatusDisc,
@@ -47,15 +46,13 @@ export function NewRow({
 }: NewRowProps): ReactElement {
   const name = formatStudentName(entry);
   return (
-    <Card padding="md">
-      <CheckboxRow
-        leading={<Avatar name={name} />}
-        label={name}
-        description={formatDetails(entry)}
-        checked={isIncluded}
-        onChange={onToggle}
-      />
-    </Card>
+    <ListRow
+      leading={<Avatar name={name} />}
+      title={name}
+      subtitle={formatDetails(entry)}
+      checked={isIncluded}
+      onPress={onToggle}
+    />
   );
 }
 
