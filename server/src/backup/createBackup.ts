@@ -46,43 +46,44 @@ export interface BackupSummary {
 }
 
 /** Dumps the database and lists its media records, both from one snapshot. */
-function dumpSnapshot(
+async function dumpSnapshot(
   connection: Database,
   databaseUrl: string,
   output: MediaStore,
 ): Promise<Snapshot> {
-  return connection
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .execute(async transaction => {
-      await sql`set local idle_in_transaction_session_timeout = 0`.execute(
-        transaction,
+  // Not a Kysely transaction, whose queries cannot share a cursor with those after its commit.
+  await sql`begin isolation level repeatable read`.execute(connection);
+  try {
+    await sql`set local idle_in_transaction_session_timeout = 0`.execute(
+      connection,
+    );
+    const { snapshotId, startedAt } = await connection
+      .selectNoFrom([
+        sql<string>`pg_export_snapshot()`.as('snapshotId'),
+        sql<Date>`now()`.as('startedAt'),
+      ])
+      .executeTakeFirstOrThrow();
+    const migrations = await listAppliedMigrations(connection);
+    if (migrations.length === 0)
+      throw new OperatorError(
+        'DATABASE_URL names a database that Noticebook has never used',
       );
-      const { snapshotId, startedAt } = await transaction
-        .selectNoFrom([
-          sql<string>`pg_export_snapshot()`.as('snapshotId'),
-          sql<Date>`now()`.as('startedAt'),
-        ])
-        .executeTakeFirstOrThrow();
-      const migrations = await listAppliedMigrations(transaction);
-      if (migrations.length === 0)
-        throw new OperatorError(
-          'DATABASE_URL names a database that Noticebook has never used',
-        );
-      const references = await openMediaReferences(connection);
-      const dump = runPostgresTool(
-        'pg_dump',
-        ['--format=custom', `--snapshot=${snapshotId}`],
-        databaseUrl,
-      );
-      const dumpChecksumLine = await writeObject(output, DUMP_PATH, dump);
-      return {
-        createdAt: startedAt.toISOString(),
-        migrations,
-        references,
-        dumpChecksumLine,
-      };
-    });
+    const references = await openMediaReferences(connection);
+    const dump = runPostgresTool(
+      'pg_dump',
+      ['--format=custom', `--snapshot=${snapshotId}`],
+      databaseUrl,
+    );
+    const dumpChecksumLine = await writeObject(output, DUMP_PATH, dump);
+    return {
+      createdAt: startedAt.toISOString(),
+      migrations,
+      references,
+      dumpChecksumLine,
+    };
+  } finally {
+    await sql`commit`.execute(connection);
+  }
 }
 
 /** Returns the checksum line, or undefined if `store` has no such object. */

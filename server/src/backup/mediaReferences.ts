@@ -36,13 +36,17 @@ async function buildReferenceQuery(
 async function* fetchReferences(
   connection: Database,
 ): AsyncIterable<MediaReference> {
-  while (true) {
-    const { rows } =
-      await sql<MediaReference>`fetch ${sql.lit(FETCH_ROW_COUNT)} from media_references`.execute(
-        connection,
-      );
-    if (rows.length === 0) return;
-    yield* rows;
+  try {
+    while (true) {
+      const { rows } =
+        await sql<MediaReference>`fetch ${sql.lit(FETCH_ROW_COUNT)} from media_references`.execute(
+          connection,
+        );
+      if (rows.length === 0) return;
+      yield* rows;
+    }
+  } finally {
+    await sql`close media_references`.execute(connection);
   }
 }
 
