@@ -13,6 +13,9 @@ import { locatePicture } from '@/services/reports/pictures';
 import { useIsOnline } from './sync';
 import { useRecords, useWorkspace } from './workspace';
 
+/** Bounds a report's HTML string, which holds every picture in base64. */
+export const MAX_PICTURE_COUNT = 40;
+
 export function useStudentReport(
   student: Student,
   options: DisclosureOptions & Period,

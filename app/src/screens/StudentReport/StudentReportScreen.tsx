@@ -13,9 +13,13 @@ import { useTranslation } from 'react-i18next';
 import { Column, List, Section } from '@/components/layouts';
 import { Caption } from '@/components/texts';
 import { Card, CheckboxRow } from '@/components/ui';
-import { useStudentReport, useUnavailablePictureIds } from '@/hooks/reports';
+import { usePrintReport } from '@/hooks/reportPrinting';
+import {
+  MAX_PICTURE_COUNT,
+  useStudentReport,
+  useUnavailablePictureIds,
+} from '@/hooks/reports';
 import { useCompleteness, useRecord } from '@/hooks/workspace';
-import { MAX_PICTURE_COUNT } from '@/services/reports/pictures';
 import { useWindowLayout } from '@/themes';
 import { DisclosureFields } from '../shared/DisclosureFields';
 import { MissingRecordScreen } from '../shared/MissingRecordScreen';
@@ -24,7 +28,6 @@ import { EvidenceChoice } from './components/EvidenceChoice';
 import { PeriodFields } from './components/PeriodFields';
 import { ReportFooter } from './components/ReportFooter';
 import { convertToPeriod, getRecentRange, isRangeValid } from './reportPeriod';
-import { usePrintReport } from './usePrintReport';
 
 const DEFAULT_MONTH_COUNT = 3;
 

@@ -3,9 +3,6 @@ import type { ImageRenderer } from '../media/deviceTypes';
 import type { MediaLocation, MediaService } from '../media/types';
 import { printer } from './printer';
 
-/** Bounds the HTML string, which holds every picture in base64. */
-export const MAX_PICTURE_COUNT = 40;
-
 /** About 300 dots per inch at the printed size. */
 const PICTURE_OPTIONS = { maxEdge: 900, quality: 0.75 };
 

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { Caption } from '@/components/texts';
 import { Button, Notice } from '@/components/ui';
 import { useAbortableTask } from '@/hooks/abortableTask';
-import { MAX_PICTURE_COUNT } from '@/services/reports/pictures';
+import { MAX_PICTURE_COUNT } from '@/hooks/reports';
 
 interface ReportFooterProps {
   selectedCount: number;

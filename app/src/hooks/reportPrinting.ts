@@ -8,6 +8,7 @@ import {
   type StudentReport,
 } from '@noticebook/domain';
 import { useTranslation } from 'react-i18next';
+import { renderChartSvg } from '@/components/charts/renderChartSvg';
 import { useTrialChartLabels } from '@/components/charts/useTrialChartText';
 import { useFormatters } from '@/components/texts';
 import { useConfirm } from '@/components/ui';
@@ -18,7 +19,6 @@ import { isLanguage } from '@/locales/i18n';
 import { loadFontRules } from '@/services/reports/fonts';
 import { embedPictures } from '@/services/reports/pictures';
 import { printer } from '@/services/reports/printer';
-import { renderChartSvg } from './renderChartSvg';
 
 interface PrintRequest {
   report: StudentReport;

@@ -4,7 +4,7 @@ import {
   layOutTrialChart,
   type ChartText,
   type TrialChartLabels,
-} from '@/components/charts/trialChartLayout';
+} from './trialChartLayout';
 import { lightTheme } from '@/themes';
 
 /** In SVG units. Scaled to a card on A4, it gives labels of 8 points. */
