@@ -8,12 +8,7 @@ import { Row, Separator } from '../layouts';
 import { Button, Card } from '../ui';
 import { CriterionTiles } from './CriterionTiles';
 import { useDescriptorVisibility } from './DescriptorVisibility';
-import {
-  fitsAsTable,
-  getTileColumnCount,
-  hasDescriptors,
-  type MatrixAxes,
-} from './gridLayout';
+import { fitsAsTable, getTileColumnCount, hasDescriptors } from './gridLayout';
 import type { RatingProps } from './LevelCell';
 import { MatrixTable } from './MatrixTable';
 import { RatingTotal } from './RatingTotal';
