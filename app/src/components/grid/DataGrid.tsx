@@ -117,15 +117,18 @@ export function DataGrid({
     if (layout.width > 0) setMeasuredSize(layout);
   }
 
-  function handleScroll(change: Partial<ScrollOffset>): void {
-    const offset = { ...offsetRef.current, ...change };
-    offsetRef.current = offset;
-    // A transition renders the new cells in slices, between frames.
-    startTransition(() => {
-      setFirstRowIndex(getFirstVisibleIndex(metrics.rows, offset.y));
-      setFirstColumnIndex(getFirstVisibleIndex(metrics.columns, offset.x));
-    });
-  }
+  const handleScroll = useCallback(
+    (change: Partial<ScrollOffset>) => {
+      const offset = { ...offsetRef.current, ...change };
+      offsetRef.current = offset;
+      // A transition renders the new cells in slices, between frames.
+      startTransition(() => {
+        setFirstRowIndex(getFirstVisibleIndex(metrics.rows, offset.y));
+        setFirstColumnIndex(getFirstVisibleIndex(metrics.columns, offset.x));
+      });
+    },
+    [metrics],
+  );
 
   function handleKey(key: string): boolean {
     const target = getKeyTarget(

@@ -2,6 +2,7 @@ import {
   createContext,
   useContext,
   useImperativeHandle,
+  useMemo,
   useRef,
   useState,
   type ReactElement,
@@ -72,22 +73,24 @@ export function GridViewport({
     },
   }));
 
+  // A new event would be detached and attached natively on each render, and could miss a scroll position.
+  const handleHorizontalScroll = useMemo(
+    () =>
+      Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
+        useNativeDriver: true,
+        listener: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
+          onScroll({ x: nativeEvent.contentOffset.x }),
+      }),
+    [scrollX, onScroll],
+  );
+
   return (
     <Animated.ScrollView
       {...SCROLL_VIEW_PROPS}
       ref={horizontalRef}
       horizontal
       contentContainerStyle={styles.grow}
-      onScroll={Animated.event(
-        [{ nativeEvent: { contentOffset: { x: scrollX } } }],
-        {
-          useNativeDriver: true,
-          listener: ({
-            nativeEvent,
-          }: NativeSyntheticEvent<NativeScrollEvent>) =>
-            onScroll({ x: nativeEvent.contentOffset.x }),
-        },
-      )}>
+      onScroll={handleHorizontalScroll}>
       <View
         role="grid"
         aria-label={label}

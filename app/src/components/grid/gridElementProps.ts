@@ -17,6 +17,7 @@ export interface GridViewportProps extends GridShape {
   metrics: GridMetrics;
   headerRow: ReactNode;
   children: ReactNode;
+  /** Must keep its identity between renders. */
   onScroll(offset: Partial<ScrollOffset>): void;
   /** Receives a `KeyboardEvent.key` while a cell has focus. Returns whether it handled the key. */
   onKey(key: string): boolean;

@@ -169,7 +169,9 @@ export function useGradebookEditor(gradebook: Gradebook): GradebookEditor {
   );
   useUnloadWarning(unsavedDrafts.length > 0);
   usePreventRemove(unsavedDrafts.length > 0, async ({ data }) => {
-    const isSaved = commitText() && !unsavedDrafts.some(other => other?.error);
+    const isSaved =
+      commitText() &&
+      unsavedDrafts.every(other => other === draft && !other?.error);
     if (isSaved || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 

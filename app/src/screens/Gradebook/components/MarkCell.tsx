@@ -81,7 +81,8 @@ export const MarkCell = memo(function MarkCell({
   const flags: (keyof typeof FLAG_STYLES)[] = [];
   if (grade?.newFilingIds.length) flags.push('newEvidence');
   if (syncState !== 'synced') flags.push(syncState);
-  if (draft?.error) flags.push('unsaved');
+  const isBeingTyped = placement.isActive && !draft?.error;
+  if (draft && !draft.isSaving && !isBeingTyped) flags.push('unsaved');
 
   const value = draft?.text ?? formatCellValue(status, grade, words);
   const isNumber = draft !== undefined || status === 'scored';
