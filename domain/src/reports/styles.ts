@@ -53,7 +53,7 @@ dt, .label { font: 0.8em/1.8 ${labelFont}; letter-spacing: 0.06em; text-transfor
 header > .label { font-size: 0.95em; color: ${tones.primary.text}; }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; font-size: 0.92em; }
 th, td { padding: 0.2em 0.8em 0.2em 0; font-weight: 400; text-align: start; vertical-align: top; }
-tr, article, .unbroken, .pair { break-inside: avoid; page-break-inside: avoid; }
+li, tr, article, .unbroken, .pair { break-inside: avoid; page-break-inside: avoid; }
 article > * + * { margin-top: 0.5em; }
 svg, audio { display: block; width: 100%; }
 ${toneRules.join('\n')}
@@ -80,5 +80,5 @@ blockquote { padding: 0.6em 1em; border-radius: 12px; background: ${colors.page}
 .pair { display: flex; justify-content: space-between; }
 .pair > .card { width: 49.1%; }
 @media screen and (max-width: 600px) { .pair { display: block; } .pair > .card { width: auto; } }
-.picture { display: block; width: 100%; height: 15.5em; border-radius: 12px; object-fit: contain; background: ${colors.subtle}; }
+.picture { display: block; width: 100%; height: 16.6em; border-radius: 12px; object-fit: contain; background: ${colors.subtle}; }
 `;

@@ -1,9 +1,15 @@
-import type { ReportEvidence } from '@noticebook/domain';
+import {
+  hasPicture,
+  type Evidence,
+  type ReportEvidence,
+} from '@noticebook/domain';
+import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/layouts';
 import { Caption, useFormatters } from '@/components/texts';
 import { Badge, ListRow } from '@/components/ui';
+import { useThumbnailUri } from '@/hooks/media';
 import { EvidenceThumbnail } from '../../shared/EvidenceThumbnail';
 
 interface EvidenceChoiceProps {
@@ -13,7 +19,28 @@ interface EvidenceChoiceProps {
   onToggle: () => void;
 }
 
-/** Shows the note and captions in full, as they would be printed. */
+/** The square thumbnail would hide a child at the picture's edge. */
+function UncroppedPicture({
+  evidence,
+}: {
+  evidence: Evidence;
+}): ReactElement | null {
+  const uri = useThumbnailUri(evidence);
+  if (!uri) return null;
+  return (
+    <Image
+      source={{ uri }}
+      recyclingKey={evidence.id}
+      cachePolicy="memory"
+      accessibilityLabel=""
+      contentFit="contain"
+      contentPosition="left"
+      style={{ height: 190 }}
+    />
+  );
+}
+
+/** Shows everything that would be printed: the whole text and, once selected, the whole picture. */
 export function EvidenceChoice({
   item: { evidence, captions },
   checked,
@@ -23,12 +50,15 @@ export function EvidenceChoice({
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormatters();
   const text = [evidence.text, ...captions].filter(Boolean).join('\n');
+  const showsWholePicture =
+    checked && hasPicture(evidence) && !isPictureUnavailable;
   return (
     <ListRow
-      leading={<EvidenceThumbnail evidence={evidence} />}
+      leading={!showsWholePicture && <EvidenceThumbnail evidence={evidence} />}
       title={`${t(`evidence.kinds.${evidence.kind}`)} · ${formatRelativeDate(evidence.capturedAt)}`}
       checked={checked}
       onPress={onToggle}>
+      {showsWholePicture && <UncroppedPicture evidence={evidence} />}
       {text ? <Caption tone="body">{text}</Caption> : null}
       {isPictureUnavailable && (
         <Row>
