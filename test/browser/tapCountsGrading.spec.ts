@@ -8,6 +8,8 @@ import { countTaps } from '../support/browser/tapCounter';
 import { createGradingClass } from '../support/gradingRecords';
 import { MATRIX_FIELDS, RATINGS_WORTH_5 } from '../support/memoryWorkspace';
 
+/** For this long, a new form ignores Excuse. */
+const DOUBLE_TAP_INTERVAL_MS = 400;
 const CRITERIA = ['Plans', 'Measures', 'Records', 'Explains'];
 const STUDENT_NAMES = range(1, 31).map(
   number => `Student ${String(number).padStart(2, '0')}`,
@@ -105,6 +107,7 @@ test.describe('on a laptop', () => {
         await pressKeys(page, 'ControlOrMeta+z');
         await expectStudent(page, 'Ben');
         await expect(getField('Score')).toBeEmpty();
+        await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
         await pressKeys(page, 'ControlOrMeta+e');
       });
 
