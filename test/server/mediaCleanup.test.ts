@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
 import { beforeEach, expect, test } from 'vitest';
-import { createDirectoryMediaStore } from '../../server/src/media/directoryMediaStore';
 import { purgeMedia } from '../../server/src/media/mediaCleanup';
+import { openMediaStore } from '../../server/src/media/openMediaStore';
 import { createUploadedEvidence, uploadFiles } from '../support/mediaApi';
 import {
   createPhotoBytes,
@@ -17,8 +17,8 @@ const { listStoredFiles } = fixture;
 const photo = await createPhotoBytes();
 let store;
 
-beforeEach(() => {
-  store = createDirectoryMediaStore(fixture.server.mediaDirectory);
+beforeEach(async () => {
+  store = await openMediaStore(fixture.server.app.settings);
 });
 
 function uploadPhoto() {
@@ -56,12 +56,14 @@ test('deleting evidence removes its file and thumbnail, and no others', async ()
   await uploadPhoto();
   const keptFiles = await listStoredFiles();
   const { id } = await uploadPhoto();
-  await fixture.client.delete(`/evidence/${id}`);
+  await fixture.client.delete(`/evidence/${id}`, { permanent: true });
   expect(await listStoredFiles()).toEqual(keptFiles);
 });
 
 test('deleting evidence removes its parts', async () => {
-  await fixture.client.delete(`/evidence/${await uploadFirstPart()}`);
+  await fixture.client.delete(`/evidence/${await uploadFirstPart()}`, {
+    permanent: true,
+  });
   expect(await listStoredFiles()).toEqual([]);
 });
 

@@ -1,7 +1,6 @@
-import { readdir } from 'node:fs/promises';
-import path from 'node:path';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { startTestServer } from '../support/server';
+import { listStoredKeys } from '../support/storedState';
 
 /** Starts a server for the test file, and signs in a new teacher for each test. */
 export function setUpMediaFixture() {
@@ -11,37 +10,18 @@ export function setUpMediaFixture() {
     createEvidenceId: async kind =>
       (await fixture.client.create('/evidence', { kind })).id,
 
-    /** The current teacher's files and all staged files, relative to `MEDIA_DIR`. */
+    /** The keys of the current teacher's files and of all staged files. */
     async listStoredFiles() {
-      const { mediaDirectory } = fixture.server;
-      const entries = await readdir(mediaDirectory, {
-        recursive: true,
-        withFileTypes: true,
-      });
-      return entries
-        .filter(entry => entry.isFile())
-        .map(entry =>
-          path.relative(
-            mediaDirectory,
-            path.join(entry.parentPath, entry.name),
-          ),
-        )
-        .filter(
-          key =>
-            key.startsWith(fixture.client.teacher.id) ||
-            key.startsWith('staging'),
-        )
-        .sort();
+      return (await listStoredKeys(fixture.server.environment)).filter(
+        key =>
+          key.startsWith(fixture.client.teacher.id) ||
+          key.startsWith('staging'),
+      );
     },
 
-    /** Another server on the same database and media directory. */
+    /** Another server on the same database and media store. */
     startSecondServer: () =>
-      startTestServer({
-        environment: {
-          DATABASE_URL: fixture.server.databaseUrl,
-          MEDIA_DIR: fixture.server.mediaDirectory,
-        },
-      }),
+      startTestServer({ environment: fixture.server.environment }),
   };
   beforeAll(async () => {
     fixture.server = await startTestServer();

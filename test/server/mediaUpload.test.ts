@@ -17,6 +17,7 @@ import {
   MEGABYTE,
   padBytes,
 } from '../support/mediaSamples';
+import { IS_OBJECT_STORE } from '../support/objectStore';
 import { setUpMediaFixture } from './mediaFixture';
 
 const fixture = setUpMediaFixture();
@@ -72,17 +73,20 @@ describe('an accepted upload', () => {
     });
   });
 
-  test("is readable only by the server's user", async () => {
-    const { body } = await uploadFiles(
-      fixture.client,
-      await createEvidenceId('photo'),
-      { file: photo },
-    );
-    const { mode } = await stat(
-      path.join(fixture.server.mediaDirectory, body.remotePath),
-    );
-    expect(mode & 0o777).toBe(0o600);
-  });
+  test.runIf(!IS_OBJECT_STORE)(
+    "is readable only by the server's user",
+    async () => {
+      const { body } = await uploadFiles(
+        fixture.client,
+        await createEvidenceId('photo'),
+        { file: photo },
+      );
+      const { mode } = await stat(
+        path.join(fixture.server.mediaDirectory, body.remotePath),
+      );
+      expect(mode & 0o777).toBe(0o600);
+    },
+  );
 
   test.each([
     ['before', { thumbnail: photo, file: createVideoBytes(MEGABYTE) }],

@@ -94,9 +94,10 @@ export async function startBundledServer(environment) {
       return url;
     },
 
-    async killAndRestart() {
+    async killAndRestart(beforeRestart?) {
       current.assertRunning();
-      pendingUrl = sendSignal('SIGKILL').then(() => {
+      pendingUrl = sendSignal('SIGKILL').then(async () => {
+        await beforeRestart?.();
         current = spawnServer();
         return current.url;
       });

@@ -29,3 +29,15 @@ export async function downloadBytes(client, evidenceId, variant = 'media') {
     throw new Error(`GET ${variant} answered ${response.status}`);
   return bytes;
 }
+
+/** Uploads `files` as evidence of `kind`, files it to each of `students`, and returns its record. */
+export async function createFiledEvidence(client, students, kind, files) {
+  const evidence = await createUploadedEvidence(client, kind, files);
+  await client.create('/filings', {
+    items: students.map(({ id }) => ({
+      evidenceId: evidence.id,
+      studentId: id,
+    })),
+  });
+  return evidence;
+}

@@ -6,18 +6,21 @@ import { addTeacher, createServer, parseSettings } from '@noticebook/server';
 import { createDatabase, dropDatabase } from '../../dev/server/database';
 import { createApiClient } from './apiClient';
 import { auditRequests, createLogAudit } from './logAudit';
+import { createBucketPrefix, removeBucketPrefix } from './objectStore';
 
-/** Creates an empty database and media directory, and returns the settings that name them. */
+/** Creates an empty database and media store, and returns the settings that name them. */
 export async function createTestStorage() {
   const databaseName = `noticebook_test_${randomBytes(8).toString('hex')}`;
   const environment = {
     DATABASE_URL: await createDatabase(databaseName),
     MEDIA_DIR: await mkdtemp(path.join(tmpdir(), 'noticebook-media-')),
+    ...(await createBucketPrefix(databaseName)),
   };
   return {
     environment,
     async remove() {
       await dropDatabase(databaseName);
+      await removeBucketPrefix(environment);
       await rm(environment.MEDIA_DIR, { recursive: true, force: true });
     },
   };
@@ -77,6 +80,8 @@ export async function startTestServer({ environment, ...serverOptions } = {}) {
   return {
     url,
     app,
+    /** The variables with which another process uses the same storage. */
+    environment: { ...storage.environment, ...environment },
     databaseUrl: settings.databaseUrl,
     mediaDirectory: settings.mediaDirectory,
     logLines,

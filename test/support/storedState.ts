@@ -1,6 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { sql } from 'kysely';
+import { listBucketKeys } from './objectStore';
 
 /** The files under `directory`, as sorted relative paths. */
 export async function listFiles(directory) {
@@ -14,6 +15,14 @@ export async function listFiles(directory) {
       path.relative(directory, path.join(entry.parentPath, entry.name)),
     )
     .sort();
+}
+
+/** Every key in the media store that `environment` names, staged files included. */
+export async function listStoredKeys(environment) {
+  return [
+    ...(await listFiles(environment.MEDIA_DIR)),
+    ...(await listBucketKeys(environment)),
+  ].sort();
 }
 
 /** The teacher's rows in every table, their media files, and all staged files. */

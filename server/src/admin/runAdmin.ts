@@ -1,6 +1,8 @@
 import { Refusal } from '@noticebook/domain';
 import { Command, CommanderError } from 'commander';
 import { StorageFullError } from '../media/mediaStore';
+import { describeS3Error } from '../media/openMediaStore';
+import { getS3StatusCode } from '../media/s3MediaStore';
 import { EXIT_CODES, OperatorError } from '../operatorError';
 import { AdminContext, type AdminProcess } from './adminContext';
 import { addBackupCommands } from './backupCommands';
@@ -21,6 +23,7 @@ function convertToOperatorError(error: unknown): OperatorError | undefined {
   if (error instanceof OperatorError) return error;
   if (error instanceof StorageFullError)
     return new OperatorError('The destination has no free space');
+  if (getS3StatusCode(error)) return new OperatorError(describeS3Error(error));
   const isSystemError = error instanceof Error && 'syscall' in error;
   return error instanceof Refusal || isSystemError
     ? new OperatorError((error as Error).message)

@@ -38,7 +38,13 @@ export async function* runPostgresTool(
   databaseUrl: string,
 ): AsyncIterable<Uint8Array> {
   const child = spawn(tool, ['--no-password', ...parameters], {
-    env: { ...process.env, ...buildConnectionVariables(databaseUrl) },
+    env: {
+      ...process.env,
+      // node-postgres ignores these two, so they would send the tool to another database.
+      PGSERVICE: undefined,
+      PGHOSTADDR: undefined,
+      ...buildConnectionVariables(databaseUrl),
+    },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   await once(child, 'spawn').catch((error: NodeJS.ErrnoException) => {

@@ -20,7 +20,7 @@ async function ensureWritableDirectory(directory: string): Promise<void> {
   }
 }
 
-function describeS3Error(error: unknown): string {
+export function describeS3Error(error: unknown): string {
   const statusCode = getS3StatusCode(error);
   const { name, code } = error as NodeJS.ErrnoException;
   if (statusCode === undefined)

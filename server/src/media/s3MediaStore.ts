@@ -31,6 +31,8 @@ async function createClient({
   accessKeyId,
   secretAccessKey,
 }: S3Settings): Promise<S3> {
+  // The SDK's notice that its future releases drop Node 20 is for developers, and would precede every command's output.
+  process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED ??= 'true';
   // Imported on demand, because a server with a media directory never needs it.
   const sdk = await import('@aws-sdk/client-s3');
   return new sdk.S3({
