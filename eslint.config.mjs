@@ -105,6 +105,14 @@ const HERMES_SYNTAX = [
   message: 'Hermes does not support this on every platform.',
 }));
 
+// Touches follow the React tree, so this includes taps in a dialog that a row renders.
+const KEYBOARD_TAP_SYNTAX = {
+  selector:
+    'JSXOpeningElement:matches([name.name=/(ScrollView|FlashList)$/], [name.property.name="ScrollView"]):not(:has(JSXAttribute[name.name="keyboardShouldPersistTaps"])):not(:has(JSXSpreadAttribute))',
+  message:
+    'Set keyboardShouldPersistTaps. By default, a tap while the keyboard is open only dismisses it.',
+};
+
 const IMPURE_SYNTAX = [
   'MemberExpression[object.name=/^(Date|performance)$/][property.name="now"]',
   ':matches(NewExpression, CallExpression)[callee.name="Date"][arguments.length=0]',
@@ -197,7 +205,11 @@ export default defineConfig(
     files: [APP_FILES],
     rules: {
       'no-console': 'error',
-      ...restrictSyntax(ENVIRONMENT_BRANCH_SYNTAX, HERMES_SYNTAX),
+      ...restrictSyntax(
+        ENVIRONMENT_BRANCH_SYNTAX,
+        HERMES_SYNTAX,
+        KEYBOARD_TAP_SYNTAX,
+      ),
     },
   },
   {

@@ -29,6 +29,7 @@ export function SortableList<Item extends { id: string }>({
   return (
     <Animated.ScrollView
       ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
         gap: space.lg,
         paddingTop: space.md,

@@ -63,6 +63,7 @@ export function Menu({
     <ScrollView
       role="navigation"
       aria-hidden={!isVisible}
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
         gap: space.md,
         paddingTop: insets.top + space.lg,

@@ -32,7 +32,9 @@ export function EvidenceViewer({
   if (fill) {
     return (
       <Column grow justify="center">
-        {media ?? <ScrollView>{note}</ScrollView>}
+        {media ?? (
+          <ScrollView keyboardShouldPersistTaps="handled">{note}</ScrollView>
+        )}
       </Column>
     );
   }
