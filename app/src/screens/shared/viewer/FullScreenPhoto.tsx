@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import clamp from 'lodash/clamp';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
@@ -73,7 +73,10 @@ export function FullScreenPhoto({
             source={{ uri }}
             accessibilityLabel={t('evidence.kinds.photo')}
             cachePolicy="memory"
-            allowDownscaling={false}
+            // Keeps full resolution for zooming. With `fill`, Android downscales only
+            // a bitmap that is too large to draw, such as an unprocessed 48 MP photo.
+            contentFit="fill"
+            allowDownscaling={Platform.OS === 'android'}
             draggable={false}
             style={fitContainer(aspectRatio, windowSize)}
           />
