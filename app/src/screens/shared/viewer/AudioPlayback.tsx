@@ -24,7 +24,11 @@ export function AudioPlayback({
 }: MediaViewProps): ReactElement {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
-  const player = useAudioPlayer(uri, { updateInterval: STATUS_INTERVAL_MS });
+  const player = useAudioPlayer(uri, {
+    updateInterval: STATUS_INTERVAL_MS,
+    // Otherwise iOS deactivates the shared audio session 100 ms after `pause`, when Capture may be using it.
+    keepAudioSessionActive: true,
+  });
   const status = useAudioPlayerStatus(player);
   // A file from a browser's MediaRecorder may have no duration in its header.
   const durationSec = status.duration || (evidence.durationSec ?? 0);
