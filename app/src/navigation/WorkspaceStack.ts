@@ -13,7 +13,11 @@ import { trialRoutes } from './routes/trials';
 /** Every signed-in screen. A route's parameter types come from its screen's props. */
 export const WorkspaceStack = createNativeStackNavigator({
   initialRouteName: 'Dashboard',
-  screenOptions: { headerShown: false },
+  screenOptions: {
+    headerShown: false,
+    // By default iOS 26 goes back on a swipe from anywhere, which would end a recording.
+    fullScreenGestureEnabled: false,
+  },
   screenLayout: renderScreenBoundary,
   screens: {
     ...classRoutes,
