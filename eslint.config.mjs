@@ -99,10 +99,12 @@ const HERMES_SYNTAX = [
   'MemberExpression[object.name="Array"][property.name="fromAsync"]',
   'MemberExpression[object.name="Promise"][property.name="withResolvers"]',
   'MemberExpression[object.name="Intl"][property.name=/^(DisplayNames|DurationFormat|ListFormat|Locale|RelativeTimeFormat|Segmenter)$/]',
+  'MemberExpression[property.name="throwIfAborted"]',
+  'MemberExpression[property.name="reason"]:matches([object.name="signal"], [object.property.name="signal"])',
   'CallExpression[callee.property.name="normalize"] > Literal[value=/^NFK/]',
 ].map(selector => ({
   selector,
-  message: 'Hermes does not support this on every platform.',
+  message: 'Hermes and React Native do not support this on every platform.',
 }));
 
 // Touches follow the React tree, so this includes taps in a dialog that a row renders.
