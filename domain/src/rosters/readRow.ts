@@ -42,7 +42,7 @@ type RowResult =
   | { code: SkipCode | RowProblemCode; value?: string };
 
 const LIST_MARKER = /^(?:\d{1,4}(?:[.)]-? ?| -? ?)|[-–•*·◦▪] ?)(?=\p{L})/u;
-const TRAILING_EMAIL = /(?:^|[ ,;<(]+)([^\s,;<(@]+@[^\s,;>)]+)[>),;]*$/;
+const TRAILING_EMAIL = /(?:^|[ ,;<(]{1,4})([^\s,;<(@]+@[^\s,;>)]+)[>),;]*$/;
 const BLANK_NAME = /^[-–—._]+$/;
 const BLANK_IDENTIFIER = /^(?:[-–—.?]+|n\/?a|null|none|tb[acd])$/i;
 /** What a spreadsheet makes of an ID: a rounded number, a date or an error value. */
