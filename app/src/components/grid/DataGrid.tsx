@@ -33,6 +33,7 @@ import {
   type GridPosition,
   type GridShape,
 } from './gridGeometry';
+import { useStableCallback } from './useStableCallback';
 
 const OVERSCAN_ROW_COUNT = 4;
 const OVERSCAN_COLUMN_COUNT = 2;
@@ -86,14 +87,7 @@ export function DataGrid({
   const size = measuredSize ?? Dimensions.get('window');
   const rowsPerPage = countCellsPerPage(metrics.rows, size.height);
 
-  const onPressRef = useRef(onPress);
-  useLayoutEffect(() => {
-    onPressRef.current = onPress;
-  });
-  const handlePress = useCallback(
-    (position: GridPosition) => onPressRef.current(position),
-    [],
-  );
+  const handlePress = useStableCallback(onPress);
 
   const revealActiveCell = useEffectEvent(() => {
     const { x, y } = offsetRef.current;
