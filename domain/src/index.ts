@@ -63,3 +63,8 @@ export * from './exports/trials';
 export * from './rules/gradebook';
 export * from './reports';
 export * from './rules/disclosure';
+export { purgeExpiredDeletionsCommand } from './commands/recentlyDeleted';
+export * from './models/deletion';
+export * from './records/purgedEvidence';
+export * from './rules/consent';
+export * from './rules/recentlyDeleted';

@@ -22,6 +22,7 @@ export const LIMITS = {
   /** More ids than fit in a JSON body, so that this rejects only malformed lists. */
   confirmedIdCount: 30_000,
   rosterRowCount: 5000,
+  recentlyDeletedDays: 30,
   minSearchLength: 2,
   minPasswordLength: 8,
   mediaBytes: {

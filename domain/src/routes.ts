@@ -1,4 +1,6 @@
+import kebabCase from 'lodash/kebabCase.js';
 import type { CommandCall, CommandName } from './commands/registry';
+import type { Resource } from './records/resources';
 
 export type WriteMethod = 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
@@ -43,6 +45,23 @@ export const commandRoutes: Record<CommandName, CommandRoute> = {
   updateFiling: { method: 'PATCH', path: '/filings/:id' },
   deleteFiling: { method: 'DELETE', path: '/filings/:id' },
   deleteFilings: { method: 'DELETE', path: '/filings', returnsList: true },
+  restoreEvidence: { method: 'POST', path: '/deleted-evidence/:id/restore' },
+  restoreFilings: {
+    method: 'POST',
+    path: '/deleted-filings/restore',
+    returnsList: true,
+  },
+  purgeEvidence: {
+    method: 'DELETE',
+    path: '/deleted-evidence',
+    returnsList: true,
+  },
+  purgeFilings: {
+    method: 'DELETE',
+    path: '/deleted-filings',
+    returnsList: true,
+  },
+  repeatErasure: { method: 'POST', path: '/erasures' },
   createActivity: { method: 'POST', path: '/activities' },
   updateActivity: { method: 'PATCH', path: '/activities/:id' },
   deleteActivity: { method: 'DELETE', path: '/activities/:id' },
@@ -71,6 +90,10 @@ export const commandRoutes: Record<CommandName, CommandRoute> = {
   updateAnnouncement: { method: 'PATCH', path: '/announcements/:id' },
   deleteAnnouncement: { method: 'DELETE', path: '/announcements/:id' },
 };
+
+export function getResourcePath(resource: Resource): string {
+  return `/${kebabCase(resource)}`;
+}
 
 export interface CommandRequest {
   method: WriteMethod;

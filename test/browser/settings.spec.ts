@@ -118,9 +118,12 @@ test('a restore that lost no record is still reported', async ({
   api,
   server,
 }) => {
-  const student = await api.create('/students', { firstName: 'Ana' });
+  const note = await api.create('/evidence', {
+    kind: 'text',
+    text: 'Read aloud',
+  });
   const backup = await backUpTeacher(server.databaseUrl, account.id);
-  await api.delete(`/students/${student.id}`);
+  await api.delete(`/evidence/${note.id}`);
   await openSyncedSettings(page, account);
   await backup.restore();
   await getButton(page, 'Sync now').click();

@@ -201,3 +201,22 @@ describe('a period', () => {
     expect(discloseRecords(MARCH).records.list('goals')).toEqual([]);
   });
 });
+
+describe('with a student marked "no photos or video"', () => {
+  const ALL_OPTIONS = { includeSharedEvidence: true, includeMentions: true };
+
+  test("no option puts their photo in another student's records", async () => {
+    const evidenceId = await fileSharedPhoto('A bridge');
+    await classroom.run('updateStudent', { id: classmate.id, noPhotos: true });
+    expect(getDisclosedJson(ALL_OPTIONS)).not.toContain(evidenceId);
+  });
+
+  test('their own records may hold it', async () => {
+    const evidenceId = await fileSharedPhoto('A bridge');
+    await classroom.run('updateStudent', {
+      id: classroom.student.id,
+      noPhotos: true,
+    });
+    expect(getDisclosedJson(ALL_OPTIONS)).toContain(evidenceId);
+  });
+});

@@ -149,7 +149,10 @@ describe('deleting a student', () => {
       deleteEvidenceIds: [UNKNOWN_ID],
       clearCaptionFilingIds: [UNKNOWN_ID],
     });
-    expect(changes).toEqual([{ resource: 'students', id, record: null }]);
+    expect(changes).toEqual([
+      { resource: 'students', id, record: null },
+      { resource: 'erasures', id, record: { id, resource: 'students' } },
+    ]);
   });
 
   it('conflicts with a filing that the confirmation did not count', async () => {

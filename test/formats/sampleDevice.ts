@@ -5,7 +5,10 @@ import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 import { SessionController } from '../../app/src/services/auth/sessionController';
 import { storeNoteDraft } from '../../app/src/services/capture/noteDraft';
-import { createOneOfEach } from '../support/apiRecords';
+import {
+  createOneDeletionOfEach,
+  createOneOfEach,
+} from '../support/apiRecords';
 import { isPull, isWrite, startFaultProxy } from '../support/device/faultProxy';
 import { captureMedia, waitUntil } from '../support/device/mediaActions';
 import { createMemoryStorage } from '../support/device/memoryStorage';
@@ -142,6 +145,15 @@ export async function createSampleDevice(server) {
   const api = await server.signIn(account);
   const student = await seedServer(api);
   const editTargets = await createOneOfEach(api);
+  // Each restore and purge uses up one.
+  const deletions = [];
+  for (let count = 0; count < 6; count++) {
+    const { deletedEvidence, deletedFilings } = await createOneDeletionOfEach(
+      api,
+      student.id,
+    );
+    deletions.push(deletedEvidence, deletedFilings);
+  }
   const deleteTargets = await createOneOfEach(api);
   await api.patch(`/classes/${deleteTargets.classes.id}`, { archived: true });
 
@@ -152,7 +164,10 @@ export async function createSampleDevice(server) {
   const [deleteNames, otherNames] = partition(Object.keys(commands), name =>
     name.startsWith('delete'),
   );
-  await addPendingEntries(store, otherNames, editTargets);
+  await addPendingEntries(store, otherNames, [
+    ...Object.values(editTargets),
+    ...deletions,
+  ]);
   await addPendingEntries(
     store,
     sortBy(deleteNames, name => -RESOURCES.indexOf(commands[name].resource)),

@@ -46,14 +46,14 @@ test('a first pull has each record once', async () => {
 
 test('a first pull includes removals', async () => {
   const { id } = await client.create('/evidence', { kind: 'photo' });
-  await client.delete(`/evidence/${id}`);
+  await client.delete(`/evidence/${id}`, { permanent: true });
   const [{ changes }] = await pullPages(client);
   expect(changes).toEqual([{ resource: 'evidence', id, record: null }]);
 });
 
 test('a record that is created again replaces its removal', async () => {
   const { id } = await client.create('/evidence', { kind: 'photo' });
-  await client.delete(`/evidence/${id}`);
+  await client.delete(`/evidence/${id}`, { permanent: true });
   const record = await client.create('/evidence', { id, kind: 'photo' });
   const [{ changes }] = await pullPages(client);
   expect(changes).toEqual([{ resource: 'evidence', id, record }]);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
-import { RESOURCES } from '@noticebook/domain';
+import { getResourcePath, RESOURCES } from '@noticebook/domain';
 import { afterAll, afterEach, describe, expect, test, vi } from 'vitest';
 import {
   createFiledNote,
@@ -140,9 +140,9 @@ describe("a workspace's ZIP", () => {
   test('holds every record', async () => {
     const files = await downloadZip(api, '/export');
     for (const resource of RESOURCES)
-      expect((await api.get(`/${resource}`)).body.items).toMatchObject(
-        JSON.parse(files[`records/${resource}.json`]),
-      );
+      expect(
+        (await api.get(getResourcePath(resource))).body.items,
+      ).toMatchObject(JSON.parse(files[`records/${resource}.json`]));
   });
 
   test('links every page and media file, and nothing else', async () => {

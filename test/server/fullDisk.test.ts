@@ -106,7 +106,8 @@ describe.each([
       evidenceId = (await client.create('/evidence', { kind: 'video' })).id;
       await writeFile(paddingPath, randomBytes(CAPACITY_BYTES - freeBytes));
       response = await sendFile(evidenceId);
-      return () => client.delete(`/evidence/${evidenceId}`);
+      return () =>
+        client.delete(`/evidence/${evidenceId}`, { permanent: true });
     });
 
     test('the server answers storageFull', () => {

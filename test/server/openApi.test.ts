@@ -1,13 +1,21 @@
-import { commandRoutes, RESOURCES } from '@noticebook/domain';
+import { commandRoutes, getResourcePath, RESOURCES } from '@noticebook/domain';
 import { afterAll, expect, test } from 'vitest';
-import { createOneOfEach } from '../support/apiRecords';
+import {
+  createOneDeletionOfEach,
+  createOneOfEach,
+} from '../support/apiRecords';
 import { startTestServer } from '../support/server';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
 
 const { paths } = (await server.api.get('/openapi.json')).body;
-const records = await createOneOfEach(await server.createClient());
+const client = await server.createClient();
+const records = await createOneOfEach(client);
+Object.assign(
+  records,
+  await createOneDeletionOfEach(client, records.students.id),
+);
 
 const getJsonSchema = ({ content }) => content['application/json'].schema;
 
@@ -24,7 +32,7 @@ test.each(RESOURCES)(
   'the response schema of %s has the fields of a real record',
   resource => {
     const { properties } = getJsonSchema(
-      paths[`/${resource}/{id}`].get.responses[200],
+      paths[`${getResourcePath(resource)}/{id}`].get.responses[200],
     );
     expect(Object.keys(properties).sort()).toEqual(
       Object.keys(records[resource]).sort(),

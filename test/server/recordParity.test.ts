@@ -1,6 +1,7 @@
 import {
   commands,
   executeCommand,
+  getResourcePath,
   MemoryRecords,
   Refusal,
   RESOURCES,
@@ -160,7 +161,9 @@ test.each(SEEDS)(
     for (const [resource, expectedItems] of Object.entries(
       listState(memoryRecords, teacherId),
     )) {
-      const { body } = await client.get(`/${resource}?limit=1000`);
+      const { body } = await client.get(
+        `${getResourcePath(resource)}?limit=1000`,
+      );
       expect(body.items.sort(compareIds)).toEqual(expectedItems);
     }
   },

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { RESOURCES } from '@noticebook/domain';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { createOneOfEach } from '../support/apiRecords';
 import { startTestServer } from '../support/server';
@@ -16,7 +15,7 @@ beforeEach(async () => {
 
 describe('responses', () => {
   test('a write answers the record that a read returns, with its teacherId', async () => {
-    for (const resource of RESOURCES) {
+    for (const resource of Object.keys(records)) {
       const { body } = await client.get(`/${resource}/${records[resource].id}`);
       expect(records[resource]).toEqual({
         ...body,

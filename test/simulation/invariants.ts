@@ -75,6 +75,7 @@ export async function assertNoFileLost({ network }, teacher) {
     if (
       action.isDiscarded ||
       isRetaken ||
+      (!action.acceptedCall && ledger.isErasable(evidenceId)) ||
       ledger.isRemoved('evidence', evidenceId)
     )
       continue;

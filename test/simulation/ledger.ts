@@ -9,10 +9,23 @@ import {
   RESOURCES,
 } from '@noticebook/domain';
 import mapValues from 'lodash/mapValues.js';
+import { redactCall } from '@/services/store/redactCall';
 
 /** Identifies a call without relying on its idempotency key. Commands ignore `tag` as an unknown field. */
 function getCallKey({ method, path, body }) {
   return body.tag ?? `${method} ${path} ${body.id}`;
+}
+
+/** A record can be deleted again after it has come back. */
+const DELETION_RESOURCES = ['deletedEvidence', 'deletedFilings', 'erasures'];
+
+/** A queued trial creates its deleted sitting again, without the deleted content. */
+function isEmptySitting({ sitting, text }) {
+  return sitting && text === null;
+}
+
+function listIds({ input }) {
+  return JSON.stringify(input).match(/[0-9a-f-]{36}/g) ?? [];
 }
 
 export function listRecords(records) {
@@ -61,12 +74,30 @@ export class Ledger {
     this.#callsByKey.set(key, { action, call });
   }
 
-  getEntryAction({ call }) {
-    return this.#findCall(buildCommandRequest(call)).action;
+  getEntryAction({ call, idempotencyKey: key }) {
+    return this.#findCall({ ...buildCommandRequest(call), key }).action;
   }
 
   isRemoved(resource, id) {
     return this.#removedKeys.has(getRecordKey({ resource, id }));
+  }
+
+  /** Whether `id` was erased, or is a filing, goal or evidence that some action gave to an erased student. */
+  isErasable(id) {
+    const isErased = recordId => this.records.get('erasures', recordId);
+    return Boolean(
+      isErased(id) ||
+      this.actions
+        .filter(({ call }) =>
+          /^(createFilings|recordTrial|createGoal)$/.test(call.name),
+        )
+        .flatMap(({ call }) => call.input.items ?? call.input)
+        .some(
+          item =>
+            isErased(item.studentId) &&
+            (item.id === id || item.evidenceId === id),
+        ),
+    );
   }
 
   /** Checks a write as it leaves its author, and returns its action. */
@@ -79,8 +110,11 @@ export class Ledger {
     const skippedAction = this.actions
       .slice(0, action.index)
       .find(
-        ({ author, outcome, isSent }) =>
-          author === action.author && outcome === 'confirmed' && !isSent,
+        other =>
+          other.author === action.author &&
+          other.outcome === 'confirmed' &&
+          !other.isSent &&
+          !this.#isErasedAction(other),
       );
     if (skippedAction) {
       assert.fail(
@@ -114,8 +148,12 @@ export class Ledger {
     // The app adds fields to a call that it builds itself, such as the time of a capture.
     const input =
       'tag' in call.input ? call.input : { ...request.body, ...call.input };
+    // A phone leaves erased students out of a call before it sends that call again.
+    const redactedCall = redactCall({ name: call.name, input }, id =>
+      Boolean(this.records.get('erasures', id)),
+    );
     await this.#applyCommand(commands[call.name], {
-      ...input,
+      ...(redactedCall?.input ?? input),
       was: this.#listSeenValues(action, call),
     });
   }
@@ -131,13 +169,50 @@ export class Ledger {
       assert(
         action.outcome !== 'confirmed' ||
           action.acceptedCall ||
-          action.isDiscarded,
+          action.isDiscarded ||
+          this.#isErasedAction(action),
         `${describeAction(action)} was confirmed but not stored, and the teacher did not discard it`,
       );
     }
   }
 
+  /** Whether an erasure left nothing of the action. Work for another student must still arrive. */
+  #isErasedAction({ call }) {
+    const { name, input } = call;
+    if (name === 'createFilings' || name === 'recordTrial')
+      return (input.items ?? [input]).every(item =>
+        this.isErasable(item.studentId),
+      );
+    if (input.id)
+      return (
+        this.isErasable(input.id) ||
+        (input.studentId && this.isErasable(input.studentId))
+      );
+    return listIds(call).every(id => this.isErasable(id));
+  }
+
+  /** The delete that a phone builds itself, for evidence that it had filed to an erased student. */
+  #findErasureDelete({ path, body, key }) {
+    if (!this.#callsByKey.has(key)) {
+      assert(
+        body.evidenceIds.every(id => this.isErasable(id)),
+        'a phone deleted evidence of no erased student',
+      );
+      const call = {
+        name: path === '/evidence' ? 'deleteEvidenceBatch' : 'purgeEvidence',
+        input: body,
+      };
+      this.#callsByKey.set(key, {
+        action: this.addAction('erasure', call),
+        call,
+      });
+    }
+    return this.#callsByKey.get(key);
+  }
+
   #findCall(request) {
+    if (request.body.evidenceIds && !('tag' in request.body))
+      return this.#findErasureDelete(request);
     const match = this.#callsByKey.get(getCallKey(request));
     assert(
       match?.action.path === request.path,
@@ -168,11 +243,20 @@ export class Ledger {
     const { changes } = await executeCommand(this.records, command, input, {
       now: new Date().toISOString(),
     });
+    const isRestore =
+      command === commands.restoreEvidence ||
+      command === commands.restoreFilings;
     for (const change of changes) {
       const key = getRecordKey(change);
-      if (change.record)
+      if (!change.record) this.#removedKeys.add(key);
+      else if (
+        isRestore ||
+        DELETION_RESOURCES.includes(change.resource) ||
+        isEmptySitting(change.record)
+      )
+        this.#removedKeys.delete(key);
+      else
         assert(!this.#removedKeys.has(key), `${key} was deleted and came back`);
-      else this.#removedKeys.add(key);
       this.records.applyChange(change);
     }
     this.history[this.version] = listRecords(this.records);

@@ -13,7 +13,7 @@ import {
 } from '@/services/store/conflicts';
 import { listProblemEntries } from '@/services/store/problems';
 import { createAudioBytes, createVideoBytes } from '../support/mediaSamples';
-import { generateCommandCall } from '../support/randomCommands';
+import { DELETED_AT, generateCommandCall } from '../support/randomCommands';
 import { createJpegBytes } from './phoneMedia';
 
 const CAPTURE_KINDS = [
@@ -95,7 +95,10 @@ export function generateCall(world, records) {
   if (evidence && random.nextBoolean(0.1)) {
     const filings = records.find('filings', 'evidenceId', evidence.id);
     const confirmedIds = filings.map(filing => filing.id);
-    return { name: 'deleteEvidence', input: { id: evidence.id, confirmedIds } };
+    return {
+      name: 'deleteEvidence',
+      input: { id: evidence.id, confirmedIds, deletedAt: DELETED_AT },
+    };
   }
   return generateCommandCall(random, records);
 }

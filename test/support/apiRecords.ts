@@ -1,4 +1,4 @@
-/** Creates one record of each resource through the API, and returns them by resource. */
+/** Creates one record of each resource that a teacher edits, and returns them by resource. */
 export async function createOneOfEach(client) {
   const classes = await client.create('/classes', { name: 'Year 3 Science' });
   const classId = classes.id;
@@ -57,6 +57,21 @@ export async function createOneOfEach(client) {
     evidence: { ...evidence, filed: true },
     filings,
     grades,
+  };
+}
+
+/** Creates one record of each resource that deleting fills, and returns them by resource. */
+export async function createOneDeletionOfEach(client, studentId, evidence?) {
+  const { id } =
+    evidence ?? (await client.create('/evidence', { kind: 'photo' }));
+  const filing = await client.create('/filings', { evidenceId: id, studentId });
+  await client.delete(`/evidence/${id}`);
+  const student = await client.create('/students', { firstName: 'Erased' });
+  await client.delete(`/students/${student.id}`);
+  return {
+    deletedEvidence: (await client.get(`/deleted-evidence/${id}`)).body,
+    deletedFilings: (await client.get(`/deleted-filings/${filing.id}`)).body,
+    erasures: (await client.get(`/erasures/${student.id}`)).body,
   };
 }
 

@@ -12,6 +12,8 @@ const TEXTS = [
   'NULL',
   '007',
 ];
+/** Recent, so that the server's purge job leaves the deleted records alone. */
+export const DELETED_AT = new Date().toISOString();
 const YEAR_SECONDS = 365 * 24 * 60 * 60;
 
 /** Seeded random values. */
@@ -91,6 +93,17 @@ function createInputBuilders(random, records) {
     id: pickId(resource),
     ...(nextBoolean(0.2) && { confirmedIds: [] }),
   });
+  const buildRemoval = () => ({
+    deletedAt: DELETED_AT,
+    permanent: nextBoolean(0.2),
+  });
+  const buildDeletedFilings = () => ({
+    filingIds: [pickId('deletedFilings'), pickId('deletedFilings')],
+  });
+  const buildErasure = () => {
+    const resource = pickOne(['students', 'evidence', 'evidence']);
+    return { resource, id: pickId(resource) };
+  };
   const buildEnrolment = () => ({
     id: pickId('classes'),
     studentId: pickId('students'),
@@ -107,6 +120,7 @@ function createInputBuilders(random, records) {
     externalId: pickOptionalText(),
     email: 'student@school.example',
     notes: pickOptionalText(),
+    noPhotos: nextBoolean(0.15),
   });
   const buildModule = () => ({ title: pickText(), published: nextBoolean() });
   const buildMatrix = () => ({
@@ -310,12 +324,16 @@ function createInputBuilders(random, records) {
       1,
       () => buildUpdate('evidence', () => ({ text: pickOptionalText() })),
     ],
-    deleteEvidence: [1, () => buildDelete('evidence')],
+    deleteEvidence: [
+      1,
+      () => ({ ...buildDelete('evidence'), ...buildRemoval() }),
+    ],
     deleteEvidenceBatch: [
       1,
       () => ({
         evidenceIds: [pickId('evidence'), pickId('evidence')],
         confirmedIds: nextBoolean(0.5) ? [] : undefined,
+        ...buildRemoval(),
       }),
     ],
     createFilings: [9, buildFilings],
@@ -323,11 +341,19 @@ function createInputBuilders(random, records) {
       4,
       () => ({ id: pickId('filings'), ...buildFilingTarget() }),
     ],
-    deleteFiling: [3, () => buildDelete('filings')],
+    deleteFiling: [3, () => ({ ...buildDelete('filings'), ...buildRemoval() })],
     deleteFilings: [
       1,
-      () => ({ filingIds: [pickId('filings'), pickId('filings')] }),
+      () => ({
+        filingIds: [pickId('filings'), pickId('filings')],
+        ...buildRemoval(),
+      }),
     ],
+    restoreEvidence: [1, () => ({ id: pickId('deletedEvidence') })],
+    restoreFilings: [2, buildDeletedFilings],
+    purgeEvidence: [1, () => ({ evidenceIds: [pickId('deletedEvidence')] })],
+    purgeFilings: [1, buildDeletedFilings],
+    repeatErasure: [1, buildErasure],
     createActivity: [4, () => buildInClass(buildActivity)],
     updateActivity: [2, () => buildUpdate('activities', buildActivity)],
     deleteActivity: [1, () => buildDelete('activities')],

@@ -50,7 +50,7 @@ describe('a kill at any step', { timeout: KILL_TEST_TIMEOUT_MS }, () => {
           expect(
             await describeImage(await downloadBytes(api, id, 'thumbnail')),
           ).toHaveProperty('width');
-          await api.delete(`/evidence/${id}`);
+          await api.delete(`/evidence/${id}`, { permanent: true });
         }
         await device.sync();
       },
@@ -85,7 +85,7 @@ describe('a kill at any step', { timeout: KILL_TEST_TIMEOUT_MS }, () => {
         const stall = device.proxy.addFault({ type: 'stall', match: isUpload });
         const { id } = await captureMedia(device, 'photo');
         await stall.triggered;
-        await api.delete(`/evidence/${id}`);
+        await api.delete(`/evidence/${id}`, { permanent: true });
       },
       action: () => device.sync(),
       async verify() {
@@ -108,7 +108,8 @@ describe('a kill at any step', { timeout: KILL_TEST_TIMEOUT_MS }, () => {
       async verify(writeCount) {
         const items = await fixture.listServerEvidence();
         expect(items).toHaveLength(writeCount === 0 ? 1 : 0);
-        for (const { id } of items) await api.delete(`/evidence/${id}`);
+        for (const { id } of items)
+          await api.delete(`/evidence/${id}`, { permanent: true });
       },
     });
   });
@@ -240,7 +241,7 @@ test('a file whose record was deleted elsewhere is not adopted before the first 
   const { id } = await captureMedia(device, 'audio');
   await stall.triggered;
   await device.controller.signOut();
-  await api.delete(`/evidence/${id}`);
+  await api.delete(`/evidence/${id}`, { permanent: true });
   await device.signIn(fixture.account);
   await waitUntil(() => device.media.listUris().length === 0);
   await device.sync();

@@ -142,7 +142,10 @@ describe('thumbnail downloads', () => {
 test.each([
   [
     'a pulled deletion',
-    ({ id }) => fixture.api.delete(`/evidence/${id}`).then(fixture.device.sync),
+    ({ id }) =>
+      fixture.api
+        .delete(`/evidence/${id}`, { permanent: true })
+        .then(fixture.device.sync),
   ],
   ['signing out', () => fixture.device.controller.signOut()],
 ])('%s removes the cached files', async (_name, action) => {

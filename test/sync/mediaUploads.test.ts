@@ -97,7 +97,7 @@ test('deleting evidence aborts its upload, so the next one starts', async () => 
   const deleted = await captureMedia(device, 'audio');
   await stall.triggered;
   const kept = await captureMedia(device, 'audio');
-  await device.execute('deleteEvidence', { id: deleted.id });
+  await device.execute('deleteEvidence', { id: deleted.id, permanent: true });
   await device.sync();
   await waitUntilMediaSynced(device);
   expect(await fixture.listServerEvidence()).toMatchObject([

@@ -22,17 +22,18 @@ import {
 
 registerTestServer();
 
-/** Files a note to a student whom another device has deleted. */
+/** Files a note to an activity that another device has deleted. */
 async function createRefusedFiling() {
   const classroom = await createClassroom();
-  const { device, api, studentId } = classroom;
+  const { device, api, studentId, activityId } = classroom;
   const evidenceId = await writeNote(device);
   const filingId = await fileEvidence(device, {
     evidenceId,
     studentId,
+    activityId,
     caption: 'Worked alone',
   });
-  await api.delete(`/students/${studentId}`);
+  await api.delete(`/activities/${activityId}`);
   return { ...classroom, evidenceId, filingId };
 }
 
@@ -54,7 +55,7 @@ describe('a refused entry', () => {
         call: { input: { items: [{ caption: 'Worked alone' }] } },
         state: {
           type: 'refused',
-          error: { code: 'notFound', field: 'studentId' },
+          error: { code: 'notFound', field: 'activityId' },
         },
       },
     ]);
@@ -112,12 +113,13 @@ describe('a refused entry', () => {
   });
 
   test('stays as it was when its edit does not apply either', async () => {
-    const { device, evidenceId, studentId } = await createRefusedFiling();
+    const { device, evidenceId, studentId, activityId } =
+      await createRefusedFiling();
     await device.sync();
     const { entries } = device.store;
 
     await expect(
-      replaceFiling(device, { evidenceId, studentId }),
+      replaceFiling(device, { evidenceId, studentId, activityId }),
     ).rejects.toMatchObject({ code: 'notFound' });
     expect(device.store.entries).toEqual(entries);
   });
@@ -158,17 +160,18 @@ describe('entries refused in the wake of another', () => {
     ).toEqual([['createFilings', 'updateFiling'], ['updateClass']]);
   });
 
-  test('do not include a filing that merely names the same deleted student', async () => {
-    const { device, api, studentId } = await createClassroom();
-    await device.execute('updateStudent', {
-      id: studentId,
-      notes: 'Left-handed',
+  test('do not include a filing that merely names the same deleted activity', async () => {
+    const { device, api, studentId, activityId } = await createClassroom();
+    await device.execute('updateActivity', {
+      id: activityId,
+      title: 'Bark rubbing',
     });
     await fileEvidence(device, {
       evidenceId: await writeNote(device),
       studentId,
+      activityId,
     });
-    await api.delete(`/students/${studentId}`);
+    await api.delete(`/activities/${activityId}`);
     await device.sync();
 
     expect(device.store.problems).toHaveLength(2);

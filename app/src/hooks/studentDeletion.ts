@@ -2,12 +2,14 @@ import {
   compareStudents,
   findMentions,
   hasTeacherInput,
+  selectStudentDeletions,
   type Evidence,
   type Filing,
   type Student,
 } from '@noticebook/domain';
 import { useQuery } from '@tanstack/react-query';
 import chunk from 'lodash/chunk';
+import difference from 'lodash/difference';
 import partition from 'lodash/partition';
 import uniq from 'lodash/uniq';
 import {
@@ -21,7 +23,7 @@ const SCAN_BATCH_SIZE = 1000;
 
 /** Evidence or a caption that outlives the student unless the teacher selects it. */
 export interface RetainedItem {
-  type: 'groupEvidence' | 'note' | 'caption';
+  type: 'groupEvidence' | 'formerEvidence' | 'note' | 'caption';
   /** The filing's id for a caption, and otherwise the evidence's. */
   id: string;
   text: string | null;
@@ -33,7 +35,10 @@ export interface RetainedItem {
 
 export interface DeletionPreview {
   /** What is always deleted. `evidence` counts what is filed to nobody else. */
-  counts: Record<'goals' | 'grades' | 'filings' | 'evidence', number>;
+  counts: Record<
+    'goals' | 'grades' | 'filings' | 'evidence' | 'deletedItems',
+    number
+  >;
   /** The filings and grades in `counts`. */
   countedIds: string[];
   retainedItems: RetainedItem[];
@@ -121,13 +126,27 @@ function buildPreview(
     item => item.otherFilings.length > 0,
   );
 
+  const deletions = selectStudentDeletions(student, {
+    evidence: records.list('deletedEvidence'),
+    filings: records.list('deletedFilings'),
+  });
+  const formerEvidence = difference(
+    uniq(
+      joinFilings(records, deletions.filings).map(({ evidence }) => evidence),
+    ),
+    filedEvidence,
+  );
+  const formerItems = formerEvidence.map(evidence =>
+    buildEvidenceItem('formerEvidence', evidence),
+  );
+
   const mentions = findMentions(student, {
     evidence: evidenceIds.flatMap(id => records.get('evidence', id) ?? []),
     filings: filingIds
       .flatMap(id => records.get('filings', id) ?? [])
       .concat(filings),
   });
-  const noteItems = mentions.evidence
+  const noteItems = difference(mentions.evidence, formerEvidence)
     .sort(compareNewestFirst)
     .map(evidence => buildEvidenceItem('note', evidence));
   const captionItems = joinFilings(records, mentions.filings).map(
@@ -147,10 +166,14 @@ function buildPreview(
       grades: grades.length,
       filings: filings.length,
       evidence: unsharedItems.length,
+      deletedItems:
+        deletions.evidence.length +
+        deletions.filings.filter(filing => !filing.withEvidence).length,
     },
     countedIds: [...filings, ...grades].map(({ id }) => id),
     retainedItems: [
       ...groupItems.filter(hasContent),
+      ...formerItems.filter(hasContent),
       ...noteItems,
       ...captionItems,
     ],

@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { idSchema } from '../models/fields';
+import { createIdListSchema, idSchema } from '../models/fields';
 import { Refusal } from '../refusal';
 
 export const deleteSchema = z.object({ id: idSchema });
+
+export const batchIdsSchema = createIdListSchema(LIMITS.referenceCount).min(1);
 
 /** A delete that also removes or detaches filings and marks. */
 export const cascadingDeleteSchema = deleteSchema.extend({

@@ -6,14 +6,13 @@ import {
   type Evidence,
 } from '../models/evidence';
 import { createInsertSchema, idSchema } from '../models/fields';
-import type { Filing } from '../models/filing';
 import type { Records } from '../records/records';
 import { Refusal } from '../refusal';
 import { defineCommand } from './command';
 import { assertConfirmed, cascadingDeleteSchema } from './deletion';
 import { applyEdit, createEditSchema } from './edits';
-import { removeFilings } from './filingWrites';
 import { allocateId, requireRecord } from './lookups';
+import { deleteEvidence, removalOptionsSchema } from './removals';
 
 function putEvidence(records: Records, evidence: Evidence): Evidence {
   const { kind, text, durationSec, sitting } = evidence;
@@ -33,20 +32,6 @@ function putEvidence(records: Records, evidence: Evidence): Evidence {
     );
   }
   return records.put('evidence', evidence);
-}
-
-/** Removes the evidence with its filings, and returns those filings. */
-export async function removeEvidence(
-  records: Records,
-  evidenceIds: string[],
-): Promise<Filing[]> {
-  const filingLists = await Promise.all(
-    evidenceIds.map(id => records.find('filings', 'evidenceId', id)),
-  );
-  const filings = filingLists.flat();
-  for (const id of evidenceIds) records.remove('evidence', id);
-  await removeFilings(records, filings);
-  return filings;
 }
 
 export const evidenceCommands = {
@@ -89,10 +74,13 @@ export const evidenceCommands = {
 
   deleteEvidence: defineCommand({
     resource: 'evidence',
-    inputSchema: cascadingDeleteSchema,
-    async apply(records, { id, confirmedIds }) {
+    inputSchema: cascadingDeleteSchema.extend(removalOptionsSchema.shape),
+    async apply(records, { id, confirmedIds, ...options }, context) {
       const evidence = await requireRecord(records, 'evidence', id);
-      assertConfirmed(await removeEvidence(records, [id]), confirmedIds);
+      assertConfirmed(
+        await deleteEvidence(records, [evidence], options, context),
+        confirmedIds,
+      );
       return evidence;
     },
   }),

@@ -1,6 +1,7 @@
 import type { Filing } from '../models/filing';
 import type { RecordReader } from '../records/records';
 import { Refusal } from '../refusal';
+import { isKindAllowed } from '../rules/consent';
 import {
   requireOptionalRecord,
   requireRecord,
@@ -119,4 +120,36 @@ export async function assertStudentsEnrolled(
     .map(filing => filing.studentId);
   if (studentIds.length > 0)
     throw createClassMismatchRefusal([...new Set(studentIds)]);
+}
+
+/** The students of `filings` whose consent forbids their filing's evidence. */
+export async function findRestrictedStudentIds(
+  records: RecordReader,
+  filings: Filing[],
+): Promise<string[]> {
+  const idLists = await Promise.all(
+    filings.map(async ({ studentId, evidenceId }) => {
+      const [student, evidence] = await Promise.all([
+        records.get('students', studentId),
+        records.get('evidence', evidenceId),
+      ]);
+      return student && evidence && !isKindAllowed(student, evidence.kind)
+        ? [studentId]
+        : [];
+    }),
+  );
+  return [...new Set(idLists.flat())];
+}
+
+export async function assertMediaAllowed(
+  records: RecordReader,
+  filings: Filing[],
+): Promise<void> {
+  const ids = await findRestrictedStudentIds(records, filings);
+  if (ids.length === 0) return;
+  throw new Refusal(
+    'photosNotAllowed',
+    `studentId: noPhotos is set for ${ids.join(', ')}, but the evidence is a photo or video`,
+    { field: 'studentId', ids },
+  );
 }

@@ -11,14 +11,19 @@ import type { RecordReader } from '../records/records';
 import { defineCommand, type CommandContext } from './command';
 import { deleteSchema } from './deletion';
 import { applyEdit, createEditSchema, type Edit } from './edits';
-import { assertStudentsEnrolled, resolveFiling } from './filingValidation';
-import { removeFilings, writeFilings } from './filingWrites';
+import {
+  assertMediaAllowed,
+  assertStudentsEnrolled,
+  resolveFiling,
+} from './filingValidation';
+import { writeFilings } from './filingWrites';
 import {
   allocateId,
   assertDistinctIds,
   requireOptionalRecord,
   requireRecord,
 } from './lookups';
+import { deleteFilings, removalOptionsSchema } from './removals';
 import { restoredFlagSchema } from './restoredFlag';
 
 export const newFilingSchema = createInsertSchema(
@@ -104,7 +109,10 @@ export const filingCommands = {
       const filings = await Promise.all(
         items.map(item => buildFiling(records, item, context)),
       );
-      if (!isRestored) await assertStudentsEnrolled(records, filings);
+      if (!isRestored) {
+        await assertMediaAllowed(records, filings);
+        await assertStudentsEnrolled(records, filings);
+      }
       await writeFilings(
         records,
         filings.map(next => ({ next })),
@@ -127,6 +135,8 @@ export const filingCommands = {
         records,
         await dropStaleRating(records, previous, movedFiling, edit),
       );
+      if (next.studentId !== previous.studentId)
+        await assertMediaAllowed(records, [next]);
       // The filings of an unenrolled student stay editable as long as they are not moved.
       const isMoved =
         next.studentId !== previous.studentId ||
@@ -140,10 +150,10 @@ export const filingCommands = {
 
   deleteFiling: defineCommand({
     resource: 'filings',
-    inputSchema: deleteSchema,
-    async apply(records, { id }) {
+    inputSchema: deleteSchema.extend(removalOptionsSchema.shape),
+    async apply(records, { id, ...options }, context) {
       const filing = await requireRecord(records, 'filings', id);
-      await removeFilings(records, [filing]);
+      await deleteFilings(records, [filing], options, context);
       return filing;
     },
   }),

@@ -1,5 +1,10 @@
 import type { RecordReader } from '../records/records';
-import type { RecordOf, Resource } from '../records/resources';
+import type {
+  IndexedField,
+  IndexValue,
+  RecordOf,
+  Resource,
+} from '../records/resources';
 import { Refusal } from '../refusal';
 import type { CommandContext } from './command';
 
@@ -50,6 +55,43 @@ export async function getExistingRecords<R extends Resource>(
   return lookups.filter(record => record !== undefined);
 }
 
+/** Skips records that are already deleted, and refuses with `notFound` only if all are. */
+export async function requireAnyRecords<R extends Resource>(
+  records: RecordReader,
+  resource: R,
+  ids: string[],
+  field: string,
+): Promise<RecordOf<R>[]> {
+  const existingRecords = await getExistingRecords(records, resource, ids);
+  if (existingRecords.length > 0) return existingRecords;
+  throw new Refusal(
+    'notFound',
+    `${field}: no record in ${resource} has any of these ids`,
+    { field, ids },
+  );
+}
+
+export async function findByAnyValue<R extends Resource>(
+  records: RecordReader,
+  resource: R,
+  field: IndexedField<R>,
+  values: readonly IndexValue[],
+): Promise<RecordOf<R>[]> {
+  const matches = await Promise.all(
+    values.map(async value => records.find(resource, field, value)),
+  );
+  return matches.flat();
+}
+
+/** A record in Recently deleted keeps its id. */
+const DELETED_RESOURCES: Partial<Record<Resource, Resource>> = {
+  evidence: 'deletedEvidence',
+  filings: 'deletedFilings',
+};
+
+/** An erased goal or filing needs no check, since it cannot exist without its student. */
+const ERASURE_CHECKED_RESOURCES: Resource[] = ['students', 'evidence'];
+
 /** Returns the id for a new record: the client's if it is unused, or a generated one. */
 export async function allocateId(
   records: RecordReader,
@@ -58,7 +100,19 @@ export async function allocateId(
   context: CommandContext,
 ): Promise<string> {
   if (!id) return context.generateId();
-  if (await records.get(resource, id)) {
+  const deletedResource = DELETED_RESOURCES[resource];
+  const [record, deletedRecord, erasure] = await Promise.all([
+    records.get(resource, id),
+    deletedResource && records.get(deletedResource, id),
+    ERASURE_CHECKED_RESOURCES.includes(resource) && records.get('erasures', id),
+  ]);
+  if (erasure)
+    throw new Refusal(
+      'erased',
+      `id: ${id} was erased and cannot be used again`,
+      { field: 'id', ids: [id] },
+    );
+  if (record ?? deletedRecord) {
     throw new Refusal(
       'alreadyExists',
       `id: ${resource} already has a record with id ${id}`,

@@ -48,9 +48,15 @@ const callBuilders: {
           },
         }
       : undefined,
+  deletedEvidence: () => undefined,
+  deletedFilings: () => undefined,
+  erasures: ({ id, resource }) =>
+    resource === 'students' || resource === 'evidence'
+      ? { name: 'repeatErasure', input: { id, resource } }
+      : undefined,
 };
 
-/** The call that stores `record` again on a server that lost it, or undefined if the record is fully derived. */
+/** The call that stores `record` again on a server that lost it, or undefined if the record is derived or deleted. */
 export function buildRecreateCall<R extends Resource>(
   resource: R,
   record: RecordOf<R>,

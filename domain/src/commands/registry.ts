@@ -4,12 +4,14 @@ import { announcementCommands } from './announcements';
 import { bulkDeleteCommands } from './bulkDeletes';
 import { classCommands } from './classes';
 import { copyCommands } from './copies';
+import { erasureCommands } from './erasure';
 import { evidenceCommands } from './evidence';
 import { filingCommands } from './filings';
 import { goalCommands } from './goals';
 import { gradeCommands } from './grades';
 import { matrixCommands } from './matrices';
 import { moduleCommands } from './modules';
+import { recentlyDeletedCommands } from './recentlyDeleted';
 import { studentImportCommands } from './studentImport';
 import { studentCommands } from './students';
 import { trialCommands } from './trials';
@@ -30,6 +32,8 @@ export const commands = {
   ...moduleCommands,
   ...announcementCommands,
   ...copyCommands,
+  ...recentlyDeletedCommands,
+  ...erasureCommands,
 };
 
 export type CommandName = keyof typeof commands;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { createIdListSchema, idSchema } from '../models/fields';
+import { idSchema } from '../models/fields';
 import {
   newStudentSchema,
   studentSchema,
@@ -9,19 +9,10 @@ import {
 } from '../models/student';
 import type { Records } from '../records/records';
 import { Refusal } from '../refusal';
-import { hasTeacherInput } from '../rules/grades';
 import { parseInput } from '../validation';
 import { defineCommand, type CommandContext } from './command';
-import { assertConfirmed, cascadingDeleteSchema } from './deletion';
 import { applyEdit, createEditSchema } from './edits';
-import { removeEvidence } from './evidence';
-import { removeFilings } from './filingWrites';
-import {
-  allocateId,
-  getExistingRecords,
-  requireRecord,
-  requireRecords,
-} from './lookups';
+import { allocateId, requireRecord, requireRecords } from './lookups';
 
 export async function insertStudent(
   records: Records,
@@ -40,6 +31,7 @@ export async function insertStudent(
     externalId: input.externalId ?? null,
     email: input.email ?? null,
     notes: input.notes ?? null,
+    noPhotos: input.noPhotos ?? false,
     classIds,
   });
 }
@@ -118,62 +110,4 @@ export const studentCommands = {
 
   enrolStudent: defineEnrolmentCommand(addEnrolment),
   unenrolStudent: defineEnrolmentCommand(removeEnrolment),
-
-  deleteStudent: defineCommand({
-    resource: 'students',
-    inputSchema: cascadingDeleteSchema.extend({
-      /** Group evidence, and notes that mention the student, to delete as well. */
-      deleteEvidenceIds: createIdListSchema(LIMITS.rosterRowCount).nullish(),
-      /** Other students' filings whose captions mention the student and are to be cleared. */
-      clearCaptionFilingIds: createIdListSchema(
-        LIMITS.rosterRowCount,
-      ).nullish(),
-    }),
-    async apply(
-      records,
-      { id, confirmedIds, deleteEvidenceIds, clearCaptionFilingIds },
-    ) {
-      const [student, goals, grades, filings] = await Promise.all([
-        requireRecord(records, 'students', id),
-        records.find('goals', 'studentId', id),
-        records.find('grades', 'studentId', id),
-        records.find('filings', 'studentId', id),
-      ]);
-      records.remove('students', id);
-      for (const goal of goals) records.remove('goals', goal.id);
-      for (const grade of grades) records.remove('grades', grade.id);
-      await removeFilings(records, filings);
-
-      const filedEvidence = await getExistingRecords(
-        records,
-        'evidence',
-        filings.map(filing => filing.evidenceId),
-      );
-      for (const evidence of filedEvidence) {
-        if (!evidence.filed) records.remove('evidence', evidence.id);
-      }
-
-      const selectedEvidence = await getExistingRecords(
-        records,
-        'evidence',
-        deleteEvidenceIds ?? [],
-      );
-      const otherFilings = await removeEvidence(
-        records,
-        selectedEvidence.map(evidence => evidence.id),
-      );
-      for (const filing of await getExistingRecords(
-        records,
-        'filings',
-        clearCaptionFilingIds ?? [],
-      )) {
-        records.put('filings', { ...filing, caption: null });
-      }
-      assertConfirmed(
-        [...filings, ...otherFilings, ...grades.filter(hasTeacherInput)],
-        confirmedIds,
-      );
-      return student;
-    },
-  }),
 };

@@ -8,13 +8,15 @@ import { buildFiling, newFilingSchema } from './filings';
 import { writeFilings } from './filingWrites';
 
 /** Creates the sitting `id`, or turns the note with that id into one. */
-async function ensureSitting(
+export async function ensureSitting(
   records: Records,
   id: string,
   capturedAt: string,
 ): Promise<void> {
   const evidence = await records.get('evidence', id);
   if (!evidence) {
+    // The new sitting holds nothing of an erased one, and must not be erased in its place.
+    if (await records.get('erasures', id)) records.remove('erasures', id);
     records.put('evidence', {
       id,
       kind: 'text',

@@ -37,6 +37,9 @@ export const studentNameCheck = z.refine<{
 
 export const studentSchema = studentFieldsSchema.extend({
   id: idSchema,
+  noPhotos: z
+    .boolean()
+    .describe('No photo or video may be filed to the student'),
   classIds: createIdListSchema(LIMITS.referenceCount),
 });
 export type Student = z.output<typeof studentSchema>;

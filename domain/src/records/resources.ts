@@ -1,6 +1,11 @@
 import type { z } from 'zod';
 import { activitySchema } from '../models/activity';
 import { announcementSchema } from '../models/announcement';
+import {
+  deletedEvidenceSchema,
+  deletedFilingSchema,
+  erasureSchema,
+} from '../models/deletion';
 import { evidenceSchema } from '../models/evidence';
 import { filingSchema } from '../models/filing';
 import { goalSchema } from '../models/goal';
@@ -22,6 +27,9 @@ export const recordSchemas = {
   evidence: evidenceSchema,
   filings: filingSchema,
   grades: gradeSchema,
+  deletedEvidence: deletedEvidenceSchema,
+  deletedFilings: deletedFilingSchema,
+  erasures: erasureSchema,
 };
 
 export type Resource = keyof typeof recordSchemas;
@@ -49,6 +57,9 @@ export const indexedFields = {
     'matrixId',
   ],
   grades: ['activityId', 'studentId', 'matrixId', 'status'],
+  deletedEvidence: ['kind'],
+  deletedFilings: ['evidenceId', 'withEvidence'],
+  erasures: [],
 } as const satisfies { [R in Resource]: readonly (keyof RecordOf<R>)[] };
 
 export type IndexedField<R extends Resource> =

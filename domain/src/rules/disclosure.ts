@@ -12,6 +12,7 @@ import type { QualityMatrix } from '../models/matrix';
 import type { Student } from '../models/student';
 import { MemoryRecords } from '../records/memoryRecords';
 import type { RecordOf, Resource } from '../records/resources';
+import { isKindAllowed } from './consent';
 import { createMentionMatcher } from './mentions';
 import { formatStudentName } from './names';
 import { hasRatings } from './ratings';
@@ -230,8 +231,20 @@ class DisclosureBuilder {
     );
   }
 
+  /** No option overrides another student's consent. */
+  private isForbiddenByOtherStudent({ id, kind }: Evidence): boolean {
+    const studentIds = this.source
+      .find('filings', 'evidenceId', id)
+      .map(filing => filing.studentId);
+    return this.getSourceRecords('students', studentIds).some(
+      student =>
+        student.id !== this.student.id && !isKindAllowed(student, kind),
+    );
+  }
+
   /** Returns whether the evidence may be disclosed, and counts it if it is shared. */
   private checkEvidence(evidence: Evidence, ownFilings: Filing[]): boolean {
+    if (this.isForbiddenByOtherStudent(evidence)) return false;
     const hasContent = evidence.kind !== 'text' || evidence.text !== null;
     const isShared =
       this.source.count('filings', 'evidenceId', evidence.id) >

@@ -99,9 +99,16 @@ async function removeEvidence(
   services: BackupServices,
   { teacherId, evidenceId }: MediaOwner,
 ): Promise<void> {
-  await openWorkspace(services, teacherId).runCommand(commands.deleteEvidence, {
-    id: evidenceId,
-  });
+  const workspace = openWorkspace(services, teacherId);
+  if (await workspace.getRecord('deletedEvidence', evidenceId))
+    await workspace.runCommand(commands.purgeEvidence, {
+      evidenceIds: [evidenceId],
+    });
+  else
+    await workspace.runCommand(commands.deleteEvidence, {
+      id: evidenceId,
+      permanent: true,
+    });
 }
 
 /**

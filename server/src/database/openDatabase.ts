@@ -7,6 +7,7 @@ import { initialMigration } from './migrations/0001-initial';
 import { trialsMigration } from './migrations/0002-trials';
 import { studentEmailMigration } from './migrations/0003-studentEmail';
 import { operationsMigration } from './migrations/0004-operations';
+import { consentMigration } from './migrations/0005-consent';
 import { createPool } from './pool';
 import type { Database, Tables } from './tables';
 
@@ -19,6 +20,7 @@ const migrations = {
   '0002-trials': trialsMigration,
   '0003-studentEmail': studentEmailMigration,
   '0004-operations': operationsMigration,
+  '0005-consent': consentMigration,
 };
 
 export const MIGRATION_NAMES = Object.keys(migrations);

@@ -1,4 +1,7 @@
-import { publishDueAnnouncementsCommand } from '@noticebook/domain';
+import {
+  publishDueAnnouncementsCommand,
+  purgeExpiredDeletionsCommand,
+} from '@noticebook/domain';
 import type { FastifyInstance } from 'fastify';
 import { purgeSessions } from '../auth/sessions';
 import { purgeSignInLinks } from '../auth/signInLinks';
@@ -7,6 +10,7 @@ import { purgeAttempts } from '../auth/signInThrottle';
 import type { Mailer } from '../mail/mailer';
 import { purgeMedia } from '../media/mediaCleanup';
 import type { MediaStore } from '../media/mediaStore';
+import { enqueueDeletionPurges } from '../records/deletionJobs';
 import { enqueueOverduePublications } from '../records/publicationJobs';
 import type { JobName, JobPayloads } from './jobQueue';
 
@@ -26,6 +30,12 @@ export function createStorageHandlers(
         .runCommand(publishDueAnnouncementsCommand, {});
     },
     enqueueOverduePublications: () => enqueueOverduePublications(database),
+    enqueueDeletionPurges: () => enqueueDeletionPurges(database),
+    async purgeDeletions({ teacherId }) {
+      await workspaces
+        .open(teacherId)
+        .runCommand(purgeExpiredDeletionsCommand, {});
+    },
     async purgeExpiredRows() {
       await purgeSessions(database);
       await purgeSignInLinks(database);

@@ -6,6 +6,8 @@ import type { Database } from '../database/tables';
 export interface JobPayloads {
   publishAnnouncements: { teacherId: string };
   enqueueOverduePublications: Record<string, never>;
+  enqueueDeletionPurges: Record<string, never>;
+  purgeDeletions: { teacherId: string };
   purgeExpiredRows: Record<string, never>;
   purgeMedia: Record<string, never>;
   removeDeletedTeacherMedia: { teacherId: string };

@@ -29,6 +29,7 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 const CRON_ITEMS: (CronItem & { task: JobName })[] = [
   { task: 'enqueueOverduePublications', match: '* * * * *' },
   { task: 'purgeExpiredRows', match: '17 * * * *' },
+  { task: 'enqueueDeletionPurges', match: '29 * * * *' },
   {
     task: 'purgeMedia',
     match: '43 2 * * *',

@@ -1,12 +1,15 @@
 import { extname } from 'node:path';
 import {
+  getResourcePath,
   idSchema,
   MEDIA_VARIANTS,
   signedUrlResponseSchema,
   type Evidence,
+  type MediaResource,
   type MediaVariant,
 } from '@noticebook/domain';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import upperFirst from 'lodash/upperFirst.js';
 import { z } from 'zod';
 import { CONTENT_TYPES } from './mediaFormats';
 import { findThumbnailKey } from './mediaKeys';
@@ -43,17 +46,20 @@ async function findObject(
 
 export const downloadRoutes: FastifyPluginAsyncZod<{
   store: MediaStore;
-}> = async (app, { store }) => {
+  resource: MediaResource;
+}> = async (app, { store, resource }) => {
+  const basePath = getResourcePath(resource);
+  const operationPrefix = resource === 'evidence' ? 'get' : 'getDeleted';
   const { signPath, authorizeRequest } = await createUrlSigner(app);
 
   for (const variant of MEDIA_VARIANTS) {
     app.get(
-      `/evidence/:id/${variant}`,
+      `${basePath}/:id/${variant}`,
       {
         config: { isPublic: true },
         onRequest: authorizeRequest,
         schema: {
-          operationId: variant === 'media' ? 'getMedia' : 'getThumbnail',
+          operationId: `${operationPrefix}${upperFirst(variant)}`,
           summary: `Download the ${variant} file with a token or a signed URL`,
           tags: ['media'],
           security: [{ bearerToken: [] }],
@@ -66,7 +72,7 @@ export const downloadRoutes: FastifyPluginAsyncZod<{
       },
       async (request, reply) => {
         const { workspace, params } = request;
-        const evidence = await workspace.requireRecord('evidence', params.id);
+        const evidence = await workspace.requireRecord(resource, params.id);
         const object = await findObject(
           store,
           workspace.teacherId,
@@ -79,10 +85,10 @@ export const downloadRoutes: FastifyPluginAsyncZod<{
   }
 
   app.get(
-    '/evidence/:id/media-url',
+    `${basePath}/:id/media-url`,
     {
       schema: {
-        operationId: 'getMediaUrl',
+        operationId: `${operationPrefix}MediaUrl`,
         summary: 'Get a short-lived download URL that needs no token',
         tags: ['media'],
         params: paramsSchema,
@@ -94,7 +100,7 @@ export const downloadRoutes: FastifyPluginAsyncZod<{
     },
     async ({ params, query: { variant }, session, workspace }) => {
       const { teacherId } = workspace;
-      const evidence = await workspace.requireRecord('evidence', params.id);
+      const evidence = await workspace.requireRecord(resource, params.id);
       const { sizeBytes } = await findObject(
         store,
         teacherId,
@@ -105,7 +111,7 @@ export const downloadRoutes: FastifyPluginAsyncZod<{
         SIGNED_URL_SECONDS + Math.ceil(evidence.durationSec ?? 0);
       const path = signPath({
         session,
-        path: `/evidence/${evidence.id}/${variant}`,
+        path: `${basePath}/${evidence.id}/${variant}`,
         expiresInSec,
       });
       return { path, expiresInSec, sizeBytes };

@@ -1,4 +1,8 @@
-import { idSchema, type Command } from '@noticebook/domain';
+import {
+  idSchema,
+  listPurgedEvidenceIds,
+  type Command,
+} from '@noticebook/domain';
 import { z } from 'zod';
 import type { Database } from '../database/tables';
 import type {
@@ -6,6 +10,7 @@ import type {
   TeacherWorkspace,
 } from '../records/teacherWorkspace';
 import type { Workspaces } from '../records/workspaces';
+import { findMediaRecord } from './findMediaRecord';
 import {
   getEvidencePrefix,
   getPartsPrefix,
@@ -21,10 +26,8 @@ export async function removeDeletedMedia(
   store: MediaStore,
   { teacherId, changes }: CommitEvent,
 ): Promise<void> {
-  for (const { resource, id, record } of changes) {
-    if (resource !== 'evidence' || record !== null) continue;
-    await store.removePrefix(getEvidencePrefix({ teacherId, evidenceId: id }));
-  }
+  for (const evidenceId of listPurgedEvidenceIds(changes))
+    await store.removePrefix(getEvidencePrefix({ teacherId, evidenceId }));
 }
 
 /** Returns the objects that `evidence` does not use, or none if any of them was written after `cutoff`. */
@@ -54,7 +57,10 @@ async function purgeEvidenceObjects(
   cutoff: Date,
 ): Promise<number> {
   const owner = { teacherId: workspace.teacherId, evidenceId };
-  const unlockedEvidence = await workspace.getRecord('evidence', evidenceId);
+  const unlockedEvidence = await findMediaRecord(
+    workspace.createReader(),
+    evidenceId,
+  );
   let expiredObjects = await findExpiredObjects(
     store,
     owner,
@@ -68,7 +74,7 @@ async function purgeEvidenceObjects(
     resource: 'evidence',
     inputSchema: z.object({}),
     async apply(records) {
-      const evidence = await records.get('evidence', evidenceId);
+      const evidence = await findMediaRecord(records, evidenceId);
       expiredObjects = await findExpiredObjects(store, owner, evidence, cutoff);
       for (const { key } of expiredObjects) await store.remove(key);
       if (!evidence && expiredObjects.length > 0) {

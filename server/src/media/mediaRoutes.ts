@@ -1,3 +1,4 @@
+import { MEDIA_RESOURCES } from '@noticebook/domain';
 import type { FastifyPluginAsync } from 'fastify';
 import { downloadRoutes } from './downloadRoutes';
 import { removeDeletedMedia } from './mediaCleanup';
@@ -10,5 +11,6 @@ export const mediaRoutes: FastifyPluginAsync<{ store: MediaStore }> = async (
 ) => {
   app.workspaces.onCommit(event => removeDeletedMedia(store, event));
   await app.register(uploadRoutes, { store });
-  await app.register(downloadRoutes, { store });
+  for (const resource of MEDIA_RESOURCES)
+    await app.register(downloadRoutes, { store, resource });
 };

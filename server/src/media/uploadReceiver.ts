@@ -11,6 +11,7 @@ import {
 } from '@noticebook/domain';
 import { HttpError } from '../http/httpError';
 import type { TeacherWorkspace } from '../records/teacherWorkspace';
+import { findMediaRecord } from './findMediaRecord';
 import {
   findThumbnailKey,
   getEvidencePrefix,
@@ -103,7 +104,7 @@ export class UploadReceiver {
     } catch (error) {
       // The evidence was deleted during the request, possibly before these objects were committed.
       if (error instanceof Refusal && error.code === 'notFound') {
-        await this.store.removePrefix(getEvidencePrefix(this.owner));
+        await this.removeUnattachedObjects();
       }
       if (isMediaConflict(error)) {
         await this.store.removePrefix(getPartsPrefix(this.owner));
@@ -119,6 +120,16 @@ export class UploadReceiver {
     } finally {
       await Promise.all(this.stagedObjects.map(staged => staged.discard()));
     }
+  }
+
+  /** Evidence in Recently deleted keeps a file that an earlier request attached. */
+  private async removeUnattachedObjects(): Promise<void> {
+    const evidence = await findMediaRecord(
+      this.workspace.createReader(),
+      this.evidence.id,
+    );
+    if (!evidence?.remotePath)
+      await this.store.removePrefix(getEvidencePrefix(this.owner));
   }
 
   private async receiveWhole(body: IncomingMessage): Promise<UploadResult> {

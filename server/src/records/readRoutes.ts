@@ -1,4 +1,5 @@
 import {
+  getResourcePath,
   idSchema,
   indexedFields,
   RESOURCES,
@@ -54,7 +55,7 @@ function addListRoute(app: FastifyInstance, resource: Resource): void {
   });
 
   app.get<{ Querystring: ListParameters }>(
-    `/${resource}`,
+    getResourcePath(resource),
     {
       schema: {
         operationId: `list${upperFirst(resource)}`,
@@ -92,7 +93,7 @@ function addListRoute(app: FastifyInstance, resource: Resource): void {
 
 function addRecordRoute(app: FastifyInstance, resource: Resource): void {
   app.get<{ Params: { id: string } }>(
-    `/${resource}/:id`,
+    `${getResourcePath(resource)}/:id`,
     {
       schema: {
         operationId: `get${upperFirst(resource)}ById`,

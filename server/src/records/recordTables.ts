@@ -52,7 +52,7 @@ function formatJsonEntry({ field, name, isInstant }: Column): string {
   return `'${field}', ${value}`;
 }
 
-/** Maps a resource to the table of the same name, which has a snake_case column for each field of its schema. */
+/** Maps a resource to its table, which has a column for each field of its schema. Both are named in snake_case. */
 class RecordTable<R extends Resource> {
   readonly name: RawBuilder<unknown>;
   /** The current row as its record. */
@@ -62,7 +62,7 @@ class RecordTable<R extends Resource> {
   private readonly assignments: RawBuilder<unknown>;
 
   constructor(resource: R) {
-    this.name = sql.table(resource);
+    this.name = sql.table(snakeCase(resource));
     this.columns = Object.entries(recordSchemas[resource].shape).map(
       ([field, schema]) => describeColumn(field, schema),
     );

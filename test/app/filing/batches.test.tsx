@@ -144,14 +144,14 @@ describe('Inbox selection', () => {
   it('deletes only what is selected', async () => {
     await press('checkbox', /Stem/);
     await pressButton('Delete selected');
-    await confirmDialog(/cannot be undone/, 'Delete');
+    await confirmDialog(/from Recently deleted/, 'Delete');
     await waitForEvidence(api, [{ text: 'Stem' }]);
   });
 
   it('deletes as one outbox entry', async () => {
     await setOnline(false);
     await pressButton('Delete selected');
-    await confirmDialog(/cannot be undone/, 'Delete');
+    await confirmDialog(/from Recently deleted/, 'Delete');
     await screen.findByText('3 captures deleted');
     expect(listOutboxCommands()).toEqual(['deleteEvidenceBatch']);
   });

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { UPLOAD_LIMITS } from '@noticebook/domain';
 import { CompiledQuery } from 'kysely';
+import camelCase from 'lodash/camelCase.js';
 import mapValues from 'lodash/mapValues.js';
 import merge from 'lodash/merge.js';
-import { createOneOfEach } from '../apiRecords';
+import { createOneDeletionOfEach, createOneOfEach } from '../apiRecords';
 import { LOG_MARKER } from '../bundledServer';
 import { createUploadedEvidence, uploadFiles } from '../mediaApi';
 import { createPhotoBytes, createVideoBytes } from '../mediaSamples';
@@ -74,13 +75,18 @@ export async function createWorkspace(server) {
   const account = await server.addTeacher();
   const client = await server.signIn(account);
   const photo = await createPhotoBytes();
+  const records = await createOneOfEach(client);
+  const createPhoto = () =>
+    createUploadedEvidence(client, 'photo', { file: photo, thumbnail: photo });
   const ids = mapValues(
     {
-      ...(await createOneOfEach(client)),
-      photos: await createUploadedEvidence(client, 'photo', {
-        file: photo,
-        thumbnail: photo,
-      }),
+      ...records,
+      ...(await createOneDeletionOfEach(
+        client,
+        records.students.id,
+        await createPhoto(),
+      )),
+      photos: await createPhoto(),
       videos: await client.create('/evidence', { kind: 'video' }),
       uploads: { id: randomUUID() },
       devices: (await client.get('/account/devices')).body.items[0],
@@ -134,6 +140,9 @@ function getFieldName(path) {
 
 function getIdKind({ url, operationId, resource }, path) {
   const fieldName = getFieldName(path);
+  // In Recently deleted, a route's own ids name deleted records.
+  if (url.startsWith('/deleted-') && path[0] !== 'query')
+    return camelCase(url.split('/')[1]);
   if (fieldName !== 'id')
     return ID_KINDS[fieldName.match(/([A-Z]?[a-z]+)Ids?$/)?.[1].toLowerCase()];
   if (path[0] === 'params')

@@ -136,6 +136,7 @@ export const changes = {
     externalId: 'Student ID',
     email: 'E-mail',
     notes: 'Notes',
+    noPhotos: 'No photos or video',
     classId: 'Class',
     classIds: 'Classes',
     studentId: 'Student',

@@ -33,6 +33,8 @@ export const errors = {
     notFound: 'Something this needs has been deleted.',
     alreadyExists: 'This has already been saved.',
     conflict: 'This was changed on another device in the meantime.',
+    erased: 'This belongs to a student who has been deleted.',
+    photosNotAllowed: 'No photos or video can be filed to {{names}}.',
     classNotArchived: 'Archive the class before deleting it.',
     classMismatch: 'Not in this activity’s class: {{names}}.',
     moduleMismatch: 'That module belongs to another class.',

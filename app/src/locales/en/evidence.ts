@@ -55,11 +55,12 @@ export const evidence = {
   delete: 'Delete evidence',
   deleteItem: 'Delete {{kind}}, {{time}}',
   deleteTitle: 'Delete this evidence?',
-  deleteUnfiledMessage: 'It has not been filed. This cannot be undone.',
+  deleteUnfiledMessage:
+    'It has not been filed. You can restore it from Recently deleted for 30 days.',
   deleteMessage_one:
-    'Its {{count, number}} filing is deleted with it. This cannot be undone.',
+    'Its {{count, number}} filing is deleted with it. You can restore it from Recently deleted for 30 days.',
   deleteMessage_other:
-    'All {{count, number}} filings are deleted with it. This cannot be undone.',
+    'All {{count, number}} filings are deleted with it. You can restore it from Recently deleted for 30 days.',
   deleted: 'Evidence deleted',
   inbox: 'Inbox',
   inboxCount_one: '{{count, number}} capture to file',
@@ -82,8 +83,10 @@ export const evidence = {
     delete: 'Delete selected',
     deleteTitle_one: 'Delete this capture?',
     deleteTitle_other: 'Delete {{count, number}} captures?',
-    deleteMessage_one: 'It has not been filed. This cannot be undone.',
-    deleteMessage_other: 'They have not been filed. This cannot be undone.',
+    deleteMessage_one:
+      'It has not been filed. You can restore it from Recently deleted for 30 days.',
+    deleteMessage_other:
+      'They have not been filed. You can restore them from Recently deleted for 30 days.',
     deleted_one: 'Capture deleted',
     deleted_other: '{{count, number}} captures deleted',
   },

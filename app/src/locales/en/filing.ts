@@ -56,11 +56,11 @@ export const filing = {
   delete: 'Delete filing',
   deleteTitle: 'Delete this filing?',
   deleteLastMessage:
-    'It is removed from {{name}}. The evidence goes back to your Inbox.',
+    'It is removed from {{name}}. The evidence goes back to your Inbox. You can restore the filing from Recently deleted for 30 days.',
   deleteMessage_one:
-    'It is removed from {{name}}. The evidence and its other filing stay.',
+    'It is removed from {{name}}. The evidence and its other filing stay. You can restore the filing from Recently deleted for 30 days.',
   deleteMessage_other:
-    'It is removed from {{name}}. The evidence and its {{count, number}} other filings stay.',
+    'It is removed from {{name}}. The evidence and its {{count, number}} other filings stay. You can restore the filing from Recently deleted for 30 days.',
   deleted: 'Filing deleted',
   deletedLast: 'Filing deleted. The evidence is in your Inbox.',
   batchFiled_one: '{{captureCount, number}} captures filed to {{name}}',

@@ -6,6 +6,7 @@ export const studentDeletion = {
     grades: 'Grades',
     filings: 'Filings',
     evidence: 'Evidence filed to nobody else',
+    deletedItems: 'In Recently deleted',
   },
   unenrolHint:
     'Only leaving a class? Unenrol them instead, and all of this is kept.',
@@ -15,6 +16,11 @@ export const studentDeletion = {
       title: 'Group evidence',
       hint: 'It stays with the other students unless you tick it.',
       option: 'Delete for everyone',
+    },
+    formerEvidence: {
+      title: 'Evidence whose filing you deleted',
+      hint: 'It stays where it is unless you tick it.',
+      option: 'Delete this evidence',
     },
     note: {
       title: 'Notes that mention the name',
@@ -37,6 +43,7 @@ export const studentDeletion = {
   otherFilingsLost_other: 'Other students lose {{count, number}} filings.',
   captionsCleared_one: '{{count, number}} caption is cleared.',
   captionsCleared_other: '{{count, number}} captions are cleared.',
-  warning: 'This cannot be undone.',
+  warning:
+    'Their data is erased at once, and does not go to Recently deleted. This cannot be undone.',
   deleted: '{{name}} deleted',
 };

@@ -25,9 +25,10 @@ export const trials = {
   deleteAll: 'Delete these trials',
   deleteTitle_one: 'Delete this trial?',
   deleteTitle_other: 'Delete {{count, number}} trials?',
-  deleteMessage: 'This changes the goal’s progress, and cannot be undone.',
+  deleteMessage:
+    'This changes the goal’s progress. You can undo it in Recently deleted for 30 days.',
   deleteLastMessage:
-    'This changes the goal’s progress, and cannot be undone. The note moves to your Inbox.',
+    'This changes the goal’s progress. You can undo it in Recently deleted for 30 days. The note moves to your Inbox.',
   deleted_one: 'Trial deleted',
   deleted_other: '{{count, number}} trials deleted',
   noteShared:

@@ -140,6 +140,7 @@ export const changes: typeof english = {
     externalId: 'ID de estudiante',
     email: 'Correo electrónico',
     notes: 'Observaciones',
+    noPhotos: 'Sin fotos ni vídeos',
     classId: 'Clase',
     classIds: 'Clases',
     studentId: 'Estudiante',

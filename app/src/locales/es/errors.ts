@@ -35,6 +35,8 @@ export const errors: typeof english = {
     notFound: 'Se ha eliminado algo que este cambio necesita.',
     alreadyExists: 'Esto ya se ha guardado.',
     conflict: 'Esto se ha cambiado mientras tanto en otro dispositivo.',
+    erased: 'Esto pertenece a un estudiante que se ha eliminado.',
+    photosNotAllowed: 'No se pueden asignar fotos ni vídeos a {{names}}.',
     classNotArchived: 'Archiva la clase antes de eliminarla.',
     classMismatch: 'Fuera de la clase de esta actividad: {{names}}.',
     moduleMismatch: 'Ese módulo pertenece a otra clase.',

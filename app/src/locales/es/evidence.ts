@@ -60,11 +60,12 @@ export const evidence: typeof english = {
   delete: 'Eliminar evidencia',
   deleteItem: 'Eliminar {{kind}}, {{time}}',
   deleteTitle: '¿Eliminar esta evidencia?',
-  deleteUnfiledMessage: 'No está asignada. Esto no se puede deshacer.',
+  deleteUnfiledMessage:
+    'No está asignada. Puedes restaurarla desde la papelera durante 30 días.',
   deleteMessage_one:
-    'También se elimina {{count, number}} asignación. Esto no se puede deshacer.',
+    'También se elimina {{count, number}} asignación. Puedes restaurarla desde la papelera durante 30 días.',
   deleteMessage_other:
-    'También se eliminan sus {{count, number}} asignaciones. Esto no se puede deshacer.',
+    'También se eliminan sus {{count, number}} asignaciones. Puedes restaurarla desde la papelera durante 30 días.',
   deleted: 'Evidencia eliminada',
   inbox: 'Bandeja',
   inboxCount_one: '{{count, number}} captura por asignar',
@@ -87,8 +88,10 @@ export const evidence: typeof english = {
     delete: 'Eliminar la selección',
     deleteTitle_one: '¿Eliminar esta captura?',
     deleteTitle_other: '¿Eliminar {{count, number}} capturas?',
-    deleteMessage_one: 'No está asignada. Esto no se puede deshacer.',
-    deleteMessage_other: 'No están asignadas. Esto no se puede deshacer.',
+    deleteMessage_one:
+      'No está asignada. Puedes restaurarla desde la papelera durante 30 días.',
+    deleteMessage_other:
+      'No están asignadas. Puedes restaurarlas desde la papelera durante 30 días.',
     deleted_one: 'Captura eliminada',
     deleted_other: '{{count, number}} capturas eliminadas',
   },

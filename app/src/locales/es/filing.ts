@@ -59,11 +59,12 @@ export const filing: typeof english = {
   alreadyFiled: 'Ya asignada a {{names}}',
   delete: 'Eliminar asignación',
   deleteTitle: '¿Eliminar esta asignación?',
-  deleteLastMessage: 'Se quita de {{name}}. La evidencia vuelve a tu bandeja.',
+  deleteLastMessage:
+    'Se quita de {{name}}. La evidencia vuelve a tu bandeja. Puedes restaurar la asignación desde la papelera durante 30 días.',
   deleteMessage_one:
-    'Se quita de {{name}}. La evidencia y su otra asignación se conservan.',
+    'Se quita de {{name}}. La evidencia y su otra asignación se conservan. Puedes restaurar la asignación desde la papelera durante 30 días.',
   deleteMessage_other:
-    'Se quita de {{name}}. La evidencia y sus otras {{count, number}} asignaciones se conservan.',
+    'Se quita de {{name}}. La evidencia y sus otras {{count, number}} asignaciones se conservan. Puedes restaurar la asignación desde la papelera durante 30 días.',
   deleted: 'Asignación eliminada',
   deletedLast: 'Asignación eliminada. La evidencia está en tu bandeja.',
   batchFiled_one: '{{captureCount, number}} capturas asignadas a {{name}}',

@@ -30,3 +30,5 @@ export { gradebook } from './gradebook';
 export { rosters } from './rosters';
 export { reports } from './reports';
 export { appLock } from './appLock';
+export { consent } from './consent';
+export { recentlyDeleted } from './recentlyDeleted';

@@ -8,6 +8,7 @@ export const studentDeletion: typeof english = {
     grades: 'Calificaciones',
     filings: 'Asignaciones',
     evidence: 'Evidencias no asignadas a nadie más',
+    deletedItems: 'En la papelera',
   },
   unenrolHint: '¿Solo deja una clase? Dale de baja y se conservará todo esto.',
   scanning: 'Buscando este nombre en notas y descripciones…',
@@ -16,6 +17,11 @@ export const studentDeletion: typeof english = {
       title: 'Evidencias de grupo',
       hint: 'Siguen con los demás estudiantes salvo que las marques.',
       option: 'Eliminar para todos',
+    },
+    formerEvidence: {
+      title: 'Evidencias cuya asignación eliminaste',
+      hint: 'Se quedan donde están salvo que las marques.',
+      option: 'Eliminar esta evidencia',
     },
     note: {
       title: 'Notas que mencionan el nombre',
@@ -41,6 +47,7 @@ export const studentDeletion: typeof english = {
     'Otros estudiantes pierden {{count, number}} asignaciones.',
   captionsCleared_one: 'Se borra {{count, number}} descripción.',
   captionsCleared_other: 'Se borran {{count, number}} descripciones.',
-  warning: 'No se puede deshacer.',
+  warning:
+    'Sus datos se borran al instante, sin pasar por la papelera. No se puede deshacer.',
   deleted: 'Se ha eliminado a {{name}}',
 };

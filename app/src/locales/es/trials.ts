@@ -27,9 +27,10 @@ export const trials: typeof english = {
   deleteAll: 'Eliminar estos intentos',
   deleteTitle_one: '¿Eliminar este intento?',
   deleteTitle_other: '¿Eliminar {{count, number}} intentos?',
-  deleteMessage: 'Cambia el progreso del objetivo y no se puede deshacer.',
+  deleteMessage:
+    'Cambia el progreso del objetivo. Puedes deshacerlo en la papelera durante 30 días.',
   deleteLastMessage:
-    'Cambia el progreso del objetivo y no se puede deshacer. La observación pasa a tu bandeja.',
+    'Cambia el progreso del objetivo. Puedes deshacerlo en la papelera durante 30 días. La observación pasa a tu bandeja.',
   deleted_one: 'Intento eliminado',
   deleted_other: '{{count, number}} intentos eliminados',
   noteShared:

@@ -2,6 +2,7 @@ import { ChangeGroupScreen } from '@/screens/ChangeGroup/ChangeGroupScreen';
 import { DevicesScreen } from '@/screens/Devices/DevicesScreen';
 import { NameEditorScreen } from '@/screens/NameEditor/NameEditorScreen';
 import { PasswordEditorScreen } from '@/screens/PasswordEditor/PasswordEditorScreen';
+import { RecentlyDeletedScreen } from '@/screens/RecentlyDeleted/RecentlyDeletedScreen';
 import { RefusedChangeScreen } from '@/screens/RefusedChange/RefusedChangeScreen';
 import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
 import { SignInLinkScreen } from '@/screens/SignInLink/SignInLinkScreen';
@@ -15,6 +16,7 @@ export const settingsRoutes = {
     linking: 'settings/password',
   },
   Devices: { screen: DevicesScreen, linking: 'settings/devices' },
+  RecentlyDeleted: { screen: RecentlyDeletedScreen, linking: 'deleted' },
   SignInLink: { screen: SignInLinkScreen, linking: 'sign-in-link' },
   Unsynced: { screen: UnsyncedScreen, linking: 'unsynced/:group' },
   RefusedChange: { screen: RefusedChangeScreen, linking: 'changes/:entryId' },

@@ -3,6 +3,7 @@ import { GoalEditorScreen } from '@/screens/GoalEditor/GoalEditorScreen';
 import { RosterImportScreen } from '@/screens/RosterImport/RosterImportScreen';
 import { StudentDeletionScreen } from '@/screens/StudentDeletion/StudentDeletionScreen';
 import { StudentEditorScreen } from '@/screens/StudentEditor/StudentEditorScreen';
+import { StudentMediaScreen } from '@/screens/StudentMedia/StudentMediaScreen';
 import { StudentProfileScreen } from '@/screens/StudentProfile/StudentProfileScreen';
 import { StudentSearchScreen } from '@/screens/StudentSearch/StudentSearchScreen';
 
@@ -16,6 +17,10 @@ export const studentRoutes = {
   StudentProfile: {
     screen: StudentProfileScreen,
     linking: 'students/:studentId',
+  },
+  StudentMedia: {
+    screen: StudentMediaScreen,
+    linking: 'students/:studentId/media',
   },
   StudentDeletion: {
     screen: StudentDeletionScreen,

@@ -1,6 +1,7 @@
 import {
   EVIDENCE_KINDS,
   formatStudentName,
+  isKindAllowed,
   type EvidenceKind,
 } from '@noticebook/domain';
 import { useIsFocused, type StaticScreenProps } from '@react-navigation/native';
@@ -46,7 +47,7 @@ export function CaptureScreen({
   const [{ captureMode: lastMode = 'photo' }, updatePreferences] =
     usePreferences();
   // A link can carry any text as `mode`.
-  const [mode, setMode] = useState(
+  const [chosenMode, setChosenMode] = useState(
     EVIDENCE_KINDS.find(kind => kind === initialMode) ?? lastMode,
   );
   const [facing, setFacing] = useState<CameraOptions['facing']>('back');
@@ -59,9 +60,19 @@ export function CaptureScreen({
 
   const quickFiling = useQuickFiling(target, closeScreen);
   const schoolClass = useRecord('classes', target.classId);
-  const subtitle = quickFiling
-    ? formatStudentName(quickFiling.student)
-    : schoolClass?.name;
+  const student = quickFiling?.student;
+  const allowedModes = EVIDENCE_KINDS.filter(
+    kind => !student || isKindAllowed(student, kind),
+  );
+  // A recording that is running when another device withdraws consent still ends in the Inbox.
+  const mode =
+    allowedModes.includes(chosenMode) || hasUnsavedCapture(state)
+      ? chosenMode
+      : 'text';
+  const name = student ? formatStudentName(student) : schoolClass?.name;
+  const subtitle = student?.noPhotos
+    ? t('consent.restrictedName', { name })
+    : name;
 
   /** Leaves the current capture in the Inbox. Resolves to false if it is not saved. */
   async function finishCapture(): Promise<boolean> {
@@ -106,7 +117,7 @@ export function CaptureScreen({
     if (!(await finishCapture())) return;
     controller.dismissResult();
     controller.setBurstEnabled(false);
-    setMode(captureMode);
+    setChosenMode(captureMode);
     updatePreferences({ captureMode });
   }
 
@@ -181,7 +192,10 @@ export function CaptureScreen({
         )
       }
       scroll={false}>
-      <ModeSwitcher mode={mode} onChange={changeMode}>
+      <ModeSwitcher
+        mode={mode}
+        allowedModes={allowedModes}
+        onChange={changeMode}>
         {needsCamera && isCameraMode && (
           <CameraMode
             key={mode}

@@ -32,7 +32,10 @@ export function useDeleteFiling(): (
         destructive: true,
       });
       if (!isConfirmed) return;
-      await deleteFiling({ id: filing.id });
+      await deleteFiling({
+        id: filing.id,
+        deletedAt: new Date().toISOString(),
+      });
       showToast({
         message: isLast ? t('filing.deletedLast') : t('filing.deleted'),
       });

@@ -92,7 +92,7 @@ export function useTrialRecorder(classId: string | undefined): TrialRecorder {
       void runAction(() =>
         mutex.runExclusive(async () => {
           const trial = listSittingTrials(store.records, evidenceId).at(-1);
-          if (trial) await deleteFiling({ id: trial.id });
+          if (trial) await deleteFiling({ id: trial.id, permanent: true });
         }),
       );
     },

@@ -6,6 +6,7 @@ import { WorkspaceScreen } from '../shared/WorkspaceScreen';
 import { AccountSection } from './components/AccountSection';
 import { ExportSection } from './components/ExportSection';
 import { LanguageSection } from './components/LanguageSection';
+import { PrivacySection } from './components/PrivacySection';
 import { SignOutButton } from './components/SignOutButton';
 import { SyncSections } from './components/SyncSections';
 
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactElement {
       <Column gap="xxl" style={isWide && { flexDirection: 'row' }}>
         <Column gap="xxl" grow={isWide}>
           <SyncSections />
+          <PrivacySection />
         </Column>
         <Column gap="xxl" grow={isWide}>
           <AccountSection />

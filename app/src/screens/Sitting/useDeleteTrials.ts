@@ -31,8 +31,12 @@ export function useDeleteTrials(
         destructive: true,
       });
       if (!isConfirmed) return;
+      const deletedAt = new Date().toISOString();
       for (const batch of chunk(trials, LIMITS.referenceCount))
-        await deleteFilings({ filingIds: batch.map(trial => trial.id) });
+        await deleteFilings({
+          filingIds: batch.map(trial => trial.id),
+          deletedAt,
+        });
       showToast({ message: t('trials.deleted', { count }) });
       onDeleted();
     });

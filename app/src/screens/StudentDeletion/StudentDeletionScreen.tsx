@@ -15,7 +15,12 @@ import { DeletionSummary } from './components/DeletionSummary';
 import { RetainedItemCard } from './components/RetainedItemCard';
 import { useDeleteStudent } from './useDeleteStudent';
 
-const SECTION_TYPES = ['groupEvidence', 'note', 'caption'] as const;
+const SECTION_TYPES = [
+  'groupEvidence',
+  'formerEvidence',
+  'note',
+  'caption',
+] as const;
 
 function StudentDeletion({ student }: { student: Student }): ReactElement {
   const { t } = useTranslation();

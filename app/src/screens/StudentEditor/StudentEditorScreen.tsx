@@ -1,20 +1,21 @@
 import {
   buildEdit,
   formatStudentName,
-  studentFieldsSchema,
   studentNameCheck,
+  studentSchema,
   type Student,
 } from '@noticebook/domain';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormTextField } from '@/components/forms';
+import { FormSwitch, FormTextField } from '@/components/forms';
 import { useToast } from '@/components/ui';
+import { listFiledMedia } from '@/hooks/consent';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useServices } from '@/hooks/session';
 import { useRoster } from '@/hooks/students';
-import { useCommand, useRecord } from '@/hooks/workspace';
+import { useCommand, useRecord, useWorkspace } from '@/hooks/workspace';
 import { ExistingStudentMatches } from '../shared/ExistingStudentMatches';
 import { MissingRecordScreen } from '../shared/MissingRecordScreen';
 import { SaveFooter } from '../shared/SaveFooter';
@@ -26,7 +27,9 @@ import { useEditorForm } from '../shared/useEditorForm';
 import { useRunAction } from '../shared/useRunAction';
 import { WorkspaceScreen } from '../shared/WorkspaceScreen';
 
-const studentFormSchema = studentFieldsSchema.check(studentNameCheck);
+const studentFormSchema = studentSchema
+  .omit({ id: true, classIds: true })
+  .check(studentNameCheck);
 
 interface StudentEditorProps {
   student: Student | undefined;
@@ -39,6 +42,7 @@ function StudentEditor({ student, classId }: StudentEditorProps): ReactElement {
   const showToast = useToast();
   const runAction = useRunAction();
   const { generateId } = useServices();
+  const { store } = useWorkspace();
   const createStudent = useCommand('createStudent');
   const updateStudent = useCommand('updateStudent');
   const enrolStudent = useCommand('enrolStudent');
@@ -49,7 +53,15 @@ function StudentEditor({ student, classId }: StudentEditorProps): ReactElement {
     externalId: student?.externalId ?? null,
     email: student?.email ?? null,
     notes: student?.notes ?? null,
+    noPhotos: student?.noPhotos ?? false,
   });
+
+  function mayHaveFiledMedia(studentId: string): boolean {
+    return (
+      store.completeness !== 'all' ||
+      listFiledMedia(store.records, studentId).length > 0
+    );
+  }
 
   const { form, submit, formError, allowLeaving } = useEditorForm({
     schema: studentFormSchema,
@@ -68,7 +80,10 @@ function StudentEditor({ student, classId }: StudentEditorProps): ReactElement {
           ? t('students.saved')
           : t('students.added', { name: formatStudentName(values) }),
       });
-      navigation.goBack();
+      const isConsentWithdrawn = values.noPhotos && !initialValues.noPhotos;
+      if (student && isConsentWithdrawn && mayHaveFiledMedia(student.id))
+        navigation.replace('StudentMedia', { studentId: student.id });
+      else navigation.goBack();
     },
   });
   const { control } = form;
@@ -136,6 +151,13 @@ function StudentEditor({ student, classId }: StudentEditorProps): ReactElement {
         inputMode="email"
         autoCapitalize="none"
         onSubmitEditing={() => form.setFocus('notes')}
+      />
+      <FormSwitch
+        control={control}
+        name="noPhotos"
+        variant="card"
+        label={t('consent.noPhotos')}
+        description={t('consent.allowedKinds')}
       />
       <FormTextField
         control={control}

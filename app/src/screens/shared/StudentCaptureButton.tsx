@@ -18,7 +18,7 @@ const Inset = styled.View`
   padding-right: 6px;
 `;
 
-/** Opens the camera in Photo mode. Save on the preview then files to the target. */
+/** Opens Capture in Photo mode, if the student allows it. Save on the preview then files to the target. */
 export function StudentCaptureButton({
   variant = 'icon',
   ...target
@@ -28,7 +28,7 @@ export function StudentCaptureButton({
   const student = useRecord('students', target.studentId);
   if (!student) return null;
   const action = {
-    icon: 'photo-camera',
+    icon: student.noPhotos ? 'edit-note' : 'photo-camera',
     label: t('capture.forStudent', { name: formatStudentName(student) }),
     onPress: () => navigation.navigate('Capture', { ...target, mode: 'photo' }),
   } as const;

@@ -8,12 +8,13 @@ import unionBy from 'lodash/unionBy';
 import xor from 'lodash/xor';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column } from '@/components/layouts';
+import { Column, Row } from '@/components/layouts';
 import { Caption } from '@/components/texts';
 import {
   Chip,
   ChipRow,
   FieldError,
+  Icon,
   SearchField,
   TabBar,
 } from '@/components/ui';
@@ -112,19 +113,23 @@ export function StudentPicker({
 
   function renderChips(options: StudentOption[]): ReactElement[] {
     const countByLabel = countBy(options, option => option.label);
-    return options.map(({ student: { id, externalId }, label }) => (
-      <Chip
-        key={id}
-        role={single ? 'radio' : 'checkbox'}
-        label={
-          countByLabel[label] !== 1 && externalId
-            ? `${label} · ${externalId}`
-            : label
-        }
-        selected={selectedIds.includes(id)}
-        onPress={() => toggleStudent(id)}
-      />
-    ));
+    return options.map(({ student: { id, externalId, noPhotos }, label }) => {
+      const name =
+        countByLabel[label] !== 1 && externalId
+          ? `${label} · ${externalId}`
+          : label;
+      return (
+        <Chip
+          key={id}
+          role={single ? 'radio' : 'checkbox'}
+          label={name}
+          aria-label={noPhotos ? t('consent.restrictedName', { name }) : name}
+          trailingIcon={noPhotos ? 'no-photography' : undefined}
+          selected={selectedIds.includes(id)}
+          onPress={() => toggleStudent(id)}
+        />
+      );
+    });
   }
 
   if (collapsible && !isExpanded && !error && selectedStudents.length > 0) {
@@ -152,6 +157,7 @@ export function StudentPicker({
         !listedOptions.some(option => option.student.id === student.id),
     )
     .map(({ student }) => buildOption(student));
+  const visibleOptions = [...unlistedOptions, ...listedOptions];
 
   return (
     <Column gap="sm">
@@ -173,8 +179,14 @@ export function StudentPicker({
       ) : null}
       <FieldError message={error} />
       <ChipRow label={t('students.title')}>
-        {renderChips([...unlistedOptions, ...listedOptions])}
+        {renderChips(visibleOptions)}
       </ChipRow>
+      {visibleOptions.some(({ student }) => student.noPhotos) && (
+        <Row aria-hidden gap="xs">
+          <Icon name="no-photography" size={16} tone="secondary" />
+          <Caption>{t('consent.noPhotos')}</Caption>
+        </Row>
+      )}
       {listedOptions.length === 0 && (
         <Caption>
           {isSearching ? t('students.noMatches') : t('students.noneToPick')}

@@ -31,7 +31,11 @@ export function useDeleteEvidence(): (
         destructive: true,
       });
       if (!isConfirmed) return;
-      await deleteEvidence({ id, confirmedIds });
+      await deleteEvidence({
+        id,
+        confirmedIds,
+        deletedAt: new Date().toISOString(),
+      });
       showToast({ message: t('evidence.deleted') });
       onDeleted?.();
     });

@@ -101,7 +101,7 @@ export class CaptureIntake {
       !isInIntake(capture) &&
       store.completeness === 'all' &&
       !store.records.get('evidence', evidenceId) &&
-      !store.getSnapshotRecord('evidence', evidenceId) &&
+      !store.getSnapshotEvidence(evidenceId) &&
       !store.entries.some(entry => entry.recordIds.includes(evidenceId))
     );
   }

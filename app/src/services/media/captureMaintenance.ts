@@ -62,10 +62,7 @@ export class CaptureMaintenance {
   }
 
   private isSynced({ marker }: Capture): boolean {
-    const evidence = this.options.store.getSnapshotRecord(
-      'evidence',
-      marker.evidenceId,
-    );
+    const evidence = this.options.store.getSnapshotEvidence(marker.evidenceId);
     return Boolean(evidence?.remotePath);
   }
 

@@ -1,6 +1,8 @@
 import {
+  getResourcePath,
   signedUrlResponseSchema,
   uploadResponseSchema,
+  type MediaResource,
   type MediaVariant,
   type SignedUrlResponse,
   type UploadResponse,
@@ -54,12 +56,13 @@ export class MediaRequests {
   }
 
   fetchSignedUrl(
+    resource: MediaResource,
     evidenceId: string,
     variant: MediaVariant,
   ): Promise<ApiResult<SignedUrlResponse>> {
     return this.api.request({
       method: 'GET',
-      path: `/evidence/${evidenceId}/media-url`,
+      path: `${getResourcePath(resource)}/${evidenceId}/media-url`,
       query: { variant },
       responseSchema: signedUrlResponseSchema,
     });

@@ -166,7 +166,7 @@ export function createMediaService(options: MediaServiceOptions): MediaService {
       if (store.records.get('evidence', id)) {
         await store.execute({
           name: 'deleteEvidence',
-          input: { id, confirmedIds: [] },
+          input: { id, confirmedIds: [], permanent: true },
         });
         requestSync();
       }

@@ -1,4 +1,8 @@
-import type { Evidence, MediaVariant } from '@noticebook/domain';
+import {
+  MEDIA_RESOURCES,
+  type Evidence,
+  type MediaVariant,
+} from '@noticebook/domain';
 import { Semaphore } from 'async-mutex';
 import type { ApiFailure } from '../api/apiResult';
 import type { WorkspaceStore } from '../store/workspaceStore';
@@ -55,7 +59,7 @@ export class RemoteMedia {
         this.downloadImage(evidence.id, 'media'),
       );
     }
-    const result = await requests.fetchSignedUrl(evidence.id, 'media');
+    const result = await this.fetchSignedUrl(evidence.id, 'media');
     if (result.kind !== 'ok') return convertFailure(result);
     return { state: 'ready', uri: requests.resolveSignedUrl(result.data) };
   }
@@ -77,6 +81,17 @@ export class RemoteMedia {
   async stop(): Promise<void> {
     this.lifetime.abort();
     await Promise.allSettled(this.downloads.values());
+  }
+
+  /** The snapshot decides on the route, because the server has not seen this device's unsent deletes and restores. */
+  private fetchSignedUrl(evidenceId: string, variant: MediaVariant) {
+    const { requests, store } = this.options;
+    const isDeleted = store.getSnapshotRecord('deletedEvidence', evidenceId);
+    return requests.fetchSignedUrl(
+      isDeleted ? 'deletedEvidence' : 'evidence',
+      evidenceId,
+      variant,
+    );
   }
 
   /** Callers that need the same file share one download. */
@@ -117,7 +132,7 @@ export class RemoteMedia {
     variant: MediaVariant,
   ): Promise<MediaLocation> {
     const { requests } = this.options;
-    const result = await requests.fetchSignedUrl(evidenceId, variant);
+    const result = await this.fetchSignedUrl(evidenceId, variant);
     if (result.kind !== 'ok') return convertFailure(result);
     const uri = await requests.downloadFile(result.data, this.lifetime.signal);
     return uri
@@ -134,8 +149,10 @@ export class RemoteMedia {
     const cache = caches[variant];
     const name = getImageName(evidenceId, variant);
     await cache.importFile(evidenceId, temporaryUri, name);
-    // The evidence may have been deleted during the download.
-    if (!store.records.get('evidence', evidenceId))
+    // The evidence may have been purged during the download.
+    if (
+      !MEDIA_RESOURCES.some(resource => store.records.get(resource, evidenceId))
+    )
       await cache.removeFile(evidenceId);
     const uri = await cache.getUri(evidenceId, name);
     return uri ? { state: 'ready', uri } : { state: 'unavailable' };

@@ -7,7 +7,7 @@ import type { RecordOf, Resource } from '@noticebook/domain';
 export const ADDED_FIELD_DEFAULTS: {
   [R in Resource]?: Partial<RecordOf<R>>;
 } = {
-  students: { email: null },
+  students: { email: null, noPhotos: false },
   evidence: { sitting: false },
   filings: { promptLevel: null },
 };

@@ -1,14 +1,17 @@
-import type {
-  CommandCall,
-  RecordChange,
-  RecordOf,
-  Resource,
-  SyncCursor,
+import {
+  listPurgedEvidenceIds,
+  type CommandCall,
+  type Evidence,
+  type RecordChange,
+  type RecordOf,
+  type Resource,
+  type SyncCursor,
 } from '@noticebook/domain';
 import { Mutex } from 'async-mutex';
 import isEqual from 'lodash/isEqual';
 import noop from 'lodash/noop';
 import { Emitter } from '../emitter';
+import { planErasure } from './erasurePlan';
 import type { Outbox } from './outbox';
 import {
   isAcknowledged,
@@ -29,7 +32,14 @@ import type { Snapshot } from './snapshot';
 import { WorkspaceRecords } from './workspaceRecords';
 
 /** The bulk of a workspace. It loads after the first screen shows. */
-const HISTORY_RESOURCES: Resource[] = ['evidence', 'filings', 'grades'];
+const HISTORY_RESOURCES: Resource[] = [
+  'evidence',
+  'filings',
+  'grades',
+  'deletedEvidence',
+  'deletedFilings',
+  'erasures',
+];
 
 /** How much of the server's data `records` holds: nothing before the first pull, or all but the history while that loads. */
 export type Completeness = 'none' | 'rosters' | 'all';
@@ -93,6 +103,14 @@ export class WorkspaceStore extends Emitter {
     id: string,
   ): RecordOf<R> | undefined {
     return this.snapshot.get(resource, id);
+  }
+
+  /** As `getSnapshotRecord`, and also finds evidence in Recently deleted. */
+  getSnapshotEvidence(id: string): Evidence | undefined {
+    return (
+      this.snapshot.get('evidence', id) ??
+      this.snapshot.get('deletedEvidence', id)
+    );
   }
 
   listSnapshotRecords(): RecordChange[] {
@@ -179,7 +197,7 @@ export class WorkspaceStore extends Emitter {
       .filter(entry => entry.call.name === 'createEvidence')
       .flatMap(entry => entry.recordIds);
     await this.notifyEvidenceRemoval(
-      evidenceIds.filter(id => !this.snapshot.get('evidence', id)),
+      evidenceIds.filter(id => !this.getSnapshotEvidence(id)),
     );
     await this.update(async () => {
       await this.outbox.remove(entries);
@@ -204,7 +222,8 @@ export class WorkspaceStore extends Emitter {
           ...this.outbox.createEntry(call),
           sequence: this.outbox.firstSequence,
           recordIds: [id],
-          state: { type: 'lost' },
+          // An erasure is repeated without asking, since declining would bring the student back.
+          state: { type: call.name === 'repeatErasure' ? 'pending' : 'lost' },
         });
       }
     });
@@ -215,6 +234,25 @@ export class WorkspaceStore extends Emitter {
     if (pull.isFull || pull.cursor.version !== this.cursor?.version)
       await this.showPull(pull);
     await this.saveSnapshot();
+  }
+
+  /** Takes erased students out of the outbox, and returns whether it changed. No entry may be in flight. */
+  async redactOutbox(): Promise<boolean> {
+    const createPlan = () =>
+      planErasure(this.outbox, this.snapshot, this.records);
+    if (!createPlan()) return false;
+    await this.update(async () => {
+      const plan = createPlan();
+      if (!plan) return;
+      try {
+        await this.notifyEvidenceRemoval(plan.unsentEvidenceIds);
+        for (const entry of plan.storedEntries) await this.outbox.put(entry);
+        await this.outbox.remove(plan.removedEntries);
+      } finally {
+        await this.overlay.rebuild(this.entries);
+      }
+    });
+    return true;
   }
 
   /** Saves what is unsaved of the snapshot, and then removes the entries that it covers. */
@@ -231,11 +269,7 @@ export class WorkspaceStore extends Emitter {
   }
 
   private async showPull({ changes, cursor, isFull }: Pull): Promise<void> {
-    await this.notifyEvidenceRemoval(
-      changes
-        .filter(({ resource, record }) => resource === 'evidence' && !record)
-        .map(change => change.id),
-    );
+    await this.notifyEvidenceRemoval(listPurgedEvidenceIds(changes));
     if (isFull) await this.snapshot.evict();
     const snapshotChanges = isFull
       ? this.snapshot.listImpliedRemovals(changes).concat(changes)

@@ -16,6 +16,7 @@ import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
 import pick from 'lodash/pick';
 import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
 import without from 'lodash/without';
 import { isKnownResource } from '../store/workspaceRecords';
 import type { LostRecord, WorkspaceStore } from '../store/workspaceStore';
@@ -87,6 +88,25 @@ function buildRestoreCalls(
   ];
 }
 
+/** Evidence that the first erasure kept as shared may be filed to that student alone in the backup. */
+function protectKeptEvidence(
+  store: WorkspaceStore,
+  call: CommandCall,
+  serverChanges: RecordChange[],
+): CommandCall {
+  if (call.name !== 'repeatErasure' || call.input.resource !== 'students')
+    return call;
+  const evidenceIds = serverChanges.flatMap(({ record }) =>
+    record && 'evidenceId' in record && record.studentId === call.input.id
+      ? record.evidenceId
+      : [],
+  );
+  const keepEvidenceIds = uniq(evidenceIds).filter(id =>
+    store.getSnapshotRecord('evidence', id),
+  );
+  return { ...call, input: { ...call.input, keepEvidenceIds } };
+}
+
 /**
  * Compares the snapshot with a full pull from a server that was restored from an older backup.
  * Returns what that server lost, in dependency order, except what the outbox offers already.
@@ -107,6 +127,7 @@ export function findLostRecords(
   );
   return snapshotRecords.flatMap(change =>
     buildRestoreCalls(store, change, serverRows.get(getRecordKey(change)))
+      .map(call => protectKeptEvidence(store, call, fullPullChanges))
       .filter(call => !offeredCalls.has(JSON.stringify(call)))
       .map(call => ({ id: change.id, call })),
   );

@@ -132,6 +132,7 @@ export class SyncEngine extends Emitter {
     if (result.kind !== 'ok')
       return isServerRestored(result) ? 'serverRestored' : 'interrupted';
     await this.store.applyPull(result.pull);
+    if (await this.store.redactOutbox()) return this.sendAndPull();
     this.updateStatus({ lastSyncedAt: Date.now() });
     return 'completed';
   }

@@ -11,6 +11,7 @@ import { CapturePage } from './CapturePage';
 
 interface ModeSwitcherProps {
   mode: EvidenceKind;
+  allowedModes: EvidenceKind[];
   onChange(mode: EvidenceKind): void;
   children: ReactNode;
 }
@@ -26,6 +27,7 @@ const Chips = styled.View<{ $isLandscape: boolean }>`
 /** Shows the current mode's content, with the chips that change it at the edge nearest the thumb. */
 export function ModeSwitcher({
   mode,
+  allowedModes,
   onChange,
   children,
 }: ModeSwitcherProps): ReactElement {
@@ -51,6 +53,7 @@ export function ModeSwitcher({
               label={t(`evidence.kinds.${kind}`)}
               icon={hasIcons ? evidenceKindStyles[kind].icon : undefined}
               selected={kind === mode}
+              disabled={!allowedModes.includes(kind)}
               onPress={() => onChange(kind)}
             />
           ))}

@@ -5,6 +5,7 @@ import { Column, List, Section } from '@/components/layouts';
 import { Avatar, EmptyState, ListRow, type Action } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useRoster } from '@/hooks/students';
+import { NoPhotosBadge } from '../../shared/NoPhotosBadge';
 import { StudentCaptureButton } from '../../shared/StudentCaptureButton';
 import { SyncBadge } from '../../shared/SyncBadge';
 import { CoverageShortcut } from './CoverageShortcut';
@@ -68,8 +69,9 @@ export function StudentsTab({ classId }: { classId: string }): ReactElement {
               studentId: student.id,
               classId,
             })
-          }
-        />
+          }>
+          {student.noPhotos && <NoPhotosBadge />}
+        </ListRow>
       )}
     />
   );

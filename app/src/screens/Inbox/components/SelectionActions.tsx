@@ -28,7 +28,11 @@ export function SelectionActions({
     });
     if (!isConfirmed) return;
     // A filing that another device has made meanwhile refuses the delete.
-    await deleteEvidenceBatch({ evidenceIds, confirmedIds: [] });
+    await deleteEvidenceBatch({
+      evidenceIds,
+      confirmedIds: [],
+      deletedAt: new Date().toISOString(),
+    });
     showToast({ message: t('evidence.selection.deleted', { count }) });
   }
 

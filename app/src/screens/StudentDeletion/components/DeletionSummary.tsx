@@ -12,6 +12,7 @@ const countRows = [
   { name: 'grades', icon: 'grading' },
   { name: 'filings', icon: 'collections-bookmark' },
   { name: 'evidence', icon: 'photo-library' },
+  { name: 'deletedItems', icon: 'delete-forever' },
 ] as const;
 
 interface DeletionSummaryProps {

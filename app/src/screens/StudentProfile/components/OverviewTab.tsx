@@ -5,6 +5,7 @@ import { useStudentOverview } from '@/hooks/profile';
 import { useCompleteness } from '@/hooks/workspace';
 import { useWindowLayout } from '@/themes';
 import { RecordsLoading } from '../../shared/RecordsLoading';
+import { ConsentNotice } from './ConsentNotice';
 import { EvidenceCounts } from './EvidenceCounts';
 import { GoalProgress } from './GoalProgress';
 import { LatestFilings } from './LatestFilings';
@@ -30,6 +31,7 @@ export function OverviewTab({
   return (
     <Columns $isWide={isWide}>
       <Column grow={isWide} gap="xl">
+        {student.noPhotos && <ConsentNotice studentId={student.id} />}
         <StudentDetails
           student={student}
           classes={classes}

@@ -7,6 +7,7 @@ import { Avatar, ListRow } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import type { StudentWithClasses } from '@/hooks/students';
 import { ClassBadges } from '../../shared/ClassBadges';
+import { NoPhotosBadge } from '../../shared/NoPhotosBadge';
 import { SyncBadge } from '../../shared/SyncBadge';
 
 export function MatchRow({
@@ -33,6 +34,7 @@ export function MatchRow({
       onPress={openProfile}>
       <Row wrap gap="xs">
         <ClassBadges classes={classes} />
+        {student.noPhotos && <NoPhotosBadge />}
         <SyncBadge recordId={id} />
       </Row>
     </ListRow>

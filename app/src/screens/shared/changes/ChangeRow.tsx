@@ -18,6 +18,9 @@ const resourceIcons: Record<Resource, IconName> = {
   evidence: 'photo-library',
   filings: 'drive-file-move',
   grades: 'grading',
+  deletedEvidence: 'delete-forever',
+  deletedFilings: 'delete-forever',
+  erasures: 'delete-forever',
 };
 
 function getIcon({ name, input }: CommandCall): IconName {

@@ -14,6 +14,10 @@ type HiddenField =
   | 'gradedAt'
   | 'unseenFilingIds'
   | 'isRestored'
+  | 'deletedAt'
+  | 'permanent'
+  | 'resource'
+  | 'keepEvidenceIds'
   | 'kind'
   | 'durationSec'
   | 'evidenceId'
@@ -92,6 +96,7 @@ export const fieldTypes: Record<ChangeField, FieldType> = {
   dueAt: 'instant',
   publishAt: 'instant',
   colour: 'colour',
+  noPhotos: 'boolean',
   excused: 'boolean',
   published: 'boolean',
   archived: 'boolean',

@@ -8,7 +8,12 @@ import { useWorkspace } from '@/hooks/workspace';
 
 export type NamedResource = Exclude<
   Resource,
-  'evidence' | 'filings' | 'grades'
+  | 'evidence'
+  | 'filings'
+  | 'grades'
+  | 'deletedEvidence'
+  | 'deletedFilings'
+  | 'erasures'
 >;
 
 export type FindRecord = <R extends Resource>(

@@ -89,6 +89,10 @@ function createDescriptions(
       : formatRecord('evidence', ids[0]);
   }
 
+  function formatFilingList(ids: Id[]): string {
+    return t('recentlyDeleted.changes.filings', { count: ids.length });
+  }
+
   return {
     createClass: ({ name }) => describeCreate('classes', name),
     updateClass: describeUpdate('classes'),
@@ -158,6 +162,23 @@ function createDescriptions(
       filingIds.length > 1
         ? t('changes.actions.deleteFilings', { count: filingIds.length })
         : t('changes.actions.deleteFiling', formatFiling(filingIds[0])),
+    restoreEvidence: ({ id }) =>
+      t('recentlyDeleted.changes.restore', {
+        subject: formatRecord('evidence', id),
+      }),
+    restoreFilings: ({ filingIds }) =>
+      t('recentlyDeleted.changes.restore', {
+        subject: formatFilingList(filingIds),
+      }),
+    purgeEvidence: ({ evidenceIds }) =>
+      t('recentlyDeleted.changes.purge', {
+        subject: formatEvidenceList(evidenceIds),
+      }),
+    purgeFilings: ({ filingIds }) =>
+      t('recentlyDeleted.changes.purge', {
+        subject: formatFilingList(filingIds),
+      }),
+    repeatErasure: () => t('recentlyDeleted.changes.repeatErasure'),
     createActivity: ({ title }) => describeCreate('activities', title),
     updateActivity: describeUpdate('activities'),
     deleteActivity: describeDelete('activities'),

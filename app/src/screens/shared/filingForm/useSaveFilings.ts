@@ -99,7 +99,7 @@ export function useSaveFilings(): (request: FilingRequest) => Promise<void> {
       .every(filing => filingIds.includes(filing.id));
     showUndoToast({
       message: describeSave(request),
-      undo: () => deleteFilings({ filingIds }),
+      undo: () => deleteFilings({ filingIds, permanent: true }),
       undoneMessage: returnsToInbox
         ? t('filing.backInInbox', { count: request.evidenceIds.length })
         : undefined,

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Section } from '@/components/layouts';
+import { ListRow, StatusDisc } from '@/components/ui';
+import { isAppLockSupported } from '@/hooks/appLock';
+import { useStackNavigation } from '@/hooks/navigation';
+import { AppLockSwitch } from './AppLockSwitch';
+
+export function PrivacySection(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  return (
+    <Section title={t('consent.privacy')}>
+      {isAppLockSupported && <AppLockSwitch />}
+      <ListRow
+        leading={<StatusDisc icon="restore-from-trash" tone="primary" />}
+        title={t('recentlyDeleted.title')}
+        subtitle={t('recentlyDeleted.summary')}
+        onPress={() => navigation.navigate('RecentlyDeleted')}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,98 @@
+import { formatStudentName } from '@noticebook/domain';
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { List } from '@/components/layouts';
+import { useFormatters } from '@/components/texts';
+import { Badge, Button, EmptyState, IconButton, Notice } from '@/components/ui';
+import { useFiledMedia } from '@/hooks/consent';
+import { useStackNavigation } from '@/hooks/navigation';
+import { useCompleteness, useRecord } from '@/hooks/workspace';
+import { useWindowLayout } from '@/themes';
+import { EvidenceRow } from '../shared/EvidenceRow';
+import { MissingRecordScreen } from '../shared/MissingRecordScreen';
+import { RecordsLoading } from '../shared/RecordsLoading';
+import { useDeleteEvidence } from '../shared/useDeleteEvidence';
+import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+
+/** The photos and videos that were filed to a student before they were marked "No photos or video". */
+export function StudentMediaScreen({
+  route,
+}: StaticScreenProps<{ studentId: string }>): ReactElement {
+  const { studentId } = route.params;
+  const { t } = useTranslation();
+  const { formatRelativeDateTime } = useFormatters();
+  const { isWide } = useWindowLayout();
+  const navigation = useStackNavigation();
+  const deleteEvidence = useDeleteEvidence();
+  const student = useRecord('students', studentId);
+  const media = useFiledMedia(studentId);
+  const isLoaded = useCompleteness() === 'all';
+  if (!student) return <MissingRecordScreen title={t('consent.mediaTitle')} />;
+
+  const name = formatStudentName(student);
+  return (
+    <WorkspaceScreen
+      title={t('consent.mediaTitle')}
+      subtitle={name}
+      scroll={false}
+      footer={
+        <Button label={t('common.done')} onPress={() => navigation.goBack()} />
+      }>
+      <List
+        layout="grid"
+        columnCount={isWide ? 2 : 1}
+        gap="md"
+        data={media}
+        keyExtractor={({ evidence }) => evidence.id}
+        header={
+          student.noPhotos && media.length > 0 ? (
+            <Notice
+              tone="warning"
+              icon="no-photography"
+              title={t('consent.alreadyFiled', { count: media.length })}
+              message={t('consent.mediaHint')}
+            />
+          ) : null
+        }
+        renderItem={({ item: { evidence, filing, otherStudentCount } }) => (
+          <EvidenceRow
+            evidence={evidence}
+            filing={filing}
+            onPress={() =>
+              navigation.navigate('Filing', { filingId: filing.id })
+            }
+            actions={
+              <IconButton
+                icon="delete-outline"
+                tone="secondary"
+                label={t('evidence.deleteItem', {
+                  kind: t(`evidence.kinds.${evidence.kind}`),
+                  time: formatRelativeDateTime(evidence.capturedAt),
+                })}
+                onPress={() => deleteEvidence(evidence.id)}
+              />
+            }>
+            {otherStudentCount > 0 && (
+              <Badge
+                icon="groups"
+                label={t('consent.shared', { count: otherStudentCount })}
+              />
+            )}
+          </EvidenceRow>
+        )}
+        empty={
+          isLoaded ? (
+            <EmptyState
+              icon="no-photography"
+              title={t('consent.emptyTitle')}
+              message={t('consent.emptyMessage', { name })}
+            />
+          ) : (
+            <RecordsLoading />
+          )
+        }
+      />
+    </WorkspaceScreen>
+  );
+}

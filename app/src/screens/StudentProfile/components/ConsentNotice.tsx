@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/ui';
+import { useFiledMedia } from '@/hooks/consent';
+import { useStackNavigation } from '@/hooks/navigation';
+
+export function ConsentNotice({
+  studentId,
+}: {
+  studentId: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const count = useFiledMedia(studentId).length;
+  const reviewAction = {
+    label: t('consent.review', { count }),
+    onPress: () => navigation.navigate('StudentMedia', { studentId }),
+  };
+  return (
+    <Notice
+      tone="warning"
+      icon="no-photography"
+      title={t('consent.noPhotos')}
+      message={
+        count > 0
+          ? t('consent.alreadyFiled', { count })
+          : t('consent.allowedKinds')
+      }
+      actions={count > 0 ? [reviewAction] : undefined}
+    />
+  );
+}
