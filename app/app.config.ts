@@ -12,6 +12,8 @@ const permissionTexts = {
       'Noticebook uses the microphone when you record audio or video of a student’s learning.',
     NSLocalNetworkUsageDescription:
       'Noticebook connects to your school’s server when it is on the same network.',
+    NSFaceIDUsageDescription:
+      'Noticebook uses Face ID to unlock the app when App lock is on.',
   },
   es: {
     NSCameraUsageDescription:
@@ -20,12 +22,15 @@ const permissionTexts = {
       'Noticebook usa el micrófono cuando grabas audio o vídeo del aprendizaje de un estudiante.',
     NSLocalNetworkUsageDescription:
       'Noticebook se conecta al servidor de tu centro cuando está en la misma red.',
+    NSFaceIDUsageDescription:
+      'Noticebook usa Face ID para desbloquear la app cuando el bloqueo está activado.',
   },
 };
 
 const {
   NSCameraUsageDescription: cameraPermission,
   NSMicrophoneUsageDescription: microphonePermission,
+  NSFaceIDUsageDescription: faceIDPermission,
 } = permissionTexts.en;
 
 const config: ExpoConfig = {
@@ -61,6 +66,7 @@ const config: ExpoConfig = {
     // Expo's template and library manifests request these by default.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_IMAGES',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
@@ -90,7 +96,8 @@ const config: ExpoConfig = {
       'expo-image-picker',
       { photosPermission: false, cameraPermission, microphonePermission },
     ],
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-local-authentication', { faceIDPermission }],
+    ['expo-secure-store', { faceIDPermission }],
     ['expo-localization', { supportedLocales: Object.keys(permissionTexts) }],
     [
       'expo-splash-screen',
@@ -105,6 +112,7 @@ const config: ExpoConfig = {
       },
     ],
     ['./plugins/withAsyncStorageSize', { megabytes: 500 }],
+    './plugins/withBackupExclusion',
   ],
 };
 

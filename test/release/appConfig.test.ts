@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { beforeAll, describe, expect, test } from 'vitest';
+import withBackupExclusion from '../../app/plugins/withBackupExclusion';
 
 const appDirectory = path.resolve(import.meta.dirname, '../../app');
 const apiUrl = 'https://school.example';
@@ -78,6 +79,7 @@ describe('iOS', () => {
       NSCameraUsageDescription: expect.stringContaining('photo or video'),
       NSMicrophoneUsageDescription: expect.stringContaining('audio or video'),
       NSLocalNetworkUsageDescription: expect.stringContaining('server'),
+      NSFaceIDUsageDescription: expect.stringContaining('App lock'),
     });
   });
 
@@ -90,7 +92,57 @@ describe('iOS', () => {
   });
 });
 
+describe('iOS backups', () => {
+  async function applyToAppDelegate(contents) {
+    const { mods } = withBackupExclusion({});
+    const { modResults } = await mods.ios.appDelegate({
+      modRequest: {},
+      modResults: { contents },
+    });
+    return modResults.contents;
+  }
+
+  test('exclude AsyncStorage', () => {
+    expect(infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(true);
+  });
+
+  test('exclude the documents directory before React Native starts', async () => {
+    const template = execFileSync(
+      'tar',
+      [
+        '-xzOf',
+        '../node_modules/expo/template.tgz',
+        'package/ios/HelloWorld/AppDelegate.swift',
+      ],
+      { cwd: appDirectory, encoding: 'utf8' },
+    );
+
+    expect(await applyToAppDelegate(template)).toMatch(
+      /didFinishLaunchingWithOptions.+\.documentDirectory.+isExcludedFromBackup = true.+startReactNative/s,
+    );
+  });
+
+  test('fail the build if the exclusion cannot be inserted', async () => {
+    await expect(applyToAppDelegate('class AppDelegate {}')).rejects.toThrow(
+      'Failed to match',
+    );
+  });
+});
+
 describe('Android', () => {
+  test('removes the gallery permissions that libraries request', () => {
+    const removedNames = manifest['uses-permission']
+      .filter(({ $ }) => $['tools:node'] === 'remove')
+      .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
+    expect(removedNames).toEqual(
+      expect.arrayContaining([
+        'READ_EXTERNAL_STORAGE',
+        'READ_MEDIA_IMAGES',
+        'WRITE_EXTERNAL_STORAGE',
+      ]),
+    );
+  });
+
   test('requests only the permissions that the app uses', () => {
     const permissions = manifest['uses-permission']
       .filter(({ $ }) => $['tools:node'] !== 'remove')
@@ -100,6 +152,8 @@ describe('Android', () => {
       'INTERNET',
       'MODIFY_AUDIO_SETTINGS',
       'RECORD_AUDIO',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
       'VIBRATE',
     ]);
   });

@@ -9,10 +9,11 @@ import {
 } from '@/hooks/session';
 import { usePendingLink, useSignInLinkListener } from '@/hooks/signIn';
 import { WorkspaceContext } from '@/hooks/workspace';
+import { AppLockGate } from '@/screens/AppLock/AppLockGate';
 import { SignInScreen } from '@/screens/SignIn/SignInScreen';
 import { StartupScreen } from '@/screens/Startup/StartupScreen';
 import { useFontsReady } from '@/themes';
-import { WorkspaceNavigation } from './WorkspaceNavigation';
+import { preloadWorkspace, WorkspaceLoader } from './WorkspaceLoader';
 
 /** Chooses between start-up, Sign-in and the signed-in screens. */
 export function RootNavigation(): ReactElement {
@@ -23,7 +24,9 @@ export function RootNavigation(): ReactElement {
   const pendingLink = usePendingLink();
   const isReady = useFontsReady() && state.status !== 'starting';
   useEffect(() => {
-    if (isReady) SplashScreen.hide();
+    if (!isReady) return;
+    SplashScreen.hide();
+    preloadWorkspace();
   }, [isReady]);
 
   if (!isReady) return <StartupScreen status="starting" />;
@@ -38,7 +41,9 @@ export function RootNavigation(): ReactElement {
     <SessionContext value={state.session}>
       <WorkspaceContext value={state.workspace}>
         <QueryClientProvider client={state.workspace.queryClient}>
-          <WorkspaceNavigation startsAtDashboard={state.isNewSession} />
+          <AppLockGate startsLocked={!state.isNewSession}>
+            <WorkspaceLoader startsAtDashboard={state.isNewSession} />
+          </AppLockGate>
         </QueryClientProvider>
       </WorkspaceContext>
     </SessionContext>

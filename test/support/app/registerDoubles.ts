@@ -43,3 +43,7 @@ jest.mock('expo-sharing', () => require('./doubles/sharing'));
 jest.mock('expo-image-picker', () => require('./doubles/imagePicker'));
 jest.mock('expo-document-picker', () => require('./doubles/documentPicker'));
 jest.mock('expo-print', () => require('./doubles/print'));
+jest.mock('expo-local-authentication', () =>
+  require('./doubles/localAuthentication'),
+);
+jest.mock('expo-screen-capture', () => require('./doubles/screenCapture'));

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useContext, useState, type ReactElement } from 'react';
 import { Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
+import { Concealable, ConcealmentContext } from './Concealable';
 import type { ModalLayerProps } from './modalLayerProps';
 
 /**
@@ -12,11 +13,17 @@ import type { ModalLayerProps } from './modalLayerProps';
 export function ModalLayer({
   onRequestClose,
   children,
-}: ModalLayerProps): ReactElement {
+}: ModalLayerProps): ReactElement | null {
+  // Layers stack in mounting order, so one that opens during concealment waits until it ends.
+  const isConcealed = useContext(ConcealmentContext);
+  const [isDeferred, setIsDeferred] = useState(isConcealed);
+  if (isDeferred && !isConcealed) setIsDeferred(false);
+  if (isDeferred) return null;
+
   if (Platform.OS === 'ios') {
     return (
       <FullWindowOverlay unstable_accessibilityContainerViewIsModal>
-        {children}
+        <Concealable>{children}</Concealable>
       </FullWindowOverlay>
     );
   }
@@ -26,7 +33,7 @@ export function ModalLayer({
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={onRequestClose}>
-      {children}
+      <Concealable>{children}</Concealable>
     </Modal>
   );
 }

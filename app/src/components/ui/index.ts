@@ -13,6 +13,7 @@ export {
   type ChipOption,
 } from './ChipGroup';
 export { ColorPicker, type ColorPickerProps } from './ColorPicker';
+export { Concealable, ConcealmentContext } from './Concealable';
 export {
   ConfirmProvider,
   useConfirm,

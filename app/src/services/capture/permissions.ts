@@ -1,6 +1,7 @@
 import { Camera, type PermissionResponse } from 'expo-camera';
 import { openSettings } from 'expo-linking';
 import { AppState } from 'react-native';
+import { withSystemSheet } from '../lock/systemSheets';
 import type { DeviceAccess, DevicePermissions } from './types';
 
 // expo-audio records under the same system permission as expo-camera's microphone.
@@ -24,7 +25,9 @@ export const devicePermissions: DevicePermissions = {
   async requestAccess(device) {
     const { get, request } = permissionMethods[device];
     const permission = await get();
-    return toAccess(permission.granted ? permission : await request());
+    return toAccess(
+      permission.granted ? permission : await withSystemSheet(request),
+    );
   },
 
   // On Android a request itself leaves and re-enters the foreground, so requesting here would loop.

@@ -3,6 +3,7 @@ import {
   launchImageLibraryAsync,
   type ImagePickerAsset,
 } from 'expo-image-picker';
+import { withSystemSheet } from '../lock/systemSheets';
 import { deleteIfExists } from '../media/native/fileDirectory';
 import type { FilePicker, PickedFile } from './types';
 
@@ -53,11 +54,13 @@ export const filePicker: FilePicker = {
   /** Rejects as a whole if the system cannot deliver one of the files. */
   async pickFiles() {
     // The defaults copy each file unchanged. Transcoding a video would replace its creation time.
-    const { assets } = await launchImageLibraryAsync({
-      mediaTypes: ['images', 'videos'],
-      allowsMultipleSelection: true,
-      exif: true,
-    });
+    const { assets } = await withSystemSheet(() =>
+      launchImageLibraryAsync({
+        mediaTypes: ['images', 'videos'],
+        allowsMultipleSelection: true,
+        exif: true,
+      }),
+    );
     return (assets ?? []).map(adaptAsset);
   },
 

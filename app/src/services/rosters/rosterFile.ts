@@ -10,6 +10,7 @@ import { Platform } from 'react-native';
 import { z } from 'zod';
 import type { ApiClient } from '../api/apiClient';
 import { unwrapResult } from '../api/apiResult';
+import { withSystemSheet } from '../lock/systemSheets';
 import type { FileTransfers } from '../media/deviceTypes';
 import { postFile } from '../media/postFile';
 import { releaseDocument } from './releaseDocument';
@@ -32,11 +33,13 @@ export async function pickRosterFile(
   signal: AbortSignal,
 ): Promise<RosterSource | undefined> {
   // No `type` filter, because Android's providers give CSV files many different media types.
-  const { assets } = await getDocumentAsync({
-    base64: false,
-    // iOS already hands over a copy, which a second copy would leave behind.
-    copyToCacheDirectory: Platform.OS !== 'ios',
-  });
+  const { assets } = await withSystemSheet(() =>
+    getDocumentAsync({
+      base64: false,
+      // iOS already hands over a copy, which a second copy would leave behind.
+      copyToCacheDirectory: Platform.OS !== 'ios',
+    }),
+  );
   const document = assets?.[0];
   if (!document) return undefined;
   const { uri, name, size = 0 } = document;

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import noop from 'lodash/noop';
+import { withSystemSheet } from '../lock/systemSheets';
 import { deleteIfExists, ensureDirectory } from '../media/native/fileDirectory';
 import { StorageWriteError } from '../store/outbox';
 import { MIME_TYPES, type ExportedFile, type FileSharing } from './types';
@@ -53,10 +54,12 @@ async function shareFile({
     const file = new File(ensureDirectory(directory), fileName);
     if ('text' in content) writeText(file, content.text);
     else await new File(content.uri).move(file);
-    await shareAsync(file.uri, {
-      mimeType: MIME_TYPES[extension],
-      dialogTitle: fileName,
-    });
+    await withSystemSheet(() =>
+      shareAsync(file.uri, {
+        mimeType: MIME_TYPES[extension],
+        dialogTitle: fileName,
+      }),
+    );
   } catch (error) {
     await removeDirectory(directory);
     throw error;

@@ -9,6 +9,7 @@ export interface PreferenceValues {
   language?: string;
   serverUrl?: string;
   captureMode?: EvidenceKind;
+  isAppLockEnabled?: boolean;
 }
 
 export class Preferences extends Emitter {

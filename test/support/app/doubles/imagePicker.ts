@@ -2,13 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { extname } from 'node:path';
 import omit from 'lodash/omit';
 import { Platform } from 'react-native';
+import { setAppState } from './appState';
 import { File, Paths } from './fileSystem';
 
 /**
  * `selection` is what the user picks next: `{fileName, type, bytes, exif?, durationMs?, isDamaged?}`.
- * An empty one cancels.
+ * An empty one cancels. `whileOpen` runs once, with the app in the background on Android.
  */
-export const imagePickerState = { selection: [] };
+export const imagePickerState = { selection: [], whileOpen: undefined };
 
 /** Both platforms copy the file into the cache with its metadata. Android names every video `.mp4`. */
 function copyAsset(
@@ -36,6 +37,11 @@ function copyAsset(
 
 /** One damaged video rejects the whole selection, and the copies made until then stay. */
 export async function launchImageLibraryAsync(options) {
+  if (imagePickerState.whileOpen) {
+    if (Platform.OS === 'android') setAppState('background');
+    imagePickerState.whileOpen();
+    imagePickerState.whileOpen = undefined;
+  }
   const selection = imagePickerState.selection
     .splice(0)
     .slice(0, options.allowsMultipleSelection ? undefined : 1);

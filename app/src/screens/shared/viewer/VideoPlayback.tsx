@@ -2,6 +2,8 @@ import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { useIsAppLockEnabled } from '@/hooks/appLock';
 import { MediaFrame } from './MediaFrame';
 import type { MediaViewProps } from './mediaViewProps';
 import { usePauseOnBlur } from './usePauseOnBlur';
@@ -13,6 +15,8 @@ export function VideoPlayback({
 }: MediaViewProps): ReactElement {
   const { t } = useTranslation();
   const player = useVideoPlayer(uri);
+  // Android plays full screen in an activity of its own, which the lock can neither cover nor hide.
+  const allowsFullscreen = !useIsAppLockEnabled() || Platform.OS !== 'android';
   usePauseOnBlur(player);
   useEventListener(player, 'statusChange', ({ status }) => {
     if (status === 'error') onError();
@@ -27,7 +31,7 @@ export function VideoPlayback({
         nativeControls
         playsInline
         contentFit="contain"
-        fullscreenOptions={{ enable: true }}
+        fullscreenOptions={{ enable: allowsFullscreen }}
         allowsVideoFrameAnalysis={false}
         // Android's default SurfaceView ignores rounded corners and screen transitions.
         surfaceType="textureView"

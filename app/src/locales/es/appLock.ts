@@ -1,0 +1,18 @@
+import type { appLock as english } from '../en/appLock';
+
+export const appLock: typeof english = {
+  switchLabel: 'Bloqueo de la app',
+  switchDescription:
+    'Pide tu cara, tu huella o tu código al abrir Noticebook y tras un minuto fuera.',
+  title: 'Noticebook está bloqueado',
+  message:
+    'Desbloquéalo con tu cara, tu huella o tu código. Tu trabajo sigue como lo dejaste.',
+  unlock: 'Desbloquear',
+  unlockPrompt: 'Desbloquear Noticebook',
+  enablePrompt: 'Activar el bloqueo de la app',
+  disablePrompt: 'Desactivar el bloqueo de la app',
+  failed:
+    'El teléfono no pudo confirmar que eres tú. Vuelve a intentarlo en un momento.',
+  noPasscode:
+    'El bloqueo necesita un código en este teléfono. Crea uno en los ajustes del teléfono.',
+};
