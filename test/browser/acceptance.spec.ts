@@ -1,3 +1,4 @@
+import { listServerRecords } from '../support/apiRecords';
 import {
   restartApp,
   setApiReachable,
@@ -5,7 +6,6 @@ import {
 } from '../support/browser/actions';
 import {
   continueToFiling,
-  getButton,
   openCapture,
   saveToInbox,
   selectMode,
@@ -24,11 +24,11 @@ import {
 } from '../support/browser/filing';
 import { expect, test } from '../support/browser/fixtures';
 import {
-  getRow,
   openGrading,
   openGradingQueue,
   submitScore,
 } from '../support/browser/grading';
+import { getButton, getRow } from '../support/browser/locators';
 import {
   addModule,
   dragModule,
@@ -57,11 +57,6 @@ function createAssignment(api, classId) {
     type: 'assignment',
     maxPoints: 10,
   });
-}
-
-async function listRecords(api, resource) {
-  const { body } = await api.get(`/${resource}`);
-  return body.items;
 }
 
 async function openClassTab(page, tabName) {
@@ -130,7 +125,7 @@ test('3. a photo filed offline shows "uploading" until the device reconnects', a
 
   await context.setOffline(false);
   await expect(getRow(page, 'Photo')).not.toContainText('Uploading');
-  expect(await listRecords(api, 'evidence')).toMatchObject([
+  expect(await listServerRecords(api, 'evidence')).toMatchObject([
     { kind: 'photo', filed: true, uploadState: 'uploaded' },
   ]);
 });
@@ -172,7 +167,7 @@ for (const network of ['online', 'offline']) {
     async function expectOnServer(page, api, resource, expectedRecords) {
       await page.context().setOffline(false);
       await expect
-        .poll(() => listRecords(api, resource))
+        .poll(() => listServerRecords(api, resource))
         .toMatchObject(expectedRecords);
     }
 
@@ -365,7 +360,7 @@ test.describe('microphone denied', () => {
     await writeNote(page, 'Read aloud with expression.');
     await saveToInbox(page);
     await expect
-      .poll(() => listRecords(api, 'evidence'))
+      .poll(() => listServerRecords(api, 'evidence'))
       .toMatchObject([{ text: 'Read aloud with expression.' }]);
   });
 });
@@ -412,7 +407,7 @@ test('12. modules reordered to C, A, B keep that order after a restart', async (
 
   await dragModule(page, 'C', 'A');
   await expect
-    .poll(() => listRecords(api, 'modules'))
+    .poll(() => listServerRecords(api, 'modules'))
     .toMatchObject([{ title: 'C' }, { title: 'A' }, { title: 'B' }]);
   const restartedPage = await restartApp(page);
   await openClassTab(restartedPage, 'Modules');

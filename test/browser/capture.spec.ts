@@ -1,10 +1,10 @@
+import { listServerRecords } from '../support/apiRecords';
 import {
   expectAccessible,
   restartApp,
   signIn,
 } from '../support/browser/actions';
 import {
-  getButton,
   getNoteField,
   openCapture,
   readElapsedSec,
@@ -16,25 +16,22 @@ import {
   writeNote,
 } from '../support/browser/capture';
 import { expect, test } from '../support/browser/fixtures';
+import { getButton } from '../support/browser/locators';
 
 test.beforeEach(async ({ page, account }) => {
   await signIn(page, account);
   await openCapture(page);
 });
 
-async function listEvidence(api) {
-  return (await api.get('/evidence')).body.items;
-}
-
 async function expectUploadedKinds(api, kinds) {
   await expect
-    .poll(() => listEvidence(api))
+    .poll(() => listServerRecords(api, 'evidence'))
     .toMatchObject(kinds.map(kind => ({ kind, uploadState: 'uploaded' })));
 }
 
 /** The duration of the sound that Chromium decodes from the only uploaded recording. */
 async function decodeDurationSec(page, api) {
-  const [{ id }] = await listEvidence(api);
+  const [{ id }] = await listServerRecords(api, 'evidence');
   const { path } = (await api.get(`/evidence/${id}/media-url`)).body;
   return page.evaluate(async url => {
     const bytes = await (await fetch(url)).arrayBuffer();
@@ -145,7 +142,7 @@ test('a pause is left out of an audio recording', async ({ page, api }) => {
   await getButton(page, 'Stop recording').click();
 
   await expectUploadedKinds(api, ['audio']);
-  const [{ durationSec }] = await listEvidence(api);
+  const [{ durationSec }] = await listServerRecords(api, 'evidence');
   expect(
     Math.abs((await decodeDurationSec(page, api)) - durationSec),
   ).toBeLessThan(2);

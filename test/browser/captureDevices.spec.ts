@@ -1,13 +1,13 @@
 import { expectAccessible, signIn } from '../support/browser/actions';
 import {
   captureEvidence,
-  getButton,
   openCapture,
   saveToInbox,
   selectMode,
   startRecording,
 } from '../support/browser/capture';
 import { expect, test } from '../support/browser/fixtures';
+import { getButton } from '../support/browser/locators';
 
 /** Records every track that the page opens. A test delays or fails requests through `beforeDeviceRequest`. */
 function trackDeviceRequests() {

@@ -1,8 +1,8 @@
+import { listServerRecords } from '../support/apiRecords';
 import { signIn } from '../support/browser/actions';
 import {
   captureEvidence,
   continueToFiling,
-  getButton,
   openCapture,
   SAMPLE_NOTE,
 } from '../support/browser/capture';
@@ -12,6 +12,7 @@ import {
   selectStudent,
 } from '../support/browser/filing';
 import { expect, test } from '../support/browser/fixtures';
+import { getButton } from '../support/browser/locators';
 import { downloadBytes } from '../support/mediaApi';
 import { describeImage, hashBytes } from '../support/mediaSamples';
 
@@ -61,7 +62,7 @@ async function openFilingOnSecondDevice(secondPage, account) {
 }
 
 async function reconnectAndUpload(page, api) {
-  const listEvidence = async () => (await api.get('/evidence')).body.items;
+  const listEvidence = () => listServerRecords(api, 'evidence');
   expect(await listEvidence()).toEqual([]);
   await page.context().setOffline(false);
   await expect

@@ -1,6 +1,6 @@
 import { signIn } from '../support/browser/actions';
-import { getButton } from '../support/browser/capture';
 import { expect, test } from '../support/browser/fixtures';
+import { getButton } from '../support/browser/locators';
 
 const NOTE_COUNT = 80;
 

@@ -1,14 +1,13 @@
 import remove from 'lodash/remove.js';
 import { expectAccessible, signIn } from '../support/browser/actions';
 import {
-  getButton,
   openCapture,
   saveToInbox,
   takePhoto,
   writeNote,
 } from '../support/browser/capture';
 import { expect, test } from '../support/browser/fixtures';
-import { getRow } from '../support/browser/grading';
+import { getButton, getRow } from '../support/browser/locators';
 import { startSentryReceiver } from '../support/sentryReceiver';
 
 const MARKER = 'Zebediah';

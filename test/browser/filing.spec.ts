@@ -1,5 +1,4 @@
 import { expectAccessible, signIn } from '../support/browser/actions';
-import { getButton } from '../support/browser/capture';
 import {
   openEvidence,
   rateCriterion,
@@ -10,6 +9,7 @@ import {
   selectTrial,
 } from '../support/browser/filing';
 import { expect, test } from '../support/browser/fixtures';
+import { getButton } from '../support/browser/locators';
 import { listFilings, seedFilingRecords } from '../support/filingRecords';
 
 const NOTE = 'Measured the shoot';

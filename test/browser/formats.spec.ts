@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { readDeviceSample, SAMPLE_NAMES } from '../formats/samples';
 import { setApiReachable } from '../support/browser/actions';
-import { getButton } from '../support/browser/capture';
 import { expect, test } from '../support/browser/fixtures';
+import { getButton } from '../support/browser/locators';
 
 /** Creates the browser's version 1 databases before the app has ever run. */
 async function writeBrowserStorage(page: Page, contents) {

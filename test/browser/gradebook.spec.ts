@@ -2,12 +2,13 @@ import { readFile } from 'node:fs/promises';
 import { loadRecords } from '../bench/data/loadRecords';
 import {
   expectAccessible,
+  pressKeys,
   setApiReachable,
   signIn,
 } from '../support/browser/actions';
-import { getButton } from '../support/browser/capture';
 import { expect, test } from '../support/browser/fixtures';
-import { createAssignment, getRow } from '../support/browser/grading';
+import { createAssignment } from '../support/browser/grading';
+import { getButton, getRow } from '../support/browser/locators';
 import { importRosterFile } from '../support/browser/rosters';
 import {
   generateGradebookRecords,
@@ -46,10 +47,6 @@ async function openGeneratedClass(
   await signIn(page, account);
   await getRow(page, GRADEBOOK_CLASS_NAME).click();
   await openGradebook(page);
-}
-
-async function pressKeys(page, ...keys) {
-  for (const key of keys) await page.keyboard.press(key);
 }
 
 /** `toString` keeps a byte-order mark, so the lines describe every byte. */

@@ -7,11 +7,11 @@ import { rateCriterion } from '../support/browser/filing';
 import { expect, test } from '../support/browser/fixtures';
 import {
   createAssignment,
-  getRow,
   openGrading,
   openGradingQueue,
   submitScore,
 } from '../support/browser/grading';
+import { getRow } from '../support/browser/locators';
 import { createGradingClass } from '../support/gradingRecords';
 
 async function openAdaGrading(page, account) {

@@ -1,7 +1,8 @@
 import sharp from 'sharp';
+import { listServerRecords } from '../support/apiRecords';
 import { signIn } from '../support/browser/actions';
-import { getButton } from '../support/browser/capture';
 import { expect, test } from '../support/browser/fixtures';
+import { getButton } from '../support/browser/locators';
 import { importFiles } from '../support/browser/mediaImport';
 import { downloadBytes } from '../support/mediaApi';
 import { createPhotoBytes, describeImage } from '../support/mediaSamples';
@@ -23,7 +24,7 @@ function createVideo(name, options) {
 }
 
 async function waitForOnlyUpload(api) {
-  const listEvidence = async () => (await api.get('/evidence')).body.items;
+  const listEvidence = () => listServerRecords(api, 'evidence');
   await expect.poll(listEvidence).toMatchObject([{ uploadState: 'uploaded' }]);
   return (await listEvidence())[0];
 }

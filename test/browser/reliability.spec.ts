@@ -1,11 +1,12 @@
 import type { Page } from '@playwright/test';
+import { listServerRecords } from '../support/apiRecords';
 import {
   restartApp,
   setApiReachable,
   signIn,
+  signInAndSync,
 } from '../support/browser/actions';
 import {
-  getButton,
   openCapture,
   saveToInbox,
   takePhoto,
@@ -20,26 +21,17 @@ import {
 } from '../support/browser/filing';
 import { expect, test } from '../support/browser/fixtures';
 import {
-  getRow,
   openGrading,
   openGradingQueue,
   submitScore,
 } from '../support/browser/grading';
+import { getButton, getRow } from '../support/browser/locators';
 import { holdTeacherLock, queryDatabase } from '../support/database';
 import { listFilings, seedFilingRecords } from '../support/filingRecords';
 import { createGradingClass } from '../support/gradingRecords';
 
-async function signInAndSync(page: Page, account) {
-  await signIn(page, account);
-  await expect.poll(() => readStoredText(page)).toContain('snapshot/manifest');
-}
-
 function waitForEmptyOutbox(page: Page) {
   return expect.poll(() => readStoredText(page)).not.toContain('/outbox/');
-}
-
-async function listEvidence(api) {
-  return (await api.get('/evidence')).body.items;
 }
 
 test.describe('a met trial counts once', () => {
@@ -181,13 +173,17 @@ test('six notes that meet a 401 are sent for their own teacher only', async ({
   const otherAccount = await server.addTeacher();
   await signIn(page, otherAccount);
   await expect(page.getByText('No classes yet')).toBeVisible();
-  expect(await listEvidence(await server.signIn(otherAccount))).toEqual([]);
+  expect(
+    await listServerRecords(await server.signIn(otherAccount), 'evidence'),
+  ).toEqual([]);
   await expireSessions(otherAccount);
 
   const newApi = await server.signIn(account);
-  expect(await listEvidence(newApi)).toEqual([]);
+  expect(await listServerRecords(newApi, 'evidence')).toEqual([]);
   await signIn(page, account);
-  await expect.poll(() => listEvidence(newApi)).toHaveLength(6);
+  await expect
+    .poll(() => listServerRecords(newApi, 'evidence'))
+    .toHaveLength(6);
 });
 
 test('a photo taken offline shows and uploads after a restart has changed its address', async ({
@@ -208,7 +204,7 @@ test('a photo taken offline shows and uploads after a restart has changed its ad
   );
   await setApiReachable(newPage, true);
   await expect
-    .poll(() => listEvidence(api))
+    .poll(() => listServerRecords(api, 'evidence'))
     .toMatchObject([{ uploadState: 'uploaded' }]);
 });
 

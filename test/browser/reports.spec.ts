@@ -1,8 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expectAccessible, signIn } from '../support/browser/actions';
-import { getButton } from '../support/browser/capture';
 import { expect, test } from '../support/browser/fixtures';
-import { getRow } from '../support/browser/grading';
+import { getButton, getRow } from '../support/browser/locators';
 import { seedFilingRecords } from '../support/filingRecords';
 import { seedReportRecords } from '../support/reportRecords';
 import { joinZipText, readZip } from '../support/zipFiles';

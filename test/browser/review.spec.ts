@@ -2,7 +2,6 @@ import { expectAccessible, signIn } from '../support/browser/actions';
 import {
   captureEvidence,
   continueToFiling,
-  getButton,
   openCapture,
 } from '../support/browser/capture';
 import {
@@ -11,6 +10,7 @@ import {
   selectStudent,
 } from '../support/browser/filing';
 import { expect, test } from '../support/browser/fixtures';
+import { getButton } from '../support/browser/locators';
 import { createFiledNote, seedFilingRecords } from '../support/filingRecords';
 import { createUploadedEvidence } from '../support/mediaApi';
 import { createPhotoBytes } from '../support/mediaSamples';

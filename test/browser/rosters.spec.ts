@@ -1,7 +1,6 @@
 import { expectAccessible, signIn } from '../support/browser/actions';
-import { getButton } from '../support/browser/capture';
 import { expect, test } from '../support/browser/fixtures';
-import { getRow } from '../support/browser/grading';
+import { getButton, getRow } from '../support/browser/locators';
 import {
   chooseRosterFile,
   confirmRosterImport,

@@ -3,9 +3,9 @@ import {
   restartApp,
   setApiReachable,
   signIn,
+  signInAndSync,
 } from '../support/browser/actions';
 import {
-  getButton,
   openCapture,
   SAMPLE_NOTE,
   saveToInbox,
@@ -13,16 +13,12 @@ import {
 } from '../support/browser/capture';
 import { readStoredText } from '../support/browser/deviceStorage';
 import { expect, test } from '../support/browser/fixtures';
+import { getButton } from '../support/browser/locators';
 
 const CLASS_NAME = 'Year 3 Science';
 const OTHER_TAB_TITLE = 'Noticebook is open in another tab';
 
 test.beforeEach(({ api }) => api.create('/classes', { name: CLASS_NAME }));
-
-async function signInAndSync(page: Page, account, options = {}) {
-  await signIn(page, account, options);
-  await expect.poll(() => readStoredText(page)).toContain('snapshot/manifest');
-}
 
 async function saveNoteOffline(page: Page, text = SAMPLE_NOTE) {
   await setApiReachable(page, false);

@@ -6,13 +6,13 @@ import {
   signIn,
 } from '../support/browser/actions';
 import {
-  getButton,
   openCapture,
   saveToInbox,
   takePhoto,
 } from '../support/browser/capture';
 import { storePendingEntries } from '../support/browser/deviceStorage';
 import { expect, test } from '../support/browser/fixtures';
+import { getButton } from '../support/browser/locators';
 import { backUpTeacher } from '../support/teacherBackup';
 
 async function openSettings(page: Page) {

@@ -1,10 +1,7 @@
 import { expectAccessible, signIn } from '../support/browser/actions';
 import { expect, test } from '../support/browser/fixtures';
+import { getButton } from '../support/browser/locators';
 import { parseSignInMail, requestSignInMail } from '../support/signInMail';
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 test('a link signs in from a new tab while the requesting tab is open', async ({
   page,
@@ -14,15 +11,15 @@ test('a link signs in from a new tab while the requesting tab is open', async ({
 }) => {
   await page.goto('/');
   await page.getByLabel('E-mail', { exact: true }).fill(account.email);
-  await pressButton(page, 'E-mail me a link');
-  await pressButton(page, 'Send the link');
+  await getButton(page, 'E-mail me a link').click();
+  await getButton(page, 'Send the link').click();
   const { url } = parseSignInMail(
     await server.mail.waitForMessage(account.email),
   );
 
   const linkPage = await context.newPage();
   await linkPage.goto(url);
-  await pressButton(linkPage, 'Continue here');
+  await getButton(linkPage, 'Continue here').click();
 
   await expect(linkPage.getByText('No classes yet')).toBeVisible();
 });
@@ -53,7 +50,7 @@ test('a link opened in a signed-in tab asks first', async ({
   await signIn(page, account);
   const { url } = await requestSignInMail(server, account.email);
   await page.goto(url);
-  await pressButton(page, 'Keep this account');
+  await getButton(page, 'Keep this account').click();
 
   await expect(page.getByText('No classes yet')).toBeVisible();
   await expect(page).not.toHaveURL(/token/);

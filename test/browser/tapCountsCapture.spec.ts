@@ -1,8 +1,9 @@
 import times from 'lodash/times.js';
 import { expectAccessible, signIn } from '../support/browser/actions';
-import { getButton, openCapture, selectMode } from '../support/browser/capture';
+import { openCapture, selectMode } from '../support/browser/capture';
 import { saveFiling, selectStudent } from '../support/browser/filing';
 import { expect, test } from '../support/browser/fixtures';
+import { getButton } from '../support/browser/locators';
 import { countTaps } from '../support/browser/tapCounter';
 import { listFilings, seedFilingRecords } from '../support/filingRecords';
 

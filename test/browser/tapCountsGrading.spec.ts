@@ -1,9 +1,13 @@
 import range from 'lodash/range.js';
-import { expectAccessible, signIn } from '../support/browser/actions';
-import { getButton } from '../support/browser/capture';
+import {
+  expectAccessible,
+  pressKeys,
+  signIn,
+} from '../support/browser/actions';
 import { rateCriterion } from '../support/browser/filing';
 import { expect, test } from '../support/browser/fixtures';
-import { getRow, openGradingQueue } from '../support/browser/grading';
+import { openGradingQueue } from '../support/browser/grading';
+import { getButton, getRow } from '../support/browser/locators';
 import { countTaps } from '../support/browser/tapCounter';
 import { createGradingClass } from '../support/gradingRecords';
 import { MATRIX_FIELDS, RATINGS_WORTH_5 } from '../support/memoryWorkspace';
@@ -23,10 +27,6 @@ async function openQueue(page, account) {
 
 function expectStudent(page, name) {
   return expect(page.getByRole('heading', { name })).toBeVisible();
-}
-
-async function pressKeys(page, ...keys) {
-  for (const key of keys) await page.keyboard.press(key);
 }
 
 test('30 students get four ratings and a score in at most 152 taps', async ({

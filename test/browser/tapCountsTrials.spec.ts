@@ -6,9 +6,8 @@ import {
   setApiReachable,
   signIn,
 } from '../support/browser/actions';
-import { getButton } from '../support/browser/capture';
 import { expect, test } from '../support/browser/fixtures';
-import { getRow } from '../support/browser/grading';
+import { getButton, getRow } from '../support/browser/locators';
 import { countTaps } from '../support/browser/tapCounter';
 import { listFilings, seedFilingRecords } from '../support/filingRecords';
 

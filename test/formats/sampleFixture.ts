@@ -1,18 +1,10 @@
 import { cp, readFile } from 'node:fs/promises';
 import { createServer, parseSettings } from '@noticebook/server';
-import { onTestFinished } from 'vitest';
 import { createApiClient } from '../support/apiClient';
 import { queryDatabase } from '../support/database';
 import { createTestDevice } from '../support/device/testDevice';
 import { createTestStorage } from '../support/server';
 import { getSamplePath, readDeviceSample } from './samples';
-
-/** Returns `{DATABASE_URL, MEDIA_DIR}` of empty storage that lasts until the test ends. */
-export async function createEmptyStorage() {
-  const { environment, remove } = await createTestStorage();
-  onTestFinished(remove);
-  return environment;
-}
 
 /** As `createTestStorage`, with a copy of the sample's database and media. */
 export async function restoreSample(sampleName) {

@@ -2,10 +2,10 @@ import { readFileSync } from 'node:fs';
 import { RESOURCES } from '@noticebook/domain';
 import sortBy from 'lodash/sortBy.js';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { createEmptyStorage } from '../support/admin';
 import { queryDatabase } from '../support/database';
 import { downloadBytes } from '../support/mediaApi';
 import {
-  createEmptyStorage,
   createServerOn,
   restoreSampleDevice,
   startSampleServer,

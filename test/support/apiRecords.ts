@@ -82,3 +82,7 @@ export async function pullPages(client, since = 0) {
     ? [page, ...(await pullPages(client, page.version))]
     : [page];
 }
+
+export async function listServerRecords(api, resource) {
+  return (await api.get(`/${resource}`)).body.items;
+}

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { listServerRecords } from './apiRecords';
 import { MATRIX_FIELDS } from './memoryWorkspace';
 
 /** Ada and Ben in Science, Cleo in Art, and something of each kind to file to. */
@@ -81,6 +82,6 @@ export async function createSitting(
   return evidenceId;
 }
 
-export async function listFilings(api) {
-  return (await api.get('/filings')).body.items;
+export function listFilings(api) {
+  return listServerRecords(api, 'filings');
 }

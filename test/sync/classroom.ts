@@ -65,10 +65,6 @@ export async function fileEvidence(device, fields) {
   return filing.id;
 }
 
-export async function listOnServer(api, resource) {
-  return (await api.get(`/${resource}`)).body.items;
-}
-
 export function listEntryStates(device) {
   return device.store.entries.map(entry => entry.state.type);
 }

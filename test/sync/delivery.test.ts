@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
+import { listServerRecords } from '../support/apiRecords';
 import { isPull, isWrite } from '../support/device/faultProxy';
 import {
   buildFiling,
@@ -8,7 +9,6 @@ import {
   fileEvidence,
   killAtEveryWrite,
   listEntryStates,
-  listOnServer,
   registerTestServer,
   writeNote,
 } from './classroom';
@@ -74,7 +74,7 @@ describe('the outbox', () => {
     }
     await device.sync();
 
-    expect(await listOnServer(api, 'classes')).toMatchObject([
+    expect(await listServerRecords(api, 'classes')).toMatchObject([
       { name: 'Name 12' },
     ]);
     await expectConverged(device, api);
@@ -112,7 +112,7 @@ describe('the outbox', () => {
     await triggered;
     await writeNote(device);
     const secondPass = device.sync();
-    expect(await listOnServer(api, 'evidence')).toEqual([]);
+    expect(await listServerRecords(api, 'evidence')).toEqual([]);
 
     device.proxy.setOnline(false);
     device.proxy.setOnline(true);
@@ -145,7 +145,7 @@ describe('exactly once', () => {
       device.proxy.setOnline(true);
       await device.sync();
 
-      expect(await listOnServer(api, 'filings')).toMatchObject([
+      expect(await listServerRecords(api, 'filings')).toMatchObject([
         { id: filingId },
       ]);
       await expectConverged(device, api);
@@ -171,7 +171,7 @@ describe('exactly once', () => {
     device.proxy.addFault({ type: 'dropReply', match: isWrite });
     await syncTimes(device, 2);
 
-    expect(await listOnServer(api, 'filings')).toHaveLength(1);
+    expect(await listServerRecords(api, 'filings')).toHaveLength(1);
     expect(device.store.records.get('goals', goal.id)).toMatchObject({
       trialsMet: 1,
       status: 'active',
@@ -218,7 +218,7 @@ describe('answers that are not refusals', () => {
     expect(listEntryStates(device)).toEqual(['pending']);
 
     await device.sync();
-    expect(await listOnServer(api, 'evidence')).toHaveLength(1);
+    expect(await listServerRecords(api, 'evidence')).toHaveLength(1);
   });
 
   test('a portal that also answers /health counts as offline and uses up no attempt', async () => {
@@ -257,7 +257,7 @@ describe('three failures on a healthy server', () => {
     expect(listEntryStates(device)).toEqual(['pending', 'pending']);
     await device.sync();
     expect(listEntryStates(device)).toEqual(['failed']);
-    expect(await listOnServer(api, 'evidence')).toMatchObject([
+    expect(await listServerRecords(api, 'evidence')).toMatchObject([
       { text: 'Second' },
     ]);
   });
@@ -311,7 +311,9 @@ describe('three failures on a healthy server', () => {
     });
     await syncTimes(device, 3);
 
-    expect(await listOnServer(api, 'grades')).toMatchObject([{ score: 8 }]);
+    expect(await listServerRecords(api, 'grades')).toMatchObject([
+      { score: 8 },
+    ]);
     expect(device.store.records.list('grades')).toMatchObject([{ score: 8 }]);
   });
 });

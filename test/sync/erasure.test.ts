@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { listServerRecords } from '../support/apiRecords';
 import { queryDatabase } from '../support/database';
 import { captureMedia } from '../support/device/mediaActions';
 import { createFiledNote } from '../support/filingRecords';
@@ -16,7 +17,6 @@ import {
   expectConverged,
   fileEvidence,
   killAtEveryWrite,
-  listOnServer,
   registerTestServer,
   server,
   writeNote,
@@ -246,7 +246,7 @@ describe('work that another device had queued', () => {
     await device.execute('updateFiling', { id, caption: 'Led the group' });
     await eraseAndReconnect();
 
-    expect(await listOnServer(api, 'filings')).toMatchObject([
+    expect(await listServerRecords(api, 'filings')).toMatchObject([
       { id, caption: 'Led the group' },
     ]);
     await expectNoMarker();
@@ -262,7 +262,7 @@ describe('work that another device had queued', () => {
     await device.execute('deleteFiling', { id, permanent: true });
     await eraseAndReconnect();
 
-    expect(await listOnServer(api, 'evidence')).toMatchObject([
+    expect(await listServerRecords(api, 'evidence')).toMatchObject([
       { id: evidenceId },
     ]);
     await expectConverged(device, api);
@@ -298,7 +298,7 @@ describe('work that another device had queued', () => {
       await device.restart();
       await device.sync();
 
-      expect(await listOnServer(api, 'filings')).toMatchObject([{ id }]);
+      expect(await listServerRecords(api, 'filings')).toMatchObject([{ id }]);
       expect(device.storage.containsText(marker)).toBe(false);
       await expectConverged(device, api);
       return wasKilled;
@@ -338,7 +338,7 @@ describe('after the server is restored from an earlier backup', () => {
     await eraseAndRestore(backup);
     await device.sync();
 
-    expect(await listOnServer(api, 'evidence')).toMatchObject([
+    expect(await listServerRecords(api, 'evidence')).toMatchObject([
       { id: evidence.id },
     ]);
   });

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { listServerRecords } from '../support/apiRecords';
 import {
   captureMedia,
   waitUntilMediaSynced,
@@ -8,7 +9,6 @@ import { createAudioBytes, createPhotoBytes } from '../support/mediaSamples';
 import {
   createClassroom,
   expectConverged,
-  listOnServer,
   registerTestServer,
 } from './classroom';
 
@@ -56,7 +56,7 @@ test('Retake leaves nothing in Recently deleted', async () => {
   );
   await device.sync();
 
-  expect(await listOnServer(api, 'deleted-evidence')).toEqual([]);
+  expect(await listServerRecords(api, 'deleted-evidence')).toEqual([]);
 });
 
 test('a device shows the thumbnail of a photo that another device deleted', async () => {

@@ -8,14 +8,13 @@ import {
   listUnconfirmedIds,
 } from '@/services/store/conflicts';
 import { listProblemEntries } from '@/services/store/problems';
-import { pullPages } from '../support/apiRecords';
+import { listServerRecords, pullPages } from '../support/apiRecords';
 import {
   buildFiling,
   createClassroom,
   expectConverged,
   fileEvidence,
   listEntryStates,
-  listOnServer,
   registerTestServer,
   writeNote,
 } from './classroom';
@@ -68,7 +67,7 @@ describe('a refused entry', () => {
     await writeNote(device, 'Written afterwards');
     await device.sync();
 
-    expect(await listOnServer(api, 'evidence')).toHaveLength(2);
+    expect(await listServerRecords(api, 'evidence')).toHaveLength(2);
   });
 
   test('is marked as stale but still sent when a pull shows that it no longer applies', async () => {
@@ -108,7 +107,9 @@ describe('a refused entry', () => {
     await replaceFiling(device, { evidenceId, studentId });
     await device.sync();
 
-    expect(await listOnServer(api, 'filings')).toMatchObject([{ studentId }]);
+    expect(await listServerRecords(api, 'filings')).toMatchObject([
+      { studentId },
+    ]);
     await expectConverged(device, api);
   });
 
@@ -205,7 +206,7 @@ describe('entries refused in the wake of another', () => {
     await device.store.retryProblem(device.store.problems[0]);
     await device.sync();
 
-    expect(await listOnServer(api, 'filings')).toMatchObject([
+    expect(await listServerRecords(api, 'filings')).toMatchObject([
       { caption: 'Careful work' },
     ]);
     await expectConverged(device, api);
@@ -218,7 +219,7 @@ describe('entries refused in the wake of another', () => {
     await device.store.retryProblem(device.store.problems[0]);
     await device.sync();
 
-    expect(await listOnServer(api, 'filings')).toMatchObject([
+    expect(await listServerRecords(api, 'filings')).toMatchObject([
       { caption: 'Careful work' },
     ]);
   });
@@ -292,7 +293,7 @@ describe('edits from two devices', () => {
     await device.sync();
     await chooseScore(device, choice);
 
-    expect(await listOnServer(api, 'grades')).toMatchObject([
+    expect(await listServerRecords(api, 'grades')).toMatchObject([
       { score, feedback: 'Label the veins' },
     ]);
     await expectConverged(device, api);
@@ -318,7 +319,7 @@ describe('edits from two devices', () => {
       ]);
       await chooseScore(device, choice);
 
-      expect(await listOnServer(api, 'grades')).toMatchObject([{ score }]);
+      expect(await listServerRecords(api, 'grades')).toMatchObject([{ score }]);
       await expectConverged(device, api);
     },
   );
@@ -365,7 +366,7 @@ describe('a delete that would remove one more mark than was confirmed', () => {
     await device.store.retryProblem(device.store.problems[0], confirmDelete);
     await device.sync();
 
-    expect(await listOnServer(api, 'activities')).toEqual([]);
+    expect(await listServerRecords(api, 'activities')).toEqual([]);
     await expectConverged(device, api);
   });
 });

@@ -4,7 +4,7 @@ import {
   listConflicts,
 } from '@/services/store/conflicts';
 import { listProblemEntries } from '@/services/store/problems';
-import { createOneOfEach } from '../support/apiRecords';
+import { createOneOfEach, listServerRecords } from '../support/apiRecords';
 import { isPull } from '../support/device/faultProxy';
 import { backUpTeacher } from '../support/teacherBackup';
 import {
@@ -14,7 +14,6 @@ import {
   fileEvidence,
   killAtEveryWrite,
   listEntryStates,
-  listOnServer,
   registerTestServer,
   server,
   writeNote,
@@ -51,7 +50,7 @@ test('lost records stay on the device, and nothing is sent back unasked', async 
 
   expect(listEntryStates(device)).toEqual(['lost']);
   expect(device.store.records.get('evidence', evidenceId)).toBeDefined();
-  expect(await listOnServer(api, 'evidence')).toEqual([]);
+  expect(await listServerRecords(api, 'evidence')).toEqual([]);
 });
 
 test('sending back recreates a record of every resource', async () => {
@@ -84,7 +83,7 @@ test('a mark on a submission that the backup holds is sent back', async () => {
   await restoreBehindDevice({ device, backup });
   await sendBack(device);
 
-  expect(await listOnServer(api, 'grades')).toEqual([grade]);
+  expect(await listServerRecords(api, 'grades')).toEqual([grade]);
   await expectConverged(device, api);
 });
 
@@ -104,7 +103,7 @@ test('the submission and marks of a student who was unenrolled since are sent ba
   const listRecords = () =>
     Promise.all(
       ['students', 'filings', 'grades'].map(resource =>
-        listOnServer(api, resource),
+        listServerRecords(api, resource),
       ),
     );
   const expectedRecords = await listRecords();
@@ -125,7 +124,7 @@ test('a lost enrolment is sent back', async () => {
   await restoreBehindDevice(classroom);
   await sendBack(device);
 
-  expect(await listOnServer(api, 'students')).toMatchObject([
+  expect(await listServerRecords(api, 'students')).toMatchObject([
     { classIds: [classId, artClass.id] },
   ]);
 });
@@ -160,7 +159,9 @@ test('a queued entry that needs a lost record waits for it and is sent with it',
   await device.sync();
   await sendBack(device);
 
-  expect(await listOnServer(api, 'filings')).toMatchObject([{ evidenceId }]);
+  expect(await listServerRecords(api, 'filings')).toMatchObject([
+    { evidenceId },
+  ]);
   await expectConverged(device, api);
 });
 
@@ -173,7 +174,7 @@ test('an acknowledged entry is resent, and older values of the snapshot are not 
   await restoreBehindDevice({ device, backup });
 
   expect(device.workspace.sync.status.wasServerRestored).toBe(true);
-  expect(await listOnServer(api, 'evidence')).toHaveLength(1);
+  expect(await listServerRecords(api, 'evidence')).toHaveLength(1);
   await expectConverged(device, api);
 });
 
@@ -218,7 +219,7 @@ test('a kill at any storage write of the recovery loses nothing', () =>
     await device.sync();
     await sendBack(device);
 
-    expect(await listOnServer(api, 'filings')).toHaveLength(1);
+    expect(await listServerRecords(api, 'filings')).toHaveLength(1);
     await expectConverged(device, api);
     return wasKilled;
   }));

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { createApiClient } from '../support/apiClient';
+import { listServerRecords } from '../support/apiRecords';
 import { queryDatabase } from '../support/database';
 import { isPull, startFaultProxy } from '../support/device/faultProxy';
 import { createTestDevice } from '../support/device/testDevice';
@@ -7,7 +8,6 @@ import {
   createClassroom,
   expectConverged,
   killAtEveryWrite,
-  listOnServer,
   registerTestServer,
   server,
   writeNote,
@@ -50,7 +50,7 @@ describe('six queued writes and an expired token', () => {
     device.proxy.requests.length = 0;
     await device.signIn(account);
 
-    expect(await listOnServer(api, 'evidence')).toHaveLength(6);
+    expect(await listServerRecords(api, 'evidence')).toHaveLength(6);
     expect(device.proxy.requests.filter(isPull)).toMatchObject([
       { path: '/changes?since=3' },
     ]);
@@ -61,7 +61,7 @@ describe('six queued writes and an expired token', () => {
     const otherAccount = await server.addTeacher();
     await device.signIn(otherAccount);
 
-    expect(await listOnServer(api, 'evidence')).toEqual([]);
+    expect(await listServerRecords(api, 'evidence')).toEqual([]);
     expect(device.store.records.list('evidence')).toEqual([]);
     await expectConverged(device, await server.signIn(otherAccount));
   });
@@ -73,7 +73,7 @@ describe('six queued writes and an expired token', () => {
     await device.controller.signOut();
     await device.signIn(account);
 
-    expect(await listOnServer(api, 'evidence')).toHaveLength(6);
+    expect(await listServerRecords(api, 'evidence')).toHaveLength(6);
   });
 
   test('are not sent to another server address', async ({ onTestFinished }) => {
@@ -83,7 +83,7 @@ describe('six queued writes and an expired token', () => {
     device.controller.preferences.update({ serverUrl: otherProxy.url });
     await device.signIn(account);
 
-    expect(await listOnServer(api, 'evidence')).toEqual([]);
+    expect(await listServerRecords(api, 'evidence')).toEqual([]);
   });
 });
 

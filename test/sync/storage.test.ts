@@ -9,12 +9,12 @@ import { scopeStorage } from '@/services/storage/keyValueStorage';
 import { getSessionScope } from '@/services/auth/session';
 import { Snapshot } from '@/services/store/snapshot';
 import { WorkspaceStore } from '@/services/store/workspaceStore';
+import { listServerRecords } from '../support/apiRecords';
 import { isPull } from '../support/device/faultProxy';
 import {
   createClassroom,
   expectConverged,
   listEntryStates,
-  listOnServer,
   registerTestServer,
   writeNote,
 } from './classroom';
@@ -208,7 +208,7 @@ describe('damaged storage', () => {
       await device.sync();
       await device.restart();
 
-      expect(await listOnServer(api, 'evidence')).toHaveLength(1);
+      expect(await listServerRecords(api, 'evidence')).toHaveLength(1);
       await expectConverged(device, api);
     },
   );
@@ -223,7 +223,7 @@ describe('damaged storage', () => {
     await device.restart();
     await device.sync();
 
-    expect(await listOnServer(api, 'evidence')).toMatchObject([
+    expect(await listServerRecords(api, 'evidence')).toMatchObject([
       { text: 'Second' },
     ]);
     expect(device.storage.values.get(key)).toBe(json);
@@ -296,7 +296,7 @@ describe('full storage', () => {
     await writeNote(device, 'Second');
     device.storage.capacityBytes = 0;
     await device.sync();
-    expect(await listOnServer(api, 'evidence')).toHaveLength(2);
+    expect(await listServerRecords(api, 'evidence')).toHaveLength(2);
 
     device.storage.capacityBytes = Infinity;
     await device.restart();

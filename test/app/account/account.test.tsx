@@ -6,8 +6,12 @@ import {
   restartApp,
   setOnline,
 } from '../../support/app/renderApp';
-import { openDestination, press } from '../filing/steps';
-import { expectText, fillField } from './steps';
+import {
+  expectText,
+  fillField,
+  openDestination,
+  pressRole,
+} from '../../support/app/steps';
 
 const NEW_PASSWORD = 'a brand new password';
 
@@ -19,7 +23,7 @@ async function renderSettings() {
 
 async function saveNewPassword() {
   await fillField('New password', NEW_PASSWORD);
-  await press('button', 'Save');
+  await pressRole('button', 'Save');
 }
 
 async function expectNewPassword({ api, account }) {
@@ -34,9 +38,9 @@ async function expectNewPassword({ api, account }) {
 describe('the name', () => {
   test('is saved on the server and on the device', async () => {
     const { api } = await renderSettings();
-    await press('button', 'Edit your name');
+    await pressRole('button', 'Edit your name');
     await fillField('Name', 'Inés Ruiz');
-    await press('button', 'Save');
+    await pressRole('button', 'Save');
     await expectText('Name saved');
     expect((await api.get('/account')).body.teacher.displayName).toBe(
       'Inés Ruiz',
@@ -51,9 +55,9 @@ describe('the name', () => {
   test('stays in the form when saving fails offline', async () => {
     await renderSettings();
     await setOnline(false);
-    await press('button', 'Edit your name');
+    await pressRole('button', 'Edit your name');
     await fillField('Name', 'Inés Ruiz');
-    await press('button', 'Save');
+    await pressRole('button', 'Save');
     await expectText('No connection');
     expect(screen.getByDisplayValue('Inés Ruiz')).toBeOnTheScreen();
   });
@@ -69,7 +73,7 @@ describe('the name', () => {
 describe('the password', () => {
   test('changes with the current one', async () => {
     const context = await renderSettings();
-    await press('button', 'Change password');
+    await pressRole('button', 'Change password');
     await fillField('Current password', context.account.password);
     await saveNewPassword();
     await expectNewPassword(context);
@@ -77,7 +81,7 @@ describe('the password', () => {
 
   test('is refused at the field when the current one is wrong', async () => {
     await renderSettings();
-    await press('button', 'Change password');
+    await pressRole('button', 'Change password');
     await fillField('Current password', 'wrong password');
     await saveNewPassword();
     await expectText('That is not your current password');
@@ -85,8 +89,8 @@ describe('the password', () => {
 
   test('changes with a mailed code', async () => {
     const context = await renderSettings();
-    await press('button', 'Change password');
-    await press('button', 'Forgot it? E-mail me a code');
+    await pressRole('button', 'Change password');
+    await pressRole('button', 'Forgot it? E-mail me a code');
     await fillField(
       'Code',
       (await waitForSignInMail(context.account.email)).code,
@@ -99,15 +103,15 @@ describe('the password', () => {
     const context = await createTeacher();
     renderApp();
     await fillField('E-mail', context.account.email);
-    await press('button', 'E-mail me a link');
-    await press('button', 'Send the link');
+    await pressRole('button', 'E-mail me a link');
+    await pressRole('button', 'Send the link');
     await fillField(
       'Code',
       (await waitForSignInMail(context.account.email)).code,
     );
-    await press('button', 'Sign in');
+    await pressRole('button', 'Sign in');
     await openDestination('Settings');
-    await press('button', 'Change password');
+    await pressRole('button', 'Change password');
     await saveNewPassword();
     await expectNewPassword(context);
   });
@@ -116,9 +120,9 @@ describe('the password', () => {
 describe('signed-in devices', () => {
   test('can be revoked', async () => {
     const { api } = await renderSettings();
-    await press('button', 'Signed-in devices');
-    await press('button', 'Revoke Unknown device');
-    await press('button', 'Revoke device');
+    await pressRole('button', 'Signed-in devices');
+    await pressRole('button', 'Revoke Unknown device');
+    await pressRole('button', 'Revoke device');
     await expectText('Revoked Unknown device');
     await waitFor(() =>
       expect(screen.queryByText('Unknown device')).not.toBeOnTheScreen(),
@@ -129,7 +133,7 @@ describe('signed-in devices', () => {
   test('load once the connection is back', async () => {
     await renderSettings();
     await setOnline(false);
-    await press('button', 'Signed-in devices');
+    await pressRole('button', 'Signed-in devices');
     await expectText('No connection');
     await setOnline(true);
     await expectText('This device');

@@ -17,9 +17,8 @@ import {
   setOnline,
   signIn,
 } from '../../support/app/renderApp';
+import { expectText, fillField, pressRole } from '../../support/app/steps';
 import { getWrongCode } from '../../support/signInMail';
-import { press } from '../filing/steps';
-import { expectText, fillField } from './steps';
 
 jest.mock('expo-constants', () => ({
   deviceName: 'Pixel 9',
@@ -45,25 +44,25 @@ async function requestCode() {
   const { account } = await createTeacher();
   renderApp();
   await fillField('E-mail', account.email);
-  await press('button', 'E-mail me a link');
-  await press('button', 'Send the link');
+  await pressRole('button', 'E-mail me a link');
+  await pressRole('button', 'Send the link');
   return (await waitForSignInMail(account.email)).code;
 }
 
 async function submitPassword() {
   await fillField('E-mail', 'nobody@school.example');
   await fillField('Password', 'wrong password');
-  await press('button', 'Sign in');
+  await pressRole('button', 'Sign in');
 }
 
 async function submitCode(code) {
   await fillField('Code', code);
-  await press('button', 'Sign in');
+  await pressRole('button', 'Sign in');
 }
 
 async function submitServerAddress(address) {
   await fillField('Server address', address);
-  await press('button', 'Continue');
+  await pressRole('button', 'Continue');
 }
 
 describe('a password', () => {
@@ -105,9 +104,9 @@ describe('a code', () => {
   test('from an earlier mail needs no new request', async () => {
     const { account, code } = await createMailedTeacher();
     renderApp();
-    await press('button', 'E-mail me a link');
+    await pressRole('button', 'E-mail me a link');
     await fillField('E-mail', account.email);
-    await press('button', 'I already have a code');
+    await pressRole('button', 'I already have a code');
     await submitCode(code);
     await expectText('No classes yet');
   });
@@ -118,7 +117,7 @@ describe('a link', () => {
     const { appLink } = await createMailedTeacher();
     getInitialURL.mockResolvedValueOnce(appLink);
     renderApp(DIRECT_SERVICES);
-    await press('button', 'Continue');
+    await pressRole('button', 'Continue');
     await expectText('No classes yet');
     expect(screen.queryByText('Already signed in')).not.toBeOnTheScreen();
   });
@@ -129,9 +128,9 @@ describe('a link', () => {
     renderApp(DIRECT_SERVICES);
     await screen.findByLabelText('Password');
     act(() => emitUrl(appLink));
-    await press('button', 'Continue');
+    await pressRole('button', 'Continue');
     await expectText('This link has expired or been used');
-    await press('button', 'Get a new link');
+    await pressRole('button', 'Get a new link');
     await expectText('Send the link');
   });
 
@@ -140,14 +139,14 @@ describe('a link', () => {
     renderApp();
     act(() => emitUrl(appLink));
     await expectText(`This link is for ${SERVER_URL}`);
-    await press('button', 'Use this server');
+    await pressRole('button', 'Use this server');
     await expectText('No classes yet');
   });
 
   test('for another server changes nothing when cancelled', async () => {
     renderApp();
     act(() => emitUrl(buildAppLink(SERVER_URL, 'token')));
-    await press('button', 'Cancel');
+    await pressRole('button', 'Cancel');
     expect(await screen.findByText(/^Server: /)).not.toHaveTextContent(
       `Server: ${SERVER_URL}`,
     );
@@ -165,7 +164,7 @@ describe('a link', () => {
     await signIn(account);
     getInitialURL.mockResolvedValueOnce(appLink);
     await restartApp(DIRECT_SERVICES);
-    await press('button', 'Keep this account');
+    await pressRole('button', 'Keep this account');
     await expectText('No classes yet');
     expect((await api.post('/auth/magic-link/verify', { token })).status).toBe(
       200,
@@ -178,10 +177,10 @@ describe('a link', () => {
     renderApp(DIRECT_SERVICES);
     await signIn((await createTeacher()).account);
     act(() => emitUrl(appLink));
-    await press('button', 'Sign out');
+    await pressRole('button', 'Sign out');
     await screen.findByText('Sign out?');
     fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
-    await press('button', 'Continue');
+    await pressRole('button', 'Continue');
     await expectText('Year 3 Science');
   });
 });
@@ -230,7 +229,7 @@ describe('the server address', () => {
 
   test('is refused at the field without HTTPS', async () => {
     renderApp();
-    await press('button', /^Server: /);
+    await pressRole('button', /^Server: /);
     await submitServerAddress('http://school.example');
     await expectText(/^Use an https address/);
   });

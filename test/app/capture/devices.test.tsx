@@ -2,9 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import {
   changeAppState,
-  findButton,
   openCapture,
-  pressButton,
   selectMode,
   startRecording,
   waitForEvidence,
@@ -13,6 +11,7 @@ import { cameraState } from '../../support/app/doubles/camera';
 import { openSettings } from '../../support/app/doubles/linking';
 import { permissionState } from '../../support/app/doubles/permissions';
 import { renderSignedInApp } from '../../support/app/renderApp';
+import { findButton, pressButton } from '../../support/app/steps';
 
 let api;
 

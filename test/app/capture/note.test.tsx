@@ -5,9 +5,7 @@ import {
 } from '@testing-library/react-native';
 import { createTeacher } from '../../support/app/backend';
 import {
-  findButton,
   openCapture,
-  pressButton,
   selectMode,
   waitForEvidence,
 } from '../../support/app/capture';
@@ -17,6 +15,7 @@ import {
   restartApp,
   signIn,
 } from '../../support/app/renderApp';
+import { findButton, pressButton } from '../../support/app/steps';
 import { expireSession } from './expireSession';
 
 const NOTE = 'Counted to twenty without help.';

@@ -1,10 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import {
-  findButton,
-  openCapture,
-  pressButton,
-  waitForEvidence,
-} from '../../support/app/capture';
+import { openCapture, waitForEvidence } from '../../support/app/capture';
 import { asyncStorageState } from '../../support/app/doubles/asyncStorage';
 import { cameraState } from '../../support/app/doubles/camera';
 import { fileSystemState } from '../../support/app/doubles/fileSystem';
@@ -15,6 +10,7 @@ import {
   restartApp,
   setOnline,
 } from '../../support/app/renderApp';
+import { findButton, pressButton } from '../../support/app/steps';
 
 const UPLOADED_PHOTO = { kind: 'photo', filed: false, uploadState: 'uploaded' };
 

@@ -2,9 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   advanceClock,
   changeAppState,
-  findButton,
   openCapture,
-  pressButton,
   selectMode,
   startRecording,
   waitForEvidence,
@@ -19,6 +17,7 @@ import {
   restartApp,
   signIn,
 } from '../../support/app/renderApp';
+import { findButton, pressButton } from '../../support/app/steps';
 import { downloadBytes } from '../../support/mediaApi';
 import { hashBytes, MEGABYTE } from '../../support/mediaSamples';
 import { expireSession } from './expireSession';

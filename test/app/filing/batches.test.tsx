@@ -1,12 +1,7 @@
 import { LIMITS } from '@noticebook/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 import times from 'lodash/times';
-import {
-  findButton,
-  openCapture,
-  pressButton,
-  waitForEvidence,
-} from '../../support/app/capture';
+import { openCapture, waitForEvidence } from '../../support/app/capture';
 import { asyncStorageState } from '../../support/app/doubles/asyncStorage';
 import { cameraState } from '../../support/app/doubles/camera';
 import { fileSystemState } from '../../support/app/doubles/fileSystem';
@@ -16,6 +11,14 @@ import {
   restartApp,
   setOnline,
 } from '../../support/app/renderApp';
+import {
+  confirmDialog,
+  findButton,
+  openDestination,
+  pickOption,
+  pressButton,
+  pressRole,
+} from '../../support/app/steps';
 import { seedFilingRecords } from '../../support/filingRecords';
 import { downloadBytes } from '../../support/mediaApi';
 import { createPhotoBytes, describeImage } from '../../support/mediaSamples';
@@ -24,13 +27,7 @@ import {
   LOCATION,
   LOCATION_BOX,
 } from '../../support/movieSamples';
-import {
-  confirmDialog,
-  expectFilings,
-  openDestination,
-  pickOption,
-  press,
-} from './steps';
+import { expectFilings } from './steps';
 
 function listOutboxCommands() {
   return [...asyncStorageState.values]
@@ -45,7 +42,7 @@ describe('Burst', () => {
   beforeEach(async () => {
     ({ api, ada } = await renderSignedInApp(seedFilingRecords));
     await openCapture('Photo');
-    await press('checkbox', 'Burst');
+    await pressRole('checkbox', 'Burst');
     for (const count of [1, 2]) {
       await pressButton('Take photo');
       await screen.findByText(`${count} saved`);
@@ -75,7 +72,7 @@ describe('Burst', () => {
     await waitFor(() => expect(cameraState.pictureCount).toBe(3));
     await pressButton('File 2 photos');
     finishExposure();
-    await press('checkbox', 'Ada Okafor');
+    await pressRole('checkbox', 'Ada Okafor');
     await pressButton('Save');
     await expectFilings(
       api,
@@ -105,8 +102,8 @@ describe('Inbox selection', () => {
 
   async function openFormWithTwoStudents() {
     await pressButton('File 3 captures');
-    await press('checkbox', 'Ada Okafor');
-    await press('checkbox', 'Ben Hill');
+    await pressRole('checkbox', 'Ada Okafor');
+    await pressRole('checkbox', 'Ben Hill');
   }
 
   it('files as one outbox entry', async () => {
@@ -142,7 +139,7 @@ describe('Inbox selection', () => {
   });
 
   it('deletes only what is selected', async () => {
-    await press('checkbox', /Stem/);
+    await pressRole('checkbox', /Stem/);
     await pressButton('Delete selected');
     await confirmDialog(/from Recently deleted/, 'Delete');
     await waitForEvidence(api, [{ text: 'Stem' }]);
@@ -166,7 +163,7 @@ describe('Inbox selection', () => {
     await setOnline(true);
 
     await openDestination('Settings');
-    await press('button', /^Edit: Filed 3 captures/);
+    await pressRole('button', /^Edit: Filed 3 captures/);
     await screen.findByText('2 captures');
     await pressButton('Save');
     await expectFilings(

@@ -1,17 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderSignedInApp, setOnline } from '../../support/app/renderApp';
-import { listFilings, seedFilingRecords } from '../../support/filingRecords';
 import {
-  expectFilings,
   expectRecord,
-  findLevel,
   openDestination,
   pickOption,
-  press,
+  pressRole,
   pressText,
   runMenuAction,
-  selectResult,
-} from './steps';
+} from '../../support/app/steps';
+import { listFilings, seedFilingRecords } from '../../support/filingRecords';
+import { expectFilings, findLevel, selectResult } from './steps';
 
 const NOTE = 'Measured the shoot';
 
@@ -32,20 +30,20 @@ async function openFileEvidence() {
 
 async function submitWithClassMismatch() {
   const records = await openFileEvidence();
-  await press('checkbox', 'Ada Okafor');
+  await pressRole('checkbox', 'Ada Okafor');
   fireEvent.changeText(screen.getByLabelText('Search all classes'), 'cl');
-  await press('checkbox', /^Cleo Park/);
-  await press('radio', 'Assignment submission');
+  await pressRole('checkbox', /^Cleo Park/);
+  await pressRole('radio', 'Assignment submission');
   await pickOption('Assignment', 'Bean diary');
-  await press('button', 'Save');
+  await pressRole('button', 'Save');
   return records;
 }
 
 describe('File evidence', () => {
   it('files an artifact with one name and Save', async () => {
     const { api, ada } = await openFileEvidence();
-    await press('checkbox', 'Ada Okafor');
-    await press('button', 'Save');
+    await pressRole('checkbox', 'Ada Okafor');
+    await pressRole('button', 'Save');
     expect(await screen.findByText('Filed to Ada Okafor')).toBeOnTheScreen();
     await expectFilings(api, [
       {
@@ -59,12 +57,12 @@ describe('File evidence', () => {
 
   it('creates one submission per student', async () => {
     const { api, ada, ben, beanDiary } = await openFileEvidence();
-    await press('checkbox', 'Ada Okafor');
-    await press('checkbox', 'Ben Hill');
-    await press('radio', 'Assignment submission');
+    await pressRole('checkbox', 'Ada Okafor');
+    await pressRole('checkbox', 'Ben Hill');
+    await pressRole('radio', 'Assignment submission');
     await pickOption('Assignment', 'Bean diary');
     fireEvent.changeText(screen.getByLabelText('Caption'), ' Day 4 ');
-    await press('button', 'Save');
+    await pressRole('button', 'Save');
     const fields = {
       purpose: 'submission',
       activityId: beanDiary.id,
@@ -78,10 +76,10 @@ describe('File evidence', () => {
 
   it('requires an assignment for a submission, not a plain activity', async () => {
     await openFileEvidence();
-    await press('checkbox', 'Ada Okafor');
+    await pressRole('checkbox', 'Ada Okafor');
     await pickOption('Activity', 'Pond walk');
-    await press('radio', 'Assignment submission');
-    await press('button', 'Save');
+    await pressRole('radio', 'Assignment submission');
+    await pressRole('button', 'Save');
     expect(
       await screen.findByText('A submission needs an assignment'),
     ).toBeOnTheScreen();
@@ -98,23 +96,23 @@ describe('File evidence', () => {
   it('saves once the mismatched student is deselected', async () => {
     const { api, ada } = await submitWithClassMismatch();
     await screen.findByText(/^Not in this activity’s class/);
-    await press('checkbox', /^Cleo Park/);
+    await pressRole('checkbox', /^Cleo Park/);
     expect(
       screen.queryByText(/^Not in this activity’s class/),
     ).not.toBeOnTheScreen();
-    await press('button', 'Save');
+    await pressRole('button', 'Save');
     await expectFilings(api, [{ studentId: ada.id }]);
   });
 
   it('files each student’s own goal and result', async () => {
     const { api, ada, ben, countingGoal, turnsGoal } = await openFileEvidence();
-    await press('checkbox', 'Ada Okafor');
-    await press('checkbox', 'Ben Hill');
-    await press('radio', 'Goal trial');
+    await pressRole('checkbox', 'Ada Okafor');
+    await pressRole('checkbox', 'Ben Hill');
+    await pressRole('radio', 'Goal trial');
     await selectResult('Ada Okafor', 'Met');
-    await press('checkbox', 'Take turns');
+    await pressRole('checkbox', 'Take turns');
     await selectResult('Ben Hill', 'Not met');
-    await press('button', 'Save');
+    await pressRole('button', 'Save');
     await expectFilings(api, [
       { studentId: ada.id, goalIds: [countingGoal.id], trialMet: true },
       { studentId: ben.id, goalIds: [turnsGoal.id], trialMet: false },
@@ -123,8 +121,8 @@ describe('File evidence', () => {
 
   it('offers only open goals', async () => {
     await openFileEvidence();
-    await press('radio', 'Goal trial');
-    await press('checkbox', 'Ada Okafor');
+    await pressRole('radio', 'Goal trial');
+    await pressRole('checkbox', 'Ada Okafor');
     expect(
       await screen.findByRole('checkbox', { name: 'Count to twenty' }),
     ).toBeChecked();
@@ -133,11 +131,11 @@ describe('File evidence', () => {
 
   it('says what each incomplete trial lacks', async () => {
     await openFileEvidence();
-    await press('checkbox', 'Ada Okafor');
-    await press('checkbox', 'Ben Hill');
-    await press('radio', 'Goal trial');
+    await pressRole('checkbox', 'Ada Okafor');
+    await pressRole('checkbox', 'Ben Hill');
+    await pressRole('radio', 'Goal trial');
     await selectResult('Ben Hill', 'Met');
-    await press('button', 'Save');
+    await pressRole('button', 'Save');
     expect(
       await screen.findByText('Choose Met or Not met for Ada Okafor'),
     ).toBeOnTheScreen();
@@ -146,39 +144,39 @@ describe('File evidence', () => {
 
   it('rates with a picked matrix', async () => {
     const { api, matrix } = await openFileEvidence();
-    await press('checkbox', 'Ada Okafor');
+    await pressRole('checkbox', 'Ada Okafor');
     await pickOption('Quality matrix', 'Investigation');
     fireEvent.press(await findLevel('Method', 'Extending'));
     fireEvent.press(await findLevel('Result', 'Secure'));
-    await press('button', 'Save');
+    await pressRole('button', 'Save');
     await expectFilings(api, [{ matrixId: matrix.id, ratingTotal: 5 }]);
   });
 
   it('says so when the chosen activity was deleted on another device', async () => {
     const { api, pondWalk } = await openFileEvidence();
-    await press('checkbox', 'Ada Okafor');
+    await pressRole('checkbox', 'Ada Okafor');
     await pickOption('Activity', 'Pond walk');
     await setOnline(false);
     await api.delete(`/activities/${pondWalk.id}`);
     await setOnline(true);
     await screen.findByText('Link an activity (optional)');
-    await press('button', 'Save');
+    await pressRole('button', 'Save');
     expect(await screen.findByText(/has been deleted/)).toBeOnTheScreen();
   });
 
   it('asks before discarding a selection', async () => {
     await openFileEvidence();
-    await press('checkbox', 'Ada Okafor');
-    await press('button', 'Back');
+    await pressRole('checkbox', 'Ada Okafor');
+    await pressRole('button', 'Back');
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   it('keeps the selection while the note is edited', async () => {
     const { api, evidence } = await openFileEvidence();
-    await press('checkbox', 'Ada Okafor');
+    await pressRole('checkbox', 'Ada Okafor');
     await runMenuAction('Edit note or date');
     fireEvent.changeText(await screen.findByLabelText('Note'), 'Measured 4 cm');
-    await press('button', 'Save');
+    await pressRole('button', 'Save');
     await expectRecord(api, `/evidence/${evidence.id}`, {
       text: 'Measured 4 cm',
     });
@@ -191,18 +189,18 @@ describe('File evidence', () => {
     const { api, ada, ben, science, pondWalk } = await openFileEvidence();
     await setOnline(false);
     await api.delete(`/classes/${science.id}/students/${ben.id}`);
-    await press('checkbox', 'Ada Okafor');
-    await press('checkbox', 'Ben Hill');
+    await pressRole('checkbox', 'Ada Okafor');
+    await pressRole('checkbox', 'Ben Hill');
     await pickOption('Activity', 'Pond walk');
     fireEvent.changeText(screen.getByLabelText('Caption'), 'By the reeds');
-    await press('button', 'Save');
+    await pressRole('button', 'Save');
     await screen.findByText('Nothing to file');
     await setOnline(true);
 
     await openDestination('Settings');
-    await press('button', /^Edit: Filed/);
-    await press('checkbox', 'Ben Hill');
-    await press('button', 'Save');
+    await pressRole('button', /^Edit: Filed/);
+    await pressRole('checkbox', 'Ben Hill');
+    await pressRole('button', 'Save');
     await expectFilings(api, [
       { studentId: ada.id, activityId: pondWalk.id, caption: 'By the reeds' },
     ]);
@@ -212,16 +210,16 @@ describe('File evidence', () => {
 describe('Inbox', () => {
   it('deletes an item after a confirmation', async () => {
     const { api } = await openInbox();
-    await press('button', /^Delete Text/);
-    await press('button', 'Delete');
+    await pressRole('button', /^Delete Text/);
+    await pressRole('button', 'Delete');
     expect(await screen.findByText('Nothing to file')).toBeOnTheScreen();
     await expectRecord(api, '/evidence', { items: [] });
   });
 
   it('keeps an item when the confirmation is cancelled', async () => {
     await openInbox();
-    await press('button', /^Delete Text/);
-    await press('button', 'Cancel');
+    await pressRole('button', /^Delete Text/);
+    await pressRole('button', 'Cancel');
     await pressText(NOTE);
     expect(
       await screen.findByRole('radio', { name: 'Artifact' }),

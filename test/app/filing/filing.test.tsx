@@ -3,22 +3,20 @@ import { asyncStorageState } from '../../support/app/doubles/asyncStorage';
 import { pickDate } from '../../support/app/pickDate';
 import { renderSignedInApp, setOnline } from '../../support/app/renderApp';
 import {
+  expectRecord,
+  openDestination,
+  pickOption,
+  pressRole,
+  pressText,
+  runMenuAction,
+} from '../../support/app/steps';
+import {
   createFiledNote,
   listFilings,
   seedFilingRecords,
 } from '../../support/filingRecords';
 import { MATRIX_FIELDS, RATINGS_WORTH_5 } from '../../support/memoryWorkspace';
-import {
-  expectFilings,
-  expectRecord,
-  findLevel,
-  openDestination,
-  pickOption,
-  press,
-  pressText,
-  runMenuAction,
-  selectResult,
-} from './steps';
+import { expectFilings, findLevel, selectResult } from './steps';
 
 const NOTE = 'Measured the shoot';
 
@@ -53,12 +51,12 @@ describe('editing a filing', () => {
   it('changes the caption for one student only', async () => {
     const { api, ada, ben } = await openGroupFiling();
     await pressText('Ben Hill');
-    await press('button', 'Edit');
+    await pressRole('button', 'Edit');
     fireEvent.changeText(
       await screen.findByLabelText('Caption'),
       'Held the ruler',
     );
-    await press('button', 'Save');
+    await pressRole('button', 'Save');
     await expectFilings(api, [
       { studentId: ada.id, caption: null },
       { studentId: ben.id, caption: 'Held the ruler' },
@@ -68,9 +66,9 @@ describe('editing a filing', () => {
   it('changes the capture date', async () => {
     const { api, evidence } = await openFiling();
     const date = new Date(2026, 10, 3, 9, 30);
-    await press('button', 'Edit');
+    await pressRole('button', 'Edit');
     await pickDate('Captured', date);
-    await press('button', 'Save');
+    await pressRole('button', 'Save');
     await expectRecord(api, `/evidence/${evidence.id}`, {
       capturedAt: date.toISOString(),
     });
@@ -78,9 +76,9 @@ describe('editing a filing', () => {
 
   it('refuses to empty a text note', async () => {
     await openFiling();
-    await press('button', 'Edit');
+    await pressRole('button', 'Edit');
     fireEvent.changeText(await screen.findByLabelText('Note'), ' ');
-    await press('button', 'Save');
+    await pressRole('button', 'Save');
     expect(await screen.findByText('Fill this in')).toBeOnTheScreen();
   });
 });
@@ -91,10 +89,10 @@ describe('moving a filing', () => {
       purpose: 'submission',
       activityId: beanDiary.id,
     }));
-    await press('button', 'Move');
-    await press('button', 'Change student');
-    await press('radio', 'Ben Hill');
-    await press('button', 'Save');
+    await pressRole('button', 'Move');
+    await pressRole('button', 'Change student');
+    await pressRole('radio', 'Ben Hill');
+    await pressRole('button', 'Save');
     await expectFilings(api, [
       { studentId: ben.id, purpose: 'submission', activityId: beanDiary.id },
     ]);
@@ -105,10 +103,10 @@ describe('moving a filing', () => {
       purpose: 'submission',
       activityId: beanDiary.id,
     }));
-    await press('button', 'Move');
-    await press('radio', 'Goal trial');
+    await pressRole('button', 'Move');
+    await pressRole('radio', 'Goal trial');
     await selectResult('Ada Okafor', 'Met');
-    await press('button', 'Save');
+    await pressRole('button', 'Save');
     await expectFilings(api, [
       { purpose: 'goalTrial', activityId: null, goalIds: [countingGoal.id] },
     ]);
@@ -120,10 +118,10 @@ describe('moving a filing', () => {
       goalIds: [countingGoal.id],
       trialMet: true,
     }));
-    await press('button', 'Move');
-    await press('button', 'Change student');
-    await press('radio', 'Ben Hill');
-    await press('button', 'Save');
+    await pressRole('button', 'Move');
+    await pressRole('button', 'Change student');
+    await pressRole('radio', 'Ben Hill');
+    await pressRole('button', 'Save');
     expect(
       await screen.findByText('Choose a goal for Ben Hill'),
     ).toBeOnTheScreen();
@@ -135,15 +133,15 @@ describe('moving a filing', () => {
       goalIds: [closedGoal.id],
       trialMet: true,
     }));
-    await press('button', 'Move');
+    await pressRole('button', 'Move');
     await selectResult('Ada Okafor', 'Not met');
-    await press('button', 'Save');
+    await pressRole('button', 'Save');
     await expectFilings(api, [{ goalIds: [closedGoal.id], trialMet: false }]);
   });
 
   it('warns that another matrix removes the rating', async () => {
     await openRatedFiling();
-    await press('button', 'Move');
+    await pressRole('button', 'Move');
     await pickOption('Quality matrix', 'Teamwork');
     expect(
       await screen.findByText(
@@ -154,9 +152,9 @@ describe('moving a filing', () => {
 
   it('files the same evidence again', async () => {
     const { api, ada, ben, evidence } = await openFiling();
-    await press('button', 'File again');
-    await press('checkbox', 'Ben Hill');
-    await press('button', 'Save');
+    await pressRole('button', 'File again');
+    await pressRole('checkbox', 'Ben Hill');
+    await pressRole('button', 'Save');
     await expectFilings(api, [
       { evidenceId: evidence.id, studentId: ada.id },
       { evidenceId: evidence.id, studentId: ben.id },
@@ -205,7 +203,7 @@ describe('evaluating', () => {
   it('rates again with another matrix after a confirmation', async () => {
     const { api, matrix } = await openRatedFiling();
     await pickOption('Quality matrix', 'Teamwork');
-    await press('button', 'Remove');
+    await pressRole('button', 'Remove');
     await screen.findByRole('button', { name: 'Quality matrix: Teamwork' });
     fireEvent.press(await findLevel('Method', 'Emerging'));
     await expectFilings(api, [
@@ -218,8 +216,8 @@ describe('evaluating', () => {
 
   it('clears a rating', async () => {
     const { api } = await openRatedFiling();
-    await press('button', 'Clear rating');
-    await press('button', 'Remove');
+    await pressRole('button', 'Clear rating');
+    await pressRole('button', 'Remove');
     await expectFilings(api, [{ matrixId: null, ratingTotal: null }]);
   });
 });
@@ -228,7 +226,7 @@ describe('deleting', () => {
   it('returns evidence to the Inbox with its last filing', async () => {
     await openFiling();
     await runMenuAction('Delete filing');
-    await press('button', 'Delete');
+    await pressRole('button', 'Delete');
     await screen.findByText('Nothing filed yet');
     await openDestination('Inbox');
     expect(await screen.findByText(NOTE)).toBeOnTheScreen();
@@ -237,7 +235,7 @@ describe('deleting', () => {
   it('keeps the other students’ filings', async () => {
     const { api, ben } = await openGroupFiling();
     await runMenuAction('Delete filing');
-    await press('button', 'Delete');
+    await pressRole('button', 'Delete');
     await expectFilings(api, [{ studentId: ben.id }]);
   });
 
@@ -247,7 +245,7 @@ describe('deleting', () => {
     expect(
       await screen.findByText(/^All 2 filings are deleted/),
     ).toBeOnTheScreen();
-    await press('button', 'Delete');
+    await pressRole('button', 'Delete');
     await expectFilings(api, []);
   });
 
@@ -259,7 +257,7 @@ describe('deleting', () => {
       studentId: ben.id,
     });
     await runMenuAction('Delete evidence');
-    await press('button', 'Delete');
+    await pressRole('button', 'Delete');
     await screen.findByText('Nothing filed yet');
     await setOnline(true);
     expect(await screen.findByText('Needs attention')).toBeOnTheScreen();
@@ -303,7 +301,7 @@ describe('Review filters', () => {
   it('offers to show everything when nothing matches', async () => {
     await openReview();
     await pickOption('Kind', 'Video');
-    await press('button', 'Show all evidence');
+    await pressRole('button', 'Show all evidence');
     expect(await screen.findByText('Note on paint')).toBeOnTheScreen();
   });
 });

@@ -1,8 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import {
-  findButton,
   openCapture,
-  pressButton,
   selectMode,
   waitForEvidence,
 } from '../../support/app/capture';
@@ -12,16 +10,17 @@ import {
   restartApp,
   setOnline,
 } from '../../support/app/renderApp';
-import { seedFilingRecords } from '../../support/filingRecords';
 import {
   confirmDialog,
-  expectFilings,
-  findLevel,
+  findButton,
   openDestination,
   pickOption,
-  press,
+  pressButton,
+  pressRole,
   pressText,
-} from './steps';
+} from '../../support/app/steps';
+import { seedFilingRecords } from '../../support/filingRecords';
+import { expectFilings, findLevel } from './steps';
 
 const NOTE = 'Measured the shoot';
 
@@ -130,7 +129,7 @@ describe('Capture for a student', () => {
     ['Bean diary', 'submission', 'beanDiary'],
     ['Pond walk', 'artifact', 'pondWalk'],
   ])('files to %s with purpose %s', async (title, purpose, key) => {
-    await press('tab', 'Activities');
+    await pressRole('tab', 'Activities');
     await pressText(title);
     await photographAda();
     await pressButton('Save');
@@ -138,7 +137,7 @@ describe('Capture for a student', () => {
   });
 
   it('files only the first result that is tapped for a goal', async () => {
-    await press('tab', 'Goals');
+    await pressRole('tab', 'Goals');
     await pressText('Count to twenty');
     await photographAda();
     const metButton = await findButton('Save as Met');
@@ -154,8 +153,8 @@ describe('Capture for a student', () => {
 describe('After filing to an activity', () => {
   beforeEach(async () => {
     await openFormWithNote();
-    await press('tab', 'Year 4 Art');
-    await press('checkbox', 'Cleo Park');
+    await pressRole('tab', 'Year 4 Art');
+    await pressRole('checkbox', 'Cleo Park');
     await pickOption('Activity', 'Self-portrait');
     await pressButton('Save');
     await expectFilings(api, [{ activityId: records.portrait.id }]);
@@ -164,8 +163,8 @@ describe('After filing to an activity', () => {
   it('a restart keeps the activity on offer as one tap', async () => {
     await restartApp();
     await openFormWithNote();
-    await press('checkbox', 'Last used: Self-portrait');
-    await press('checkbox', 'Cleo Park');
+    await pressRole('checkbox', 'Last used: Self-portrait');
+    await pressRole('checkbox', 'Cleo Park');
     await pressButton('Save');
     await expectFilings(api, [
       { purpose: 'artifact' },
@@ -175,7 +174,7 @@ describe('After filing to an activity', () => {
 
   it('its students are listed, but nothing is applied without a tap', async () => {
     await openFormWithNote();
-    await press('checkbox', 'Cleo Park');
+    await pressRole('checkbox', 'Cleo Park');
     await pressButton('Save');
     await expectFilings(api, [
       { activityId: records.portrait.id },
@@ -185,7 +184,7 @@ describe('After filing to an activity', () => {
 
   it('another class does not offer it', async () => {
     await openFormWithNote();
-    await press('tab', 'Year 3 Science');
+    await pressRole('tab', 'Year 3 Science');
     expect(screen.queryByText(/^Last used/)).not.toBeOnTheScreen();
   });
 
@@ -203,20 +202,20 @@ describe('After filing to an activity', () => {
 describe('Group work', () => {
   beforeEach(async () => {
     await openFormWithNote();
-    await press('checkbox', 'Ada Okafor');
-    await press('checkbox', 'Ben Hill');
+    await pressRole('checkbox', 'Ada Okafor');
+    await pressRole('checkbox', 'Ben Hill');
     await pickOption('Activity', 'Bean diary');
   });
 
   function togglePerStudent() {
-    return press('switch', 'Note or rate each student');
+    return pressRole('switch', 'Note or rate each student');
   }
 
   async function rateStudent(name, criterion, level) {
     const fields = within(
       await screen.findByLabelText(`Note and rating for ${name}`),
     );
-    await press(
+    await pressRole(
       'radio',
       new RegExp(`^${level}`),
       within(fields.getByLabelText(criterion)),
@@ -278,7 +277,7 @@ describe('Group work', () => {
     await setOnline(true);
 
     await openDestination('Settings');
-    await press('button', /^Edit: Filed/);
+    await pressRole('button', /^Edit: Filed/);
     await pickOption('Activity', 'Pond walk');
     await pressButton('Save');
     await expectFilings(api, [

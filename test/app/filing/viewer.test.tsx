@@ -4,6 +4,7 @@ import { audioPlayers } from '../../support/app/doubles/audioPlayer';
 import { videoPlayers } from '../../support/app/doubles/video';
 import { setWindowSize } from '../../support/app/doubles/window';
 import { renderSignedInApp, setOnline } from '../../support/app/renderApp';
+import { openDestination, pressRole, pressText } from '../../support/app/steps';
 import { seedFilingRecords } from '../../support/filingRecords';
 import { uploadFiles } from '../../support/mediaApi';
 import {
@@ -11,7 +12,6 @@ import {
   createPhotoBytes,
   createVideoBytes,
 } from '../../support/mediaSamples';
-import { openDestination, press, pressText } from './steps';
 
 /** Opens Review with one filing. Without `file`, the evidence has not been uploaded. */
 async function openReview(kind, file?) {
@@ -31,7 +31,7 @@ async function openReview(kind, file?) {
 async function playAudio() {
   await openReview('audio', createAudioBytes());
   await pressText('Ada Okafor');
-  await press('button', 'Play');
+  await pressRole('button', 'Play');
   await screen.findByRole('button', { name: 'Pause' });
   return audioPlayers.at(-1);
 }
@@ -78,13 +78,13 @@ describe.each([
 ])('%s playback', (_kind, startPlayback) => {
   it('pauses when another screen opens', async () => {
     const player = await startPlayback();
-    await press('button', 'Edit');
+    await pressRole('button', 'Edit');
     await waitFor(() => expect(player.playing).toBe(false));
   });
 
   it('releases the player when the screen closes', async () => {
     const player = await startPlayback();
-    await press('button', 'Back');
+    await pressRole('button', 'Back');
     await waitFor(() => expect(player.isReleased).toBe(true));
   });
 });
@@ -99,7 +99,7 @@ describe('video', () => {
   it('loads again on Retry after a playback error', async () => {
     const player = await playVideo();
     act(() => player.failPlayback());
-    await press('button', 'Retry');
+    await pressRole('button', 'Retry');
     await screen.findByTestId('video-view');
     expect(videoPlayers.at(-1)).not.toBe(player);
   });
@@ -109,7 +109,7 @@ describe('photo', () => {
   it('opens full screen', async () => {
     await openReview('photo', await createPhotoBytes());
     await pressText('Ada Okafor');
-    await press('button', 'Open photo full screen');
+    await pressRole('button', 'Open photo full screen');
     expect(
       await screen.findByRole('button', { name: 'Zoom in' }),
     ).toBeOnTheScreen();

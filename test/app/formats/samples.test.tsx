@@ -5,8 +5,8 @@ import { SERVER_URL } from '../../support/app/backend';
 import { asyncStorageState } from '../../support/app/doubles/asyncStorage';
 import { secureStoreState } from '../../support/app/doubles/secureStore';
 import { renderApp } from '../../support/app/renderApp';
+import { openDestination, pressRole } from '../../support/app/steps';
 import { startTcpProxy } from '../../support/app/tcpProxy';
-import { openDestination, press } from '../filing/steps';
 
 describe.each(SAMPLE_NAMES)('an offline phone with sample %s', sampleName => {
   let proxy;
@@ -43,7 +43,7 @@ describe.each(SAMPLE_NAMES)('an offline phone with sample %s', sampleName => {
 
   test('lists its note draft in the sign-out warning', async () => {
     await openDestination('Settings');
-    await press('button', 'Sign out');
+    await pressRole('button', 'Sign out');
 
     expect(await screen.findByText('Half a thought')).toBeOnTheScreen();
   });

@@ -4,16 +4,16 @@ import { asyncStorageState } from '../../support/app/doubles/asyncStorage';
 import { fileSystemState } from '../../support/app/doubles/fileSystem';
 import { restartApp, setOnline } from '../../support/app/renderApp';
 import { takeSharedFile } from '../../support/app/sharedFiles';
-import { RATINGS_WORTH_5 } from '../../support/memoryWorkspace';
-import { pressText } from '../filing/steps';
 import {
   expectFieldValue,
+  expectLabel,
   expectText,
   fillField,
-  openActivities,
   pressLabel,
-  renderGradingClass,
-} from '../grading/steps';
+  pressText,
+} from '../../support/app/steps';
+import { RATINGS_WORTH_5 } from '../../support/memoryWorkspace';
+import { openActivities, renderGradingClass } from '../grading/steps';
 
 const OUT_OF_TEN = { maxPoints: 10, matrixId: null };
 const SCORE_FIELD = /^Score for/;
@@ -33,10 +33,6 @@ function openCell(name) {
 async function enterScore(text) {
   await fillField(SCORE_FIELD, text);
   await pressLabel('Save and next');
-}
-
-async function expectLabel(label) {
-  expect(await screen.findByLabelText(label)).toBeOnTheScreen();
 }
 
 describe('grid', () => {

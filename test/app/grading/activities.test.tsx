@@ -1,16 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { pickDate } from '../../support/app/pickDate';
-import { RATINGS_WORTH_5 } from '../../support/memoryWorkspace';
-import { expectRecord, pressText } from '../filing/steps';
 import {
   expectFieldValue,
+  expectRecord,
   expectText,
   fillField,
-  openActivities,
-  openQueue,
   pressLabel,
-  renderGradingClass,
-} from './steps';
+  pressText,
+} from '../../support/app/steps';
+import { RATINGS_WORTH_5 } from '../../support/memoryWorkspace';
+import { openActivities, openQueue, renderGradingClass } from './steps';
 
 async function openEditor() {
   await openQueue();

@@ -1,18 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
 import { WorkspaceRecords } from '@/services/store/workspaceRecords';
-import { pressButton } from '../../support/app/capture';
 import { setOnline } from '../../support/app/renderApp';
-import { pressText } from '../filing/steps';
 import {
   expectFieldValue,
   expectText,
   fillField,
-  openQueue,
-  openStudent,
+  pressButton,
   pressLabel,
-  renderGradingClass,
-} from './steps';
+  pressText,
+} from '../../support/app/steps';
+import { openQueue, openStudent, renderGradingClass } from './steps';
 
 const getInstant = daysAgo => subDays(new Date(), daysAgo).toISOString();
 

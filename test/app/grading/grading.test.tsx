@@ -1,15 +1,19 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, startRecording } from '../../support/app/capture';
+import { startRecording } from '../../support/app/capture';
 import { setOnline } from '../../support/app/renderApp';
-import { RATINGS_WORTH_5 } from '../../support/memoryWorkspace';
-import { expectFilings, pressText } from '../filing/steps';
 import {
   expectFieldValue,
   expectText,
   fillField,
+  pressButton,
+  pressLabel,
+  pressText,
+} from '../../support/app/steps';
+import { RATINGS_WORTH_5 } from '../../support/memoryWorkspace';
+import { expectFilings } from '../filing/steps';
+import {
   openQueue,
   openStudent,
-  pressLabel,
   rateCriterion,
   rateThreeAndTwo,
   renderGradingClass,

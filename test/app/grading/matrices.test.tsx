@@ -1,20 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import { setOnline } from '../../support/app/renderApp';
-import { RATINGS_WORTH_5 } from '../../support/memoryWorkspace';
-import {
-  expectRecord,
-  findLevel,
-  openDestination,
-  pressText,
-} from '../filing/steps';
 import {
   expectFieldValue,
+  expectRecord,
   expectText,
   fillField,
-  openStudent,
+  openDestination,
   pressLabel,
-  renderGradingClass,
-} from './steps';
+  pressText,
+} from '../../support/app/steps';
+import { RATINGS_WORTH_5 } from '../../support/memoryWorkspace';
+import { findLevel } from '../filing/steps';
+import { openStudent, renderGradingClass } from './steps';
 
 const rateAda = ({ ada, saveGrade }) =>
   saveGrade(ada, { ratings: RATINGS_WORTH_5 });

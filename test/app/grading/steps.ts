@@ -1,14 +1,9 @@
-import {
-  act,
-  fireEvent,
-  fireEventAsync,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { SessionController } from '@/services/auth/sessionController';
 import { renderSignedInApp } from '../../support/app/renderApp';
+import { pressText } from '../../support/app/steps';
 import { createGradingClass } from '../../support/gradingRecords';
-import { findLevel, pressText } from '../filing/steps';
+import { findLevel } from '../filing/steps';
 
 /** Signs in with `createGradingClass`, after `seed` has added to it. `sync` sends the outbox and pulls. */
 export async function renderGradingClass(
@@ -43,15 +38,6 @@ export async function openStudent(name) {
   await screen.findByLabelText('Score');
 }
 
-export async function pressLabel(label) {
-  const element = await screen.findByLabelText(label);
-  await act(async () => void fireEvent.press(element));
-}
-
-export async function fillField(label, text) {
-  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
-}
-
 export async function rateCriterion(criterion, level) {
   await fireEventAsync.press(await findLevel(criterion, level));
 }
@@ -59,14 +45,4 @@ export async function rateCriterion(criterion, level) {
 export async function rateThreeAndTwo() {
   await rateCriterion('Method', 'Extending');
   await rateCriterion('Result', 'Secure');
-}
-
-export function expectFieldValue(label, expectedValue) {
-  return waitFor(() =>
-    expect(screen.getByLabelText(label)).toHaveDisplayValue(expectedValue),
-  );
-}
-
-export async function expectText(text) {
-  expect(await screen.findByText(text)).toBeOnTheScreen();
 }

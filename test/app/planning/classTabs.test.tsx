@@ -14,14 +14,15 @@ import { asyncStorageState } from '../../support/app/doubles/asyncStorage';
 import { SortableGrid } from '../../support/app/doubles/sortables';
 import { pickDate } from '../../support/app/pickDate';
 import { restartApp, setOnline } from '../../support/app/renderApp';
-import { expectRecord, pressText } from '../filing/steps';
 import {
   expectFieldValue,
+  expectRecord,
   expectText,
   fillField,
   pressLabel,
-  renderGradingClass,
-} from '../grading/steps';
+  pressText,
+} from '../../support/app/steps';
+import { renderGradingClass } from '../grading/steps';
 
 const FUTURE_TIME = '2999-03-15T08:00:00.000Z';
 const PAST_TIME = '2020-03-15T08:00:00.000Z';

@@ -2,14 +2,15 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { WorkspaceRecords } from '@/services/store/workspaceRecords';
 import { asyncStorageState } from '../../support/app/doubles/asyncStorage';
 import { renderSignedInApp, setOnline } from '../../support/app/renderApp';
-import { expectRecord, pressText } from '../filing/steps';
 import {
   expectFieldValue,
+  expectRecord,
   expectText,
   fillField,
   pressLabel,
-  renderGradingClass,
-} from '../grading/steps';
+  pressText,
+} from '../../support/app/steps';
+import { renderGradingClass } from '../grading/steps';
 
 const FUTURE_TIME = '2999-03-15T08:00:00.000Z';
 

@@ -10,14 +10,15 @@ import {
   renderSignedInApp,
   setOnline,
 } from '../../support/app/renderApp';
-import { startSentryReceiver } from '../../support/sentryReceiver';
-import { expectRecord, pressText } from '../filing/steps';
 import {
   expectFieldValue,
+  expectRecord,
   expectText,
   fillField,
   pressLabel,
-} from '../grading/steps';
+  pressText,
+} from '../../support/app/steps';
+import { startSentryReceiver } from '../../support/sentryReceiver';
 
 const MARKER = 'Zebediah';
 

@@ -7,9 +7,8 @@ import {
   restartApp,
   setOnline,
 } from '../../support/app/renderApp';
+import { pressLabel, pressText } from '../../support/app/steps';
 import { createGradingClass } from '../../support/gradingRecords';
-import { pressText } from '../filing/steps';
-import { pressLabel } from '../grading/steps';
 
 const DUE_DATE = new Date('2999-03-15T08:00:00.000Z');
 const LATER_DATE = new Date('2999-04-01T08:00:00.000Z');

@@ -19,9 +19,8 @@ import {
   restartApp,
   setOnline,
 } from '../../support/app/renderApp';
+import { openDestination, pressLabel } from '../../support/app/steps';
 import { renderWithProviders } from '../components/renderWithProviders';
-import { openDestination } from '../filing/steps';
-import { pressLabel } from '../grading/steps';
 
 const LOCK_TITLE = 'Noticebook is locked';
 const readRealClock = Date.now;

@@ -1,27 +1,20 @@
 import { screen } from '@testing-library/react-native';
 import { setOnline } from '../../support/app/renderApp';
-import { createFiledNote, createSitting } from '../../support/filingRecords';
 import {
   confirmDialog,
-  expectFilings,
-  expectRecord,
-  openDestination,
-  pressText,
-} from '../filing/steps';
-import { pressLabel } from '../grading/steps';
-import {
   expectLabel,
-  openProfile,
-  pressMenuAction,
-  renderSchool,
-} from '../students/steps';
+  expectRecord,
+  expectText,
+  openDestination,
+  pressLabel,
+  pressText,
+} from '../../support/app/steps';
+import { createFiledNote, createSitting } from '../../support/filingRecords';
+import { expectFilings } from '../filing/steps';
+import { openProfile, pressMenuAction, renderSchool } from '../students/steps';
 
 const restrictAda = ({ api, ada }) =>
   api.patch(`/students/${ada.id}`, { noPhotos: true });
-
-async function expectText(text) {
-  expect(await screen.findByText(text)).toBeOnTheScreen();
-}
 
 describe('no photos or video', () => {
   test('setting it lists the photos and videos that are already filed', async () => {

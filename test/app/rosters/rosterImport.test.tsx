@@ -2,13 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { asyncStorageState } from '../../support/app/doubles/asyncStorage';
 import { documentPickerState } from '../../support/app/doubles/documentPicker';
 import { renderSignedInApp, setOnline } from '../../support/app/renderApp';
-import { expectRecord, pressText } from '../filing/steps';
 import {
   expectFieldValue,
+  expectRecord,
   expectText,
   fillField,
   pressLabel,
-} from '../grading/steps';
+  pressText,
+} from '../../support/app/steps';
 
 const PASTE_LABEL = 'Or paste a list';
 

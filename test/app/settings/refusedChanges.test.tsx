@@ -5,9 +5,9 @@ import { setOnline } from '../../support/app/renderApp';
 import {
   expectRecord,
   openDestination,
-  press,
+  pressRole,
   pressText,
-} from '../filing/steps';
+} from '../../support/app/steps';
 import { renderOfflineSettings } from './steps';
 
 /** Offline, this device gives 7 with feedback. `changeElsewhere` runs before it reconnects. */
@@ -31,12 +31,12 @@ describe('a conflicting mark', () => {
 
   test('is announced on other screens, by a strip that leads to both values', async () => {
     await renderRefusedGrade(giveNine);
-    await press('button', 'Back');
+    await pressRole('button', 'Back');
     expect(
       await screen.findByText('1 change needs attention'),
     ).toBeOnTheScreen();
 
-    await press('button', 'View');
+    await pressRole('button', 'View');
     expect(
       await screen.findByText(
         'Score: you entered “7”, but “9” was saved in the meantime.',
@@ -46,8 +46,8 @@ describe('a conflicting mark', () => {
 
   test('is not saved without a choice', async () => {
     await renderRefusedGrade(giveNine);
-    await press('button', /^Choose/);
-    await press('button', 'Save');
+    await pressRole('button', /^Choose/);
+    await pressRole('button', 'Save');
 
     expect(await screen.findByText('Choose one')).toBeOnTheScreen();
   });
@@ -57,9 +57,9 @@ describe('a conflicting mark', () => {
     ['Saved in the meantime: 9', 9],
   ])('keeps the feedback after choosing "%s"', async (choice, score) => {
     const { api, gradePath } = await renderRefusedGrade(giveNine);
-    await press('button', /^Choose/);
-    await press('radio', choice);
-    await press('button', 'Save');
+    await pressRole('button', /^Choose/);
+    await pressRole('radio', choice);
+    await pressRole('button', 'Save');
 
     await screen.findByText('Everything is sent');
     await expectRecord(api, gradePath, { score, feedback: 'Label the veins' });
@@ -71,9 +71,9 @@ describe('a score above a maximum that was lowered elsewhere', () => {
     api.patch(`/activities/${activities.id}`, { maxPoints: 5 });
 
   async function saveScore(text) {
-    await press('button', /^Edit/);
+    await pressRole('button', /^Edit/);
     fireEvent.changeText(await screen.findByLabelText('Score'), text);
-    await press('button', 'Save');
+    await pressRole('button', 'Save');
   }
 
   test('can be corrected', async () => {
@@ -103,7 +103,7 @@ describe('a score above a maximum that was lowered elsewhere', () => {
     const { api, activities, gradePath } =
       await renderRefusedGrade(lowerMaximum);
     await api.patch(`/activities/${activities.id}`, { maxPoints: 10 });
-    await press('button', /^Retry/);
+    await pressRole('button', /^Retry/);
 
     await screen.findByText('Everything is sent');
     await expectRecord(api, gradePath, { score: 7 });
@@ -119,8 +119,8 @@ describe('a mark in an activity that was deleted elsewhere', () => {
     expect(
       screen.getByText('The activity has been deleted.'),
     ).toBeOnTheScreen();
-    await press('button', /^Edit/);
-    await press('button', 'Copy Feedback');
+    await pressRole('button', /^Edit/);
+    await pressRole('button', 'Copy Feedback');
 
     await screen.findByText('Copied');
     expect(await getStringAsync()).toBe('Label the veins');
@@ -128,8 +128,8 @@ describe('a mark in an activity that was deleted elsewhere', () => {
 
   test('stays when its discard is cancelled', async () => {
     const { workspace } = await renderRefusedGrade(deleteActivity);
-    await press('button', /^Discard:/);
-    await press('button', 'Cancel');
+    await pressRole('button', /^Discard:/);
+    await pressRole('button', 'Cancel');
 
     await screen.findByText('Some work is not on the server');
     expect(workspace.store.problems).toHaveLength(1);
@@ -137,7 +137,7 @@ describe('a mark in an activity that was deleted elsewhere', () => {
 
   test('goes when its discard is confirmed', async () => {
     await renderRefusedGrade(deleteActivity);
-    await press('button', /^Discard:/);
+    await pressRole('button', /^Discard:/);
     fireEvent.press(await screen.findByLabelText('Discard'));
 
     expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
@@ -164,9 +164,9 @@ test('a refused filing opens File Evidence with its caption', async () => {
   await api.delete(`/activities/${activities.id}`);
   await reconnect();
 
-  await press('button', /^Edit/);
+  await pressRole('button', /^Edit/);
   await screen.findByText('File evidence');
-  await press('button', 'Save');
+  await pressRole('button', 'Save');
 
   await screen.findByText('Everything is sent');
   await expectRecord(api, `/filings/${adaFiling.id}`, { caption: 'Pair work' });
@@ -185,11 +185,11 @@ test('a delete that missed a new filing asks again, and counts it', async () => 
   });
   await reconnect();
 
-  await press('button', /^Delete anyway/);
+  await pressRole('button', /^Delete anyway/);
   expect(
     await screen.findByText(/^This also affects 1 filing or mark/),
   ).toBeOnTheScreen();
-  await press('button', 'Delete');
+  await pressRole('button', 'Delete');
 
   await screen.findByText('Everything is sent');
   expect((await api.get(`/evidence/${evidence.id}`)).status).toBe(404);

@@ -3,8 +3,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { createTeacher } from '../../support/app/backend';
 import { restartApp, setOnline, signIn } from '../../support/app/renderApp';
+import { openDestination, pressRole } from '../../support/app/steps';
 import { createAudioBytes } from '../../support/mediaSamples';
-import { openDestination, press } from '../filing/steps';
 import { renderOfflineSettings } from './steps';
 
 function buildNote(text = 'Counted to 100') {
@@ -33,7 +33,7 @@ describe('Settings', () => {
 
   test('keeps the chosen language after a restart', async () => {
     await renderOfflineSettings();
-    await press('radio', 'Español');
+    await pressRole('radio', 'Español');
     expect(
       await screen.findByRole('button', { name: 'Sincronizar ahora' }),
     ).toBeOnTheScreen();
@@ -57,7 +57,7 @@ describe('Settings', () => {
   test('Sync now starts a pass', async () => {
     const { workspace } = await renderOfflineSettings();
     const requestSync = jest.spyOn(workspace.sync, 'requestSync');
-    await press('button', 'Sync now');
+    await pressRole('button', 'Sync now');
 
     await waitFor(() => expect(requestSync).toHaveBeenCalled());
   });
@@ -73,7 +73,7 @@ describe('Settings', () => {
     });
     expect(screen.getAllByText('Wrote a note')).toHaveLength(3);
 
-    await press('button', /^Show all 500/);
+    await pressRole('button', /^Show all 500/);
     expect(await screen.findByText('Note 3')).toBeOnTheScreen();
     expect(screen.getAllByText('Wrote a note').length).toBeLessThan(50);
   });
@@ -98,7 +98,7 @@ describe('pending uploads', () => {
       await screen.findByText(/does not take this type of file/),
     ).toBeOnTheScreen();
 
-    await press('button', /^Retry upload/);
+    await pressRole('button', /^Retry upload/);
     await act(() => retryUpload.mock.results[0].value);
     expect(retryUpload).toHaveBeenCalledWith(
       workspace.media.getPendingUploads()[0].evidenceId,
@@ -108,7 +108,7 @@ describe('pending uploads', () => {
   test('that failed are announced on other screens', async () => {
     const { workspace } = await renderOfflineSettings();
     await recordAudio(workspace, Buffer.from('This is not an audio file'));
-    await press('button', 'Back');
+    await pressRole('button', 'Back');
     await setOnline(true);
 
     expect(
@@ -121,8 +121,8 @@ describe('Sign out', () => {
   async function signOutWithUnsentNote() {
     const context = await renderOfflineSettings();
     await context.execute('createEvidence', buildNote());
-    await press('button', 'Sign out');
-    await press('button', 'Sign out anyway');
+    await pressRole('button', 'Sign out');
+    await pressRole('button', 'Sign out anyway');
     await screen.findByLabelText('Password');
     await setOnline(true);
     return context;
@@ -131,7 +131,7 @@ describe('Sign out', () => {
   test('warns about unsent changes and uploads, and can be cancelled', async () => {
     const { workspace } = await renderOfflineSettings();
     await recordAudio(workspace, createAudioBytes());
-    await press('button', 'Sign out');
+    await pressRole('button', 'Sign out');
 
     expect(
       await screen.findByText('2 items are not sent yet'),
@@ -139,7 +139,7 @@ describe('Sign out', () => {
     expect(
       screen.getByText(/^Unsent work stays on this device/),
     ).toBeOnTheScreen();
-    await press('button', 'Stay signed in');
+    await pressRole('button', 'Stay signed in');
     expect(
       await screen.findByRole('button', { name: 'Sync now' }),
     ).toBeOnTheScreen();
@@ -148,9 +148,9 @@ describe('Sign out', () => {
   test('by the server removes an open confirmation', async () => {
     const { api, workspace, reconnect } = await renderOfflineSettings();
     await openDestination('Dashboard');
-    await press('button', 'Create class');
+    await pressRole('button', 'Create class');
     fireEvent.changeText(await screen.findByLabelText('Class name'), 'Art');
-    await press('button', 'Back');
+    await pressRole('button', 'Back');
     await screen.findByText('Discard your changes?');
 
     const [, appDevice] = (await api.get('/account/devices')).body.items;

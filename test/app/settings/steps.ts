@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { SessionController } from '@/services/auth/sessionController';
 import { createOneOfEach } from '../../support/apiRecords';
 import { renderSignedInApp, setOnline } from '../../support/app/renderApp';
-import { openDestination } from '../filing/steps';
+import { openDestination } from '../../support/app/steps';
 
 /** Opens Settings, offline, for a teacher with one record of each resource. `execute` runs a command as another screen would. */
 export async function renderOfflineSettings() {

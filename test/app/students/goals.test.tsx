@@ -1,22 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import { selectMode } from '../../support/app/capture';
 import { setOnline } from '../../support/app/renderApp';
-import { createFiledNote } from '../../support/filingRecords';
-import {
-  expectFilings,
-  expectRecord,
-  pressText,
-  selectResult,
-} from '../filing/steps';
 import {
   expectFieldValue,
+  expectLabel,
+  expectRecord,
   expectText,
   fillField,
-  pressLabel,
-} from '../grading/steps';
-import {
-  expectLabel,
   listTexts,
+  pressLabel,
+  pressText,
+} from '../../support/app/steps';
+import { createFiledNote } from '../../support/filingRecords';
+import { expectFilings, selectResult } from '../filing/steps';
+import {
   openClassGoals,
   openCountingGoal,
   openProfile,

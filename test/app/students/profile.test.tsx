@@ -1,22 +1,19 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { endOfDay, startOfDay, subDays } from 'date-fns';
 import { setOnline } from '../../support/app/renderApp';
-import { createFiledNote } from '../../support/filingRecords';
-import { expectFilings, expectRecord, pressText } from '../filing/steps';
 import {
   expectFieldValue,
+  expectLabel,
+  expectRecord,
   expectText,
   fillField,
-  pressLabel,
-} from '../grading/steps';
-import {
-  expectLabel,
   listTexts,
-  openProfile,
-  pressMenuAction,
-  renderSchool,
-  saveGrade,
-} from './steps';
+  pressLabel,
+  pressText,
+} from '../../support/app/steps';
+import { createFiledNote } from '../../support/filingRecords';
+import { expectFilings } from '../filing/steps';
+import { openProfile, pressMenuAction, renderSchool, saveGrade } from './steps';
 
 describe('Overview', () => {
   test('shows the ID, the classes and the notes', async () => {

@@ -7,11 +7,15 @@ import { sharingState } from '../../support/app/doubles/sharing';
 import { pickDate } from '../../support/app/pickDate';
 import { setOnline } from '../../support/app/renderApp';
 import { takeSharedFile } from '../../support/app/sharedFiles';
+import {
+  expectText,
+  openDestination,
+  pressLabel,
+  pressText,
+} from '../../support/app/steps';
 import { describeImage, MEGABYTE } from '../../support/mediaSamples';
 import { seedReportRecords } from '../../support/reportRecords';
 import { joinZipText, readZip } from '../../support/zipFiles';
-import { openDestination, pressText } from '../filing/steps';
-import { expectText, pressLabel } from '../grading/steps';
 import { openProfile, pressMenuAction, renderSchool } from './steps';
 
 jest.mock('expo-asset', () => require('../../support/app/doubles/asset'));

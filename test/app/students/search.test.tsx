@@ -1,15 +1,17 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { searchStudents } from '@/hooks/students';
 import { setOnline } from '../../support/app/renderApp';
-import { Classroom } from '../../support/memoryWorkspace';
-import { expectRecord, pressText } from '../filing/steps';
 import {
   expectFieldValue,
+  expectRecord,
   expectText,
   fillField,
+  listTexts,
   pressLabel,
-} from '../grading/steps';
-import { listTexts, renderSchool } from './steps';
+  pressText,
+} from '../../support/app/steps';
+import { Classroom } from '../../support/memoryWorkspace';
+import { renderSchool } from './steps';
 
 const FIELD_LABEL = 'Name or student ID';
 

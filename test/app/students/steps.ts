@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { renderSignedInApp } from '../../support/app/renderApp';
+import { pressLabel, pressText } from '../../support/app/steps';
 import { seedFilingRecords } from '../../support/filingRecords';
-import { pressText } from '../filing/steps';
-import { pressLabel } from '../grading/steps';
 
 /** Shows the Dashboard with `seedFilingRecords`, after `seed` has added to it. */
 export async function renderSchool(seed = _records => {}) {
@@ -35,15 +34,6 @@ export async function openCountingGoal() {
 export async function pressMenuAction(label) {
   await pressLabel('More actions');
   await pressLabel(label);
-}
-
-export async function expectLabel(label) {
-  expect(await screen.findByLabelText(label)).toBeOnTheScreen();
-}
-
-/** The displayed texts that match `pattern`, in tree order. */
-export function listTexts(pattern) {
-  return screen.queryAllByText(pattern).map(element => element.props.children);
 }
 
 export function saveGrade(api, activity, student, fields) {

@@ -4,18 +4,20 @@ import { asyncStorageState } from '../../support/app/doubles/asyncStorage';
 import { hapticsState } from '../../support/app/doubles/haptics';
 import { keepAwakeTags } from '../../support/app/doubles/keepAwake';
 import { restartApp, setOnline } from '../../support/app/renderApp';
-import { createFiledNote, createSitting } from '../../support/filingRecords';
-import {
-  expectFilings,
-  expectRecord,
-  openDestination,
-  pickOption,
-  pressText,
-} from '../filing/steps';
-import { expectText, fillField, pressLabel } from '../grading/steps';
 import {
   expectLabel,
+  expectRecord,
+  expectText,
+  fillField,
   listTexts,
+  openDestination,
+  pickOption,
+  pressLabel,
+  pressText,
+} from '../../support/app/steps';
+import { createFiledNote, createSitting } from '../../support/filingRecords';
+import { expectFilings } from '../filing/steps';
+import {
   openClassGoals,
   openCountingGoal,
   openProfile,

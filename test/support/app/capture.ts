@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setAppState } from './doubles/appState';
+import { pressButton } from './steps';
 
 const readRealClock = performance.now.bind(performance);
 
@@ -11,14 +12,6 @@ afterEach(() => {
 export function advanceClock(seconds: number) {
   const readClock = performance.now.bind(performance);
   performance.now = () => readClock() + seconds * 1000;
-}
-
-export function findButton(name: string) {
-  return screen.findByRole('button', { name, disabled: false });
-}
-
-export async function pressButton(name: string) {
-  fireEvent.press(await findButton(name));
 }
 
 export async function selectMode(name: string) {

@@ -1,5 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import { readStoredText } from './deviceStorage';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
@@ -17,6 +18,16 @@ export async function signIn(
     .setChecked(keepSignedIn);
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
   await expect(page.getByLabel('Password', { exact: true })).toBeHidden();
+}
+
+/** Signs in, and waits until the first snapshot is stored. */
+export async function signInAndSync(page: Page, account, options = {}) {
+  await signIn(page, account, options);
+  await expect.poll(() => readStoredText(page)).toContain('snapshot/manifest');
+}
+
+export async function pressKeys(page: Page, ...keys: string[]) {
+  for (const key of keys) await page.keyboard.press(key);
 }
 
 /** Kills the tab's process, so that no unload handler runs, and returns a new tab on the same storage. */

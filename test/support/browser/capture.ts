@@ -1,10 +1,9 @@
 import { expect, type Page } from '@playwright/test';
+import { getButton } from './locators';
+
+export { getButton };
 
 export const SAMPLE_NOTE = 'Counted to twenty without help.';
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 export function getNoteField(page: Page) {
   return page.getByRole('textbox', { name: 'Note', exact: true });

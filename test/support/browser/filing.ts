@@ -1,15 +1,10 @@
 import { expect, type Page } from '@playwright/test';
-import escapeRegExp from 'lodash/escapeRegExp.js';
-import { getButton } from './capture';
-
-function startsWith(text: string) {
-  return new RegExp(`^${escapeRegExp(text)}`);
-}
+import { buildPrefixPattern, getButton } from './locators';
 
 /** Taps an option in the open picker dialog. */
 async function selectOption(page: Page, label: string) {
   const dialog = page.getByRole('dialog');
-  await dialog.getByRole('radio', { name: startsWith(label) }).click();
+  await dialog.getByRole('radio', { name: buildPrefixPattern(label) }).click();
   await expect(dialog).toBeHidden();
 }
 
@@ -19,7 +14,7 @@ export async function selectStudent(page: Page, name: string, query?: string) {
     await page
       .getByRole('searchbox', { name: 'Search all classes' })
       .fill(query);
-  await page.getByRole('checkbox', { name: startsWith(name) }).click();
+  await page.getByRole('checkbox', { name: buildPrefixPattern(name) }).click();
 }
 
 export async function selectPurpose(
@@ -46,7 +41,7 @@ export async function rateCriterion(
 ) {
   await page
     .getByRole('radiogroup', { name: criterion })
-    .getByRole('radio', { name: startsWith(level) })
+    .getByRole('radio', { name: buildPrefixPattern(level) })
     .click();
 }
 
@@ -92,7 +87,7 @@ export async function setReviewFilter(
 ) {
   await page
     .getByRole('group', { name: 'Filters' })
-    .getByRole('button', { name: startsWith(filterName) })
+    .getByRole('button', { name: buildPrefixPattern(filterName) })
     .click();
   await selectOption(page, option);
 }

@@ -1,20 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import escapeRegExp from 'lodash/escapeRegExp.js';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-function getField(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
-}
-
-/** The row of an activity, matrix or student. A queue row's text holds the status and score. */
-export function getRow(page: Page, title: string) {
-  return page.getByRole('button', {
-    name: new RegExp(`^${escapeRegExp(title)}`),
-  });
-}
+import { getButton, getField, getRow } from './locators';
 
 /** Fills in and saves the open editor of a new matrix. Its levels stay Beginning 1, Developing 2 and Secure 3. */
 export async function saveNewMatrix(

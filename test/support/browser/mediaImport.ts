@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { getButton } from './capture';
+import { getButton } from './locators';
 
 /** Picks `files`, each `{name, mimeType, buffer}`, from the Inbox or the camera. */
 export async function importFiles(page: Page, files) {

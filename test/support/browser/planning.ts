@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { getButton } from './capture';
+import { getButton } from './locators';
 
 /** On the Modules tab. */
 export async function addModule(page: Page, title: string) {

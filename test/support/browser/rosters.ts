@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { getFixturePath } from '../rosterFiles';
-import { getButton } from './capture';
+import { getButton } from './locators';
 
 /** From a class's Students tab. */
 export async function openRosterImport(page: Page) {
