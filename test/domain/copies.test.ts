@@ -79,7 +79,7 @@ describe('copyActivity', () => {
 });
 
 describe('rollOverClass', () => {
-  const rollOver = (fields = {}) =>
+  const runRollover = (fields = {}) =>
     classroom.run('rollOverClass', {
       classId: classroom.schoolClass.id,
       term: 'Summer',
@@ -89,7 +89,7 @@ describe('rollOverClass', () => {
   it('copies modules with their activities', async () => {
     const { id: moduleId } = await classroom.addModule({ position: 4 });
     await classroom.addActivity({ moduleId });
-    const newClass = await rollOver();
+    const newClass = await runRollover();
 
     const [newModule] = findInClass('modules', newClass);
     expect(newModule).toMatchObject({ title: 'Plants', position: 4 });
@@ -104,7 +104,7 @@ describe('rollOverClass', () => {
     await classroom.saveGrade(activity, { score: 7 });
     await classroom.addAnnouncement();
     const { grades, filings, announcements } = classroom.getSnapshot();
-    await rollOver({ keepStudents: true, archivePrevious: true });
+    await runRollover({ keepStudents: true, archivePrevious: true });
 
     expect(classroom.getSnapshot()).toEqual(
       expect.objectContaining({ grades, filings, announcements }),
@@ -113,7 +113,7 @@ describe('rollOverClass', () => {
 
   it.each(DUE_DATE_CASES)('%s', async (_, dueAt, expectedDueAt) => {
     await classroom.addActivity({ dueAt });
-    expect(findInClass('activities', await rollOver())).toMatchObject([
+    expect(findInClass('activities', await runRollover())).toMatchObject([
       { dueAt: expectedDueAt },
     ]);
   });
@@ -124,7 +124,7 @@ describe('rollOverClass', () => {
         title: `Day ${day}`,
         dueAt: `2027-02-0${day}T09:00:00Z`,
       });
-    const copies = findInClass('activities', await rollOver());
+    const copies = findInClass('activities', await runRollover());
 
     expect(sortBy(copies, 'createdAt', 'id').map(({ title }) => title)).toEqual(
       ['Day 1', 'Day 2', 'Day 3'],
@@ -132,7 +132,7 @@ describe('rollOverClass', () => {
   });
 
   it('enrols the students in both classes with keepStudents', async () => {
-    const newClass = await rollOver({ keepStudents: true });
+    const newClass = await runRollover({ keepStudents: true });
     expect(classroom.reload('students', classroom.student).classIds).toEqual([
       classroom.schoolClass.id,
       newClass.id,
@@ -140,7 +140,7 @@ describe('rollOverClass', () => {
   });
 
   it('archives only the old class with archivePrevious', async () => {
-    const newClass = await rollOver({ archivePrevious: true });
+    const newClass = await runRollover({ archivePrevious: true });
     expect(classroom.records.find('classes', 'archived', false)).toEqual([
       newClass,
     ]);
@@ -148,7 +148,7 @@ describe('rollOverClass', () => {
 
   it('changes no existing record by default', async () => {
     const snapshot = classroom.getSnapshot();
-    await rollOver();
+    await runRollover();
     expect(classroom.getSnapshot()).toMatchObject(snapshot);
   });
 

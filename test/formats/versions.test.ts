@@ -40,10 +40,10 @@ describe('the server refuses, and leaves unchanged,', () => {
 
   test('a database with a newer migration', async () => {
     const environment = await restoreStorage();
-    const query = text => queryDatabase(environment.DATABASE_URL, text);
+    const runQuery = text => queryDatabase(environment.DATABASE_URL, text);
     const exportDatabase = () =>
-      query("select database_to_xml(true, false, '')");
-    await query(
+      runQuery("select database_to_xml(true, false, '')");
+    await runQuery(
       "insert into kysely_migration values ('9999-seating-plans', '2999-01-01')",
     );
     const contents = await exportDatabase();

@@ -59,7 +59,7 @@ const earlierEvidence = await createUploadedEvidence(client, 'video', {
 });
 const uploadId = randomUUID();
 
-function sendWhole(evidenceId) {
+function sendWholeFile(evidenceId) {
   return uploadFiles(client, evidenceId, { file: video });
 }
 
@@ -80,7 +80,7 @@ async function sendParts(evidenceId, offset = 0) {
 describe.each([
   {
     step: 'a whole upload',
-    sendFile: sendWhole,
+    sendFile: sendWholeFile,
     freeBytes: 1.5 * MEGABYTE,
     receivedBytes: 0,
   },

@@ -19,7 +19,7 @@ const postClass = (options = WITH_KEY) =>
 const countClasses = async () =>
   (await client.get('/classes')).body.items.length;
 
-function summarize({ status, headers, body }) {
+function summarizeResponse({ status, headers, body }) {
   return {
     status,
     body,
@@ -32,7 +32,9 @@ describe('a repeated key', () => {
   test('gets the first status, version and stamp', async () => {
     const first = await postClass();
     await client.create('/students', { firstName: 'Ada' });
-    expect(summarize(await postClass())).toEqual(summarize(first));
+    expect(summarizeResponse(await postClass())).toEqual(
+      summarizeResponse(first),
+    );
   });
 
   test('applies once when both requests wait for the lock', async () => {
@@ -41,7 +43,7 @@ describe('a repeated key', () => {
     await expect.poll(lock.countWaiters, { timeout: 10_000 }).toBe(2);
     await lock.release();
     const [first, second] = await Promise.all(requests);
-    expect(summarize(second)).toEqual(summarize(first));
+    expect(summarizeResponse(second)).toEqual(summarizeResponse(first));
     expect(await countClasses()).toBe(1);
   });
 
@@ -73,7 +75,7 @@ describe('a repeated key', () => {
     await client.post('/students', student, WITH_KEY);
     await client.delete(`/students/${student.id}`);
     expect(
-      summarize(await client.post('/students', student, WITH_KEY)),
+      summarizeResponse(await client.post('/students', student, WITH_KEY)),
     ).toMatchObject({ status: 201, version: 1, body: null });
     expect((await client.get('/students')).body.items).toEqual([]);
   });
@@ -164,18 +166,18 @@ describe('versions', () => {
   test('concurrent writes take consecutive versions with distinct stamps', async () => {
     const results = (
       await Promise.all([postClass({}), postClass({}), postClass({})])
-    ).map(summarize);
+    ).map(summarizeResponse);
     expect(results.map(result => result.version).sort()).toEqual([1, 2, 3]);
     expect(new Set(results.map(result => result.stamp)).size).toBe(3);
   });
 
   test('a refusal takes no version', async () => {
     await client.post('/classes', { name: '' }, WITH_KEY);
-    expect(summarize(await postClass({})).version).toBe(1);
+    expect(summarizeResponse(await postClass({})).version).toBe(1);
   });
 
   test('an older stamp is accepted', async () => {
-    const { stamp } = summarize(await postClass({}));
+    const { stamp } = summarizeResponse(await postClass({}));
     await postClass({});
     expect((await postClass({ headers: { 'sync-stamp': stamp } })).status).toBe(
       201,

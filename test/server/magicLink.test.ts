@@ -21,7 +21,7 @@ const verifyLink = body => server.api.post('/auth/magic-link/verify', body);
 const runQuery = (text, values) =>
   queryDatabase(server.databaseUrl, text, values);
 
-async function mailNewTeacher({ language, ...fields } = {}) {
+async function requestMailForNewTeacher({ language, ...fields } = {}) {
   const account = await server.addTeacher(fields);
   return {
     ...account,
@@ -29,7 +29,7 @@ async function mailNewTeacher({ language, ...fields } = {}) {
   };
 }
 
-function ageLinks(teacherId, interval) {
+function backdateLinks(teacherId, interval) {
   return runQuery(
     'update sign_in_links set created_at = created_at - $2::interval where teacher_id = $1',
     [teacherId, interval],
@@ -86,7 +86,7 @@ describe('requesting a link', () => {
   });
 
   test('leaves an earlier link valid', async () => {
-    const { email, token } = await mailNewTeacher();
+    const { email, token } = await requestMailForNewTeacher();
     await requestSignInMail(server, email);
     expect((await verifyLink({ token })).status).toBe(200);
   });
@@ -105,23 +105,25 @@ describe('requesting a link', () => {
 
 describe('the mail', () => {
   test('links to PUBLIC_URL and not to the host of the request', async () => {
-    const { url, token } = await mailNewTeacher();
+    const { url, token } = await requestMailForNewTeacher();
     expect(url).toBe(`${PUBLIC_URL}/app/#token=${token}`);
   });
 
   test('has the same link and code in its HTML', async () => {
-    const { html, url, code } = await mailNewTeacher();
+    const { html, url, code } = await requestMailForNewTeacher();
     expect(html).toContain(`href="${url}"`);
     expect(html).toContain(code);
   });
 
   test('is in the requested language', async () => {
-    const { subject } = await mailNewTeacher({ language: 'es' });
+    const { subject } = await requestMailForNewTeacher({ language: 'es' });
     expect(subject).toBe('Inicia sesión en Noticebook');
   });
 
   test('escapes the name in its HTML', async () => {
-    const { html } = await mailNewTeacher({ displayName: '<b>Inés</b>' });
+    const { html } = await requestMailForNewTeacher({
+      displayName: '<b>Inés</b>',
+    });
     expect(html).toContain('&lt;b&gt;Inés&lt;/b&gt;');
   });
 
@@ -136,7 +138,7 @@ describe('the mail', () => {
   });
 
   test('leaves its token and code out of the database and the log', async () => {
-    const { token, code } = await mailNewTeacher();
+    const { token, code } = await requestMailForNewTeacher();
     const [{ dump }] = await runQuery(
       "select database_to_xml(false, false, '')::text as dump from set_config('xmlbinary', 'hex', true)",
     );
@@ -151,7 +153,7 @@ describe('the mail', () => {
 
 describe('verifying', () => {
   test('exchanges the token for a session', async () => {
-    const { id, token } = await mailNewTeacher();
+    const { id, token } = await requestMailForNewTeacher();
     const { body } = await verifyLink({ token });
     const headers = { authorization: `Bearer ${body.token}` };
     expect(
@@ -162,7 +164,7 @@ describe('verifying', () => {
   test.each([' ', '-', '\u00A0', '\u200B'])(
     'accepts a code with %j in it',
     async separator => {
-      const { id, email, code } = await mailNewTeacher();
+      const { id, email, code } = await requestMailForNewTeacher();
       const typedCode = ` ${code.slice(0, 4)}${separator}${code.slice(4)} `;
       expect(
         (await verifyLink({ email, code: typedCode })).body.teacher.id,
@@ -171,7 +173,7 @@ describe('verifying', () => {
   );
 
   test('accepts one of concurrent uses of the token and the code', async () => {
-    const { email, token, code } = await mailNewTeacher();
+    const { email, token, code } = await requestMailForNewTeacher();
     expect(
       await getStatuses(4, index =>
         verifyLink(index % 2 ? { token } : { email, code }),
@@ -180,20 +182,20 @@ describe('verifying', () => {
   });
 
   test('spends the token with the code', async () => {
-    const { email, token, code } = await mailNewTeacher();
+    const { email, token, code } = await requestMailForNewTeacher();
     await verifyLink({ email, code });
     expect((await verifyLink({ token })).body.error.code).toBe('linkExpired');
   });
 
   test('accepts a link after 14 minutes', async () => {
-    const { id, token } = await mailNewTeacher();
-    await ageLinks(id, '14 minutes');
+    const { id, token } = await requestMailForNewTeacher();
+    await backdateLinks(id, '14 minutes');
     expect((await verifyLink({ token })).status).toBe(200);
   });
 
   test('refuses the token and the code after 15 minutes', async () => {
-    const { id, email, token, code } = await mailNewTeacher();
-    await ageLinks(id, '15 minutes');
+    const { id, email, token, code } = await requestMailForNewTeacher();
+    await backdateLinks(id, '15 minutes');
     expect((await verifyLink({ token })).body.error.code).toBe('linkExpired');
     expect((await verifyLink({ email, code })).body.error.code).toBe(
       'wrongCode',
@@ -201,8 +203,8 @@ describe('verifying', () => {
   });
 
   test("refuses another teacher's code as it refuses an unknown address", async () => {
-    const { code } = await mailNewTeacher();
-    const colleague = await mailNewTeacher();
+    const { code } = await requestMailForNewTeacher();
+    const colleague = await requestMailForNewTeacher();
     const { status, body } = await verifyLink({ email: colleague.email, code });
     expect(status).toBe(401);
     expect(
@@ -211,7 +213,7 @@ describe('verifying', () => {
   });
 
   test('delays the sixth guess at a code', async () => {
-    const { email, code } = await mailNewTeacher();
+    const { email, code } = await requestMailForNewTeacher();
     expect(
       await getStatuses(6, () =>
         verifyLink({ email, code: getWrongCode(code) }),
@@ -220,7 +222,7 @@ describe('verifying', () => {
   });
 
   test('disables the code but not the token after five wrong guesses', async () => {
-    const { email, token, code } = await mailNewTeacher();
+    const { email, token, code } = await requestMailForNewTeacher();
     await getStatuses(5, () => verifyLink({ email, code: getWrongCode(code) }));
     await runQuery('delete from sign_in_attempts');
     expect((await verifyLink({ email, code })).status).toBe(401);

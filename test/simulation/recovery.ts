@@ -52,7 +52,7 @@ async function repeatWhile(phone, isUnfinished, runStep) {
 }
 
 /** Does only what the app asks of the teacher, and otherwise lets time pass. */
-async function attendToQueue(world, phone) {
+async function resolveNextQueueItem(world, phone) {
   const { store, media } = phone.workspace;
   const failedUpload = media
     .getPendingUploads()
@@ -64,7 +64,7 @@ async function attendToQueue(world, phone) {
   await world.network.completeRequests(phone);
 }
 
-async function emptyQueue(world, phone, teacher) {
+async function drainQueue(world, phone, teacher) {
   await switchTeacher(world, phone, teacher);
   // A write that always gets a 500 must not block the others.
   await repeatWhile(
@@ -78,13 +78,13 @@ async function emptyQueue(world, phone, teacher) {
   await repeatWhile(
     phone,
     () => listQueuedItems(phone).length > 0,
-    () => attendToQueue(world, phone),
+    () => resolveNextQueueItem(world, phone),
   );
 }
 
 async function verifyTeacher(world, teacher) {
   const { network } = world;
-  for (const phone of teacher.phones) await emptyQueue(world, phone, teacher);
+  for (const phone of teacher.phones) await drainQueue(world, phone, teacher);
   while (network.delayedRequests.length > 0)
     await network.forwardDelayedRequest(0);
 

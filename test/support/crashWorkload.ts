@@ -80,7 +80,7 @@ export function startWorkload(bundledServer, { token }) {
     }
   }
 
-  function sendWhole(evidenceId, file) {
+  function sendWholeFile(evidenceId, file) {
     return sendUntilAcknowledged(client =>
       uploadFiles(client, evidenceId, { file }),
     );
@@ -122,7 +122,7 @@ export function startWorkload(bundledServer, { token }) {
     repeatUntilFinished(fileTrials),
     repeatUntilFinished(fileTrials),
     repeatUntilFinished(fileTrials),
-    repeatUntilFinished(() => uploadVideo(sendWhole)),
+    repeatUntilFinished(() => uploadVideo(sendWholeFile)),
     repeatUntilFinished(() => uploadVideo(sendParts)),
     repeatUntilFinished(() => uploadVideo(sendParts)),
   ]);

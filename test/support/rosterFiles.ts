@@ -23,12 +23,12 @@ export function readFixture(fileName) {
 
 /** A header and `studentCount` distinct students in 12 classes. */
 export function generateRosterRows(studentCount) {
-  const spellIndex = index =>
+  const encodeIndexAsLetters = index =>
     String(index).replace(/\d/g, digit => 'abcdefghij'[digit]);
   return [
     ['First name', 'Last name', 'Student ID', 'Email', 'Class'],
     ...times(studentCount, index => [
-      `Zoë${spellIndex(index)}`,
+      `Zoë${encodeIndexAsLetters(index)}`,
       'Wójcik',
       String(index).padStart(5, '0'),
       `s${index}@school.example`,

@@ -12,7 +12,7 @@ function listTeacherTables(runQuery) {
 }
 
 /** Runs the statements as one, so that foreign keys are checked only at its end. */
-function executeTogether(runQuery, statements, values) {
+function executeAsOneStatement(runQuery, statements, values) {
   const expressions = statements.map(
     (statement, index) => `statement_${index} as (${statement})`,
   );
@@ -31,7 +31,7 @@ export async function backUpTeacherRows(runQuery, teacherId) {
   );
   return {
     async restore() {
-      await executeTogether(
+      await executeAsOneStatement(
         runQuery,
         [
           ...tables.map(
@@ -41,7 +41,7 @@ export async function backUpTeacherRows(runQuery, teacherId) {
         ],
         [teacherId, version, stamp],
       );
-      await executeTogether(
+      await executeAsOneStatement(
         runQuery,
         tables.map(
           ({ name, columns }, index) =>

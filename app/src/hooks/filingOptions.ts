@@ -12,7 +12,10 @@ import type { WorkspaceRecords } from '@/services/store/workspaceRecords';
 import { compareClasses } from './classes';
 import { useRecords } from './workspace';
 
-function listGoals(records: WorkspaceRecords, studentId: string): Goal[] {
+function listGoalsByTitle(
+  records: WorkspaceRecords,
+  studentId: string,
+): Goal[] {
   return records
     .find('goals', 'studentId', studentId)
     .sort((first, second) => compareText(first.title, second.title));
@@ -47,7 +50,7 @@ export function useActivityOptions(
 /** One student's goals by title, closed ones included. */
 export function useStudentGoalOptions(studentId: string): Goal[] {
   return useRecords(['studentGoalOptions', studentId], records =>
-    listGoals(records, studentId),
+    listGoalsByTitle(records, studentId),
   );
 }
 
@@ -63,7 +66,7 @@ export function useGoalOptions(
     return students
       .sort(compareStudents)
       .flatMap(student =>
-        listGoals(records, student.id).map(goal => ({ goal, student })),
+        listGoalsByTitle(records, student.id).map(goal => ({ goal, student })),
       );
   });
 }

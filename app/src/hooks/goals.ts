@@ -19,7 +19,10 @@ export interface StudentGoals {
   goals: Goal[];
 }
 
-function listGoals(records: WorkspaceRecords, studentId: string): Goal[] {
+function listGoalsByStatus(
+  records: WorkspaceRecords,
+  studentId: string,
+): Goal[] {
   return records
     .find('goals', 'studentId', studentId)
     .sort(
@@ -32,7 +35,7 @@ function listGoals(records: WorkspaceRecords, studentId: string): Goal[] {
 /** Active, then met, then closed, each by title. */
 export function useStudentGoals(studentId: string): Goal[] {
   return useRecords(['studentGoals', studentId], records =>
-    listGoals(records, studentId),
+    listGoalsByStatus(records, studentId),
   );
 }
 
@@ -42,7 +45,10 @@ export function useClassGoals(classId: string): StudentGoals[] {
     records
       .find('students', 'classIds', classId)
       .sort(compareStudents)
-      .map(student => ({ student, goals: listGoals(records, student.id) }))
+      .map(student => ({
+        student,
+        goals: listGoalsByStatus(records, student.id),
+      }))
       .filter(({ goals }) => goals.length > 0),
   );
 }

@@ -15,7 +15,7 @@ import {
 } from '@/services/store/conflicts';
 import { isDelete, type OutboxEntry } from '@/services/store/outboxEntry';
 import {
-  concernsRecords,
+  referencesRecords,
   listProblemEntries,
   type SyncProblem,
 } from '@/services/store/problems';
@@ -24,7 +24,9 @@ import { useWorkspace } from './workspace';
 
 /** The oldest problem that concerns one of the records. */
 export function useRecordProblem(recordIds: string[]): SyncProblem | undefined {
-  return useSyncProblems().find(problem => concernsRecords(problem, recordIds));
+  return useSyncProblems().find(problem =>
+    referencesRecords(problem, recordIds),
+  );
 }
 
 export interface ProblemDetails {

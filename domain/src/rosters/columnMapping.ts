@@ -32,16 +32,16 @@ interface MappingSuggestion {
   ambiguity: Omit<RosterAmbiguity, 'row'> | undefined;
 }
 
-function holdsNames({ samples }: Column): boolean {
+function containsNames({ samples }: Column): boolean {
   return isMajority(samples, value => /^\p{L}[^\d@]*$/u.test(value));
 }
 
-function holdsEmails({ samples }: Column): boolean {
+function containsEmails({ samples }: Column): boolean {
   return isMajority(samples, value => /^[^\s@]+@\S+$/.test(value));
 }
 
 /** Excludes dates, and short numbers such as row counters and marks. */
-function holdsIds({ samples }: Column): boolean {
+function containsIds({ samples }: Column): boolean {
   return isMajority(samples, value => /^[a-z]*-?\d{3,}[a-z]?$/i.test(value));
 }
 
@@ -107,7 +107,7 @@ function findNameColumns(columns: Column[], rows: TableRow[]): FieldColumns {
 
 function guessNameColumns(columns: Column[]): FieldColumns {
   const [first, second] = columns.filter(
-    column => !column.match && holdsNames(column),
+    column => !column.match && containsNames(column),
   );
   const holdsFullNames =
     first && isMajority(first.samples, name => name.includes(' '));
@@ -139,9 +139,9 @@ function mayBeGuardianEmail(email: Column, columns: Column[]): boolean {
     !email.match?.namesStudent &&
     email.samples.length > 0 &&
     guardianColumns.some(
-      column => column.index < email.index && holdsNames(column),
+      column => column.index < email.index && containsNames(column),
     ) &&
-    !guardianColumns.some(holdsEmails)
+    !guardianColumns.some(containsEmails)
   );
 }
 
@@ -165,7 +165,7 @@ function mapByHeadings(columns: Column[], rows: TableRow[]): MappingSuggestion {
       };
     if (
       !names.firstName ||
-      columns.some(column => !column.match && holdsNames(column))
+      columns.some(column => !column.match && containsNames(column))
     )
       return { mapping: buildMapping(fields), ambiguity };
   }
@@ -186,7 +186,7 @@ function mapByHeadings(columns: Column[], rows: TableRow[]): MappingSuggestion {
 }
 
 function mapByValues(columns: Column[]): MappingSuggestion {
-  const email = columns.find(holdsEmails);
+  const email = columns.find(containsEmails);
   const otherColumns = columns.filter(column => column !== email);
   if (otherColumns.length <= 1)
     return {
@@ -196,7 +196,7 @@ function mapByValues(columns: Column[]): MappingSuggestion {
   return {
     mapping: buildMapping({
       ...guessNameColumns(columns),
-      externalId: columns.find(holdsIds),
+      externalId: columns.find(containsIds),
       email,
     }),
     ambiguity: { code: 'noHeadings', text: '' },

@@ -84,7 +84,7 @@ class DisclosureBuilder {
   private readonly source: MemoryRecords;
   private readonly student: Student;
   private readonly options: DisclosureOptions & Period;
-  private readonly namesOtherStudent: (text: string) => boolean;
+  private readonly mentionsOtherStudent: (text: string) => boolean;
 
   constructor(
     source: MemoryRecords,
@@ -94,7 +94,7 @@ class DisclosureBuilder {
     this.source = source;
     this.student = student;
     this.options = options;
-    this.namesOtherStudent = memoize(
+    this.mentionsOtherStudent = memoize(
       createOtherStudentMatcher(student, source.list('students')),
     );
   }
@@ -263,7 +263,7 @@ class DisclosureBuilder {
 
   /** Returns null if `text` is withheld, and collects it if it names another student. */
   private filterText(text: string | null): string | null {
-    if (!text || !this.namesOtherStudent(text)) return text;
+    if (!text || !this.mentionsOtherStudent(text)) return text;
     this.mentions.add(text);
     return this.options.includeMentions ? text : null;
   }

@@ -13,7 +13,7 @@ const NEGATION_SUFFIX = /n['’]t\b/gi;
 const MINOR_NAME_WORD = /^(.|d[aeiou]s?|de[lnr]|l[aeo]s?|v[ao]n|[ae]l|bin|st)$/;
 
 /** Folded words with a space on each side, so that a substring match is a whole-word match. */
-function foldWords(text: string): string {
+function foldPaddedWords(text: string): string {
   const spacedText = text
     .replace(UNSPACED_CHARACTER, ' $& ')
     .replace(WORD_SEPARATORS, ' ');
@@ -22,7 +22,7 @@ function foldWords(text: string): string {
 
 /** Both readings of apostrophes and hyphens: "O'Neil" gives " o neil " and " oneil ". */
 function listSpellings(text: string): string[] {
-  return [foldWords(text), foldWords(foldSearchText(text))];
+  return [foldPaddedWords(text), foldPaddedWords(foldSearchText(text))];
 }
 
 function listNameSpellings(name: string): string[] {

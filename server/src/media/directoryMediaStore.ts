@@ -97,7 +97,7 @@ export function createDirectoryMediaStore(rootDirectory: string): MediaStore {
     return objects.filter(object => object !== undefined);
   }
 
-  function remove(key: string): Promise<void> {
+  function removeObject(key: string): Promise<void> {
     return rm(getPath(key), { force: true });
   }
 
@@ -116,7 +116,7 @@ export function createDirectoryMediaStore(rootDirectory: string): MediaStore {
     );
   }
 
-  async function stage(
+  async function stageObject(
     source: AsyncIterable<Uint8Array>,
   ): Promise<StagedObject> {
     const stagedKey = `${STAGING_PREFIX}/${randomUUID()}`;
@@ -124,7 +124,7 @@ export function createDirectoryMediaStore(rootDirectory: string): MediaStore {
     try {
       await writeNewFile(stagedPath, source);
     } catch (error) {
-      await remove(stagedKey);
+      await removeObject(stagedKey);
       throw translateWriteError(error);
     }
     let isCommitted = false;
@@ -139,15 +139,15 @@ export function createDirectoryMediaStore(rootDirectory: string): MediaStore {
         isCommitted = true;
       },
       async discard() {
-        if (!isCommitted) await remove(stagedKey);
+        if (!isCommitted) await removeObject(stagedKey);
       },
     };
   }
 
   return {
-    stage,
+    stage: stageObject,
     listObjects,
-    remove,
+    remove: removeObject,
     getSize: async key => (await getObject(key))?.sizeBytes,
     read: (key, range) =>
       openReadStream(getPath(key), range).catch(ignoreMissing),
@@ -160,7 +160,7 @@ export function createDirectoryMediaStore(rootDirectory: string): MediaStore {
       rm(getPath(prefix), { recursive: true, force: true, maxRetries: 3 }),
     async purgeStaged(cutoff) {
       for (const object of await listObjects(STAGING_PREFIX)) {
-        if (object.modifiedAt < cutoff) await remove(object.key);
+        if (object.modifiedAt < cutoff) await removeObject(object.key);
       }
     },
   };

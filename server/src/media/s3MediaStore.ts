@@ -91,7 +91,7 @@ export async function openS3MediaStore(
     } while (continuationToken);
   }
 
-  async function stage(
+  async function stageObject(
     source: AsyncIterable<Uint8Array>,
   ): Promise<StagedObject> {
     const hash = createHash('md5');
@@ -129,7 +129,7 @@ export async function openS3MediaStore(
   }
 
   return {
-    stage,
+    stage: stageObject,
     purgeStaged: stagingStore.purgeStaged,
     async getSize(key) {
       const response = await client

@@ -109,7 +109,7 @@ function buildVersionStatements(
 }
 
 /** Executes data-modifying statements in one round trip, as common table expressions. */
-async function executeTogether(
+async function executeAsOneStatement(
   { database }: TeacherScope,
   statements: Statement[],
 ): Promise<void> {
@@ -165,7 +165,7 @@ export async function applyCommand(
     statements.push(...buildVersionStatements(teacherId, result, changes));
   if (guards.idempotency)
     statements.push(buildOutcomeInsert(teacherId, guards.idempotency, result));
-  await executeTogether(scope, statements);
+  await executeAsOneStatement(scope, statements);
   await enqueueScheduledPublications(scope, changes);
   await recordStudentErasures(scope, changes);
   return { result, changes };

@@ -38,7 +38,7 @@ async function pullRemotePhoto() {
   return evidence;
 }
 
-async function reconnect() {
+async function reconnectPhone() {
   phone.proxy.setReachable(true);
   phone.media.resume();
   await phone.workspace.sync.requestSync();
@@ -65,7 +65,7 @@ test('useMediaSource recovers from offline on reconnecting', async () => {
   phone.proxy.setReachable(false);
   const { result } = renderMediaHook(useMediaSource, evidence);
   await waitFor(() => expect(result.current.state).toBe('offline'));
-  await reconnect();
+  await reconnectPhone();
   await waitFor(() => expect(result.current.state).toBe('ready'));
 });
 
@@ -78,7 +78,7 @@ test('useMediaSource keeps a playing file in place until it unmounts', async () 
   );
   await waitFor(() => expect(result.current.state).toBe('ready'));
   const { uri } = result.current;
-  await reconnect();
+  await reconnectPhone();
   await phone.waitUntilUploaded(evidence.id);
   rerender(phone.getEvidence(evidence.id));
   expect(result.current.uri).toBe(uri);
@@ -108,6 +108,6 @@ test('usePendingUploads lists a capture until it is uploaded', async () => {
       { evidenceId: id, kind: 'video', sizeBytes: 5000 },
     ]),
   );
-  await reconnect();
+  await reconnectPhone();
   await waitFor(() => expect(result.current).toEqual([]));
 });

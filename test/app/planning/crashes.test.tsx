@@ -25,7 +25,7 @@ const MARKER = 'Zebediah';
 let spies = [];
 
 /** Makes every render that calls the hook throw, until the returned spy is restored. */
-function breakHook(modulePath, hookName) {
+function mockHookError(modulePath, hookName) {
   const hookSpy = jest
     .spyOn(require(modulePath), hookName)
     .mockImplementation(() => {
@@ -43,7 +43,7 @@ describe('error boundaries', () => {
   async function crashClassEditor() {
     await pressLabel('Create class');
     await fillField('Class name', 'Year 4 Art');
-    const hookSpy = breakHook('@/hooks/students', 'useStudentSearch');
+    const hookSpy = mockHookError('@/hooks/students', 'useStudentSearch');
     await fillField('First name', 'Dara');
     await expectText('This screen stopped working');
     hookSpy.mockRestore();
@@ -75,7 +75,7 @@ describe('error boundaries', () => {
     await fillField('Class name', 'Year 4 Art');
     await pressLabel('Save');
     await expectText('Your classes');
-    const hookSpy = breakHook('@/hooks/evidence', 'useInboxCount');
+    const hookSpy = mockHookError('@/hooks/evidence', 'useInboxCount');
     await pressLabel('Open menu');
     await expectText('Noticebook stopped working');
     hookSpy.mockRestore();
@@ -173,7 +173,7 @@ describe('the Sentry SDK', () => {
     await expectText(MARKER);
     await pressLabel('Back');
     await pressText(`${MARKER}’s class`);
-    breakHook('@/hooks/modules', 'useModules');
+    mockHookError('@/hooks/modules', 'useModules');
     await pressLabel('Modules');
 
     expect(await receiveReport()).toMatchObject({

@@ -26,11 +26,11 @@ async function renderRefusedGrade(changeElsewhere) {
 }
 
 describe('a conflicting mark', () => {
-  const giveNine = ({ api, activities, students }) =>
+  const saveScoreOfNine = ({ api, activities, students }) =>
     api.put(`/activities/${activities.id}/grades/${students.id}`, { score: 9 });
 
   test('is announced on other screens, by a strip that leads to both values', async () => {
-    await renderRefusedGrade(giveNine);
+    await renderRefusedGrade(saveScoreOfNine);
     await pressRole('button', 'Back');
     expect(
       await screen.findByText('1 change needs attention'),
@@ -45,7 +45,7 @@ describe('a conflicting mark', () => {
   });
 
   test('is not saved without a choice', async () => {
-    await renderRefusedGrade(giveNine);
+    await renderRefusedGrade(saveScoreOfNine);
     await pressRole('button', /^Choose/);
     await pressRole('button', 'Save');
 
@@ -56,7 +56,7 @@ describe('a conflicting mark', () => {
     ['Your change: 7', 7],
     ['Saved in the meantime: 9', 9],
   ])('keeps the feedback after choosing "%s"', async (choice, score) => {
-    const { api, gradePath } = await renderRefusedGrade(giveNine);
+    const { api, gradePath } = await renderRefusedGrade(saveScoreOfNine);
     await pressRole('button', /^Choose/);
     await pressRole('radio', choice);
     await pressRole('button', 'Save');

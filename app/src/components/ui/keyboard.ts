@@ -1,6 +1,6 @@
 import type { KeyboardShortcut } from './keyboardShortcut';
 
-/** React Native reports no key events outside text fields, so only the `.web` twin has shortcuts. */
+/** React Native reports no key events outside text fields, so only the `.web` implementation has shortcuts. */
 export function hasHardwareKeyboard(): boolean {
   return false;
 }

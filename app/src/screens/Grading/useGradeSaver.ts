@@ -51,7 +51,7 @@ export function useGradeSaver(
     await saveGrade(edit);
     const savedGrade = readGrade();
 
-    async function undo(): Promise<void> {
+    async function undoSave(): Promise<void> {
       lastUndoRef.current = undefined;
       await saveGrade(
         buildGradeUndo({ ...context, grade: savedGrade }, previousGrade),
@@ -59,8 +59,12 @@ export function useGradeSaver(
       onUndone?.();
       showStudent(savedGrade.studentId);
     }
-    lastUndoRef.current = undo;
-    showUndoToast({ message: describeResult(savedGrade), undo, undoneMessage });
+    lastUndoRef.current = undoSave;
+    showUndoToast({
+      message: describeResult(savedGrade),
+      undo: undoSave,
+      undoneMessage,
+    });
   }
 
   function undoLastSave(): Promise<void> {

@@ -41,7 +41,10 @@ export async function fetchArchive({
           onProgress(bytesWritten < mediaBytes ? bytesWritten / mediaBytes : 1),
       }),
     );
-    if (!hasEndRecord(file)) throw new Error('The archive is truncated');
+    if (!hasEndRecord(file))
+      throw new Error(
+        'The downloaded ZIP has no end-of-central-directory record',
+      );
     return file.uri;
   } catch {
     deleteIfExists(file);

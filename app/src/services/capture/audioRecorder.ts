@@ -82,7 +82,9 @@ export const startAudioRecorder: StartRecorder = async ({ saveOutputUri }) => {
     recorder.record();
     // iOS does not report a failure to start.
     if (!recorder.isRecording)
-      throw new Error('The audio recorder did not start');
+      throw new Error(
+        'The audio recorder did not start: isRecording is false after record()',
+      );
     return adaptRecorder(recorder, uri);
   } catch (error) {
     releaseRecorder(recorder);

@@ -16,7 +16,10 @@ const permissionMethods = {
   },
 };
 
-function toAccess({ granted, canAskAgain }: PermissionResponse): DeviceAccess {
+function convertToDeviceAccess({
+  granted,
+  canAskAgain,
+}: PermissionResponse): DeviceAccess {
   if (granted) return 'granted';
   return canAskAgain ? 'denied' : 'blocked';
 }
@@ -25,7 +28,7 @@ export const devicePermissions: DevicePermissions = {
   async requestAccess(device) {
     const { get, request } = permissionMethods[device];
     const permission = await get();
-    return toAccess(
+    return convertToDeviceAccess(
       permission.granted ? permission : await withSystemSheet(request),
     );
   },
@@ -34,7 +37,7 @@ export const devicePermissions: DevicePermissions = {
   watchAccess(device, onChange) {
     const subscription = AppState.addEventListener('change', async state => {
       if (state === 'active')
-        onChange(toAccess(await permissionMethods[device].get()));
+        onChange(convertToDeviceAccess(await permissionMethods[device].get()));
     });
     return () => subscription.remove();
   },

@@ -11,7 +11,7 @@ export async function runWithStallTimeout<Result>(
   transfer: (controls: TransferControls) => Promise<Result>,
 ): Promise<Result> {
   if (signal.aborted)
-    throw new Error('The transfer was aborted before it started');
+    throw new Error('signal was aborted before the transfer started');
   const controller = new AbortController();
   const abortTransfer = (): void => controller.abort();
   let timer = setTimeout(abortTransfer, STALL_TIMEOUT_MS);

@@ -7,7 +7,11 @@ function readDataUrl(blob: Blob): Promise<string> {
     const reader = new FileReader();
     reader.onload = () => resolve(reader.result as string);
     reader.onerror = () =>
-      reject(new Error('Could not read the picture', { cause: reader.error }));
+      reject(
+        new Error(`FileReader could not read a blob of ${blob.size} bytes`, {
+          cause: reader.error,
+        }),
+      );
     reader.readAsDataURL(blob);
   });
 }

@@ -105,15 +105,17 @@ function acquireLock({ steal, onLost }: LockOptions): Promise<boolean> {
     const options = steal
       ? { steal }
       : { signal: AbortSignal.timeout(LOCK_TIMEOUT_MS) };
-    const holdUntilUnload = (): Promise<never> => {
+    const holdLockUntilUnload = (): Promise<never> => {
       isHeld = true;
       resolve(true);
       return new Promise(() => {});
     };
-    navigator.locks.request(LOCK_NAME, options, holdUntilUnload).catch(() => {
-      if (isHeld) onLost();
-      else resolve(false);
-    });
+    navigator.locks
+      .request(LOCK_NAME, options, holdLockUntilUnload)
+      .catch(() => {
+        if (isHeld) onLost();
+        else resolve(false);
+      });
   });
 }
 

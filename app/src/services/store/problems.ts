@@ -19,7 +19,7 @@ export function listProblemEntries({
   return [entry, ...dependentEntries];
 }
 
-export function concernsRecords(
+export function referencesRecords(
   problem: SyncProblem,
   recordIds: string[],
 ): boolean {

@@ -18,7 +18,7 @@ function assertCompleteJpeg(file: File): void {
   handle.close();
   if (JPEG_END_MARKER.every((byte, index) => byte === lastBytes[index])) return;
   file.delete();
-  throw new Error('The rendered JPEG is truncated');
+  throw new Error('The rendered JPEG is truncated: it has no end marker');
 }
 
 /** Both platforms apply the EXIF orientation when they decode, and encode only the pixels. */
@@ -76,7 +76,10 @@ export const imageRenderer: ImageRenderer = {
         maxWidth: options.maxEdge,
         maxHeight: options.maxEdge,
       });
-      if (!frame) throw new Error('The video has no decodable frame');
+      if (!frame)
+        throw new Error(
+          'generateThumbnailsAsync: the video has no decodable frame',
+        );
       return await renderJpeg(frame, options).finally(() => frame.release());
     } finally {
       player.release();
