@@ -1,7 +1,6 @@
-export { FormCheckbox } from './FormCheckbox';
 export { FormChipGroup } from './FormChipGroup';
 export { FormColorPicker } from './FormColorPicker';
 export { FormDateTimeField } from './FormDateTimeField';
 export { FormPasswordField } from './FormPasswordField';
-export { FormSwitch } from './FormSwitch';
 export { FormTextField } from './FormTextField';
+export { FormCheckbox, FormSwitch } from './FormToggle';
