@@ -46,6 +46,7 @@ export * from './rules/modules';
 export * from './rules/names';
 export * from './rules/overview';
 export * from './rules/points';
+export * from './rules/period';
 export * from './rules/ratings';
 export * from './rules/reminders';
 export * from './rules/search';

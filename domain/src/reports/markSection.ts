@@ -1,4 +1,4 @@
-import { getGradeDate } from '../rules/disclosure';
+import { getGradeDate } from '../rules/period';
 import { getPossiblePoints, type GradeContext } from '../rules/grades';
 import { calculateAverageScore } from '../rules/overview';
 import { hasRatings } from '../rules/ratings';

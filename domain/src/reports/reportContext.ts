@@ -1,5 +1,5 @@
 import type { Evidence } from '../models/evidence';
-import type { Period } from '../rules/disclosure';
+import type { Period } from '../rules/period';
 import type { DailyTally } from '../rules/trials';
 import type { MarkupValue } from './markup';
 import type { ReportLanguage } from './words';

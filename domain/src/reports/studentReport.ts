@@ -9,7 +9,7 @@ import type { QualityMatrix, Ratings } from '../models/matrix';
 import type { SchoolClass } from '../models/schoolClass';
 import type { Student } from '../models/student';
 import type { MemoryRecords } from '../records/memoryRecords';
-import { getGradeDate } from '../rules/disclosure';
+import { getGradeDate } from '../rules/period';
 import { hasTeacherInput, type GradeContext } from '../rules/grades';
 import { compareText } from '../rules/names';
 

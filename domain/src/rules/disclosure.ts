@@ -2,7 +2,6 @@ import compact from 'lodash/compact.js';
 import groupBy from 'lodash/groupBy.js';
 import mapValues from 'lodash/mapValues.js';
 import memoize from 'lodash/memoize.js';
-import min from 'lodash/min.js';
 import uniq from 'lodash/uniq.js';
 import type { Activity } from '../models/activity';
 import type { Evidence } from '../models/evidence';
@@ -13,15 +12,12 @@ import type { Student } from '../models/student';
 import { MemoryRecords } from '../records/memoryRecords';
 import type { RecordOf, Resource } from '../records/resources';
 import { isKindAllowed } from './consent';
-import { createMentionMatcher } from './mentions';
-import { formatStudentName } from './names';
+import { getGradeDate, type Period } from './period';
 import { hasRatings } from './ratings';
-import { foldSearchText } from './search';
 import { isTrial } from './trials';
 
 /** Replaces a required text that is withheld. */
 const WITHHELD_TITLE = '[…]';
-const NAME_WORD = /[^\s-]+/g;
 
 export interface DisclosureOptions {
   /** Evidence that is also filed to another student. */
@@ -38,43 +34,11 @@ export const DEFAULT_DISCLOSURE_OPTIONS: DisclosureOptions = {
   includeNotes: false,
 };
 
-/** Inclusive UTC instants. A missing bound is open. */
-export interface Period {
-  from?: string;
-  to?: string;
-}
-
 /** What each option controls, whether or not it is set. */
 export interface SensitiveContent {
   sharedEvidenceCount: number;
   mentions: string[];
   hasNotes: boolean;
-}
-
-/** The date that assigns a grade to a period: the earlier of its due date and its grading. */
-export function getGradeDate(grade: Grade, activity: Activity): string {
-  return min(compact([activity.dueAt, grade.gradedAt])) ?? activity.createdAt;
-}
-
-/** A word of the student's own name refers to the student, even if a sibling or namesake shares it. */
-function createOtherStudentMatcher(
-  student: Student,
-  students: Student[],
-): (text: string) => boolean {
-  const ownWords = new Set(
-    formatStudentName(student).match(NAME_WORD)?.map(foldSearchText),
-  );
-  const names = uniq(
-    students.flatMap(({ firstName, lastName }) => [firstName, lastName]),
-  );
-  return createMentionMatcher(
-    names.map(name => ({
-      firstName: name.replace(NAME_WORD, word =>
-        ownWords.has(foldSearchText(word)) ? '' : word,
-      ),
-      lastName: '',
-    })),
-  );
 }
 
 class DisclosureBuilder {
