@@ -36,7 +36,7 @@ export function countAwaitingGrading(
   }).length;
 }
 
-function listClasses(
+export function listClasses(
   records: WorkspaceRecords,
   archived: boolean,
 ): SchoolClass[] {

@@ -9,7 +9,7 @@ import {
 import orderBy from 'lodash/orderBy';
 import uniq from 'lodash/uniq';
 import type { WorkspaceRecords } from '@/services/store/workspaceRecords';
-import { compareClasses } from './classes';
+import { listClasses } from './classes';
 import { useRecords } from './workspace';
 
 function listGoalsByTitle(
@@ -24,9 +24,7 @@ function listGoalsByTitle(
 /** Active classes first, then by name. */
 export function useClassOptions(): SchoolClass[] {
   return useRecords(['classOptions'], records =>
-    [false, true].flatMap(archived =>
-      records.find('classes', 'archived', archived).sort(compareClasses),
-    ),
+    [false, true].flatMap(archived => listClasses(records, archived)),
   );
 }
 

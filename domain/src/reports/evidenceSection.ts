@@ -1,6 +1,7 @@
 import chunk from 'lodash/chunk.js';
 import partition from 'lodash/partition.js';
 import type { Evidence } from '../models/evidence';
+import { isVisualKind } from '../rules/consent';
 import { renderInlineList, renderText } from './document';
 import { markup, type Markup } from './markup';
 import { renderRatingTable } from './ratingTable';
@@ -9,7 +10,7 @@ import type { ReportEvidence } from './studentReport';
 import { reportWords } from './words';
 
 export function hasPicture({ kind }: Evidence): boolean {
-  return kind === 'photo' || kind === 'video';
+  return isVisualKind(kind);
 }
 
 function renderEvidenceCard(

@@ -1,6 +1,5 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
-import { SessionController } from '@/services/auth/sessionController';
-import { renderSignedInApp } from '../../support/app/renderApp';
+import { renderWithController } from '../../support/app/renderApp';
 import { pressText } from '../../support/app/steps';
 import { createGradingClass } from '../../support/gradingRecords';
 import { findLevel } from '../filing/steps';
@@ -10,14 +9,12 @@ export async function renderGradingClass(
   activityFields = {},
   seed = _records => {},
 ) {
-  const startSpy = jest.spyOn(SessionController.prototype, 'start');
-  const context = await renderSignedInApp(async api => {
+  const context = await renderWithController(async api => {
     const records = await createGradingClass(api, activityFields);
     await seed({ ...records, api });
     return records;
   });
-  const { workspace } = startSpy.mock.contexts.at(-1).state;
-  startSpy.mockRestore();
+  const { workspace } = context.controller.state;
   return { ...context, sync: () => act(() => workspace.sync.requestSync()) };
 }
 

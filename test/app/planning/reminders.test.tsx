@@ -1,9 +1,8 @@
 import { act, waitFor } from '@testing-library/react-native';
-import { SessionController } from '@/services/auth/sessionController';
 import { RecordingNotifier } from '../../../dev/app/recordingNotifier';
 import { resetSecureStore } from '../../support/app/doubles/secureStore';
 import {
-  renderSignedInApp,
+  renderWithController,
   restartApp,
   setOnline,
 } from '../../support/app/renderApp';
@@ -35,13 +34,10 @@ function pullChanges() {
 
 beforeEach(async () => {
   notifier = new RecordingNotifier();
-  const startSpy = jest.spyOn(SessionController.prototype, 'start');
-  ({ api, activity } = await renderSignedInApp(
+  ({ api, activity, controller } = await renderWithController(
     client => createGradingClass(client, { dueAt: DUE_DATE }),
     { notifier },
   ));
-  controller = startSpy.mock.contexts.at(-1);
-  startSpy.mockRestore();
   await expectPending([DUE_REMINDER]);
 });
 

@@ -1,15 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { SessionController } from '@/services/auth/sessionController';
 import { createOneOfEach } from '../../support/apiRecords';
-import { renderSignedInApp, setOnline } from '../../support/app/renderApp';
+import { renderWithController, setOnline } from '../../support/app/renderApp';
 import { openDestination } from '../../support/app/steps';
 
 /** Opens Settings, offline, for a teacher with one record of each resource. `execute` runs a command as another screen would. */
 export async function renderOfflineSettings() {
-  const startSpy = jest.spyOn(SessionController.prototype, 'start');
-  const context = await renderSignedInApp(createOneOfEach);
-  const { workspace } = startSpy.mock.contexts.at(-1).state;
-  startSpy.mockRestore();
+  const context = await renderWithController(createOneOfEach);
+  const { workspace } = context.controller.state;
   await waitFor(() =>
     expect(workspace.sync.status.lastSyncedAt).not.toBeNull(),
   );

@@ -6,6 +6,7 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import { createApp } from '@/createApp';
+import { SessionController } from '@/services/auth/sessionController';
 import { createDeviceServices } from '@/services/deviceServices';
 import { createTeacher, SERVER_URL } from './backend';
 import { setNetInfoConnected } from './doubles/netInfo';
@@ -56,6 +57,15 @@ export async function renderSignedInApp(
   renderApp(serviceOverrides);
   await signIn(account);
   return { ...seededRecords, account, api };
+}
+
+/** As `renderSignedInApp`, and also returns the app's `SessionController` as `controller`. */
+export async function renderWithController(seed, serviceOverrides = {}) {
+  const startSpy = jest.spyOn(SessionController.prototype, 'start');
+  const context = await renderSignedInApp(seed, serviceOverrides);
+  const controller = startSpy.mock.contexts.at(-1);
+  startSpy.mockRestore();
+  return { ...context, controller };
 }
 
 /** Cuts or restores the app's connection, as aeroplane mode does. */

@@ -80,18 +80,6 @@ export async function openEvidence(page: Page, text: string) {
     .click();
 }
 
-export async function setReviewFilter(
-  page: Page,
-  filterName: 'Class' | 'Student' | 'Kind' | 'Date' | 'Activity' | 'Goal',
-  option: string,
-) {
-  await page
-    .getByRole('group', { name: 'Filters' })
-    .getByRole('button', { name: buildPrefixPattern(filterName) })
-    .click();
-  await selectOption(page, option);
-}
-
 export async function runMenuAction(page: Page, label: string) {
   await getButton(page, 'More actions').click();
   await getButton(page, label).click();
