@@ -151,6 +151,20 @@ test('a video without a decodable frame is uploaded without a poster', async () 
   ]);
 });
 
+test('Retake succeeds once its delete is saved, although the clean-up fails', async () => {
+  const { device } = fixture;
+  const { id } = await captureMedia(device, 'photo');
+  const { beforeWrite } = device.storage;
+  device.storage.beforeWrite = async key => {
+    if (key.includes(id)) throw new Error(`Write to ${key} failed`);
+  };
+
+  await expect(
+    fixture.mediaService.discardCapture(id),
+  ).resolves.toBeUndefined();
+  device.storage.beforeWrite = beforeWrite;
+});
+
 test('Retake during resizing leaves no file', async () => {
   const { id } = await captureMedia(fixture.device, 'photo');
   await fixture.mediaService.discardCapture(id);

@@ -170,7 +170,8 @@ export function createMediaService(options: MediaServiceOptions): MediaService {
         });
         requestSync();
       }
-      await maintenance.removeMedia([id]);
+      // The delete is saved. Files that cannot be removed now go when its removal is pulled.
+      await maintenance.removeMedia([id]).catch(onError);
     },
     getAvailableBytes,
 
