@@ -126,6 +126,7 @@ async function writeBackup(
   async function* writeFiles(): AsyncIterable<string> {
     yield dumpChecksumLine;
     let doneCount = 0;
+    reportProgress('Copying media');
     for await (const lines of mapConcurrently(
       references.items,
       copyEvidenceFiles,

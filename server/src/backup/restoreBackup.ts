@@ -74,6 +74,7 @@ async function restoreMedia(
     return true;
   }
   let doneCount = 0;
+  reportProgress('Restoring media');
   for await (const isMedia of mapConcurrently(
     listBackupFiles(directory),
     restoreFile,

@@ -89,6 +89,7 @@ export async function verifyBackup(
     );
   const unlistedPaths = new Set([DUMP_PATH, MANIFEST_PATH]);
   let mediaFileCount = 0;
+  reportProgress('Verifying the dump');
   for await (const path of mapConcurrently(listBackupFiles(directory), file =>
     verifyFile(directory, file),
   )) {
