@@ -146,7 +146,7 @@ describe('Sign out', () => {
   });
 
   test('by the server removes an open confirmation', async () => {
-    const { api, workspace, reconnect } = await renderOfflineSettings();
+    const { api, reconnect } = await renderOfflineSettings();
     await openDestination('Dashboard');
     await pressRole('button', 'Create class');
     fireEvent.changeText(await screen.findByLabelText('Class name'), 'Art');

@@ -1,8 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { getButton } from './locators';
 
-export { getButton };
-
 export const SAMPLE_NOTE = 'Counted to twenty without help.';
 
 export function getNoteField(page: Page) {
