@@ -2,9 +2,7 @@ import '@/configureZod';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { styled } from 'styled-components/native';
+import { RootView } from '@/components/layouts/RootView';
 import { UiProvider } from '@/components/ui';
 import { useReminderScheduling } from '@/hooks/reminders';
 import { SessionControllerContext } from '@/hooks/session';
@@ -13,13 +11,6 @@ import { RootNavigation } from '@/navigation/RootNavigation';
 import { AppBoundary } from '@/screens/Crash/AppBoundary';
 import { SessionController } from '@/services/auth/sessionController';
 import type { AppServices } from '@/services/types';
-
-// The closed drawer would widen a phone browser's viewport and displace dialogs.
-// With `hidden` instead of `clip`, the root could still be scrolled sideways.
-const RootView = styled(GestureHandlerRootView)`
-  flex: 1;
-  ${Platform.OS === 'web' && 'overflow: clip;'}
-`;
 
 function AppContent(): ReactElement {
   useReminderScheduling();

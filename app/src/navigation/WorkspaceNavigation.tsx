@@ -44,7 +44,7 @@ const DASHBOARD_STATE = {
   routes: [{ name: 'Workspace', state: { routes: [{ name: 'Dashboard' }] } }],
 };
 
-interface WorkspaceNavigationProps {
+export interface WorkspaceNavigationProps {
   /** Ignores the current address, which may be where the previous teacher signed out. */
   startsAtDashboard: boolean;
 }

@@ -1,12 +1,12 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { styled, useTheme } from 'styled-components/native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
-  type KeyboardAwareScrollViewRef,
-} from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { styled, useTheme } from 'styled-components/native';
+} from '../ui/keyboardViews';
 import { useToastClearance } from '../ui/ToastProvider';
 import { BottomClearanceContext } from './BottomClearanceContext';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';

@@ -1,10 +1,10 @@
+// SortableList is imported by its path, since Sign-in would otherwise load Reanimated.
 export { CardGrid } from './CardGrid';
 export { Column, Row } from './Flex';
 export { List } from './List';
 export { Screen, type ScreenProps } from './Screen';
 export { Section } from './Section';
 export { Separator } from './Separator';
-export { DragHandle, SortableList } from './SortableList';
 export { ScreenFocusContext } from './ScreenFocusContext';
 export { StickyColumn } from './StickyColumn';
 export type { StickyColumnProps } from './stickyColumnProps';

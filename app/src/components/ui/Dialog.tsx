@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled, useTheme } from 'styled-components/native';
 import { useWindowLayout } from '@/themes';
 import { Heading } from '../texts';
 import { IconButton } from './IconButton';
+import { KeyboardAvoidingView } from './keyboardViews';
 import { ModalLayer } from './ModalLayer';
 import { SlideIn } from './SlideIn';
 

@@ -8,9 +8,9 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled, useTheme } from 'styled-components/native';
+import { KeyboardStickyView } from './keyboardViews';
 import { ToastCard, type ToastOptions } from './ToastCard';
 
 interface ToastController {

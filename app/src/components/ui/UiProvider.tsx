@@ -1,13 +1,13 @@
 import type { i18n as I18n } from 'i18next';
 import type { ReactElement, ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { SystemThemeProvider, type ColorScheme } from '@/themes';
 import { ConfirmProvider } from './ConfirmProvider';
+import { KeyboardProvider } from './keyboardViews';
 import { ToastProvider } from './ToastProvider';
 
 interface UiProviderProps {

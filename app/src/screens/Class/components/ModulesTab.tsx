@@ -1,7 +1,8 @@
 import type { ClassModule } from '@noticebook/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Section, SortableList } from '@/components/layouts';
+import { Section } from '@/components/layouts';
+import { SortableList } from '@/components/layouts/SortableList';
 import { EmptyState, useToast, type Action } from '@/components/ui';
 import { useModules } from '@/hooks/modules';
 import { useCommand, useCompleteness } from '@/hooks/workspace';
