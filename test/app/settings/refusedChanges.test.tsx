@@ -71,7 +71,7 @@ describe('a score above a maximum that was lowered elsewhere', () => {
     api.patch(`/activities/${activities.id}`, { maxPoints: 5 });
 
   async function saveScore(text) {
-    await pressRole('button', /^Edit/);
+    await pressRole('button', /^Edit:/);
     fireEvent.changeText(await screen.findByLabelText('Score'), text);
     await pressRole('button', 'Save');
   }
@@ -117,9 +117,9 @@ describe('a mark in an activity that was deleted elsewhere', () => {
   test('still lets its feedback be copied', async () => {
     await renderRefusedGrade(deleteActivity);
     expect(
-      screen.getByText('The activity has been deleted.'),
+      screen.getByText('Something this needs has been deleted.'),
     ).toBeOnTheScreen();
-    await pressRole('button', /^Edit/);
+    await pressRole('button', /^Edit:/);
     await pressRole('button', 'Copy Feedback');
 
     await screen.findByText('Copied');
@@ -164,7 +164,7 @@ test('a refused filing opens File Evidence with its caption', async () => {
   await api.delete(`/activities/${activities.id}`);
   await reconnect();
 
-  await pressRole('button', /^Edit/);
+  await pressRole('button', /^Edit:/);
   await screen.findByText('File evidence');
   await pressRole('button', 'Save');
 

@@ -49,9 +49,11 @@ export const changes: typeof english = {
   deleteAnyway: 'Eliminar igualmente',
   deleteAnywayTitle: '¿Eliminarlo igualmente?',
   deleteAnywayMessage_one:
-    'También afecta a {{count, number}} asignación o nota añadida después de tu confirmación. No se puede deshacer.',
+    'También afecta a {{count, number}} asignación o nota añadida después de tu confirmación. {{consequence}}',
   deleteAnywayMessage_other:
-    'También afecta a {{count, number}} asignaciones o notas añadidas después de tu confirmación. No se puede deshacer.',
+    'También afecta a {{count, number}} asignaciones o notas añadidas después de tu confirmación. {{consequence}}',
+  deleteRestorable: 'Puedes deshacerlo en la papelera durante 30 días.',
+  deletePermanent: 'No se puede deshacer.',
   queued: 'Guardado. Se volverá a enviar.',
   discard: 'Descartar este cambio',
   discardTitle_one: '¿Descartar este cambio?',

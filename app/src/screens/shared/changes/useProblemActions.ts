@@ -40,9 +40,16 @@ export function useProblemActions(
   }
 
   async function deleteAfterConfirmation(): Promise<void> {
+    const consequence =
+      'deletedAt' in entry.call.input
+        ? t('changes.deleteRestorable')
+        : t('changes.deletePermanent');
     const isConfirmed = await confirm({
       title: t('changes.deleteAnywayTitle'),
-      message: t('changes.deleteAnywayMessage', { count: unconfirmedCount }),
+      message: t('changes.deleteAnywayMessage', {
+        count: unconfirmedCount,
+        consequence,
+      }),
       confirmLabel: t('common.delete'),
       destructive: true,
     });
