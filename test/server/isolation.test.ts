@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { HEADERS, RESOURCES } from '@noticebook/domain';
 import set from 'lodash/set.js';
+import snakeCase from 'lodash/snakeCase.js';
 import { afterAll, afterEach, describe, expect, test } from 'vitest';
 import { createApiClient } from '../support/apiClient';
 import { pullPages } from '../support/apiRecords';
@@ -209,7 +210,7 @@ test('every key and foreign key of a record table includes teacher_id', async ()
   const rows = await queryDatabase(
     server.databaseUrl,
     "select pg_get_constraintdef(oid) as definition from pg_constraint where contype in ('p', 'u', 'f') and conrelid = any($1::regclass[])",
-    [RESOURCES],
+    [RESOURCES.map(snakeCase)],
   );
   expect(rows.length).toBeGreaterThan(RESOURCES.length);
   expect(rows.filter(row => !row.definition.includes('(teacher_id'))).toEqual(

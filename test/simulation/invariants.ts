@@ -98,12 +98,15 @@ export function assertPhoneMatchesLedger(phone, { ledger }) {
   );
 }
 
-/** The signed-in teacher's outbox entries, markers and unsent files, as stored. */
-export function listQueuedItems({ session, storage, media }) {
+/** The signed-in teacher's outbox entries, markers and unsent files, as stored. Those of deleted evidence wait for its purge. */
+export function listQueuedItems({ session, storage, media, workspace }) {
   const scope = getSessionScope(session);
-  return [
-    ...storage.listKeys(`${scope}/outbox/`),
+  const deletedEvidence = workspace.store.records.list('deletedEvidence');
+  const captureNames = [
     ...storage.listKeys(`${scope}/captures/`),
     ...media.listUris(`${scope}/unsent/`),
-  ].map(name => name.split(scope)[1]);
+  ].filter(name => !deletedEvidence.some(({ id }) => name.includes(id)));
+  return [...storage.listKeys(`${scope}/outbox/`), ...captureNames].map(
+    name => name.split(scope)[1],
+  );
 }

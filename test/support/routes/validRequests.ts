@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, readdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { UPLOAD_LIMITS } from '@noticebook/domain';
 import { CompiledQuery } from 'kysely';
 import camelCase from 'lodash/camelCase.js';
@@ -106,6 +109,20 @@ export async function createWorkspace(server) {
   const runQuery = async (text, values) =>
     (await database.executeQuery(CompiledQuery.raw(text, values))).rows;
   const backup = await backUpTeacherRows(runQuery, account.id);
+  const deletedPhotoDirectory = join(
+    server.mediaDirectory,
+    account.id,
+    ids.deletedEvidence,
+  );
+  const deletedPhotoNames = await readdir(deletedPhotoDirectory);
+
+  async function restorePurgedFiles() {
+    if (existsSync(deletedPhotoDirectory)) return;
+    await mkdir(deletedPhotoDirectory, { recursive: true });
+    for (const name of deletedPhotoNames)
+      await writeFile(join(deletedPhotoDirectory, name), photo);
+  }
+
   const credentials = await database
     .selectFrom('teachers')
     .select('password_hash')
@@ -120,6 +137,7 @@ export async function createWorkspace(server) {
     /** Undoes every change to the records, the password and the session. */
     async reset() {
       await backup.restore();
+      await restorePurgedFiles();
       await database
         .updateTable('teachers')
         .set(credentials)
