@@ -211,6 +211,18 @@ describe('with a student marked "no photos or video"', () => {
     expect(getDisclosedJson(ALL_OPTIONS)).not.toContain(evidenceId);
   });
 
+  test('their filing in Recently deleted still withholds the photo', async () => {
+    const evidenceId = await fileSharedPhoto('A bridge');
+    await classroom.run('updateStudent', { id: classmate.id, noPhotos: true });
+    const [filing] = classroom.records.find(
+      'filings',
+      'studentId',
+      classmate.id,
+    );
+    await classroom.run('deleteFiling', { id: filing.id });
+    expect(getDisclosedJson(ALL_OPTIONS)).not.toContain(evidenceId);
+  });
+
   test('their own records may hold it', async () => {
     const evidenceId = await fileSharedPhoto('A bridge');
     await classroom.run('updateStudent', {

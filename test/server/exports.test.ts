@@ -127,6 +127,29 @@ describe("a student's ZIP", () => {
       expect(text).not.toContain(privateText);
   });
 
+  test("omits a photo after a restricted classmate's filing is deleted", async () => {
+    const client = await server.createClient();
+    const [student, classmate] = await Promise.all(
+      ['Ada', 'Ben'].map(firstName =>
+        client.create('/students', { firstName }),
+      ),
+    );
+    const { id: evidenceId } = await client.create('/evidence', {
+      kind: 'photo',
+    });
+    await client.create('/filings', { evidenceId, studentId: student.id });
+    const filing = await client.create('/filings', {
+      evidenceId,
+      studentId: classmate.id,
+    });
+    await client.patch(`/students/${classmate.id}`, { noPhotos: true });
+    await client.delete(`/filings/${filing.id}`);
+
+    expect(
+      joinZipText(await downloadZip(client, `/students/${student.id}/export`)),
+    ).not.toContain(evidenceId);
+  });
+
   test('uses the requested language and time zone', async () => {
     const files = await downloadZip(
       api,

@@ -196,9 +196,10 @@ class DisclosureBuilder {
 
   /** No option overrides another student's consent. */
   private isForbiddenByOtherStudent({ id, kind }: Evidence): boolean {
-    const studentIds = this.source
-      .find('filings', 'evidenceId', id)
-      .map(filing => filing.studentId);
+    const studentIds = [
+      ...this.source.find('filings', 'evidenceId', id),
+      ...this.source.find('deletedFilings', 'evidenceId', id),
+    ].map(filing => filing.studentId);
     return this.getSourceRecords('students', studentIds).some(
       student =>
         student.id !== this.student.id && !isKindAllowed(student, kind),
@@ -257,7 +258,7 @@ class DisclosureBuilder {
 
 /**
  * Decides what may go into one student's report or export, which must read only the returned records.
- * `source` must hold all of the teacher's students, and every filing of this student's evidence.
+ * `source` must hold all of the teacher's students, and every filing of this student's evidence, deleted or not.
  */
 export function discloseStudentRecords(
   source: MemoryRecords,

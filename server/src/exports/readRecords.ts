@@ -113,12 +113,14 @@ export async function loadDisclosureSource(
 ): Promise<MemoryRecords> {
   const records = await loadStudentRecords(workspace, student);
   const reader = workspace.createReader();
-  const filings = await Promise.all(
-    records
-      .list('evidence')
-      .map(async ({ id }) => reader.find('filings', 'evidenceId', id)),
-  );
-  addRecords(records, 'filings', filings.flat());
+  for (const resource of ['filings', 'deletedFilings'] as const) {
+    const filings = await Promise.all(
+      records
+        .list('evidence')
+        .map(async ({ id }) => reader.find(resource, 'evidenceId', id)),
+    );
+    addRecords(records, resource, filings.flat());
+  }
   await loadResource(workspace, 'students', records);
   return records;
 }
