@@ -5,7 +5,7 @@ import { seedFilingRecords } from '../support/filingRecords';
 import { createUploadedEvidence } from '../support/mediaApi';
 import { createPhotoBytes } from '../support/mediaSamples';
 
-test('a group photo is deleted after consent is withdrawn, and restored for the other student only', async ({
+test('a group photo is deleted after consent is withdrawn, and cannot be restored', async ({
   page,
   account,
   api,
@@ -37,8 +37,10 @@ test('a group photo is deleted after consent is withdrawn, and restored for the 
   await expectAccessible(page);
   await page.getByRole('button', { name: /^Restore/ }).click();
 
-  await expect(page.getByText(/^Restored without a student/)).toBeVisible();
+  await expect(
+    page.getByText('No photos or video can be filed to Ada Okafor.'),
+  ).toBeVisible();
   await expect
     .poll(async () => (await api.get('/filings')).body.items)
-    .toMatchObject([{ studentId: ben.id }]);
+    .toEqual([]);
 });

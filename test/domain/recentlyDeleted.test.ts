@@ -138,23 +138,6 @@ describe('restoring', () => {
     });
   });
 
-  test('a rating loses the criteria that its matrix has lost', async () => {
-    const { id } = await classroom.addMatrix();
-    const filing = await deleteFiling(
-      await classroom.addFiling({ matrixId: id, ratings: RATINGS_WORTH_5 }),
-    );
-    await classroom.run('updateMatrix', {
-      id,
-      criteria: MATRIX_FIELDS.criteria.slice(0, 1),
-    });
-
-    expect(await restoreFiling(filing)).toEqual({
-      ...filing,
-      ratings: { method: 'high' },
-      ratingTotal: 3,
-    });
-  });
-
   test('a sitting that a later trial created again keeps that trial and its note', async () => {
     const goal = await classroom.addGoal();
     const { trials, sitting } = await classroom.recordTrials(goal, [true]);
@@ -195,11 +178,45 @@ describe('after its student is marked "no photos or video"', () => {
     });
   });
 
-  test('a photo is restored without that filing', async () => {
+  test('a group photo is not restored for the other students alone', async () => {
+    await classroom.addFiling({
+      evidenceId: filing.evidenceId,
+      studentId: (await classroom.addStudent()).id,
+    });
     await deleteEvidenceOf(filing);
 
-    expect(await restoreEvidenceOf(filing)).toMatchObject({ filed: false });
-    expect(listDeletedIds()).toEqual([filing.id]);
+    expect(
+      await classroom.getRefusal('restoreEvidence', { id: filing.evidenceId }),
+    ).toMatchObject({ code: 'photosNotAllowed', ids: [filing.studentId] });
+  });
+});
+
+describe('a matrix whose only rating is in Recently deleted', () => {
+  let matrix;
+
+  beforeEach(async () => {
+    matrix = await classroom.addMatrix();
+    await deleteFiling(
+      await classroom.addFiling({
+        matrixId: matrix.id,
+        ratings: RATINGS_WORTH_5,
+      }),
+    );
+  });
+
+  test('cannot lose a criterion', async () => {
+    expect(
+      await classroom.getRefusal('updateMatrix', {
+        id: matrix.id,
+        criteria: MATRIX_FIELDS.criteria.slice(0, 1),
+      }),
+    ).toMatchObject({ code: 'matrixInUse' });
+  });
+
+  test('is archived instead of deleted', async () => {
+    await classroom.run('deleteMatrix', { id: matrix.id });
+
+    expect(classroom.reload('matrices', matrix)?.archived).toBe(true);
   });
 });
 

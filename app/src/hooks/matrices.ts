@@ -13,7 +13,7 @@ export function useMatrices({ archived = false } = {}): QualityMatrix[] {
 
 interface MatrixUsage {
   activityCount: number;
-  /** Filings and grades that are rated with the matrix. */
+  /** Filings and grades that are rated with the matrix, including filings in Recently deleted. */
   ratingCount: number;
 }
 
@@ -22,6 +22,9 @@ export function useMatrixUsage(matrixId: string): MatrixUsage {
     activityCount: records.count('activities', 'matrixId', matrixId),
     ratingCount:
       records.count('filings', 'matrixId', matrixId) +
-      records.count('grades', 'matrixId', matrixId),
+      records.count('grades', 'matrixId', matrixId) +
+      records
+        .list('deletedFilings')
+        .filter(filing => filing.matrixId === matrixId).length,
   }));
 }

@@ -99,7 +99,7 @@ function listFilingIdBatches(items: DeletedItem[]): string[][] {
   );
 }
 
-/** The returned function resolves to false if a filing stayed deleted or lost a part that no longer applies. */
+/** The returned function resolves to false if a filing lost a part that no longer applies. */
 export function useRestoreItem(): (item: DeletedItem) => Promise<boolean> {
   const { store } = useWorkspace();
   const restoreEvidence = useCommand('restoreEvidence');
@@ -114,7 +114,7 @@ export function useRestoreItem(): (item: DeletedItem) => Promise<boolean> {
     return item.filings.every(filing =>
       isMatch(
         store.records.get('filings', filing.id) ?? {},
-        pick(filing, 'purpose', 'activityId', 'goalIds', 'ratings'),
+        pick(filing, 'purpose', 'activityId', 'goalIds'),
       ),
     );
   };

@@ -122,11 +122,11 @@ export async function assertStudentsEnrolled(
     throw createClassMismatchRefusal([...new Set(studentIds)]);
 }
 
-/** The students of `filings` whose consent forbids their filing's evidence. */
-export async function findRestrictedStudentIds(
+/** Refuses with every student whose consent forbids their filing's evidence. */
+export async function assertMediaAllowed(
   records: RecordReader,
   filings: Filing[],
-): Promise<string[]> {
+): Promise<void> {
   const idLists = await Promise.all(
     filings.map(async ({ studentId, evidenceId }) => {
       const [student, evidence] = await Promise.all([
@@ -138,14 +138,7 @@ export async function findRestrictedStudentIds(
         : [];
     }),
   );
-  return [...new Set(idLists.flat())];
-}
-
-export async function assertMediaAllowed(
-  records: RecordReader,
-  filings: Filing[],
-): Promise<void> {
-  const ids = await findRestrictedStudentIds(records, filings);
+  const ids = [...new Set(idLists.flat())];
   if (ids.length === 0) return;
   throw new Refusal(
     'photosNotAllowed',

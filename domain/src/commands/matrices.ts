@@ -10,6 +10,7 @@ import { defineCommand, type CommandContext } from './command';
 import { deleteSchema } from './deletion';
 import { applyEdit, createEditSchema } from './edits';
 import { allocateId, assertDistinctIds, requireRecord } from './lookups';
+import { loadDeletedRecords } from './removals';
 
 type MatrixInput = z.output<typeof matrixInputSchema>;
 
@@ -37,15 +38,20 @@ function resolveMatrix(
   return { ...input, criteria, levels };
 }
 
+/** A filing in Recently deleted counts, so that it is restored with the same rating. */
 async function isMatrixRated(
   records: RecordReader,
   matrixId: string,
 ): Promise<boolean> {
-  const [filings, grades] = await Promise.all([
+  const [filings, grades, deletedRecords] = await Promise.all([
     records.find('filings', 'matrixId', matrixId, 1),
     records.find('grades', 'matrixId', matrixId, 1),
+    loadDeletedRecords(records),
   ]);
-  return filings.length + grades.length > 0;
+  return (
+    filings.length + grades.length > 0 ||
+    deletedRecords.filings.some(filing => filing.matrixId === matrixId)
+  );
 }
 
 /** The activities that use `matrixId`, each with whether its grades stay valid under `replacement`. */

@@ -3,27 +3,24 @@ import type { DeletedEvidence, DeletedFiling } from '../models/deletion';
 import type { Filing, FilingPurpose } from '../models/filing';
 import type { RecordReader, Records } from '../records/records';
 import { Refusal } from '../refusal';
-import { pickKnownRatings } from '../rules/ratings';
 import { isTrial } from '../rules/trials';
-import { findRestrictedStudentIds, resolveFiling } from './filingValidation';
+import { assertMediaAllowed, resolveFiling } from './filingValidation';
 import { writeFilings } from './filingWrites';
 import { getExistingRecords, requireRecord } from './lookups';
 import { ensureSitting } from './trials';
 
-/** Drops the class, activity, goals and ratings that no longer apply. A filing that loses its target becomes an artifact. */
+/** Drops the class, activity and goals that no longer apply. A filing that loses its target becomes an artifact. */
 async function dropStaleReferences(
   records: RecordReader,
   filing: Filing,
 ): Promise<Filing> {
-  const { classId, activityId, matrixId } = filing;
-  const [student, schoolClass, storedActivity, matrix, goals] =
-    await Promise.all([
-      requireRecord(records, 'students', filing.studentId, 'studentId'),
-      classId === null ? undefined : records.get('classes', classId),
-      activityId === null ? undefined : records.get('activities', activityId),
-      matrixId === null ? undefined : records.get('matrices', matrixId),
-      getExistingRecords(records, 'goals', filing.goalIds),
-    ]);
+  const { classId, activityId } = filing;
+  const [student, schoolClass, storedActivity, goals] = await Promise.all([
+    requireRecord(records, 'students', filing.studentId, 'studentId'),
+    classId === null ? undefined : records.get('classes', classId),
+    activityId === null ? undefined : records.get('activities', activityId),
+    getExistingRecords(records, 'goals', filing.goalIds),
+  ]);
   const isEnrolled =
     storedActivity && student.classIds.includes(storedActivity.classId);
   const activity = isEnrolled ? storedActivity : undefined;
@@ -38,8 +35,6 @@ async function dropStaleReferences(
     classId: schoolClass?.id ?? null,
     activityId: activity?.id ?? null,
     goalIds: goals.map(goal => goal.id),
-    matrixId: matrix?.id ?? null,
-    ratings: matrix ? pickKnownRatings(matrix, filing.ratings) : {},
   };
 }
 
@@ -88,7 +83,7 @@ export async function restoreFilings(
   );
 }
 
-/** A filing that its student's consent now forbids stays in Recently deleted, as an item of its own. */
+/** All or none: without a restricted student's filing, a group photo would be disclosed to the other students' families. */
 export async function restoreEvidence(
   records: Records,
   deletedEvidence: DeletedEvidence,
@@ -108,12 +103,6 @@ export async function restoreEvidence(
   });
 
   const filings = deletedFilings.filter(filing => filing.withEvidence);
-  const restrictedIds = await findRestrictedStudentIds(records, filings);
-  const allowedFilings: DeletedFiling[] = [];
-  for (const filing of filings) {
-    if (restrictedIds.includes(filing.studentId))
-      records.put('deletedFilings', { ...filing, withEvidence: false });
-    else allowedFilings.push(filing);
-  }
-  await restoreFilings(records, allowedFilings);
+  await assertMediaAllowed(records, filings);
+  await restoreFilings(records, filings);
 }

@@ -17,8 +17,7 @@ export const recentlyDeleted = {
   restore: 'Restore',
   restored: 'Restored',
   restoredToInbox: 'Restored to your Inbox',
-  restoredInPart:
-    'Restored without a student, activity, goal or rating that no longer applies',
+  restoredInPart: 'Restored without an activity or goal that no longer applies',
   purge: 'Delete now',
   purgeAll: 'Delete all',
   purgeTitle_one: 'Delete this now?',

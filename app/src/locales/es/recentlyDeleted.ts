@@ -20,7 +20,7 @@ export const recentlyDeleted: typeof english = {
   restored: 'Se ha restaurado',
   restoredToInbox: 'Se ha restaurado en tu bandeja',
   restoredInPart:
-    'Se ha restaurado sin un estudiante, actividad, objetivo o valoración que ya no corresponde',
+    'Se ha restaurado sin una actividad o un objetivo que ya no corresponde',
   purge: 'Eliminar ya',
   purgeAll: 'Eliminar todo',
   purgeTitle_one: '¿Eliminarlo ya?',
