@@ -270,6 +270,17 @@ describe('trials', () => {
     ]);
   });
 
+  test('omit a caption that names another student', async () => {
+    const classroom = await Classroom.create();
+    const goal = await classroom.addGoal();
+    await classroom.addStudent({ firstName: 'Ben' });
+    await classroom.addTrial(goal, { caption: 'Upset after Ben hit her' });
+
+    expect(formatLines(classroom, goal).slice(1)).toEqual([
+      'Ada Okafor,,Counts to 20,1,2027-03-12,1,,',
+    ]);
+  });
+
   test('omit the note and caption of group evidence', async () => {
     const classroom = await Classroom.create();
     const goal = await classroom.addGoal();

@@ -3,6 +3,7 @@ import type { PromptLevel } from '../models/filing';
 import type { Goal } from '../models/goal';
 import type { MemoryRecords } from '../records/memoryRecords';
 import { formatStudentName } from '../rules/names';
+import { createOtherStudentMatcher } from '../rules/otherStudentMentions';
 import { isTrial, sortTrials } from '../rules/trials';
 import { formatCsv, type CsvCell, type DecimalSeparator } from './csv';
 
@@ -49,6 +50,8 @@ export function formatTrialsCsv(
     records
       .find('filings', 'evidenceId', evidenceId)
       .some(({ studentId }) => studentId !== goal.studentId);
+  const mentionsOtherStudent =
+    student && createOtherStudentMatcher(student, records.list('students'));
 
   const rows = sortBy(trials, 'capturedAt').map(
     (trial, index): Record<TrialColumn, CsvCell> => ({
@@ -61,7 +64,9 @@ export function formatTrialsCsv(
       promptLevel: trial.promptLevel && formatPromptLevel(trial.promptLevel),
       // The caption of group evidence may describe other students.
       caption:
-        trial.caption && !isGroupEvidence(trial.evidenceId)
+        trial.caption &&
+        !isGroupEvidence(trial.evidenceId) &&
+        !mentionsOtherStudent?.(trial.caption)
           ? trial.caption
           : null,
     }),
