@@ -119,6 +119,17 @@ describe('student erase', () => {
     );
   });
 
+  test('lists evidence whose filing to the student was in Recently deleted', async () => {
+    const { client } = records[0];
+    const [filing] = (await client.get('/filings')).body.items;
+    await client.delete(`/filings/${filing.id}`);
+    const { stdout } = await runCommand('erase', externalId, '--yes');
+
+    expect(stdout).toMatch(
+      new RegExp(`${filing.evidenceId}.*formerly filed to the student`),
+    );
+  });
+
   test('changes nothing without --yes', async () => {
     const expectedStates = await readStates(records);
     expect((await runCommand('erase', externalId)).exitCode).toBe(2);

@@ -24,6 +24,7 @@ import { assertConfirmed, languageOption, yesOption } from './options';
 
 const RETAINED_ITEM_LABELS: Record<RetainedItem['type'], string> = {
   groupEvidence: 'also filed to another student',
+  formerEvidence: 'formerly filed to the student',
   note: 'its text mentions the name',
   caption: 'a caption mentions the name',
 };

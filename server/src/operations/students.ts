@@ -18,7 +18,7 @@ export interface StudentMatch {
 
 /** What an erasure keeps because it is not the student's alone. */
 export interface RetainedItem {
-  type: 'groupEvidence' | 'note' | 'caption';
+  type: 'groupEvidence' | 'formerEvidence' | 'note' | 'caption';
   evidence: Evidence;
 }
 
@@ -41,14 +41,14 @@ export async function findStudents(
 async function findRetainedItems(
   workspace: TeacherWorkspace,
   erasedStudent: Student,
-  filedEvidenceIds: Set<string>,
+  typesByEvidenceId: Map<string, RetainedItem['type']>,
 ): Promise<RetainedItem[]> {
   const mentionsStudent = createMentionMatcher([erasedStudent]);
   const items: RetainedItem[] = [];
   for await (const evidence of iterateRecords(workspace, 'evidence')) {
     const hasContent = evidence.kind !== 'text' || evidence.text !== null;
-    if (hasContent && filedEvidenceIds.has(evidence.id))
-      items.push({ type: 'groupEvidence', evidence });
+    const type = typesByEvidenceId.get(evidence.id);
+    if (hasContent && type) items.push({ type, evidence });
     else if (mentionsStudent(evidence.text))
       items.push({ type: 'note', evidence });
   }
@@ -71,10 +71,13 @@ export async function eraseStudent(
   const filings = await workspace
     .createReader()
     .find('filings', 'studentId', student.id);
+  const typesByEvidenceId = new Map<string, RetainedItem['type']>();
+  for await (const filing of iterateRecords(workspace, 'deletedFilings')) {
+    if (filing.studentId === student.id)
+      typesByEvidenceId.set(filing.evidenceId, 'formerEvidence');
+  }
+  for (const { evidenceId } of filings)
+    typesByEvidenceId.set(evidenceId, 'groupEvidence');
   await workspace.runCommand(commands.deleteStudent, { id: student.id });
-  return findRetainedItems(
-    workspace,
-    student,
-    new Set(filings.map(filing => filing.evidenceId)),
-  );
+  return findRetainedItems(workspace, student, typesByEvidenceId);
 }
