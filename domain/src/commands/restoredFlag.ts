@@ -4,5 +4,5 @@ export const restoredFlagSchema = z
   .boolean()
   .nullish()
   .describe(
-    'Sends back a record that a restored server lost. Its student may have left the class since',
+    'Sends back a record that a restored server lost. Skips the enrolment and noPhotos checks, as the record predates them',
   );
