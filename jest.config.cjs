@@ -53,4 +53,7 @@ module.exports = {
   globalSetup: './test/support/app/globalSetup.cjs',
   globalTeardown: './test/support/app/globalTeardown.cjs',
   testTimeout: 60_000,
+  maxWorkers: '100%',
+  // A worker retains each test file's modules, and slows down as its heap grows.
+  workerIdleMemoryLimit: '1500MB',
 };

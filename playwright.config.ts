@@ -6,7 +6,7 @@ export default defineConfig({
   testMatch: '**/*.spec.ts',
   outputDir: process.env.TEST_OUTPUT_DIR ?? 'test-results',
   fullyParallel: true,
-  workers: 2,
+  workers: '100%',
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },
