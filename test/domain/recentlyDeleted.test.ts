@@ -288,6 +288,15 @@ describe('purging', () => {
     expect(listDeletedIds()).toEqual([]);
   });
 
+  test('is not brought forward by a date long past', async () => {
+    await deleteEvidenceOf(await classroom.addFiling(), {
+      deletedAt: '2001-01-01T00:00:00Z',
+    });
+    await purgeAfter(30 * DAY_MS - 1);
+
+    expect(listDeletedIds()).toHaveLength(2);
+  });
+
   test('is not postponed by a date in the future', async () => {
     await deleteEvidenceOf(await classroom.addFiling(), {
       deletedAt: '2900-01-01T00:00:00Z',

@@ -2,6 +2,7 @@ import { afterAll, beforeEach, expect, test } from 'vitest';
 import { enqueueJob } from '../../server/src/jobs/jobQueue';
 import { createDirectoryMediaStore } from '../../server/src/media/directoryMediaStore';
 import { purgeMedia } from '../../server/src/media/mediaCleanup';
+import { queryDatabase } from '../support/database';
 import { createUploadedEvidence, downloadBytes } from '../support/mediaApi';
 import { createPhotoBytes } from '../support/mediaSamples';
 import { startTestServer } from '../support/server';
@@ -24,9 +25,12 @@ async function createDeletedPhoto(ageInDays = 0) {
     file: photo,
     thumbnail: photo,
   });
-  await client.delete(`/evidence/${id}`, {
-    deletedAt: new Date(Date.now() - ageInDays * DAY_MS),
-  });
+  await client.delete(`/evidence/${id}`);
+  await queryDatabase(
+    server.databaseUrl,
+    'update deleted_evidence set deleted_at = $1 where id = $2',
+    [new Date(Date.now() - ageInDays * DAY_MS), id],
+  );
   return id;
 }
 

@@ -241,7 +241,8 @@ export class Ledger {
 
   async #applyCommand(command, input) {
     const { changes } = await executeCommand(this.records, command, input, {
-      now: new Date().toISOString(),
+      // The server's clock does not jump with the phones', so it accepts their deletedAt.
+      now: input.deletedAt ?? new Date().toISOString(),
     });
     const isRestore =
       command === commands.restoreEvidence ||

@@ -15,6 +15,18 @@ export const removalOptionsSchema = z.object({
 });
 type RemovalOptions = z.output<typeof removalOptionsSchema>;
 
+const MAX_DELETED_AT_AGE_MS = 24 * 60 * 60 * 1000;
+
+/** An older `deletedAt`, from a slow clock or a long time offline, would use up the retention period, so `now` replaces it. */
+function resolveDeletedAt(
+  { deletedAt }: RemovalOptions,
+  { now }: CommandContext,
+): string {
+  if (!deletedAt) return now;
+  const ageMs = Date.parse(now) - Date.parse(deletedAt);
+  return ageMs > MAX_DELETED_AT_AGE_MS ? now : deletedAt;
+}
+
 export async function loadDeletedRecords(
   records: RecordReader,
 ): Promise<DeletedRecords> {
@@ -77,7 +89,7 @@ export async function deleteFilings(
   options: RemovalOptions,
   context: CommandContext,
 ): Promise<void> {
-  const deletedAt = options.deletedAt ?? context.now;
+  const deletedAt = resolveDeletedAt(options, context);
   if (!options.permanent)
     await retainFilings(records, filings, { deletedAt, withEvidence: false });
   await removeFilings(records, filings);
@@ -109,7 +121,7 @@ export async function deleteEvidence(
       records,
       evidenceList.map(({ id }) => id),
     );
-  const deletedAt = options.deletedAt ?? context.now;
+  const deletedAt = resolveDeletedAt(options, context);
   const filingLists = await Promise.all(
     evidenceList.map(evidence =>
       moveToDeletedEvidence(records, evidence, deletedAt),
