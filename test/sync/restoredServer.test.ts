@@ -114,6 +114,32 @@ test('the submission and marks of a student who was unenrolled since are sent ba
   await expectConverged(device, api);
 });
 
+test.each([
+  ['evidence', ({ evidenceId }) => `/evidence/${evidenceId}`],
+  ['a filing', ({ id }) => `/filings/${id}`],
+])(
+  'a lost restore of %s from Recently deleted is sent back, with later edits',
+  async (_subject, getDeletePath) => {
+    const { device, api, account, studentId } = await createClassroom();
+    const evidenceId = await writeNote(device);
+    await fileEvidence(device, { evidenceId, studentId });
+    await device.sync();
+    const [filing] = await listServerRecords(api, 'filings');
+    await api.delete(getDeletePath(filing));
+    const backup = await backUpTeacher(server.databaseUrl, account.id);
+    await device.sync();
+    await device.execute('restoreFilings', { filingIds: [filing.id] });
+    await device.execute('updateFiling', { id: filing.id, caption: 'Unaided' });
+    await restoreBehindDevice({ device, backup });
+    await sendBack(device);
+
+    expect(await listServerRecords(api, 'filings')).toEqual([
+      { ...filing, caption: 'Unaided' },
+    ]);
+    await expectConverged(device, api);
+  },
+);
+
 test('a lost enrolment is sent back', async () => {
   const classroom = await createBackedUpClassroom();
   const { device, api, classId, studentId } = classroom;

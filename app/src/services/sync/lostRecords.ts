@@ -22,6 +22,8 @@ import { isKnownResource } from '../store/workspaceRecords';
 import type { LostRecord, WorkspaceStore } from '../store/workspaceStore';
 
 type Row = RecordOf<Resource>;
+/** By record key. A record is absent if the server never had it, and null if the server has removed it. */
+type ServerRows = Map<string, Row | null>;
 
 function findEditCommandName(resource: Resource): CommandName | undefined {
   return (Object.keys(commands) as CommandName[]).find(
@@ -68,14 +70,40 @@ function buildEnrolmentCalls(deviceRow: Row, serverRow: Row): CommandCall[] {
   }));
 }
 
-/** `serverRow` is undefined if the server never had the record, and null if it has removed it since. */
+/** Takes a record that the device holds out of the server's Recently deleted, and repeats later edits. */
+function buildUndeleteCalls(
+  resource: Resource,
+  deviceRow: Row,
+  serverRows: ServerRows,
+): CommandCall[] {
+  if (resource !== 'evidence' && resource !== 'filings') return [];
+  const { id } = deviceRow;
+  const deletedResource =
+    resource === 'evidence' ? 'deletedEvidence' : 'deletedFilings';
+  const deletedRow = serverRows.get(
+    getRecordKey({ resource: deletedResource, id }),
+  );
+  if (!deletedRow) return [];
+  const editCalls = buildEditCalls(resource, deviceRow, deletedRow);
+  // The call for its evidence restores such a filing.
+  if ('withEvidence' in deletedRow && deletedRow.withEvidence) return editCalls;
+  const undeleteCall: CommandCall =
+    resource === 'evidence'
+      ? { name: 'restoreEvidence', input: { id } }
+      : { name: 'restoreFilings', input: { filingIds: [id] } };
+  return [undeleteCall, ...editCalls];
+}
+
 function buildRestoreCalls(
   store: WorkspaceStore,
-  { resource, record: deviceRow }: RecordChange,
-  serverRow: Row | null | undefined,
+  change: RecordChange,
+  serverRows: ServerRows,
 ): CommandCall[] {
-  if (!deviceRow || serverRow === null || isEqual(deviceRow, serverRow))
-    return [];
+  const { resource, record: deviceRow } = change;
+  const serverRow = serverRows.get(getRecordKey(change));
+  if (!deviceRow || isEqual(deviceRow, serverRow)) return [];
+  if (serverRow === null)
+    return buildUndeleteCalls(resource, deviceRow, serverRows);
   if (serverRow === undefined) {
     const call = buildRecreateCall(resource, deviceRow, id =>
       store.getSnapshotRecord('evidence', id),
@@ -126,7 +154,7 @@ export function findLostRecords(
     ({ resource }) => RESOURCES.indexOf(resource),
   );
   return snapshotRecords.flatMap(change =>
-    buildRestoreCalls(store, change, serverRows.get(getRecordKey(change)))
+    buildRestoreCalls(store, change, serverRows)
       .map(call => protectKeptEvidence(store, call, fullPullChanges))
       .filter(call => !offeredCalls.has(JSON.stringify(call)))
       .map(call => ({ id: change.id, call })),
