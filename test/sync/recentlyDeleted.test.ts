@@ -39,6 +39,17 @@ test('an unsent file is uploaded once another device restores its evidence', asy
   expect(await downloadBytes(api, id)).toEqual(bytes);
 });
 
+test('an unsent file of deleted evidence is listed apart from the pending uploads', async () => {
+  const { device } = await createClassroom();
+  const evidenceId = await deleteUnsentRecording(device);
+  const { media } = device.workspace;
+
+  await expect
+    .poll(() => media.getDeletedUploads())
+    .toMatchObject([{ evidenceId }]);
+  expect(media.getPendingUploads()).toEqual([]);
+});
+
 test('an unsent file is removed once its evidence is purged', async () => {
   const { device, api } = await createClassroom();
   await api.delete('/deleted-evidence', {

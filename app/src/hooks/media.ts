@@ -69,6 +69,11 @@ export function usePendingUploads(): PendingUpload[] {
   return useSyncExternalStore(media.subscribe, () => media.getPendingUploads());
 }
 
+export function useDeletedUploads(): PendingUpload[] {
+  const { media } = useWorkspace();
+  return useSyncExternalStore(media.subscribe, () => media.getDeletedUploads());
+}
+
 export function useRetryUpload(): (evidenceId: string) => Promise<void> {
   const { media } = useWorkspace();
   return evidenceId => media.retryUpload(evidenceId);

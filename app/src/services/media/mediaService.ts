@@ -181,6 +181,7 @@ export function createMediaService(options: MediaServiceOptions): MediaService {
       return capture && overview.getStatus(capture);
     },
     getPendingUploads: () => overview.getPendingUploads(),
+    getDeletedUploads: () => overview.getDeletedUploads(),
     async retryUpload(evidenceId) {
       const capture = registry.get(evidenceId);
       if (capture) await lane.retry(capture);

@@ -83,6 +83,8 @@ export interface MediaService {
   getUploadStatus(evidenceId: string): UploadStatus | undefined;
   /** Oldest first. Referentially stable until an upload changes. */
   getPendingUploads(): PendingUpload[];
+  /** As `getPendingUploads`, for files whose evidence is in Recently deleted. They upload only after a restore. */
+  getDeletedUploads(): PendingUpload[];
   retryUpload(evidenceId: string): Promise<void>;
 
   /** Changes whenever `locateMedia` may return a different result for the same record. */

@@ -10,6 +10,7 @@ import type { PendingUpload, UploadStatus } from './types';
 export class UploadOverview {
   private readonly statuses = new WeakMap<Capture, UploadStatus>();
   private pendingUploads: PendingUpload[] = [];
+  private deletedUploads: PendingUpload[] = [];
 
   constructor(
     private readonly registry: CaptureRegistry,
@@ -27,9 +28,32 @@ export class UploadOverview {
   }
 
   getPendingUploads(): PendingUpload[] {
+    this.pendingUploads = replaceEqualDeep(
+      this.pendingUploads,
+      this.listUnsentUploads(capture => this.isPending(capture)),
+    );
+    return this.pendingUploads;
+  }
+
+  getDeletedUploads(): PendingUpload[] {
+    this.deletedUploads = replaceEqualDeep(
+      this.deletedUploads,
+      this.listUnsentUploads(
+        ({ marker }) =>
+          this.store.records.get('deletedEvidence', marker.evidenceId)
+            ?.remotePath === null,
+      ),
+    );
+    return this.deletedUploads;
+  }
+
+  private listUnsentUploads(
+    predicate: (capture: Capture) => boolean,
+  ): PendingUpload[] {
     const uploads = this.registry
       .list()
-      .filter(capture => this.isPending(capture))
+      .filter(capture => capture.phase !== 'sent' && getSizeBytes(capture) > 0)
+      .filter(predicate)
       .map(capture => {
         const { evidenceId, kind, capturedAt } = capture.marker;
         return {
@@ -40,15 +64,10 @@ export class UploadOverview {
           status: this.getStatus(capture),
         };
       });
-    this.pendingUploads = replaceEqualDeep(
-      this.pendingUploads,
-      sortBy(uploads, 'capturedAt'),
-    );
-    return this.pendingUploads;
+    return sortBy(uploads, 'capturedAt');
   }
 
   private isPending(capture: Capture): boolean {
-    if (capture.phase === 'sent' || getSizeBytes(capture) === 0) return false;
     const evidence = this.store.records.get(
       'evidence',
       capture.marker.evidenceId,

@@ -5,9 +5,11 @@ import { Column } from '@/components/layouts';
 import { Body } from '@/components/texts';
 import { Button, Dialog } from '@/components/ui';
 import { useStoredNoteDraft } from '@/hooks/capture/note';
+import { useDeletedUploads } from '@/hooks/media';
 import { useSessionController } from '@/hooks/session';
 import { UnsyncedItemRow } from '../../shared/changes/UnsyncedItemRow';
 import {
+  createUploadItem,
   useUnsyncedItems,
   type UnsyncedItem,
 } from '../../shared/changes/unsyncedItems';
@@ -18,7 +20,10 @@ const MAX_INLINE_COUNT = 4;
 
 /** Everything that stays on the device after a sign-out. Undefined until the note draft has been read. */
 function useRemainingItems(): UnsyncedItem[] | undefined {
-  const items = useUnsyncedItems().all;
+  const items = [
+    ...useUnsyncedItems().all,
+    ...useDeletedUploads().map(createUploadItem),
+  ];
   const draft = useStoredNoteDraft();
   if (draft === undefined) return undefined;
   return draft

@@ -25,6 +25,10 @@ function createChangeItem(entry: OutboxEntry): UnsyncedItem {
   return { type: 'change', key: entry.id, entry };
 }
 
+export function createUploadItem(upload: PendingUpload): UnsyncedItem {
+  return { type: 'upload', key: upload.evidenceId, upload };
+}
+
 export function isFailedUpload(item: UnsyncedItem): boolean {
   return item.type === 'upload' && item.upload.status.state === 'failed';
 }
@@ -36,11 +40,7 @@ export function useUnsyncedItems(): UnsyncedItems {
   const pendingUploads = usePendingUploads();
   return useMemo(() => {
     const uploads = partition(
-      pendingUploads.map((upload): UnsyncedItem => ({
-        type: 'upload',
-        key: upload.evidenceId,
-        upload,
-      })),
+      pendingUploads.map(createUploadItem),
       isFailedUpload,
     ).flat();
     const changes = entries
