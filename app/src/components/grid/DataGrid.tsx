@@ -17,6 +17,7 @@ import {
 } from 'react-native';
 import { styled } from 'styled-components/native';
 import { ScreenFocusContext } from '../layouts/ScreenFocusContext';
+import { useStableCallback } from '../ui/useStableCallback';
 import type {
   CellPlacement,
   GridViewportHandle,
@@ -33,7 +34,6 @@ import {
   type GridPosition,
   type GridShape,
 } from './gridGeometry';
-import { useStableCallback } from './useStableCallback';
 
 const OVERSCAN_ROW_COUNT = 4;
 const OVERSCAN_COLUMN_COUNT = 2;

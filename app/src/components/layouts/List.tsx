@@ -14,6 +14,9 @@ import { GridCellContext } from './GridCellContext';
 import { ListCell } from './ListCell';
 import { ScreenFocusContext } from './ScreenFocusContext';
 
+/** FlashList's default on a phone. Its default in a browser mounts three screens of rows. */
+const DRAW_DISTANCE = 250;
+
 interface ListProps<Item> extends Pick<
   FlashListProps<Item>,
   | 'extraData'
@@ -81,6 +84,7 @@ export function List<Item>({
       <FlashList
         {...listProps}
         renderItem={renderCell}
+        drawDistance={DRAW_DISTANCE}
         CellRendererComponent={ListCell}
         numColumns={
           layout === 'grid' ? (columnCount ?? windowLayout.columnCount) : 1

@@ -1,11 +1,11 @@
 import chunk from 'lodash/chunk';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Column, Row } from '../layouts';
 import { Body } from '../texts';
 import { LevelCell, type RatingProps } from './LevelCell';
 
 /** The narrow layout: each criterion above its levels. With one column, the levels show their descriptors. */
-export function CriterionTiles({
+export const CriterionTiles = memo(function CriterionTiles({
   columnCount,
   ...ratingProps
 }: RatingProps & { columnCount: number }): ReactElement {
@@ -34,4 +34,4 @@ export function CriterionTiles({
       ))}
     </Column>
   );
-}
+});

@@ -1,11 +1,12 @@
-import { pickKnownRatings } from '@noticebook/domain';
-import { useState, type ReactElement } from 'react';
+import { pickKnownRatings, type Ratings } from '@noticebook/domain';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { useWindowLayout } from '@/themes';
 import { Row, Separator } from '../layouts';
 import { Button, Card } from '../ui';
+import { useStableCallback } from '../ui/useStableCallback';
 import { CriterionTiles } from './CriterionTiles';
 import { useDescriptorVisibility } from './DescriptorVisibility';
 import { fitsAsTable, getTileColumnCount, hasDescriptors } from './gridLayout';
@@ -41,10 +42,18 @@ export function MatrixGrid({
   const columnCount = getTileColumnCount(matrix, unscaledWidth);
   const canExpand = !isTable && columnCount > 1 && hasDescriptors(matrix);
 
+  // A form renders several times on opening and on saving. With stable props, the cells do not.
+  const knownRatings = useMemo(
+    () => pickKnownRatings(matrix, ratings),
+    [matrix, ratings],
+  );
+  const handleChange = useStableCallback<Ratings>(nextRatings =>
+    onChange?.(nextRatings),
+  );
   const ratingProps = {
     matrix,
-    ratings: pickKnownRatings(matrix, ratings),
-    onChange,
+    ratings: knownRatings,
+    onChange: onChange && handleChange,
   };
   const cursor = useRatingShortcuts(ratingProps, hasShortcuts);
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Row } from '../layouts';
 import { Caption, Typography } from '../texts';
@@ -7,7 +7,9 @@ import { LevelCell, type RatingProps } from './LevelCell';
 const criterionColumnStyle = { flex: 1, minWidth: 108 };
 
 /** The wide layout: a row per criterion and a column per level. */
-export function MatrixTable(ratingProps: RatingProps): ReactElement {
+export const MatrixTable = memo(function MatrixTable(
+  ratingProps: RatingProps,
+): ReactElement {
   const { t } = useTranslation();
   const { criteria, levels } = ratingProps.matrix;
   const levelColumnsStyle = { flex: levels.length };
@@ -56,4 +58,4 @@ export function MatrixTable(ratingProps: RatingProps): ReactElement {
       ))}
     </Column>
   );
-}
+});

@@ -1,5 +1,5 @@
 import clamp from 'lodash/clamp';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useKeyboardShortcuts } from '../ui';
 import type { CriterionCursor, RatingProps } from './LevelCell';
 
@@ -32,14 +32,17 @@ export function useRatingShortcuts(
     isEnabled,
   );
 
-  if (!isEnabled) return undefined;
-  return {
-    criterionId,
-    needsFocus: cursor.needsFocus,
-    moveTo: id =>
-      setCursor({
-        index: criteria.findIndex(criterion => criterion.id === id),
-        needsFocus: false,
-      }),
-  };
+  const criterionCursor = useMemo<CriterionCursor>(
+    () => ({
+      criterionId,
+      needsFocus: cursor.needsFocus,
+      moveTo: id =>
+        setCursor({
+          index: criteria.findIndex(criterion => criterion.id === id),
+          needsFocus: false,
+        }),
+    }),
+    [criteria, criterionId, cursor.needsFocus],
+  );
+  return isEnabled ? criterionCursor : undefined;
 }

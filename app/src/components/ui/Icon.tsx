@@ -1,5 +1,5 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { getTextColor, type TextTone } from '../texts';
@@ -15,7 +15,7 @@ interface IconProps {
 }
 
 /** Decorative: the glyph is excluded from the parent's accessible name. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 24,
   tone = 'body',
@@ -31,4 +31,4 @@ export function Icon({
       />
     </View>
   );
-}
+});

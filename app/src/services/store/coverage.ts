@@ -21,6 +21,7 @@ import { subWeeks } from 'date-fns/subWeeks';
 import max from 'lodash/max';
 import rangeRight from 'lodash/rangeRight';
 import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 import type { WorkspaceRecords } from './workspaceRecords';
 
@@ -66,8 +67,8 @@ function listEvidence(
   today: number,
 ): Evidence[] {
   const end = endOfDay(today).toISOString();
-  return filings
-    .flatMap(({ evidenceId }) => records.get('evidence', evidenceId) ?? [])
+  return uniq(filings.map(filing => filing.evidenceId))
+    .flatMap(id => records.get('evidence', id) ?? [])
     .filter(({ capturedAt }) => capturedAt <= end);
 }
 
