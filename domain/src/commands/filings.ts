@@ -11,6 +11,7 @@ import type { RecordReader } from '../records/records';
 import { defineCommand, type CommandContext } from './command';
 import { deleteSchema } from './deletion';
 import { applyEdit, createEditSchema, type Edit } from './edits';
+import { prefetchFilingReferences } from './filingPrefetch';
 import {
   assertMediaAllowed,
   assertStudentsEnrolled,
@@ -106,6 +107,7 @@ export const filingCommands = {
     }),
     async apply(records, { items, isRestored }, context) {
       assertDistinctIds(items, 'items');
+      await prefetchFilingReferences(records, items);
       const filings = await Promise.all(
         items.map(item => buildFiling(records, item, context)),
       );

@@ -4,6 +4,7 @@ import { createIdListSchema, instantSchema } from '../models/fields';
 import type { Records } from '../records/records';
 import { Refusal } from '../refusal';
 import { defineCommand } from './command';
+import { prefetchFilingReferences } from './filingPrefetch';
 import { buildFiling, newFilingSchema } from './filings';
 import { writeFilings } from './filingWrites';
 
@@ -52,6 +53,7 @@ export const trialCommands = {
         capturedAt: instantSchema.nullish(),
       }),
     async apply(records, { capturedAt, ...input }, context) {
+      await prefetchFilingReferences(records, [input]);
       await ensureSitting(
         records,
         input.evidenceId,
