@@ -18,6 +18,8 @@ export async function signIn(
     .setChecked(keepSignedIn);
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
   await expect(page.getByLabel('Password', { exact: true })).toBeHidden();
+  // The page is blank until the script of the signed-in screens has loaded.
+  await expect(page.getByRole('main').first()).not.toBeEmpty();
 }
 
 /** Signs in, and waits until the first snapshot is stored. */

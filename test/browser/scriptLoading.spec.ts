@@ -1,0 +1,37 @@
+import remove from 'lodash/remove.js';
+import { signIn } from '../support/browser/actions';
+import { expect, test } from '../support/browser/fixtures';
+import { getButton } from '../support/browser/locators';
+
+const WORKSPACE_SCRIPT = '**/WorkspaceNavigation-*.js';
+
+test('a screen that was never opened works offline', async ({
+  page,
+  account,
+}) => {
+  await signIn(page, account);
+  await page.context().setOffline(true);
+
+  await getButton(page, 'Search students').click();
+
+  await expect(page.getByRole('searchbox')).toBeVisible();
+});
+
+test('the signed-in screens load on a retry after their script failed', async ({
+  page,
+  account,
+  pageErrors,
+}) => {
+  await page.route(WORKSPACE_SCRIPT, route => route.abort());
+  await page.goto('/');
+  await page.getByLabel('E-mail', { exact: true }).fill(account.email);
+  await page.getByLabel('Password', { exact: true }).fill(account.password);
+  await getButton(page, 'Sign in').click();
+  await expect(getButton(page, 'Reopen Noticebook')).toBeVisible();
+  await page.unroute(WORKSPACE_SCRIPT);
+
+  await getButton(page, 'Reopen Noticebook').click();
+
+  await expect(page.getByText('No classes yet')).toBeVisible();
+  remove(pageErrors, error => error.includes('WorkspaceNavigation-'));
+});
