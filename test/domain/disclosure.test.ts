@@ -1,10 +1,17 @@
 import {
+  buildRecreateCall,
   DEFAULT_DISCLOSURE_OPTIONS,
   discloseStudentRecords,
+  executeCommand,
+  purgeExpiredDeletionsCommand,
   RESOURCES,
 } from '@noticebook/domain';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { Classroom, RATINGS_WORTH_5 } from '../support/memoryWorkspace';
+import {
+  Classroom,
+  MemoryWorkspace,
+  RATINGS_WORTH_5,
+} from '../support/memoryWorkspace';
 
 const MENTION = 'Worked with lukasz';
 const MARCH = {
@@ -230,5 +237,108 @@ describe('with a student marked "no photos or video"', () => {
       noPhotos: true,
     });
     expect(getDisclosedJson(ALL_OPTIONS)).toContain(evidenceId);
+  });
+});
+
+describe("after a classmate's filing is gone", () => {
+  const WITH_SHARED = { includeSharedEvidence: true };
+
+  const findFiling = () =>
+    classroom.records.find('filings', 'studentId', classmate.id)[0];
+  const restrictClassmate = () =>
+    classroom.run('updateStudent', { id: classmate.id, noPhotos: true });
+  const eraseClassmate = () =>
+    classroom.run('deleteStudent', { id: classmate.id });
+  const moveFiling = ({ id }) =>
+    classroom.run('updateFiling', { id, studentId: classroom.student.id });
+
+  test.each([
+    ['an erasure', eraseClassmate],
+    ['a move', moveFiling],
+    [
+      'a permanent delete',
+      ({ id }) => classroom.run('deleteFiling', { id, permanent: true }),
+    ],
+    [
+      'a delete and an erasure',
+      async ({ id }) => {
+        await classroom.run('deleteFiling', { id });
+        await eraseClassmate();
+      },
+    ],
+    [
+      'the retention period',
+      async ({ id }) => {
+        await classroom.run('deleteFiling', { id });
+        const { changes } = await executeCommand(
+          classroom.records,
+          purgeExpiredDeletionsCommand,
+          {},
+          { now: '2900-01-01T00:00:00.000Z' },
+        );
+        for (const change of changes) classroom.records.applyChange(change);
+      },
+    ],
+    [
+      'a purge while the photo is deleted',
+      async ({ id, evidenceId }) => {
+        await classroom.run('deleteFiling', { id });
+        await classroom.run('deleteEvidence', { id: evidenceId });
+        await classroom.run('purgeFilings', { filingIds: [id] });
+        await classroom.run('restoreEvidence', { id: evidenceId });
+      },
+    ],
+  ])(
+    'a restricted group photo stays withheld after %s',
+    async (_action, removeFiling) => {
+      const evidenceId = await fileSharedPhoto('A bridge');
+      await restrictClassmate();
+      await removeFiling(findFiling());
+      expect(getDisclosedJson(WITH_SHARED)).not.toContain(evidenceId);
+    },
+  );
+
+  test('group evidence that an erasure kept counts as shared', async () => {
+    const evidenceId = await fileSharedPhoto('A bridge');
+    await eraseClassmate();
+    expect(getDisclosedJson()).not.toContain(evidenceId);
+    expect(getDisclosedJson(WITH_SHARED)).toContain(evidenceId);
+  });
+
+  test('a later erasure does not relax a restriction', async () => {
+    const evidenceId = await fileSharedPhoto('A bridge');
+    const { id } = await classroom.addStudent();
+    await classroom.addFiling({ evidenceId, studentId: id });
+    await restrictClassmate();
+    await eraseClassmate();
+    await classroom.run('deleteStudent', { id });
+    expect(getDisclosedJson(WITH_SHARED)).not.toContain(evidenceId);
+  });
+
+  test('a photo moved from an unrestricted student is disclosed', async () => {
+    const evidenceId = await fileSharedPhoto('A bridge');
+    await moveFiling(findFiling());
+    expect(getDisclosedJson()).toContain(evidenceId);
+  });
+
+  test('a photo moved from a restricted student alone counts as shared', async () => {
+    const { id } = await classroom.addNote({ kind: 'photo', text: null });
+    await classroom.addFiling({ evidenceId: id, studentId: classmate.id });
+    await restrictClassmate();
+    await moveFiling(findFiling());
+    expect(getDisclosedJson()).not.toContain(id);
+    expect(getDisclosedJson(WITH_SHARED)).toContain(id);
+  });
+
+  test('evidence that is sent back to a restored server keeps its limit', async () => {
+    const evidenceId = await fileSharedPhoto('A bridge');
+    await eraseClassmate();
+    const { name, input } = buildRecreateCall(
+      'evidence',
+      classroom.records.get('evidence', evidenceId),
+    );
+    expect(await new MemoryWorkspace().run(name, input)).toMatchObject({
+      disclosureLimit: 'shared',
+    });
   });
 });

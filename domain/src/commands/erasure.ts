@@ -1,3 +1,4 @@
+import partition from 'lodash/partition.js';
 import uniq from 'lodash/uniq.js';
 import { z } from 'zod';
 import { LIMITS } from '../limits';
@@ -7,10 +8,12 @@ import type { Filing } from '../models/filing';
 import type { Grade } from '../models/grade';
 import type { Student } from '../models/student';
 import type { Records } from '../records/records';
+import { isKindAllowed } from '../rules/consent';
 import { hasTeacherInput } from '../rules/grades';
 import { selectStudentDeletions } from '../rules/recentlyDeleted';
 import { defineCommand } from './command';
 import { assertConfirmed, cascadingDeleteSchema } from './deletion';
+import { purgeDeletedFilings, raiseDisclosureLimit } from './disclosureLimits';
 import { removeFilings } from './filingWrites';
 import { getExistingRecords, requireRecord } from './lookups';
 import {
@@ -50,7 +53,7 @@ async function eraseDeletedRecords(
   );
   for (const filing of mentioningFilings)
     records.put('deletedFilings', { ...filing, caption: null });
-  for (const { id } of filings) records.remove('deletedFilings', id);
+  await purgeDeletedFilings(records, filings);
   await purgeDeletedEvidence(
     records,
     evidence.map(({ id }) => id),
@@ -84,10 +87,18 @@ async function eraseStudent(
     'evidence',
     uniq(filings.map(filing => filing.evidenceId)),
   );
-  await eraseEvidence(
-    records,
-    filedEvidence.filter(
-      ({ id, filed }) => !filed && !keepEvidenceIds.includes(id),
+  const [keptEvidence, ownEvidence] = partition(
+    filedEvidence,
+    ({ id, filed }) => filed || keepEvidenceIds.includes(id),
+  );
+  await eraseEvidence(records, ownEvidence);
+  await Promise.all(
+    keptEvidence.map(({ id, kind }) =>
+      raiseDisclosureLimit(
+        records,
+        id,
+        isKindAllowed(student, kind) ? 'shared' : 'restricted',
+      ),
     ),
   );
   return [...filings, ...grades.filter(hasTeacherInput)];

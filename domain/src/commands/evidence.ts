@@ -57,6 +57,7 @@ export const evidenceCommands = {
         uploadState: input.kind === 'text' ? 'uploaded' : 'local',
         filed: false,
         sitting: false,
+        disclosureLimit: input.disclosureLimit ?? null,
       });
     },
   }),

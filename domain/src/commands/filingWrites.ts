@@ -6,6 +6,7 @@ import type { RecordReader, Records } from '../records/records';
 import { deriveGoalStatus } from '../rules/goals';
 import { createBlankGrade, deriveGradeStatus, hasMark } from '../rules/grades';
 import { isTrial } from '../rules/trials';
+import { preserveRestriction } from './disclosureLimits';
 
 /** A filing before and after a write. `previous` is absent for a create, `next` for a delete. */
 export interface FilingWrite {
@@ -134,6 +135,12 @@ export async function writeFilings(
     if (next && getSubmissionKey(next) !== getSubmissionKey(previous))
       addedSubmissionIds.add(next.id);
   }
+  const formerFilings = writes.flatMap(({ previous, next }) =>
+    previous && previous.studentId !== next?.studentId ? previous : [],
+  );
+  await Promise.all(
+    formerFilings.map(filing => preserveRestriction(records, filing)),
+  );
 
   const previousFilings = writes.flatMap(({ previous }) => previous ?? []);
   const nextFilings = writes.flatMap(({ next }) => next ?? []);

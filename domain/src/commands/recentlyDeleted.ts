@@ -4,6 +4,7 @@ import { idSchema } from '../models/fields';
 import { countRemainingDays } from '../rules/recentlyDeleted';
 import { defineCommand } from './command';
 import { batchIdsSchema } from './deletion';
+import { purgeDeletedFilings } from './disclosureLimits';
 import { assertMediaAllowed } from './filingValidation';
 import {
   getExistingRecords,
@@ -83,7 +84,7 @@ export const recentlyDeletedCommands = {
         filingIds,
         'filingIds',
       );
-      for (const { id } of filings) records.remove('deletedFilings', id);
+      await purgeDeletedFilings(records, filings);
       return filings;
     },
   }),
@@ -97,9 +98,9 @@ export const purgeExpiredDeletionsCommand = defineCommand({
     const { evidence, filings } = await loadDeletedRecords(records);
     const isExpired = ({ deletedAt }: { deletedAt: string }): boolean =>
       countRemainingDays(deletedAt, now) <= 0;
+    await purgeDeletedFilings(records, filings.filter(isExpired));
     for (const filing of filings) {
-      if (isExpired(filing)) records.remove('deletedFilings', filing.id);
-      else if (filing.deletedAt > now)
+      if (filing.deletedAt > now)
         records.put('deletedFilings', { ...filing, deletedAt: now });
     }
     for (const item of evidence) {

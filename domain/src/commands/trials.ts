@@ -28,6 +28,7 @@ export async function ensureSitting(
       uploadState: 'uploaded',
       filed: false,
       sitting: true,
+      disclosureLimit: null,
     });
   } else if (evidence.kind !== 'text') {
     throw new Refusal(

@@ -27,6 +27,11 @@ export const evidenceSchema = evidenceFieldsSchema.extend({
   filed: z.boolean(),
   /** Text evidence that groups the trials which `recordTrial` filed to it. */
   sitting: z.boolean(),
+  /**
+   * Set when the evidence may show a student to whom it is no longer filed. A student's report
+   * or export includes `shared` evidence only on request, and `restricted` evidence never.
+   */
+  disclosureLimit: z.enum(['shared', 'restricted']).nullable(),
 });
 export type Evidence = z.output<typeof evidenceSchema>;
 export type UploadState = Evidence['uploadState'];

@@ -195,7 +195,12 @@ class DisclosureBuilder {
   }
 
   /** No option overrides another student's consent. */
-  private isForbiddenByOtherStudent({ id, kind }: Evidence): boolean {
+  private isForbiddenByOtherStudent({
+    id,
+    kind,
+    disclosureLimit,
+  }: Evidence): boolean {
+    if (disclosureLimit === 'restricted') return true;
     const studentIds = [
       ...this.source.find('filings', 'evidenceId', id),
       ...this.source.find('deletedFilings', 'evidenceId', id),
@@ -211,8 +216,9 @@ class DisclosureBuilder {
     if (this.isForbiddenByOtherStudent(evidence)) return false;
     const hasContent = evidence.kind !== 'text' || evidence.text !== null;
     const isShared =
+      evidence.disclosureLimit === 'shared' ||
       this.source.count('filings', 'evidenceId', evidence.id) >
-      ownFilings.length;
+        ownFilings.length;
     if (isShared && hasContent) {
       this.sharedEvidenceCount += 1;
       if (!this.options.includeSharedEvidence) return false;

@@ -8,6 +8,7 @@ import { trialsMigration } from './migrations/0002-trials';
 import { studentEmailMigration } from './migrations/0003-studentEmail';
 import { operationsMigration } from './migrations/0004-operations';
 import { consentMigration } from './migrations/0005-consent';
+import { disclosureLimitMigration } from './migrations/0006-disclosureLimit';
 import { createPool } from './pool';
 import type { Database, Tables } from './tables';
 
@@ -21,6 +22,7 @@ const migrations = {
   '0003-studentEmail': studentEmailMigration,
   '0004-operations': operationsMigration,
   '0005-consent': consentMigration,
+  '0006-disclosureLimit': disclosureLimitMigration,
 };
 
 export const MIGRATION_NAMES = Object.keys(migrations);

@@ -8,7 +8,8 @@ export const ADDED_FIELD_DEFAULTS: {
   [R in Resource]?: Partial<RecordOf<R>>;
 } = {
   students: { email: null, noPhotos: false },
-  evidence: { sitting: false },
+  evidence: { sitting: false, disclosureLimit: null },
+  deletedEvidence: { disclosureLimit: null },
   filings: { promptLevel: null },
 };
 

@@ -20,6 +20,7 @@ type HiddenField =
   | 'keepEvidenceIds'
   | 'kind'
   | 'durationSec'
+  | 'disclosureLimit'
   | 'evidenceId'
   | 'evidenceIds'
   | 'filingIds'
