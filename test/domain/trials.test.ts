@@ -165,7 +165,9 @@ describe('a sitting', () => {
     await classroom.run('deleteStudent', { id: goal.studentId });
 
     expect(listRecords('filings')).toEqual(trials);
-    expect(listRecords('evidence')).toEqual([sitting]);
+    expect(listRecords('evidence')).toEqual([
+      { ...sitting, disclosureLimit: 'shared' },
+    ]);
   });
 
   it.each([null, 'Tired today'])(
