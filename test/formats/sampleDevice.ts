@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { commands, RESOURCES } from '@noticebook/domain';
+import { commands } from '@noticebook/domain';
 import isEqual from 'lodash/isEqual.js';
 import partition from 'lodash/partition.js';
-import sortBy from 'lodash/sortBy.js';
 import { SessionController } from '../../app/src/services/auth/sessionController';
 import { storeNoteDraft } from '../../app/src/services/capture/noteDraft';
 import {
@@ -154,25 +153,26 @@ export async function createSampleDevice(server) {
     );
     deletions.push(deletedEvidence, deletedFilings);
   }
-  const deleteTargets = await createOneOfEach(api);
-  await api.patch(`/classes/${deleteTargets.classes.id}`, { archived: true });
+  const [deleteNames, otherNames] = partition(Object.keys(commands), name =>
+    name.startsWith('delete'),
+  );
+  const targetsByDeleteName = new Map();
+  for (const name of deleteNames) {
+    const targets = await createOneOfEach(api);
+    await api.patch(`/classes/${targets.classes.id}`, { archived: true });
+    targetsByDeleteName.set(name, targets);
+  }
 
   const device = await signInNewDevice(server, account);
   const { store, storage } = device.workspace;
   await addAnsweredEntries(server, api, device, student);
   device.proxy.setOnline(false);
-  const [deleteNames, otherNames] = partition(Object.keys(commands), name =>
-    name.startsWith('delete'),
-  );
   await addPendingEntries(store, otherNames, [
     ...Object.values(editTargets),
     ...deletions,
   ]);
-  await addPendingEntries(
-    store,
-    sortBy(deleteNames, name => -RESOURCES.indexOf(commands[name].resource)),
-    deleteTargets,
-  );
+  for (const [name, targets] of targetsByDeleteName)
+    await addPendingEntries(store, [name], targets);
 
   await captureMedia(
     device,
