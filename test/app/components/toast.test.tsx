@@ -43,6 +43,14 @@ test('a repeated message restarts the timeout', async () => {
   expect(screen.getByText('Saved')).toBeOnTheScreen();
 });
 
+test('an expiring toast does not dismiss the one that replaces it', async () => {
+  await showToast({ message: 'Saved' });
+  const pendingRender = showToast({ message: 'Imported' });
+  jest.advanceTimersByTime(4000);
+  await pendingRender;
+  expect(screen.getByText('Imported')).toBeOnTheScreen();
+});
+
 test('pressing the action runs it and dismisses the toast', async () => {
   const onPress = jest.fn();
   await showToast({ message: 'Archived', action: { label: 'Undo', onPress } });

@@ -42,6 +42,11 @@ export function ToastProvider({
   } | null>(null);
   const [reservations, setReservations] = useState<{ height: number }[]>([]);
   const dismissToast = useCallback(() => setToast(null), []);
+  // A card's timeout can fire after its replacement is requested and before that renders.
+  const dismissRenderedToast = useCallback(
+    () => setToast(current => (current === toast ? null : current)),
+    [toast],
+  );
 
   const controller = useMemo<ToastController>(
     () => ({
@@ -77,7 +82,7 @@ export function ToastProvider({
           <ToastCard
             key={toast.key}
             {...toast.options}
-            onDismiss={dismissToast}
+            onDismiss={dismissRenderedToast}
           />
         )}
       </Anchor>
