@@ -22,9 +22,14 @@ export async function holdModuleAt(page: Page, title: string, y: number) {
   const handle = getDragHandle(page, title);
   await handle.hover();
   const box = await handle.boundingBox();
-  await page.mouse.down();
-  // An activated card grows.
-  await expect.poll(() => handle.boundingBox()).not.toEqual(box);
+  // The list ignores a press until it has measured its cards. An activated card grows.
+  await expect(async () => {
+    await page.mouse.up();
+    await page.mouse.down();
+    await expect
+      .poll(() => handle.boundingBox(), { timeout: 3000 })
+      .not.toEqual(box);
+  }).toPass({ timeout: 15_000 });
   await page.mouse.move(box.x + box.width / 2, y, { steps: 20 });
 }
 
