@@ -14,11 +14,11 @@ import { useActiveClasses } from '@/hooks/classes';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useServices } from '@/hooks/session';
 import { useCommand, useRecord } from '@/hooks/workspace';
-import { MissingRecordScreen } from '../shared/MissingRecordScreen';
-import { SaveFooter } from '../shared/SaveFooter';
-import { useEditorForm } from '../shared/useEditorForm';
-import { useUndoToast } from '../shared/useUndoToast';
-import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
+import { SaveFooter } from '@/screens/shared/editors/SaveFooter';
+import { useEditorForm } from '@/screens/shared/editors/useEditorForm';
+import { useUndoToast } from '@/screens/shared/actions/useUndoToast';
+import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 
 const copyFormSchema = z.object({
   classIds: z.array(idSchema).min(1).max(LIMITS.referenceCount),

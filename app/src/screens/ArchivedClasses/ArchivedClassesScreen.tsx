@@ -6,10 +6,10 @@ import { Button, EmptyState, ListRow } from '@/components/ui';
 import { useArchivedClasses } from '@/hooks/classes';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCompleteness } from '@/hooks/workspace';
-import { RecordsLoading } from '../shared/RecordsLoading';
-import { SyncBadge } from '../shared/SyncBadge';
-import { useSetClassArchived } from '../shared/useSetClassArchived';
-import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+import { RecordsLoading } from '@/screens/shared/layout/RecordsLoading';
+import { SyncBadge } from '@/screens/shared/changes/SyncBadge';
+import { useSetClassArchived } from '@/screens/shared/classes/useSetClassArchived';
+import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 
 export function ArchivedClassesScreen(): ReactElement {
   const { t } = useTranslation();

@@ -3,8 +3,8 @@ import { useRef } from 'react';
 import { useRecord, useWorkspace } from '@/hooks/workspace';
 import { buildTargetValues } from '../shared/filingForm/targetValues';
 import { useSaveFilings } from '../shared/filingForm/useSaveFilings';
-import type { FilingTarget } from '../shared/filingTarget';
-import { useRunAction } from '../shared/useRunAction';
+import type { FilingTarget } from '@/screens/shared/capture/filingTarget';
+import { useRunAction } from '@/screens/shared/actions/useRunAction';
 
 export interface QuickFiling {
   student: Student;

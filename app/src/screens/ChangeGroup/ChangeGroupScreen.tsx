@@ -12,7 +12,7 @@ import { SettledChangeScreen } from '../shared/changes/SettledChangeScreen';
 import { useOpenChangeEditor } from '../shared/changes/useOpenChangeEditor';
 import { useProblemActions } from '../shared/changes/useProblemActions';
 import { useProblemText } from '../shared/changes/useProblemText';
-import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 
 function ChangeGroup({ problem }: { problem: SyncProblem }): ReactElement {
   const { t } = useTranslation();

@@ -8,7 +8,7 @@ import {
 } from '@/hooks/classDependents';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCommand } from '@/hooks/workspace';
-import { useRunAction } from '../shared/useRunAction';
+import { useRunAction } from '@/screens/shared/actions/useRunAction';
 
 function describeDeletion(t: TFunction, dependents: ClassDependents): string {
   const { gradeIds, filingIds } = dependents;

@@ -9,10 +9,10 @@ import { useStackNavigation } from '@/hooks/navigation';
 import { useServices } from '@/hooks/session';
 import { useRoster } from '@/hooks/students';
 import { useCommand, useRecord } from '@/hooks/workspace';
-import { MissingRecordScreen } from '../shared/MissingRecordScreen';
-import { SaveFooter } from '../shared/SaveFooter';
-import { useEditorForm } from '../shared/useEditorForm';
-import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
+import { SaveFooter } from '@/screens/shared/editors/SaveFooter';
+import { useEditorForm } from '@/screens/shared/editors/useEditorForm';
+import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 import {
   BLANK_STUDENT_DRAFT,
   classFormSchema,

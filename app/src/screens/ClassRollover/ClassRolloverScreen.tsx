@@ -9,11 +9,11 @@ import { Notice } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useRollOverClass, useRolloverCounts } from '@/hooks/rollover';
 import { useRecord } from '@/hooks/workspace';
-import { MissingRecordScreen } from '../shared/MissingRecordScreen';
-import { SaveFooter } from '../shared/SaveFooter';
-import { useEditorForm } from '../shared/useEditorForm';
-import { useUndoToast } from '../shared/useUndoToast';
-import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
+import { SaveFooter } from '@/screens/shared/editors/SaveFooter';
+import { useEditorForm } from '@/screens/shared/editors/useEditorForm';
+import { useUndoToast } from '@/screens/shared/actions/useUndoToast';
+import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 
 const rolloverFormSchema = z.object({
   name: classFieldsSchema.shape.name,

@@ -7,7 +7,7 @@ import { EmptyState, type Action } from '@/components/ui';
 import { FormRecovery, FormRecoveryContext } from '@/hooks/formRecovery';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useServices } from '@/hooks/session';
-import { useConfirmDiscard } from '../shared/useConfirmDiscard';
+import { useConfirmDiscard } from '@/screens/shared/editors/useConfirmDiscard';
 
 interface CrashedScreenProps {
   hasUnsavedInput: boolean;

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Column, List } from '@/components/layouts';
 import { Body } from '@/components/texts';
 import { useDevices } from '@/hooks/account';
-import { ConnectionNotice } from '../shared/ConnectionNotice';
-import { ServerQueryState } from '../shared/ServerQueryState';
-import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+import { ConnectionNotice } from '@/screens/shared/account/ConnectionNotice';
+import { ServerQueryState } from '@/screens/shared/account/ServerQueryState';
+import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 import { DeviceRow } from './components/DeviceRow';
 
 export function DevicesScreen(): ReactElement {

@@ -15,10 +15,10 @@ import { Notice, useToast } from '@/components/ui';
 import { useFilings } from '@/hooks/filings';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCommand, useRecord } from '@/hooks/workspace';
-import { MissingRecordScreen } from '../shared/MissingRecordScreen';
-import { SaveFooter } from '../shared/SaveFooter';
-import { useEditorForm } from '../shared/useEditorForm';
-import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
+import { SaveFooter } from '@/screens/shared/editors/SaveFooter';
+import { useEditorForm } from '@/screens/shared/editors/useEditorForm';
+import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 
 const detailsSchema = evidenceFieldsSchema.extend({
   caption: filingFieldsSchema.shape.caption,

@@ -8,8 +8,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStudentReport } from '@/hooks/reports';
 import { useCompleteness, useRecord } from '@/hooks/workspace';
-import { DisclosureFields } from '../shared/DisclosureFields';
-import { MissingRecordScreen } from '../shared/MissingRecordScreen';
+import { DisclosureFields } from '@/screens/shared/students/DisclosureFields';
+import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
 import { ExportLayout } from './components/ExportLayout';
 
 function StudentExportForm({ student }: { student: Student }): ReactElement {

@@ -4,8 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRefusedCommand } from '@/hooks/sync';
 import { useRecords } from '@/hooks/workspace';
-import type { FilingTarget } from '../shared/filingTarget';
-import { MissingRecordScreen } from '../shared/MissingRecordScreen';
+import type { FilingTarget } from '@/screens/shared/capture/filingTarget';
+import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
 import { FileEvidenceForm } from './components/FileEvidenceForm';
 
 interface EvidenceLoaderProps {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm, useToast } from '@/components/ui';
 import type { FilingDetails } from '@/hooks/filings';
 import { useCommand, useWorkspace } from '@/hooks/workspace';
-import { useRunAction } from '../shared/useRunAction';
+import { useRunAction } from '@/screens/shared/actions/useRunAction';
 
 /** Returns a function that deletes a filing after a confirmation that says what happens to its evidence. */
 export function useDeleteFiling(): (

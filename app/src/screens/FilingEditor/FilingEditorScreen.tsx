@@ -16,9 +16,9 @@ import {
   filingFormSchema,
   type FilingFormValues,
 } from '../shared/filingForm/filingFormValues';
-import { MissingRecordScreen } from '../shared/MissingRecordScreen';
-import { SaveFooter } from '../shared/SaveFooter';
-import { useEditorForm } from '../shared/useEditorForm';
+import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
+import { SaveFooter } from '@/screens/shared/editors/SaveFooter';
+import { useEditorForm } from '@/screens/shared/editors/useEditorForm';
 
 function FilingEditorForm({
   details,

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import type { MenuAction } from '@/components/ui';
 import { exportFile, getDecimalSeparator } from '@/hooks/exports';
 import { useCompleteness, useRecord, useWorkspace } from '@/hooks/workspace';
-import { useRunAction } from '../shared/useRunAction';
+import { useRunAction } from '@/screens/shared/actions/useRunAction';
 
 export function useExportTrialsAction(goal: Goal): MenuAction {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm, useToast, type MenuAction } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCommand, useCompleteness, useWorkspace } from '@/hooks/workspace';
-import { useRunAction } from '../shared/useRunAction';
+import { useRunAction } from '@/screens/shared/actions/useRunAction';
 
 interface GoalActions {
   closeAction: MenuAction;

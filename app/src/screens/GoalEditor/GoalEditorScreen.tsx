@@ -15,10 +15,10 @@ import { useToast } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useServices } from '@/hooks/session';
 import { useCommand, useRecord } from '@/hooks/workspace';
-import { MissingRecordScreen } from '../shared/MissingRecordScreen';
-import { SaveFooter } from '../shared/SaveFooter';
-import { useEditorForm } from '../shared/useEditorForm';
-import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
+import { SaveFooter } from '@/screens/shared/editors/SaveFooter';
+import { useEditorForm } from '@/screens/shared/editors/useEditorForm';
+import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 import { StudentField } from './components/StudentField';
 import { BLANK_GOAL, goalFormSchema, type GoalFields } from './goalForm';
 

@@ -12,8 +12,8 @@ import type { GridPosition } from '@/components/grid';
 import { useDismissToast, useToast } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useUnloadWarning } from '@/hooks/unloadWarning';
-import { useConfirmDiscard } from '../shared/useConfirmDiscard';
-import { useRunAction } from '../shared/useRunAction';
+import { useConfirmDiscard } from '@/screens/shared/editors/useConfirmDiscard';
+import { useRunAction } from '@/screens/shared/actions/useRunAction';
 import { useDrafts, type Drafts } from './useDrafts';
 import { useMarkWriter } from './useMarkWriter';
 import {

@@ -5,7 +5,7 @@ import { DescriptorVisibilityProvider } from '@/components/matrix';
 import { filterQueue, useGradingQueue, type QueueFilter } from '@/hooks/grades';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCompleteness } from '@/hooks/workspace';
-import { MissingRecordScreen } from '../shared/MissingRecordScreen';
+import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
 import { StudentGrading } from './components/StudentGrading';
 import { useGradeSaver } from './useGradeSaver';
 

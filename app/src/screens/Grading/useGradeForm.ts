@@ -14,8 +14,8 @@ import type { z } from 'zod';
 import { useConfirm } from '@/components/ui';
 import type { ValidatedForm } from '@/hooks/forms';
 import type { QueueEntry } from '@/hooks/grades';
-import { useFormatMark } from '../shared/GradeLabels';
-import { useEditorForm } from '../shared/useEditorForm';
+import { useFormatMark } from '@/screens/shared/assessment/GradeLabels';
+import { useEditorForm } from '@/screens/shared/editors/useEditorForm';
 import type { GradeSaver } from './useGradeSaver';
 
 const NO_BREAK_SPACE = '\u00A0';

@@ -8,8 +8,8 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '@/components/ui';
 import { useCommand, useWorkspace } from '@/hooks/workspace';
-import { useRunAction } from '../shared/useRunAction';
-import { useUndoToast } from '../shared/useUndoToast';
+import { useRunAction } from '@/screens/shared/actions/useRunAction';
+import { useUndoToast } from '@/screens/shared/actions/useUndoToast';
 
 interface GradeSave {
   context: GradeContext;

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useStackNavigation } from '@/hooks/navigation';
-import { useConfirmDiscard } from '../shared/useConfirmDiscard';
+import { useConfirmDiscard } from '@/screens/shared/editors/useConfirmDiscard';
 import type { StudentPagerProps } from './components/StudentPager';
 import { useGradeForm, type GradeEditor } from './useGradeForm';
 import type { GradeSaver } from './useGradeSaver';

@@ -13,9 +13,9 @@ import {
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCompleteness, useRecord } from '@/hooks/workspace';
 import { useWindowLayout } from '@/themes';
-import { CaptureButton } from '../shared/CaptureButton';
-import { MissingRecordScreen } from '../shared/MissingRecordScreen';
-import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+import { CaptureButton } from '@/screens/shared/capture/CaptureButton';
+import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
+import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 import { ActivityDetails } from './components/ActivityDetails';
 import { QueueRow } from './components/QueueRow';
 

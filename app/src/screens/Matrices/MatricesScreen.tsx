@@ -11,8 +11,8 @@ import { useMatrices } from '@/hooks/matrices';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCompleteness } from '@/hooks/workspace';
 import { useWindowLayout } from '@/themes';
-import { RecordsLoading } from '../shared/RecordsLoading';
-import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+import { RecordsLoading } from '@/screens/shared/layout/RecordsLoading';
+import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 import { MatrixRow } from './components/MatrixRow';
 
 const TABS = ['current', 'archived'] as const;

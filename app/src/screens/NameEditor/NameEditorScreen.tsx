@@ -6,10 +6,10 @@ import { useToast } from '@/components/ui';
 import { useAccountActions } from '@/hooks/account';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useSession } from '@/hooks/session';
-import { ConnectionNotice } from '../shared/ConnectionNotice';
-import { SaveFooter } from '../shared/SaveFooter';
-import { useEditorForm } from '../shared/useEditorForm';
-import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+import { ConnectionNotice } from '@/screens/shared/account/ConnectionNotice';
+import { SaveFooter } from '@/screens/shared/editors/SaveFooter';
+import { useEditorForm } from '@/screens/shared/editors/useEditorForm';
+import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 
 export function NameEditorScreen(): ReactElement {
   const { t } = useTranslation();

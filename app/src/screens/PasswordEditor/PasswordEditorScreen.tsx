@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/hooks/account';
-import { ServerQueryState } from '../shared/ServerQueryState';
-import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+import { ServerQueryState } from '@/screens/shared/account/ServerQueryState';
+import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 import { NewPasswordForm } from './components/NewPasswordForm';
 
 export function PasswordEditorScreen(): ReactElement {

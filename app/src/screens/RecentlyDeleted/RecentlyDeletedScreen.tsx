@@ -13,9 +13,9 @@ import {
 } from '@/hooks/recentlyDeleted';
 import { useCompleteness } from '@/hooks/workspace';
 import { useWindowLayout } from '@/themes';
-import { RecordsLoading } from '../shared/RecordsLoading';
-import { useRunAction } from '../shared/useRunAction';
-import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+import { RecordsLoading } from '@/screens/shared/layout/RecordsLoading';
+import { useRunAction } from '@/screens/shared/actions/useRunAction';
+import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 import { DeletedItemCard } from './components/DeletedItemCard';
 import { PreviewDialog } from './components/PreviewDialog';
 

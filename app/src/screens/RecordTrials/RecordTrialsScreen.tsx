@@ -7,7 +7,7 @@ import { useWakeLock } from '@/hooks/capture/capture';
 import { useSittingGoals } from '@/hooks/trials';
 import { useRecord } from '@/hooks/workspace';
 import { useWindowLayout } from '@/themes';
-import { MissingRecordScreen } from '../shared/MissingRecordScreen';
+import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
 import { GoalCard } from './components/GoalCard';
 import { GoalRecorder } from './components/GoalRecorder';
 import { RecorderPage } from './components/RecorderPage';

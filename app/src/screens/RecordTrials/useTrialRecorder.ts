@@ -11,8 +11,8 @@ import { useStackNavigation } from '@/hooks/navigation';
 import { useServices } from '@/hooks/session';
 import { listSittingTrials } from '@/hooks/trials';
 import { useCommand, useWorkspace } from '@/hooks/workspace';
-import { playHaptic } from '../shared/haptics';
-import { useRunAction } from '../shared/useRunAction';
+import { playHaptic } from '@/screens/shared/actions/haptics';
+import { useRunAction } from '@/screens/shared/actions/useRunAction';
 
 type TrialInput = CommandInput<'recordTrial'>;
 

@@ -12,8 +12,8 @@ import { SettledChangeScreen } from '../shared/changes/SettledChangeScreen';
 import { useConflicts } from '../shared/changes/useConflicts';
 import { useDiscardProblem } from '../shared/changes/useDiscardProblem';
 import { useProblemText } from '../shared/changes/useProblemText';
-import { useEditorForm } from '../shared/useEditorForm';
-import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+import { useEditorForm } from '@/screens/shared/editors/useEditorForm';
+import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 import {
   buildDefaultValues,
   createChangeFormSchema,

@@ -13,9 +13,9 @@ import {
 } from '@/hooks/review';
 import { useCompleteness } from '@/hooks/workspace';
 import { useWindowLayout } from '@/themes';
-import { CaptureButton } from '../shared/CaptureButton';
-import { RecordsLoading } from '../shared/RecordsLoading';
-import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+import { CaptureButton } from '@/screens/shared/capture/CaptureButton';
+import { RecordsLoading } from '@/screens/shared/layout/RecordsLoading';
+import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 import { FilterChips } from './components/FilterChips';
 import { ReviewCard } from './components/ReviewCard';
 import { resolveDateFilter } from './dateFilter';

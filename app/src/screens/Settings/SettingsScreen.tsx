@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/layouts';
 import { useWindowLayout } from '@/themes';
-import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 import { AccountSection } from './components/AccountSection';
 import { ExportSection } from './components/ExportSection';
 import { LanguageSection } from './components/LanguageSection';

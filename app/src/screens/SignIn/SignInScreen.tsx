@@ -9,7 +9,7 @@ import {
   usePendingLink,
   useServerUrl,
 } from '@/hooks/signIn';
-import { LanguageChips } from '../shared/LanguageChips';
+import { LanguageChips } from '@/screens/shared/account/LanguageChips';
 import { CodeForm } from './components/CodeForm';
 import { ExpiredLink } from './components/ExpiredLink';
 import { LinkConfirmation } from './components/LinkConfirmation';

@@ -6,8 +6,8 @@ import { Avatar, Button, ListRow } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useSession, useSessionController } from '@/hooks/session';
 import { SignOutButton } from '../Settings/components/SignOutButton';
-import { OpenAppButton } from '../shared/OpenAppButton';
-import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+import { OpenAppButton } from '@/screens/shared/account/OpenAppButton';
+import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 
 /** Shown when a link arrives while a teacher is signed in. The link stays pending through a sign-out. */
 export function SignInLinkScreen(): ReactElement {

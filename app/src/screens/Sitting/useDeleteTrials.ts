@@ -3,7 +3,7 @@ import chunk from 'lodash/chunk';
 import { useTranslation } from 'react-i18next';
 import { useConfirm, useToast } from '@/components/ui';
 import { useCommand, useWorkspace } from '@/hooks/workspace';
-import { useRunAction } from '../shared/useRunAction';
+import { useRunAction } from '@/screens/shared/actions/useRunAction';
 
 /** Returns a function that deletes some of the trials of `sitting`, after a confirmation. */
 export function useDeleteTrials(

@@ -6,7 +6,7 @@ import { useConfirm, useToast } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import type { RetainedItem } from '@/hooks/studentDeletion';
 import { useCommand } from '@/hooks/workspace';
-import { useRunAction } from '../shared/useRunAction';
+import { useRunAction } from '@/screens/shared/actions/useRunAction';
 
 /** Screens that can lead to the deletion, and that have nothing to show after it. */
 const STUDENT_ROUTE_NAMES: (keyof ReactNavigation.RootParamList)[] = [

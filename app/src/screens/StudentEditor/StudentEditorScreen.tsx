@@ -16,16 +16,16 @@ import { useStackNavigation } from '@/hooks/navigation';
 import { useServices } from '@/hooks/session';
 import { useRoster } from '@/hooks/students';
 import { useCommand, useRecord, useWorkspace } from '@/hooks/workspace';
-import { ExistingStudentMatches } from '../shared/ExistingStudentMatches';
-import { MissingRecordScreen } from '../shared/MissingRecordScreen';
-import { SaveFooter } from '../shared/SaveFooter';
+import { ExistingStudentMatches } from '@/screens/shared/students/ExistingStudentMatches';
+import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
+import { SaveFooter } from '@/screens/shared/editors/SaveFooter';
 import {
   externalIdInputProps,
   nameInputProps,
-} from '../shared/studentInputProps';
-import { useEditorForm } from '../shared/useEditorForm';
-import { useRunAction } from '../shared/useRunAction';
-import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+} from '@/screens/shared/students/studentInputProps';
+import { useEditorForm } from '@/screens/shared/editors/useEditorForm';
+import { useRunAction } from '@/screens/shared/actions/useRunAction';
+import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 
 const studentFormSchema = studentSchema
   .omit({ id: true, classIds: true })

@@ -9,11 +9,11 @@ import { useFiledMedia } from '@/hooks/consent';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCompleteness, useRecord } from '@/hooks/workspace';
 import { useWindowLayout } from '@/themes';
-import { EvidenceRow } from '../shared/EvidenceRow';
-import { MissingRecordScreen } from '../shared/MissingRecordScreen';
-import { RecordsLoading } from '../shared/RecordsLoading';
-import { useDeleteEvidence } from '../shared/useDeleteEvidence';
-import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+import { EvidenceRow } from '@/screens/shared/evidence/EvidenceRow';
+import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
+import { RecordsLoading } from '@/screens/shared/layout/RecordsLoading';
+import { useDeleteEvidence } from '@/screens/shared/evidence/useDeleteEvidence';
+import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 
 /** The photos and videos that were filed to a student before they were marked "No photos or video". */
 export function StudentMediaScreen({

@@ -21,9 +21,9 @@ import {
 } from '@/hooks/reports';
 import { useCompleteness, useRecord } from '@/hooks/workspace';
 import { useWindowLayout } from '@/themes';
-import { DisclosureFields } from '../shared/DisclosureFields';
-import { MissingRecordScreen } from '../shared/MissingRecordScreen';
-import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+import { DisclosureFields } from '@/screens/shared/students/DisclosureFields';
+import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
+import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 import { EvidenceChoice } from './components/EvidenceChoice';
 import { PeriodFields } from './components/PeriodFields';
 import { ReportFooter } from './components/ReportFooter';

@@ -11,8 +11,8 @@ import {
   type StudentWithClasses,
 } from '@/hooks/students';
 import { useCompleteness } from '@/hooks/workspace';
-import { RecordsLoading } from '../shared/RecordsLoading';
-import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+import { RecordsLoading } from '@/screens/shared/layout/RecordsLoading';
+import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 import { MatchRow } from './components/MatchRow';
 
 function renderMatch({

@@ -9,7 +9,7 @@ import {
   type UnsyncedGroup,
 } from '../shared/changes/unsyncedItems';
 import { UnsyncedList } from '../shared/changes/UnsyncedList';
-import { WorkspaceScreen } from '../shared/WorkspaceScreen';
+import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 
 /** The whole of a list that Settings shows the start of. */
 export function UnsyncedScreen({

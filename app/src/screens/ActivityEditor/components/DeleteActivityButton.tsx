@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, useConfirm, useToast } from '@/components/ui';
 import { useActivityDependents } from '@/hooks/activities';
 import { useCommand, useCompleteness } from '@/hooks/workspace';
-import { useRunAction } from '../../shared/useRunAction';
+import { useRunAction } from '@/screens/shared/actions/useRunAction';
 
 interface DeleteActivityButtonProps {
   activity: Activity;

@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useModules } from '@/hooks/modules';
 import { PickerField } from '../../shared/filingForm/PickerField';
-import { OptionDialog } from '../../shared/OptionDialog';
+import { OptionDialog } from '@/screens/shared/editors/OptionDialog';
 import type { ActivityForm } from '../activityForm';
 
 interface ModuleFieldProps {

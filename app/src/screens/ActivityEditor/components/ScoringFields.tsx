@@ -10,8 +10,8 @@ import { useStackNavigation } from '@/hooks/navigation';
 import { useServices } from '@/hooks/session';
 import { useRecord } from '@/hooks/workspace';
 import { PickerField } from '../../shared/filingForm/PickerField';
-import { OptionDialog } from '../../shared/OptionDialog';
-import { useDescribeMatrix } from '../../shared/useDescribeMatrix';
+import { OptionDialog } from '@/screens/shared/editors/OptionDialog';
+import { useDescribeMatrix } from '@/screens/shared/assessment/useDescribeMatrix';
 import type { ActivityForm } from '../activityForm';
 
 /** The activity's points and quality matrix. */

@@ -4,7 +4,7 @@ import { styled } from 'styled-components/native';
 import { IconButton } from '@/components/ui';
 import { isRecordingState, type Capture } from '@/hooks/capture/capture';
 import { useDeviceAccess } from '@/hooks/capture/deviceAccess';
-import { playHaptic } from '../../shared/haptics';
+import { playHaptic } from '@/screens/shared/actions/haptics';
 import { DeviceProblem } from './DeviceProblem';
 import { LevelMeter } from './LevelMeter';
 import { ModeLayout } from './ModeLayout';

@@ -5,7 +5,7 @@ import { styled } from 'styled-components/native';
 import { Column, Row } from '@/components/layouts';
 import { Body, Caption } from '@/components/texts';
 import { Button, Card, Chip, useAnnouncement } from '@/components/ui';
-import { EvidenceThumbnail } from '../../shared/EvidenceThumbnail';
+import { EvidenceThumbnail } from '@/screens/shared/evidence/EvidenceThumbnail';
 
 interface BurstControlsProps {
   /** Undefined while Burst is off. */

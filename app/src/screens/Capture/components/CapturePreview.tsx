@@ -13,11 +13,11 @@ import {
 } from '@/components/ui';
 import { useRecord, useWorkspace } from '@/hooks/workspace';
 import type { StopReason } from '@/services/capture/types';
-import { evidenceKindStyles } from '../../shared/evidenceKindStyles';
-import { EvidenceViewer } from '../../shared/EvidenceViewer';
-import { useRunAction } from '../../shared/useRunAction';
-import { WorkspaceScreen } from '../../shared/WorkspaceScreen';
-import { playHaptic } from '../../shared/haptics';
+import { evidenceKindStyles } from '@/screens/shared/evidence/evidenceKindStyles';
+import { EvidenceViewer } from '@/screens/shared/viewer/EvidenceViewer';
+import { useRunAction } from '@/screens/shared/actions/useRunAction';
+import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
+import { playHaptic } from '@/screens/shared/actions/haptics';
 import { useIsCompactLandscape } from '../useIsCompactLandscape';
 import type { QuickFiling } from '../useQuickFiling';
 import { CapturePage } from './CapturePage';

@@ -5,7 +5,7 @@ import { ScrollView } from 'react-native';
 import { styled } from 'styled-components/native';
 import { Chip } from '@/components/ui';
 import { useWindowLayout } from '@/themes';
-import { evidenceKindStyles } from '../../shared/evidenceKindStyles';
+import { evidenceKindStyles } from '@/screens/shared/evidence/evidenceKindStyles';
 import { useIsCompactLandscape } from '../useIsCompactLandscape';
 import { CapturePage } from './CapturePage';
 

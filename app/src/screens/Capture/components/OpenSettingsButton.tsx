@@ -5,7 +5,7 @@ import { Body } from '@/components/texts';
 import { Button, Dialog } from '@/components/ui';
 import { openSettings } from '@/hooks/capture/deviceAccess';
 import type { CaptureDevice } from '@/services/capture/types';
-import { useRunAction } from '../../shared/useRunAction';
+import { useRunAction } from '@/screens/shared/actions/useRunAction';
 
 interface OpenSettingsButtonProps extends Pick<
   ComponentProps<typeof Button>,

@@ -9,7 +9,7 @@ import { Badge, Icon, useAnnouncement } from '@/components/ui';
 import { isRecordingState } from '@/hooks/capture/capture';
 import type { CaptureState } from '@/services/capture/captureState';
 import type { RecordingKind } from '@/services/capture/types';
-import { playHaptic } from '../../shared/haptics';
+import { playHaptic } from '@/screens/shared/actions/haptics';
 
 const COUNTDOWN_SEC = 30;
 

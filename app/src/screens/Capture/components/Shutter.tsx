@@ -10,8 +10,8 @@ import {
   type Capture,
 } from '@/hooks/capture/capture';
 import type { CaptureState } from '@/services/capture/captureState';
-import { evidenceKindStyles } from '../../shared/evidenceKindStyles';
-import { playHaptic } from '../../shared/haptics';
+import { evidenceKindStyles } from '@/screens/shared/evidence/evidenceKindStyles';
+import { playHaptic } from '@/screens/shared/actions/haptics';
 
 /** Stop is disabled until then, so that a double tap does not end the recording it started. */
 const MIN_RECORDING_SEC = 1;

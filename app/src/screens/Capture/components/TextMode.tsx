@@ -7,7 +7,7 @@ import { Button, FieldError, useToast } from '@/components/ui';
 import { FramedTextInput, InputFrame } from '@/components/ui/InputFrame';
 import { useNoteForm, useStoredNoteDraft } from '@/hooks/capture/note';
 import type { NoteDraft } from '@/services/capture/noteDraft';
-import { useConfirmDiscard } from '../../shared/useConfirmDiscard';
+import { useConfirmDiscard } from '@/screens/shared/editors/useConfirmDiscard';
 import { useIsCompactLandscape } from '../useIsCompactLandscape';
 import type { QuickFiling } from '../useQuickFiling';
 import { useSaveBeforeLeaving } from '../useSaveBeforeLeaving';

@@ -6,8 +6,8 @@ import { useActivitySummaries } from '@/hooks/activities';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCompleteness } from '@/hooks/workspace';
 import { useWindowLayout } from '@/themes';
-import { ActivityRow } from '../../shared/ActivityRow';
-import { RecordsLoading } from '../../shared/RecordsLoading';
+import { ActivityRow } from './ActivityRow';
+import { RecordsLoading } from '@/screens/shared/layout/RecordsLoading';
 import { GradebookShortcut } from './GradebookShortcut';
 
 export function ActivitiesTab({ classId }: { classId: string }): ReactElement {

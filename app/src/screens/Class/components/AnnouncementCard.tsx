@@ -16,10 +16,10 @@ import {
 import { useStackNavigation } from '@/hooks/navigation';
 import { shareText } from '@/hooks/share';
 import { useCommand } from '@/hooks/workspace';
-import { CopyButton } from '../../shared/CopyButton';
-import { SyncBadge } from '../../shared/SyncBadge';
-import { useDeleteAnnouncement } from '../../shared/useDeleteAnnouncement';
-import { useRunAction } from '../../shared/useRunAction';
+import { CopyButton } from '@/screens/shared/actions/CopyButton';
+import { SyncBadge } from '@/screens/shared/changes/SyncBadge';
+import { useDeleteAnnouncement } from '@/screens/shared/classes/useDeleteAnnouncement';
+import { useRunAction } from '@/screens/shared/actions/useRunAction';
 
 const PREVIEW_LINE_COUNT = 4;
 

@@ -6,7 +6,7 @@ import { useAnnouncements } from '@/hooks/announcements';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCompleteness } from '@/hooks/workspace';
 import { useWindowLayout } from '@/themes';
-import { RecordsLoading } from '../../shared/RecordsLoading';
+import { RecordsLoading } from '@/screens/shared/layout/RecordsLoading';
 import { AnnouncementCard } from './AnnouncementCard';
 
 export function AnnouncementsTab({

@@ -5,7 +5,7 @@ import { styled } from 'styled-components/native';
 import { Column, Row } from '@/components/layouts';
 import { Caption } from '@/components/texts';
 import { Button, Icon } from '@/components/ui';
-import { useSetClassArchived } from '../../shared/useSetClassArchived';
+import { useSetClassArchived } from '@/screens/shared/classes/useSetClassArchived';
 
 const Strip = styled(Row)`
   padding: 4px 4px 4px 14px;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionMenu, type MenuAction } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCompleteness } from '@/hooks/workspace';
-import { useSetClassArchived } from '../../shared/useSetClassArchived';
+import { useSetClassArchived } from '@/screens/shared/classes/useSetClassArchived';
 import { useDeleteClass } from '../useDeleteClass';
 
 export function ClassMenu({

@@ -7,7 +7,7 @@ import { useClassGoals } from '@/hooks/goals';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useRoster } from '@/hooks/students';
 import { useWindowLayout } from '@/themes';
-import { RecordTrialsButton } from '../../shared/RecordTrialsButton';
+import { RecordTrialsButton } from '@/screens/shared/goals/RecordTrialsButton';
 import { StudentGoalsCard } from './StudentGoalsCard';
 import { TrialGroupDialog } from './TrialGroupDialog';
 

@@ -6,8 +6,8 @@ import { SortableList } from '@/components/layouts/SortableList';
 import { EmptyState, useToast, type Action } from '@/components/ui';
 import { useModules } from '@/hooks/modules';
 import { useCommand, useCompleteness } from '@/hooks/workspace';
-import { RecordsLoading } from '../../shared/RecordsLoading';
-import { useRunAction } from '../../shared/useRunAction';
+import { RecordsLoading } from '@/screens/shared/layout/RecordsLoading';
+import { useRunAction } from '@/screens/shared/actions/useRunAction';
 import { ModuleCard } from './modules/ModuleCard';
 import { ModuleTitleDialog } from './modules/ModuleTitleDialog';
 

@@ -6,7 +6,7 @@ import { Heading } from '@/components/texts';
 import { Avatar, Card, IconButton } from '@/components/ui';
 import type { StudentGoals } from '@/hooks/goals';
 import { useStackNavigation } from '@/hooks/navigation';
-import { GoalRow } from '../../shared/GoalRow';
+import { GoalRow } from '@/screens/shared/goals/GoalRow';
 
 export function StudentGoalsCard({
   student,

@@ -5,9 +5,9 @@ import { Column, List, Section } from '@/components/layouts';
 import { Avatar, EmptyState, ListRow, type Action } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useRoster } from '@/hooks/students';
-import { NoPhotosBadge } from '../../shared/NoPhotosBadge';
-import { StudentCaptureButton } from '../../shared/StudentCaptureButton';
-import { SyncBadge } from '../../shared/SyncBadge';
+import { NoPhotosBadge } from '@/screens/shared/students/NoPhotosBadge';
+import { StudentCaptureButton } from '@/screens/shared/capture/StudentCaptureButton';
+import { SyncBadge } from '@/screens/shared/changes/SyncBadge';
 import { CoverageShortcut } from './CoverageShortcut';
 
 export function StudentsTab({ classId }: { classId: string }): ReactElement {

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/forms';
 import { Column, Row } from '@/components/layouts';
 import { Card, IconButton } from '@/components/ui';
-import { ExistingStudentMatches } from '../../shared/ExistingStudentMatches';
+import { ExistingStudentMatches } from '@/screens/shared/students/ExistingStudentMatches';
 import {
   externalIdInputProps,
   nameInputProps,
-} from '../../shared/studentInputProps';
+} from '@/screens/shared/students/studentInputProps';
 import type { ClassForm } from '../classForm';
 
 interface NewStudentCardProps {

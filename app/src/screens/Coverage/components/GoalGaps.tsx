@@ -7,8 +7,8 @@ import { EmptyState, ListRow } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import type { GoalCoverage } from '@/services/store/coverage';
 import { useWindowLayout } from '@/themes';
-import { RecencyLabel } from '../../shared/RecencyLabel';
-import { StudentCaptureButton } from '../../shared/StudentCaptureButton';
+import { RecencyLabel } from '@/screens/shared/students/RecencyLabel';
+import { StudentCaptureButton } from '@/screens/shared/capture/StudentCaptureButton';
 
 interface GoalGapsProps {
   classId: string;

@@ -10,8 +10,8 @@ import { Touchable } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import type { StudentCoverage } from '@/services/store/coverage';
 import type { Theme } from '@/themes';
-import { RecencyLabel } from '../../shared/RecencyLabel';
-import { StudentCaptureButton } from '../../shared/StudentCaptureButton';
+import { RecencyLabel } from '@/screens/shared/students/RecencyLabel';
+import { StudentCaptureButton } from '@/screens/shared/capture/StudentCaptureButton';
 import { useHeatMapLayout } from '../useHeatMapLayout';
 
 const CELL_GAP = 3;

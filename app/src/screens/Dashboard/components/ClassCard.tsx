@@ -6,7 +6,7 @@ import { Heading, MonoLabel } from '@/components/texts';
 import { Badge, Card } from '@/components/ui';
 import type { ClassSummary } from '@/hooks/classes';
 import { useStackNavigation } from '@/hooks/navigation';
-import { SyncBadge } from '../../shared/SyncBadge';
+import { SyncBadge } from '@/screens/shared/changes/SyncBadge';
 
 const ColorBar = styled.View<{ $color: string | null }>`
   align-self: stretch;

@@ -6,8 +6,8 @@ import { ListRow } from '@/components/ui';
 import { useMostOverdueStudents } from '@/hooks/coverage';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useWindowLayout } from '@/themes';
-import { RecencyLabel } from '../../shared/RecencyLabel';
-import { StudentCaptureButton } from '../../shared/StudentCaptureButton';
+import { RecencyLabel } from '@/screens/shared/students/RecencyLabel';
+import { StudentCaptureButton } from '@/screens/shared/capture/StudentCaptureButton';
 
 const STUDENT_COUNT = 3;
 

@@ -14,7 +14,7 @@ import {
   useToast,
 } from '@/components/ui';
 import { useAccountActions } from '@/hooks/account';
-import { useRunAction } from '../../shared/useRunAction';
+import { useRunAction } from '@/screens/shared/actions/useRunAction';
 
 function formatDeviceName(
   t: TFunction,

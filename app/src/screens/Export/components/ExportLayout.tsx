@@ -17,7 +17,7 @@ import { useAbortableTask } from '@/hooks/abortableTask';
 import { useExportArchive, type ArchiveRequest } from '@/hooks/archives';
 import { usePendingUploads } from '@/hooks/media';
 import { useIsOnline, useOutboxEntries } from '@/hooks/sync';
-import { WorkspaceScreen } from '../../shared/WorkspaceScreen';
+import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 
 const ARCHIVE_PARTS = [
   { name: 'index', icon: 'article' },

@@ -5,7 +5,7 @@ import { Row } from '@/components/layouts';
 import { Body, useFormatters } from '@/components/texts';
 import { Badge, Card } from '@/components/ui';
 import { useWindowLayout } from '@/themes';
-import { EvidenceThumbnail } from '../../shared/EvidenceThumbnail';
+import { EvidenceThumbnail } from '@/screens/shared/evidence/EvidenceThumbnail';
 
 const MAX_THUMBNAIL_COUNT = { narrow: 3, wide: 17 };
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
-import { useDeleteEvidence } from '../../shared/useDeleteEvidence';
+import { useDeleteEvidence } from '@/screens/shared/evidence/useDeleteEvidence';
 
 interface EvidenceMenuProps {
   evidenceId: string;

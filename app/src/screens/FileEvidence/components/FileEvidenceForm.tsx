@@ -15,9 +15,9 @@ import {
 } from '../../shared/filingForm/filingFormValues';
 import { buildTargetValues } from '../../shared/filingForm/targetValues';
 import { useSaveFilings } from '../../shared/filingForm/useSaveFilings';
-import type { FilingTarget } from '../../shared/filingTarget';
-import { useDismissToastOnMount } from '../../shared/useDismissToastOnMount';
-import { useEditorForm } from '../../shared/useEditorForm';
+import type { FilingTarget } from '@/screens/shared/capture/filingTarget';
+import { useDismissToastOnMount } from '@/screens/shared/actions/useDismissToastOnMount';
+import { useEditorForm } from '@/screens/shared/editors/useEditorForm';
 import { BatchPreview } from './BatchPreview';
 import { EvidenceMenu } from './EvidenceMenu';
 import { FilingFooter } from './FilingFooter';

@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Caption } from '@/components/texts';
 import type { FilingForm } from '../../shared/filingForm/filingFormValues';
-import { SaveFooter } from '../../shared/SaveFooter';
+import { SaveFooter } from '@/screens/shared/editors/SaveFooter';
 
 interface FilingFooterProps {
   control: FilingForm['control'];

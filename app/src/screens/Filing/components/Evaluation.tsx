@@ -11,7 +11,7 @@ import { Button, useConfirm } from '@/components/ui';
 import type { FilingDetails } from '@/hooks/filings';
 import { useCommand } from '@/hooks/workspace';
 import { RatingPicker } from '../../shared/filingForm/RatingPicker';
-import { useRunAction } from '../../shared/useRunAction';
+import { useRunAction } from '@/screens/shared/actions/useRunAction';
 
 type Rating = Pick<Filing, 'matrixId' | 'ratings'>;
 

@@ -8,11 +8,11 @@ import { Avatar, Card, ListRow, StatusDisc } from '@/components/ui';
 import type { FilingDetails } from '@/hooks/filings';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useRecord } from '@/hooks/workspace';
-import { TrialBadge } from '../../shared/FilingLabels';
-import { filingPurposeIcons } from '../../shared/filingPurposeIcons';
-import { SyncBadge } from '../../shared/SyncBadge';
-import { PromptLevelBadge } from '../../shared/TrialLabels';
-import { useClassLabel } from '../../shared/useClassLabel';
+import { TrialBadge } from '@/screens/shared/filings/FilingLabels';
+import { filingPurposeIcons } from '@/screens/shared/filings/filingPurposeIcons';
+import { SyncBadge } from '@/screens/shared/changes/SyncBadge';
+import { PromptLevelBadge } from '@/screens/shared/goals/TrialLabels';
+import { useClassLabel } from '@/screens/shared/classes/useClassLabel';
 
 const CaptionText = styled(Body)`
   padding: ${({ theme }) => theme.space.sm}px ${({ theme }) => theme.space.xs}px;

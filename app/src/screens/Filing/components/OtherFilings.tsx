@@ -7,8 +7,8 @@ import { useFilings } from '@/hooks/filings';
 import {
   FilingPurposeLabel,
   FilingResultBadges,
-} from '../../shared/FilingLabels';
-import { FilingRow } from '../../shared/FilingRow';
+} from '@/screens/shared/filings/FilingLabels';
+import { FilingRow } from '@/screens/shared/filings/FilingRow';
 
 interface OtherFilingsProps {
   filing: Filing;

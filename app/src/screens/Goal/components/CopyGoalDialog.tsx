@@ -7,8 +7,8 @@ import { Button, Dialog, Notice } from '@/components/ui';
 import { useDescribeError } from '@/hooks/errors';
 import { useServices } from '@/hooks/session';
 import { useCommand, useRecords } from '@/hooks/workspace';
-import { StudentPicker } from '../../shared/StudentPicker';
-import { useUndoToast } from '../../shared/useUndoToast';
+import { StudentPicker } from '@/screens/shared/students/StudentPicker';
+import { useUndoToast } from '@/screens/shared/actions/useUndoToast';
 
 interface CopyGoalDialogProps {
   goal: Goal;

@@ -5,13 +5,13 @@ import { View } from 'react-native';
 import { Column, Row } from '@/components/layouts';
 import { Body, Caption, Heading, useFormatters } from '@/components/texts';
 import { Card } from '@/components/ui';
-import { ExpandableText } from '../../shared/ExpandableText';
+import { ExpandableText } from '@/components/ui/ExpandableText';
 import {
   GoalRing,
   GoalStatusBadge,
   useGoalProgressLabel,
-} from '../../shared/GoalLabels';
-import { SyncBadge } from '../../shared/SyncBadge';
+} from '@/screens/shared/goals/GoalLabels';
+import { SyncBadge } from '@/screens/shared/changes/SyncBadge';
 
 export function GoalSummary({ goal }: { goal: Goal }): ReactElement {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { useRoster } from '@/hooks/students';
 import { useRecord } from '@/hooks/workspace';
 import { PickerField } from '../../shared/filingForm/PickerField';
 import { ScrollTarget } from '../../shared/filingForm/ScrollTarget';
-import { OptionDialog } from '../../shared/OptionDialog';
+import { OptionDialog } from '@/screens/shared/editors/OptionDialog';
 import type { GoalFormControl } from '../goalForm';
 
 interface StudentFieldProps {

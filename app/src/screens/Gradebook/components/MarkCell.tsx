@@ -12,7 +12,7 @@ import { GridCell, type CellPlacement } from '@/components/grid';
 import { Icon } from '@/components/ui';
 import { useRecordSyncState } from '@/hooks/sync';
 import type { Tone } from '@/themes';
-import { syncStateStyles } from '../../shared/SyncBadge';
+import { syncStateStyles } from '@/screens/shared/changes/SyncBadge';
 import { formatCellValue, type CellWords } from '../markLabels';
 import type { Draft } from '../useDrafts';
 import { CellText } from './CellText';

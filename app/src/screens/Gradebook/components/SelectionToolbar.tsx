@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { Row } from '@/components/layouts';
 import { Button, IconButton } from '@/components/ui';
-import { GradeBadges } from '../../shared/GradeLabels';
+import { GradeBadges } from '@/screens/shared/assessment/GradeLabels';
 import type { GradebookEditor } from '../useGradebookEditor';
 import { ExcusedChip, SelectionTitle } from './SelectionControls';
 

@@ -6,8 +6,8 @@ import { ChipGroup, IconButton } from '@/components/ui';
 import type { FilingDetails } from '@/hooks/filings';
 import type { QueueEntry } from '@/hooks/grades';
 import { useStackNavigation } from '@/hooks/navigation';
-import { evidenceKindStyles } from '../../shared/evidenceKindStyles';
-import { EvidenceViewer } from '../../shared/EvidenceViewer';
+import { evidenceKindStyles } from '@/screens/shared/evidence/evidenceKindStyles';
+import { EvidenceViewer } from '@/screens/shared/viewer/EvidenceViewer';
 
 function FilingView({ filing, evidence }: FilingDetails): ReactElement {
   const { t } = useTranslation();

@@ -15,10 +15,10 @@ import {
 } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useWindowLayout } from '@/themes';
-import { MatrixColumns } from '../../shared/MatrixColumns';
-import { StudentCaptureButton } from '../../shared/StudentCaptureButton';
-import { useRunAction } from '../../shared/useRunAction';
-import { WorkspaceScreen } from '../../shared/WorkspaceScreen';
+import { MatrixColumns } from '@/screens/shared/assessment/MatrixColumns';
+import { StudentCaptureButton } from '@/screens/shared/capture/StudentCaptureButton';
+import { useRunAction } from '@/screens/shared/actions/useRunAction';
+import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 import type { GradeSaver } from '../useGradeSaver';
 import { useGradingActions } from '../useGradingActions';
 import { useGradingShortcuts } from '../useGradingShortcuts';

@@ -4,7 +4,7 @@ import { Row } from '@/components/layouts';
 import { Caption } from '@/components/texts';
 import { IconButton } from '@/components/ui';
 import type { QueueEntry } from '@/hooks/grades';
-import { GradeBadges } from '../../shared/GradeLabels';
+import { GradeBadges } from '@/screens/shared/assessment/GradeLabels';
 
 export interface StudentPagerProps {
   entry: QueueEntry;

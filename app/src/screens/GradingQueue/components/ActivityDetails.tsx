@@ -6,8 +6,8 @@ import { Body, Caption, useFormatters } from '@/components/texts';
 import { Badge, Card, ProgressRing } from '@/components/ui';
 import type { ActivitySummary } from '@/hooks/activities';
 import { useRecord } from '@/hooks/workspace';
-import { ExpandableText } from '../../shared/ExpandableText';
-import { SyncBadge } from '../../shared/SyncBadge';
+import { ExpandableText } from '@/components/ui/ExpandableText';
+import { SyncBadge } from '@/screens/shared/changes/SyncBadge';
 
 export function ActivityDetails({
   summary: { activity, gradedCount, studentCount },

@@ -7,10 +7,14 @@ import { Badge, Icon, ListRow } from '@/components/ui';
 import type { QueueEntry, QueueFilter } from '@/hooks/grades';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useWindowLayout } from '@/themes';
-import { evidenceKindStyles } from '../../shared/evidenceKindStyles';
-import { EvidenceThumbnail } from '../../shared/EvidenceThumbnail';
-import { GradeBadges, GradeDisc, GradeScore } from '../../shared/GradeLabels';
-import { StudentCaptureButton } from '../../shared/StudentCaptureButton';
+import { evidenceKindStyles } from '@/screens/shared/evidence/evidenceKindStyles';
+import { EvidenceThumbnail } from '@/screens/shared/evidence/EvidenceThumbnail';
+import {
+  GradeBadges,
+  GradeDisc,
+  GradeScore,
+} from '@/screens/shared/assessment/GradeLabels';
+import { StudentCaptureButton } from '@/screens/shared/capture/StudentCaptureButton';
 
 /** One line for the newest evidence, and how much more there is. */
 function LinkedEvidence({

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/components/texts';
 import { IconButton } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
-import { EvidenceRow } from '../../shared/EvidenceRow';
+import { EvidenceRow } from '@/screens/shared/evidence/EvidenceRow';
 import type { InboxSelection } from '../useInboxSelection';
 
 interface InboxRowProps {

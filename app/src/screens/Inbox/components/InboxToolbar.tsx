@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/layouts';
 import { Button, type Action } from '@/components/ui';
-import { ImportButton } from '../../shared/ImportButton';
+import { ImportButton } from '@/screens/shared/capture/ImportButton';
 import { MAX_SELECTION_COUNT, type InboxSelection } from '../useInboxSelection';
 
 interface InboxToolbarProps {

@@ -4,7 +4,7 @@ import { Row } from '@/components/layouts';
 import { Button, useConfirm, useToast } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCommand } from '@/hooks/workspace';
-import { useRunAction } from '../../shared/useRunAction';
+import { useRunAction } from '@/screens/shared/actions/useRunAction';
 
 export function SelectionActions({
   evidenceIds,

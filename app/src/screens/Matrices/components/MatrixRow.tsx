@@ -14,9 +14,9 @@ import {
 import { useMatrixUsage } from '@/hooks/matrices';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCommand, useCompleteness } from '@/hooks/workspace';
-import { SyncBadge } from '../../shared/SyncBadge';
-import { useDescribeMatrix } from '../../shared/useDescribeMatrix';
-import { useRunAction } from '../../shared/useRunAction';
+import { SyncBadge } from '@/screens/shared/changes/SyncBadge';
+import { useDescribeMatrix } from '@/screens/shared/assessment/useDescribeMatrix';
+import { useRunAction } from '@/screens/shared/actions/useRunAction';
 
 export function MatrixRow({ matrix }: { matrix: QualityMatrix }): ReactElement {
   const { id, name, archived } = matrix;

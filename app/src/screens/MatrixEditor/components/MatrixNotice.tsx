@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice, useToast } from '@/components/ui';
 import { useMatrixUsage } from '@/hooks/matrices';
 import { useStackNavigation } from '@/hooks/navigation';
-import { useRunAction } from '../../shared/useRunAction';
+import { useRunAction } from '@/screens/shared/actions/useRunAction';
 import { useRefusedRestructure } from '../useRefusedRestructure';
 
 /** What to know before editing an archived or rated matrix. */

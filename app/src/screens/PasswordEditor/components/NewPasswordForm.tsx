@@ -16,12 +16,12 @@ import { Button, Notice, useToast } from '@/components/ui';
 import { useAccountActions } from '@/hooks/account';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useOffersLinks, useRequestLink } from '@/hooks/signIn';
-import { ConnectionNotice } from '../../shared/ConnectionNotice';
-import { codeInputProps } from '../../shared/credentialInputProps';
-import { SaveFooter } from '../../shared/SaveFooter';
-import { useEditorForm } from '../../shared/useEditorForm';
-import { useRunAction } from '../../shared/useRunAction';
-import { WorkspaceScreen } from '../../shared/WorkspaceScreen';
+import { ConnectionNotice } from '@/screens/shared/account/ConnectionNotice';
+import { codeInputProps } from '@/screens/shared/account/credentialInputProps';
+import { SaveFooter } from '@/screens/shared/editors/SaveFooter';
+import { useEditorForm } from '@/screens/shared/editors/useEditorForm';
+import { useRunAction } from '@/screens/shared/actions/useRunAction';
+import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 
 /** The field with which the teacher proves their identity, if they need one. */
 type ProofField = 'currentPassword' | 'code' | null;

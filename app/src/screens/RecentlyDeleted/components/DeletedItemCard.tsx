@@ -11,8 +11,8 @@ import { Row } from '@/components/layouts';
 import { Caption, useFormatters } from '@/components/texts';
 import { Badge, Button, Card, ListRow, StatusDisc } from '@/components/ui';
 import type { DeletedItem } from '@/hooks/recentlyDeleted';
-import { EvidenceThumbnail } from '../../shared/EvidenceThumbnail';
-import { SyncBadge } from '../../shared/SyncBadge';
+import { EvidenceThumbnail } from '@/screens/shared/evidence/EvidenceThumbnail';
+import { SyncBadge } from '@/screens/shared/changes/SyncBadge';
 
 const WARNING_DAY_COUNT = 3;
 

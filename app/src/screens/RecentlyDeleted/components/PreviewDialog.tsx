@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Body } from '@/components/texts';
 import { Dialog } from '@/components/ui';
-import { EvidenceViewer } from '../../shared/EvidenceViewer';
+import { EvidenceViewer } from '@/screens/shared/viewer/EvidenceViewer';
 
 const VISUAL_HEIGHT = 320;
 const AUDIO_HEIGHT = 160;

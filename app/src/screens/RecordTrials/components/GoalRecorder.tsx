@@ -6,7 +6,10 @@ import { Column } from '@/components/layouts';
 import { Heading } from '@/components/texts';
 import { Card, ChipGroup } from '@/components/ui';
 import { usePromptLevel, type GoalTrials } from '@/hooks/trials';
-import { AccuracyRing, usePromptLevelOptions } from '../../shared/TrialLabels';
+import {
+  AccuracyRing,
+  usePromptLevelOptions,
+} from '@/screens/shared/goals/TrialLabels';
 import type { TrialRecorder } from '../useTrialRecorder';
 import { LiveTally } from './LiveTally';
 import { RecentTrials } from './RecentTrials';

@@ -2,7 +2,7 @@ import type { TrialTally } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { Typography } from '@/components/texts';
 import { useAnnouncement } from '@/components/ui';
-import { useTallyLabel } from '../../shared/TrialLabels';
+import { useTallyLabel } from '@/screens/shared/goals/TrialLabels';
 
 interface LiveTallyProps {
   tally: TrialTally;

@@ -9,7 +9,7 @@ import { useRecord } from '@/hooks/workspace';
 import {
   WorkspaceScreen,
   type WorkspaceScreenProps,
-} from '../../shared/WorkspaceScreen';
+} from '@/screens/shared/layout/WorkspaceScreen';
 import type { TrialRecorder } from '../useTrialRecorder';
 
 interface RecorderPageProps extends Pick<

@@ -10,7 +10,7 @@ import {
   type ChangeField,
 } from '../../shared/changes/changeFields';
 import { useFormatField } from '../../shared/changes/useFormatField';
-import { CopyButton } from '../../shared/CopyButton';
+import { CopyButton } from '@/screens/shared/actions/CopyButton';
 
 /** Lists that hold typed text, which would be tedious to enter again. */
 const COPYABLE_FIELDS: ChangeField[] = ['newStudents', 'criteria', 'levels'];

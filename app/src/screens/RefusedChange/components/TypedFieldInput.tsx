@@ -8,7 +8,7 @@ import {
   type FieldValues,
 } from '../../shared/changes/changeFields';
 import type { ChangeFormValues, TypedField } from '../changeForm';
-import { CopyButton } from '../../shared/CopyButton';
+import { CopyButton } from '@/screens/shared/actions/CopyButton';
 
 interface TypedFieldInputProps {
   control: Control<ChangeFormValues, unknown, FieldValues>;

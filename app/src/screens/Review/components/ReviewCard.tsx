@@ -9,14 +9,17 @@ import { Card, Icon } from '@/components/ui';
 import type { FilingDetails } from '@/hooks/filings';
 import { useStackNavigation } from '@/hooks/navigation';
 import type { ReviewItem } from '@/hooks/review';
-import { EvidenceBadge } from '../../shared/EvidenceBadge';
-import { evidenceKindStyles } from '../../shared/evidenceKindStyles';
-import { EvidenceThumbnail } from '../../shared/EvidenceThumbnail';
+import { EvidenceBadge } from '@/screens/shared/evidence/EvidenceBadge';
+import { evidenceKindStyles } from '@/screens/shared/evidence/evidenceKindStyles';
+import { EvidenceThumbnail } from '@/screens/shared/evidence/EvidenceThumbnail';
 import {
   FilingPurposeLabel,
   FilingResultBadges,
-} from '../../shared/FilingLabels';
-import { AccuracyRing, useTallyLabel } from '../../shared/TrialLabels';
+} from '@/screens/shared/filings/FilingLabels';
+import {
+  AccuracyRing,
+  useTallyLabel,
+} from '@/screens/shared/goals/TrialLabels';
 
 const NOTE_LINE_COUNT = 4;
 

@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { Caption } from '@/components/texts';
 import { Button, ChipGroup, Dialog } from '@/components/ui';
 import { PickerField } from '../../shared/filingForm/PickerField';
-import { OptionDialog } from '../../shared/OptionDialog';
+import { OptionDialog } from '@/screens/shared/editors/OptionDialog';
 
 const NAME_FIELDS = {
   oneColumn: ['fullName'],

@@ -7,7 +7,7 @@ import { Row } from '@/components/layouts';
 import { Body } from '@/components/texts';
 import { Button, Card, ChipGroup, Notice } from '@/components/ui';
 import type { RosterSource } from '@/services/rosters/rosterFile';
-import { OptionDialog } from '../../shared/OptionDialog';
+import { OptionDialog } from '@/screens/shared/editors/OptionDialog';
 import type { RosterPlan } from '../useRosterPlan';
 import { ColumnsDialog } from './ColumnsDialog';
 import { ExampleEntry } from './ExampleEntry';

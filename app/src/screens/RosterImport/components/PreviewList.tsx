@@ -11,7 +11,7 @@ import { Column, Section } from '@/components/layouts';
 import { Caption } from '@/components/texts';
 import { ChipGroup, EmptyState, type Action } from '@/components/ui';
 import { useWindowLayout } from '@/themes';
-import { SectionedList } from '../../shared/SectionedList';
+import { SectionedList } from '@/components/layouts/SectionedList';
 import {
   getQuestionKey,
   type Question,

@@ -22,7 +22,7 @@ import {
   StatusDisc,
 } from '@/components/ui';
 import { useStudentsWithClasses } from '@/hooks/students';
-import { useClassLabel } from '../../shared/useClassLabel';
+import { useClassLabel } from '@/screens/shared/classes/useClassLabel';
 import type { Question } from '../useRosterPlan';
 
 function formatDetails({

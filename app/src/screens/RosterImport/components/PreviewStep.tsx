@@ -11,7 +11,7 @@ import {
 } from '@/hooks/rosters';
 import type { RosterSource } from '@/services/rosters/rosterFile';
 import { useWindowLayout } from '@/themes';
-import { WorkspaceScreen } from '../../shared/WorkspaceScreen';
+import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 import { useRosterPlan, type Destination } from '../useRosterPlan';
 import { ClassesCard } from './ClassesCard';
 import { MappingCard } from './MappingCard';

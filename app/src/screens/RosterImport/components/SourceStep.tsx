@@ -9,8 +9,8 @@ import { Button, Card, Icon, Notice, StatusDisc } from '@/components/ui';
 import { useDescribeRosterError, useRosterFile } from '@/hooks/rosters';
 import { useIsOnline } from '@/hooks/sync';
 import type { RosterSource } from '@/services/rosters/rosterFile';
-import { SaveFooter } from '../../shared/SaveFooter';
-import { WorkspaceScreen } from '../../shared/WorkspaceScreen';
+import { SaveFooter } from '@/screens/shared/editors/SaveFooter';
+import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 
 interface SourceStepProps {
   schoolClass: SchoolClass;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/layouts';
-import { LanguageChips } from '../../shared/LanguageChips';
+import { LanguageChips } from '@/screens/shared/account/LanguageChips';
 
 export function LanguageSection(): ReactElement {
   const { t } = useTranslation();

@@ -10,8 +10,8 @@ import { Row } from '@/components/layouts';
 import { Button, Notice, useToast } from '@/components/ui';
 import { useValidatedForm } from '@/hooks/forms';
 import { useRequestLink, useSignInActions } from '@/hooks/signIn';
-import { codeInputProps } from '../../shared/credentialInputProps';
-import { useRunAction } from '../../shared/useRunAction';
+import { codeInputProps } from '@/screens/shared/account/credentialInputProps';
+import { useRunAction } from '@/screens/shared/actions/useRunAction';
 import { PersistenceCheckbox, type Persistence } from './PersistenceCheckbox';
 import { SignInStep } from './SignInStep';
 

@@ -10,7 +10,7 @@ import {
   useSignInActions,
 } from '@/hooks/signIn';
 import type { SignInLink } from '@/services/auth/signInLink';
-import { OpenAppButton } from '../../shared/OpenAppButton';
+import { OpenAppButton } from '@/screens/shared/account/OpenAppButton';
 import { formatServerUrl } from '../formatServerUrl';
 import { PersistenceCheckbox, type Persistence } from './PersistenceCheckbox';
 import { SignInStep } from './SignInStep';

@@ -5,7 +5,7 @@ import { FormTextField } from '@/components/forms';
 import { Button, Notice } from '@/components/ui';
 import { useValidatedForm } from '@/hooks/forms';
 import { useRequestLink } from '@/hooks/signIn';
-import { emailInputProps } from '../../shared/credentialInputProps';
+import { emailInputProps } from '@/screens/shared/account/credentialInputProps';
 import { SignInStep } from './SignInStep';
 
 const formSchema = linkRequestSchema.pick({ email: true });

@@ -8,7 +8,7 @@ import { Button, Notice } from '@/components/ui';
 import { useValidatedForm } from '@/hooks/forms';
 import { useSessionState } from '@/hooks/session';
 import { useSignInActions } from '@/hooks/signIn';
-import { emailInputProps } from '../../shared/credentialInputProps';
+import { emailInputProps } from '@/screens/shared/account/credentialInputProps';
 import { PersistenceCheckbox, type Persistence } from './PersistenceCheckbox';
 import { SignInStep } from './SignInStep';
 

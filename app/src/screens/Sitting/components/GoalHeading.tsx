@@ -3,7 +3,10 @@ import type { ReactElement } from 'react';
 import { ListRow } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import type { GoalTrials } from '@/hooks/trials';
-import { AccuracyRing, useTallyLabel } from '../../shared/TrialLabels';
+import {
+  AccuracyRing,
+  useTallyLabel,
+} from '@/screens/shared/goals/TrialLabels';
 
 /** A goal's tally in the sitting. Opens the goal. */
 export function GoalHeading({ goal, trials }: GoalTrials): ReactElement {

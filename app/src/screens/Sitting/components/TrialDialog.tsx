@@ -5,8 +5,8 @@ import { FormChipGroup } from '@/components/forms';
 import { Button, Dialog } from '@/components/ui';
 import { useValidatedForm } from '@/hooks/forms';
 import { useCommand } from '@/hooks/workspace';
-import { SaveFooter } from '../../shared/SaveFooter';
-import { usePromptLevelOptions } from '../../shared/TrialLabels';
+import { SaveFooter } from '@/screens/shared/editors/SaveFooter';
+import { usePromptLevelOptions } from '@/screens/shared/goals/TrialLabels';
 
 const trialFormSchema = filingFieldsSchema.pick({
   trialMet: true,

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/layouts';
 import { useFormatters } from '@/components/texts';
 import { ListRow, StatusDisc } from '@/components/ui';
-import { SyncBadge } from '../../shared/SyncBadge';
-import { PromptLevelBadge } from '../../shared/TrialLabels';
+import { SyncBadge } from '@/screens/shared/changes/SyncBadge';
+import { PromptLevelBadge } from '@/screens/shared/goals/TrialLabels';
 
 export interface NumberedTrial {
   trial: Filing;

@@ -5,7 +5,7 @@ import { Column, Row } from '@/components/layouts';
 import { Body, Heading, Typography, useFormatters } from '@/components/texts';
 import { Card, Notice, StatusDisc } from '@/components/ui';
 import type { DeletionPreview } from '@/hooks/studentDeletion';
-import { EnrolmentDialog } from '../../shared/EnrolmentDialog';
+import { EnrolmentDialog } from '@/screens/shared/students/EnrolmentDialog';
 
 const countRows = [
   { name: 'goals', icon: 'flag' },

@@ -7,7 +7,7 @@ import { useFormatters } from '@/components/texts';
 import { Button, Card, CheckboxRow, ListRow } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import type { RetainedItem } from '@/hooks/studentDeletion';
-import { EvidenceThumbnail } from '../../shared/EvidenceThumbnail';
+import { EvidenceThumbnail } from '@/screens/shared/evidence/EvidenceThumbnail';
 
 const ACCESSIBLE_EXCERPT_LENGTH = 80;
 

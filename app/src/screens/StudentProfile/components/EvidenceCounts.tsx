@@ -9,7 +9,7 @@ import { useWindowDimensions } from 'react-native';
 import { CardGrid, Column, Section } from '@/components/layouts';
 import { BigNumber, Caption, useFormatters } from '@/components/texts';
 import { Card, StatusDisc } from '@/components/ui';
-import { evidenceKindStyles } from '../../shared/evidenceKindStyles';
+import { evidenceKindStyles } from '@/screens/shared/evidence/evidenceKindStyles';
 
 /** Above this, four labels do not fit side by side on a phone. */
 const MAX_SINGLE_ROW_FONT_SCALE = 1.4;

@@ -6,8 +6,8 @@ import { useFilings } from '@/hooks/filings';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCompleteness } from '@/hooks/workspace';
 import { useWindowLayout } from '@/themes';
-import { FilingRow } from '../../shared/FilingRow';
-import { RecordsLoading } from '../../shared/RecordsLoading';
+import { FilingRow } from '@/screens/shared/filings/FilingRow';
+import { RecordsLoading } from '@/screens/shared/layout/RecordsLoading';
 import type { ProfileTabProps } from './profileTabProps';
 
 export function EvidenceTab({ student }: ProfileTabProps): ReactElement {

@@ -4,8 +4,8 @@ import { Section } from '@/components/layouts';
 import { Button, ListRow, StatusDisc } from '@/components/ui';
 import { useStudentGoals } from '@/hooks/goals';
 import { useStackNavigation } from '@/hooks/navigation';
-import { GoalRow } from '../../shared/GoalRow';
-import { RecordTrialsButton } from '../../shared/RecordTrialsButton';
+import { GoalRow } from '@/screens/shared/goals/GoalRow';
+import { RecordTrialsButton } from '@/screens/shared/goals/RecordTrialsButton';
 
 const MAX_GOAL_COUNT = 5;
 

@@ -5,8 +5,8 @@ import { EmptyState, type Action } from '@/components/ui';
 import { useStudentGoals } from '@/hooks/goals';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useWindowLayout } from '@/themes';
-import { GoalRow } from '../../shared/GoalRow';
-import { RecordTrialsButton } from '../../shared/RecordTrialsButton';
+import { GoalRow } from '@/screens/shared/goals/GoalRow';
+import { RecordTrialsButton } from '@/screens/shared/goals/RecordTrialsButton';
 import type { ProfileTabProps } from './profileTabProps';
 
 export function GoalsTab({ student, classId }: ProfileTabProps): ReactElement {

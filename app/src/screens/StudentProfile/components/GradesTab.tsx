@@ -12,10 +12,14 @@ import { useStackNavigation } from '@/hooks/navigation';
 import { useStudentGrades, type ClassGrades } from '@/hooks/profile';
 import { useCompleteness } from '@/hooks/workspace';
 import { useWindowLayout } from '@/themes';
-import { GradeBadges, GradeDisc, GradeScore } from '../../shared/GradeLabels';
-import { RecordsLoading } from '../../shared/RecordsLoading';
-import { SectionedList } from '../../shared/SectionedList';
-import { useClassLabel } from '../../shared/useClassLabel';
+import {
+  GradeBadges,
+  GradeDisc,
+  GradeScore,
+} from '@/screens/shared/assessment/GradeLabels';
+import { RecordsLoading } from '@/screens/shared/layout/RecordsLoading';
+import { SectionedList } from '@/components/layouts/SectionedList';
+import { useClassLabel } from '@/screens/shared/classes/useClassLabel';
 import type { ProfileTabProps } from './profileTabProps';
 
 function ClassHeading({

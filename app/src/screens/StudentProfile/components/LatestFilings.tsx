@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/layouts';
 import { Button, ListRow, StatusDisc } from '@/components/ui';
 import type { StudentOverview } from '@/hooks/profile';
-import { FilingRow } from '../../shared/FilingRow';
+import { FilingRow } from '@/screens/shared/filings/FilingRow';
 
 interface LatestFilingsProps {
   overview: StudentOverview;

@@ -4,7 +4,7 @@ import { Column } from '@/components/layouts';
 import { useStudentOverview } from '@/hooks/profile';
 import { useCompleteness } from '@/hooks/workspace';
 import { useWindowLayout } from '@/themes';
-import { RecordsLoading } from '../../shared/RecordsLoading';
+import { RecordsLoading } from '@/screens/shared/layout/RecordsLoading';
 import { ConsentNotice } from './ConsentNotice';
 import { EvidenceCounts } from './EvidenceCounts';
 import { GoalProgress } from './GoalProgress';

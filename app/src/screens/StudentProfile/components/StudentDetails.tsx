@@ -5,9 +5,9 @@ import { Column, Row, Separator } from '@/components/layouts';
 import { Caption, MonoLabel, Typography } from '@/components/texts';
 import { Avatar, Button, Card } from '@/components/ui';
 import type { StudentWithClasses } from '@/hooks/students';
-import { ClassBadges } from '../../shared/ClassBadges';
-import { ExpandableText } from '../../shared/ExpandableText';
-import { SyncBadge } from '../../shared/SyncBadge';
+import { ClassBadges } from '@/screens/shared/classes/ClassBadges';
+import { ExpandableText } from '@/components/ui/ExpandableText';
+import { SyncBadge } from '@/screens/shared/changes/SyncBadge';
 
 /** With less room than this, as at a large text size, the button wraps below the badges. */
 const MIN_BADGES_WIDTH = 160;

@@ -10,7 +10,7 @@ import { Row } from '@/components/layouts';
 import { Caption, useFormatters } from '@/components/texts';
 import { Badge, ListRow } from '@/components/ui';
 import { useThumbnailUri } from '@/hooks/media';
-import { EvidenceThumbnail } from '../../shared/EvidenceThumbnail';
+import { EvidenceThumbnail } from '@/screens/shared/evidence/EvidenceThumbnail';
 
 interface EvidenceChoiceProps {
   item: ReportEvidence;

@@ -6,9 +6,9 @@ import { Row } from '@/components/layouts';
 import { Avatar, ListRow } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import type { StudentWithClasses } from '@/hooks/students';
-import { ClassBadges } from '../../shared/ClassBadges';
-import { NoPhotosBadge } from '../../shared/NoPhotosBadge';
-import { SyncBadge } from '../../shared/SyncBadge';
+import { ClassBadges } from '@/screens/shared/classes/ClassBadges';
+import { NoPhotosBadge } from '@/screens/shared/students/NoPhotosBadge';
+import { SyncBadge } from '@/screens/shared/changes/SyncBadge';
 
 export function MatchRow({
   student,

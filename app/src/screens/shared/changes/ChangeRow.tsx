@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Caption, useFormatters } from '@/components/texts';
 import { ListRow, StatusDisc, type IconName } from '@/components/ui';
 import type { OutboxEntry } from '@/services/store/outboxEntry';
-import { evidenceKindStyles } from '../evidenceKindStyles';
+import { evidenceKindStyles } from '../evidence/evidenceKindStyles';
 import { findLongText } from './changeFields';
 import { useDescribeChange } from './useDescribeChange';
 

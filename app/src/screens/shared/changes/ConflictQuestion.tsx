@@ -4,7 +4,7 @@ import { Column, Row } from '@/components/layouts';
 import { Heading } from '@/components/texts';
 import { FieldError, RadioRow } from '@/components/ui';
 import type { ConflictChoice } from '@/services/store/conflicts';
-import { CopyButton } from '../CopyButton';
+import { CopyButton } from '../actions/CopyButton';
 import { fieldTypes } from './changeFields';
 import type { DescribedConflict } from './useConflicts';
 

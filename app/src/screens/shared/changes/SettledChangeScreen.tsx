@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
-import { WorkspaceScreen } from '../WorkspaceScreen';
+import { WorkspaceScreen } from '../layout/WorkspaceScreen';
 
 /** Replaces the screen of an entry that is no longer set aside. */
 export function SettledChangeScreen(): ReactElement {

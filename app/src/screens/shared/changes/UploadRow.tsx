@@ -7,9 +7,9 @@ import { Button, ListRow, ProgressBar, StatusDisc } from '@/components/ui';
 import { useRetryUpload } from '@/hooks/media';
 import { useRecord } from '@/hooks/workspace';
 import type { PendingUpload } from '@/services/media/types';
-import { evidenceKindStyles } from '../evidenceKindStyles';
-import { EvidenceThumbnail } from '../EvidenceThumbnail';
-import { useRunAction } from '../useRunAction';
+import { evidenceKindStyles } from '../evidence/evidenceKindStyles';
+import { EvidenceThumbnail } from '../evidence/EvidenceThumbnail';
+import { useRunAction } from '../actions/useRunAction';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 

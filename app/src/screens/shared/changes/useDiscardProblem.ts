@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm, useToast } from '@/components/ui';
 import { useProblemCommands, useProblemDetails } from '@/hooks/problems';
 import type { SyncProblem } from '@/services/store/problems';
-import { useRunAction } from '../useRunAction';
+import { useRunAction } from '../actions/useRunAction';
 import { useDescribeChange } from './useDescribeChange';
 
 const MAX_LISTED_COUNT = 5;

@@ -3,7 +3,7 @@ import { useConfirm, useToast, type Action } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useProblemCommands, useProblemDetails } from '@/hooks/problems';
 import type { SyncProblem } from '@/services/store/problems';
-import { useRunAction } from '../useRunAction';
+import { useRunAction } from '../actions/useRunAction';
 import { useDiscardProblem } from './useDiscardProblem';
 import { useOpenChangeEditor } from './useOpenChangeEditor';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useActiveClasses } from '@/hooks/classes';
 import { useWorkspace } from '@/hooks/workspace';
-import { ActivityDialog } from '../ActivityDialog';
+import { ActivityDialog } from '../assessment/ActivityDialog';
 import { PickerField } from './PickerField';
 
 interface ActivityPickerProps {

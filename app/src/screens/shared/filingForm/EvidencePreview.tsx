@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Caption } from '@/components/texts';
 import { useWindowLayout } from '@/themes';
-import { EvidenceRow } from '../EvidenceRow';
-import { EvidenceViewer } from '../EvidenceViewer';
+import { EvidenceRow } from '../evidence/EvidenceRow';
+import { EvidenceViewer } from '../viewer/EvidenceViewer';
 
 /** The viewer on a wide window. On a phone, one row that expands into it. */
 export function EvidencePreview({

@@ -12,7 +12,7 @@ import { Column, Row, Section } from '@/components/layouts';
 import { Chip } from '@/components/ui';
 import { useStudentsWithClasses } from '@/hooks/students';
 import { useRecord } from '@/hooks/workspace';
-import { StudentPicker } from '../StudentPicker';
+import { StudentPicker } from '../students/StudentPicker';
 import { ActivityPicker } from './ActivityPicker';
 import { buildFilingDrafts, type FilingForm } from './filingFormValues';
 import { PurposePicker } from './PurposePicker';

@@ -1,8 +1,8 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
-import { EvidenceColumns } from '../EvidenceColumns';
-import { WorkspaceScreen } from '../WorkspaceScreen';
+import { EvidenceColumns } from '../evidence/EvidenceColumns';
+import { WorkspaceScreen } from '../layout/WorkspaceScreen';
 import { FilingFields, type FilingFieldsProps } from './FilingFields';
 
 interface FilingFormLayoutProps extends Omit<

@@ -6,7 +6,7 @@ import { styled } from 'styled-components/native';
 import { Row } from '@/components/layouts';
 import { Typography } from '@/components/texts';
 import { Icon, Touchable } from '@/components/ui';
-import { filingPurposeIcons } from '../filingPurposeIcons';
+import { filingPurposeIcons } from '../filings/filingPurposeIcons';
 
 /** At the default text size. With larger text, the tiles wrap onto more lines. */
 const MIN_TILE_WIDTH = 88;

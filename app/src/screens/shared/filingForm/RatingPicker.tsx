@@ -6,7 +6,7 @@ import { MatrixGrid } from '@/components/matrix';
 import { Body } from '@/components/texts';
 import { useMatrices } from '@/hooks/matrices';
 import { useRecord } from '@/hooks/workspace';
-import { OptionDialog } from '../OptionDialog';
+import { OptionDialog } from '../editors/OptionDialog';
 import { PickerField } from './PickerField';
 
 interface RatingPickerProps {

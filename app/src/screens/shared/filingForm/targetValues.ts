@@ -1,7 +1,7 @@
 import type { Activity, FilingPurpose } from '@noticebook/domain';
 import type { WorkspaceRecords } from '@/services/store/workspaceRecords';
 import { buildFormValues, type FilingFormValues } from './filingFormValues';
-import type { FilingTarget } from '../filingTarget';
+import type { FilingTarget } from '../capture/filingTarget';
 
 export function getDefaultPurpose(
   activity: Activity | undefined,

@@ -7,7 +7,7 @@ import type { RefusedCommand } from '@/hooks/sync';
 import { useCommand, useWorkspace } from '@/hooks/workspace';
 import type { RecentTarget } from '@/services/capture/recentTarget';
 import type { WorkspaceRecords } from '@/services/store/workspaceRecords';
-import { useUndoToast } from '../useUndoToast';
+import { useUndoToast } from '../actions/useUndoToast';
 import { buildFilingDrafts, type FilingFormValues } from './filingFormValues';
 
 interface FilingRequest {

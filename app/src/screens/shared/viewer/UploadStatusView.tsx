@@ -5,7 +5,7 @@ import { Column, Row } from '@/components/layouts';
 import { Caption, useFormatters } from '@/components/texts';
 import { Icon, Notice, ProgressBar } from '@/components/ui';
 import { usePendingUploads, useRetryUpload } from '@/hooks/media';
-import { useRunAction } from '../useRunAction';
+import { useRunAction } from '../actions/useRunAction';
 
 /** The progress or failure of an upload from this device. */
 export function UploadStatusView({

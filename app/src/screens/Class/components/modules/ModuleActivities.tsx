@@ -6,8 +6,8 @@ import { Row, Separator } from '@/components/layouts';
 import { Button, IconButton, useToast } from '@/components/ui';
 import { useModuleActivities } from '@/hooks/modules';
 import { useStackNavigation } from '@/hooks/navigation';
-import { ActivityRow } from '../../../shared/ActivityRow';
-import { useRunAction } from '../../../shared/useRunAction';
+import { ActivityRow } from '../ActivityRow';
+import { useRunAction } from '@/screens/shared/actions/useRunAction';
 import { useSetActivityModule } from './useSetActivityModule';
 
 const Buttons = styled(Row)`

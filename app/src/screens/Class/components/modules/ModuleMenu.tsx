@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionMenu, useConfirm, useToast } from '@/components/ui';
 import { useModuleActivityCount } from '@/hooks/modules';
 import { useCommand } from '@/hooks/workspace';
-import { useRunAction } from '../../../shared/useRunAction';
+import { useRunAction } from '@/screens/shared/actions/useRunAction';
 import { ModuleTitleDialog } from './ModuleTitleDialog';
 
 export interface ModuleMenuProps {

@@ -10,8 +10,8 @@ import { Dialog, useToast } from '@/components/ui';
 import { useValidatedForm } from '@/hooks/forms';
 import { useServices } from '@/hooks/session';
 import { useCommand } from '@/hooks/workspace';
-import { SaveFooter } from '../../../shared/SaveFooter';
-import { useConfirmDiscard } from '../../../shared/useConfirmDiscard';
+import { SaveFooter } from '@/screens/shared/editors/SaveFooter';
+import { useConfirmDiscard } from '@/screens/shared/editors/useConfirmDiscard';
 
 const titleFormSchema = moduleFieldsSchema.pick({ title: true });
 

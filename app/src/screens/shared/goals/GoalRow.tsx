@@ -5,7 +5,7 @@ import { Caption } from '@/components/texts';
 import { ListRow } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { GoalRing, GoalStatusBadge, useGoalProgressLabel } from './GoalLabels';
-import { SyncBadge } from './SyncBadge';
+import { SyncBadge } from '../changes/SyncBadge';
 
 interface GoalRowProps {
   goal: Goal;

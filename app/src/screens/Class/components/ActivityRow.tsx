@@ -7,7 +7,7 @@ import { useFormatters } from '@/components/texts';
 import { Badge, ListRow, StatusDisc } from '@/components/ui';
 import type { ActivitySummary } from '@/hooks/activities';
 import { useStackNavigation } from '@/hooks/navigation';
-import { SyncBadge } from './SyncBadge';
+import { SyncBadge } from '@/screens/shared/changes/SyncBadge';
 
 const typeIcons = { assignment: 'assignment', activity: 'extension' } as const;
 

@@ -5,7 +5,7 @@ import { useFormatters } from '@/components/texts';
 import { Badge } from '@/components/ui';
 import { useUploadStatus } from '@/hooks/media';
 import { useRecordSyncState } from '@/hooks/sync';
-import { SyncBadge } from './SyncBadge';
+import { SyncBadge } from '../changes/SyncBadge';
 
 interface EvidenceBadgeProps {
   evidence: Evidence;

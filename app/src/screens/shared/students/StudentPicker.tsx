@@ -26,7 +26,7 @@ import {
   type StudentWithClasses,
 } from '@/hooks/students';
 import { useRecord } from '@/hooks/workspace';
-import { useClassLabel } from './useClassLabel';
+import { useClassLabel } from '../classes/useClassLabel';
 
 const MAX_MATCH_COUNT = 24;
 

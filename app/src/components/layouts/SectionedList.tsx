@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { styled } from 'styled-components/native';
-import { List } from '@/components/layouts';
+import { List } from './List';
 
 interface ListSection<Item> {
   key: string;

@@ -2,7 +2,7 @@ import { formatStudentName } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import type { FilingDetails } from '@/hooks/filings';
 import { useStackNavigation } from '@/hooks/navigation';
-import { EvidenceRow } from './EvidenceRow';
+import { EvidenceRow } from '../evidence/EvidenceRow';
 import { FilingPurposeLabel, FilingResultBadges } from './FilingLabels';
 import { SittingRow } from './SittingRow';
 

@@ -14,7 +14,7 @@ import {
   useToast,
 } from '@/components/ui';
 import { useMediaImport, type ImportReport } from '@/hooks/capture/mediaImport';
-import { useRunAction } from './useRunAction';
+import { useRunAction } from '../actions/useRunAction';
 
 const VIDEO_LIMITS = {
   minutes: LIMITS.recordingSeconds.video / 60,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useConfirm, useToast } from '@/components/ui';
 import { useCommand, useWorkspace } from '@/hooks/workspace';
-import { useRunAction } from './useRunAction';
+import { useRunAction } from '../actions/useRunAction';
 
 /** Returns a function that deletes evidence after a confirmation that counts its filings. */
 export function useDeleteEvidence(): (

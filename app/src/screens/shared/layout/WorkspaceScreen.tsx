@@ -15,8 +15,8 @@ import { IconButton } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useRecordProblem } from '@/hooks/problems';
 import { useWindowLayout } from '@/themes';
-import { ProblemNotice } from './changes/ProblemNotice';
-import { SyncBanner } from './SyncBanner';
+import { ProblemNotice } from '../changes/ProblemNotice';
+import { SyncBanner } from '../changes/SyncBanner';
 
 export interface WorkspaceScreenProps extends Omit<ScreenProps, 'banner'> {
   /** A destination of the drawer: on a phone its header has the menu button. */

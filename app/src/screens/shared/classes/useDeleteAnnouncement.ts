@@ -2,7 +2,7 @@ import type { Announcement } from '@noticebook/domain';
 import { useTranslation } from 'react-i18next';
 import { useConfirm, useToast } from '@/components/ui';
 import { useCommand } from '@/hooks/workspace';
-import { useRunAction } from './useRunAction';
+import { useRunAction } from '../actions/useRunAction';
 
 /** Returns a function that deletes an announcement after a confirmation. */
 export function useDeleteAnnouncement(

@@ -7,7 +7,7 @@ import { Button, Dialog, Notice, SwitchRow } from '@/components/ui';
 import { useDescribeError } from '@/hooks/errors';
 import { useClassOptions } from '@/hooks/filingOptions';
 import { useCommand } from '@/hooks/workspace';
-import { useClassLabel } from './useClassLabel';
+import { useClassLabel } from '../classes/useClassLabel';
 
 interface EnrolmentDialogProps {
   student: Student;

@@ -1,9 +1,9 @@
 import truncate from 'lodash/truncate';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column } from '@/components/layouts';
-import { Caption } from '@/components/texts';
-import { Button } from '@/components/ui';
+import { Column } from '../layouts/Flex';
+import { Caption } from '../texts';
+import { Button } from './Button';
 
 const EXCERPT_LENGTH = 160;
 

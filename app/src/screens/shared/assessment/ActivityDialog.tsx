@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/components/texts';
 import { useActivityOptions } from '@/hooks/filingOptions';
-import { OptionDialog, type OptionDialogProps } from './OptionDialog';
-import { useClassLabel } from './useClassLabel';
+import { OptionDialog, type OptionDialogProps } from '../editors/OptionDialog';
+import { useClassLabel } from '../classes/useClassLabel';
 
 interface ActivityDialogProps extends Omit<
   OptionDialogProps<string>,

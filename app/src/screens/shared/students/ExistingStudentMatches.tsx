@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/layouts';
 import { Avatar, Button, ListRow } from '@/components/ui';
 import { useStudentSearch } from '@/hooks/students';
-import { useClassLabel } from './useClassLabel';
+import { useClassLabel } from '../classes/useClassLabel';
 
 const MAX_MATCH_COUNT = 3;
 

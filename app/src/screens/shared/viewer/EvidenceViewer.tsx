@@ -4,8 +4,8 @@ import { ScrollView } from 'react-native';
 import { Column } from '@/components/layouts';
 import { Body } from '@/components/texts';
 import { Card } from '@/components/ui';
-import { MediaLoader } from './viewer/MediaLoader';
-import { UploadStatusView } from './viewer/UploadStatusView';
+import { MediaLoader } from './MediaLoader';
+import { UploadStatusView } from './UploadStatusView';
 
 interface EvidenceViewerProps {
   evidence: Evidence;

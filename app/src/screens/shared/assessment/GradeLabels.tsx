@@ -10,7 +10,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Typography, useFormatters } from '@/components/texts';
 import { Badge, StatusDisc } from '@/components/ui';
-import { SyncBadge } from './SyncBadge';
+import { SyncBadge } from '../changes/SyncBadge';
 
 const statusStyles = {
   notSubmitted: { tone: 'neutral', icon: 'more-horiz' },

@@ -8,8 +8,12 @@ import { ListRow } from '@/components/ui';
 import type { FilingDetails } from '@/hooks/filings';
 import { useStackNavigation } from '@/hooks/navigation';
 import { FilingPurposeLabel } from './FilingLabels';
-import { SyncBadge } from './SyncBadge';
-import { AccuracyRing, PromptLevelBadge, useTallyLabel } from './TrialLabels';
+import { SyncBadge } from '../changes/SyncBadge';
+import {
+  AccuracyRing,
+  PromptLevelBadge,
+  useTallyLabel,
+} from '../goals/TrialLabels';
 
 /** As wide as a thumbnail, so that the text lines up with that of other filings. */
 const RingSlot = styled.View`
