@@ -13,7 +13,7 @@ const english = {
   formatPeriodTally: (met: string, total: string) =>
     `Met in this period: ${met} of ${total}.`,
   noTrials: 'No trials in this period.',
-  marks: 'Marks',
+  marks: 'Grades',
   average: 'Average',
   excused: 'Excused',
   incomplete: 'Incomplete',
@@ -26,7 +26,7 @@ const english = {
     text: 'Observation',
   },
   notes: 'Teacher’s notes',
-  empty: 'There are no goals, marks or evidence to show.',
+  empty: 'There are no goals, grades or evidence to show.',
 };
 
 const spanish: typeof english = {
@@ -54,7 +54,7 @@ const spanish: typeof english = {
     photo: 'Foto',
     video: 'Vídeo',
     audio: 'Grabación de audio',
-    text: 'Anotación',
+    text: 'Observación',
   },
   notes: 'Observaciones del docente',
   empty: 'No hay objetivos, notas ni evidencias que mostrar.',

@@ -166,7 +166,7 @@ describe('grid', () => {
     await fillField(SCORE_FIELD, '6');
     await pressLabel('Back');
 
-    await expectText('See, enter and export all marks');
+    await expectText('See, enter and export all grades');
     await waitFor(async () =>
       expect(await getGrade(ada)).toMatchObject({ score: 6 }),
     );

@@ -99,7 +99,7 @@ test('deleting counts the marks and filings, then returns to the class', async (
   );
   await openEditor();
   await pressLabel('Delete activity');
-  await expectText(/^1 mark will be lost.* 2 filings will stay/);
+  await expectText(/^1 grade will be lost.* 2 filings will stay/);
   await pressLabel('Delete');
 
   await screen.findByText('No activities yet');

@@ -136,7 +136,7 @@ describe('the preview', () => {
     ]);
     await pasteLines('Name,ID', 'Eva Diaz,007');
 
-    await pressText('Same child');
+    await pressText('Same student');
     await pressLabel('Import 1 student');
 
     await expectStudents(api, [

@@ -187,7 +187,7 @@ test('a delete that missed a new filing asks again, and counts it', async () => 
 
   await pressRole('button', /^Delete anyway/);
   expect(
-    await screen.findByText(/^This also affects 1 filing or mark/),
+    await screen.findByText(/^This also affects 1 filing or grade/),
   ).toBeOnTheScreen();
   await pressRole('button', 'Delete');
 

@@ -70,7 +70,7 @@ describe('a report', () => {
 
   test('withholds sensitive content when all evidence is selected', async () => {
     await openFromProfile('Create report');
-    await pressText('Tick all');
+    await pressText('Select all');
 
     const html = await shareReportHtml();
     expect(html).toContain('A tall tower');
@@ -125,9 +125,11 @@ describe('a report', () => {
         items: photos.map(({ id }) => ({ evidenceId: id, studentId: ada.id })),
       });
     });
-    await pressText('Tick all');
+    await pressText('Select all');
 
-    await expectText('A report holds up to 40 pictures. Untick 1 to continue.');
+    await expectText(
+      'A report holds up to 40 pictures. Deselect 1 to continue.',
+    );
     expect(screen.getByLabelText('Share PDF')).toBeDisabled();
   });
 
@@ -136,7 +138,7 @@ describe('a report', () => {
     await pressText('Choose dates');
     await pickDate('From', new Date('2020-09-01T12:00:00Z'));
     await pickDate('To', new Date('2020-09-01T12:00:00Z'));
-    await pressText('Tick all');
+    await pressText('Select all');
 
     const html = await shareReportHtml();
     expect(html).toContain('First day');

@@ -35,8 +35,9 @@ export const activities = {
   noMatrix: 'No matrix',
   delete: 'Delete activity',
   deleteTitle: 'Delete “{{title}}”?',
-  marksLost_one: '{{count, number}} mark will be lost, with its feedback.',
-  marksLost_other: '{{count, number}} marks will be lost, with their feedback.',
+  marksLost_one: '{{count, number}} grade will be lost, with its feedback.',
+  marksLost_other:
+    '{{count, number}} grades will be lost, with their feedback.',
   filingsDetached_one:
     '{{count, number}} filing will stay with its student as an artifact.',
   filingsDetached_other:

@@ -37,7 +37,7 @@ export const capture = {
   },
   failures: {
     storageFull: 'Storage is full. Free some space, then try again.',
-    photoFailed: 'The photo could not be taken. Please try again.',
+    photoFailed: 'The photo could not be taken. Try again.',
     recordingFailed:
       'Nothing was recorded. If a call or another app is using the camera or microphone, end it and try again.',
   },

@@ -46,9 +46,9 @@ export const changes = {
   deleteAnyway: 'Delete anyway',
   deleteAnywayTitle: 'Delete it anyway?',
   deleteAnywayMessage_one:
-    'This also affects {{count, number}} filing or mark that was added after you confirmed. {{consequence}}',
+    'This also affects {{count, number}} filing or grade that was added after you confirmed. {{consequence}}',
   deleteAnywayMessage_other:
-    'This also affects {{count, number}} filings or marks that were added after you confirmed. {{consequence}}',
+    'This also affects {{count, number}} filings or grades that were added after you confirmed. {{consequence}}',
   deleteRestorable: 'You can undo it in Recently deleted for 30 days.',
   deletePermanent: 'It cannot be undone.',
   queued: 'Saved. It will be sent again.',

@@ -28,8 +28,8 @@ export const classes = {
   delete: 'Delete class',
   deleteTitle: 'Delete “{{name}}”?',
   deleteLosses: 'Deleted with it: {{losses}}.',
-  markCount_one: '{{count, number}} mark',
-  markCount_other: '{{count, number}} marks',
+  markCount_one: '{{count, number}} grade',
+  markCount_other: '{{count, number}} grades',
   studentsStay: 'Its students, their goals and their evidence stay.',
   deleted: 'Class deleted',
   tabs: {

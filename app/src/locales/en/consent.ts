@@ -9,7 +9,7 @@ export const consent = {
   review_other: 'Review them',
   mediaTitle: 'Photos and videos',
   mediaHint:
-    'What is listed here stays until you delete it, and never goes into another child’s report or export.',
+    'What is listed here stays until you delete it, and never goes into another student’s report or export.',
   shared_one: 'With {{count, number}} other',
   shared_other: 'With {{count, number}} others',
   emptyTitle: 'Nothing to review',

@@ -2,7 +2,7 @@ export const copies = {
   copyActivity: 'Copy to other classes',
   copy: 'Copy activity',
   copyHint:
-    'Each copy has the same description, points and matrix, and the due date if it is still ahead. Marks and evidence are not copied.',
+    'Each copy has the same description, points and matrix, and the due date if it is still ahead. Grades and evidence are not copied.',
   hasSameTitle: 'Already has an activity with this title',
   copied_one: 'Copied to {{count, number}} class',
   copied_other: 'Copied to {{count, number}} classes',
@@ -18,7 +18,7 @@ export const copies = {
   archivePreviousHint: 'It leaves the Dashboard and keeps its records',
   rolloverContent: 'Copies {{modules}} and {{activities}}',
   rolloverHint:
-    'Marks, evidence, announcements and past due dates stay with the old class.',
+    'Grades, evidence, announcements and past due dates stay with the old class.',
   startTerm: 'Start new term',
   rolledOver: '{{name}} is ready for the new term',
 };

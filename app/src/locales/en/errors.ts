@@ -6,13 +6,13 @@ export const errors = {
   serverFailed:
     'Your school’s server did not answer properly. If this Wi-Fi has a sign-in page, open that first.',
   throttled: 'Too many attempts. Wait a little, then try again.',
-  signedOut: 'Please sign in again.',
+  signedOut: 'Sign in again.',
   storageFull:
     'This could not be saved on your device. Free some space, then try again.',
   tooLarge: 'This is too much to save at once. Save it in smaller parts.',
-  unexpected: 'Something went wrong. Please try again.',
+  unexpected: 'Something went wrong. Try again.',
   deleteConflict:
-    'Evidence or marks were added since you confirmed, so nothing was deleted.',
+    'Evidence or grades were added since you confirmed, so nothing was deleted.',
   deletedReferences: {
     studentId: 'A student in this change has been deleted.',
     classId: 'The class has been deleted.',
@@ -45,7 +45,7 @@ export const errors = {
     matrixRequired: 'Choose a quality matrix to rate with.',
     matrixInUse:
       'Work has already been rated with this matrix, so this cannot change.',
-    unknownRating: 'The matrix has changed. Please rate this again.',
+    unknownRating: 'The matrix has changed. Rate this again.',
     scoreOutOfRange: 'Score must be between 0 and {{limit, number}}',
     maximumBelowScore:
       'Scores above {{limit, number}} are already saved for: {{names}}.',

@@ -31,7 +31,7 @@ export const goals = {
   trialCount_one: '{{count, number}} trial',
   trialCount_other: '{{count, number}} trials',
   noTrialsTitle: 'No trials yet',
-  noTrialsMessage: 'Tap Record trials, then Met or Not met for each attempt.',
+  noTrialsMessage: 'Tap Record trials, then Met or Not met for each one.',
   copy: 'Copy to other students',
   copyConfirm: 'Copy goal',
   copySkipped_one: '{{names}} already has this goal.',

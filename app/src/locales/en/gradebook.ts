@@ -1,6 +1,6 @@
 export const gradebook = {
   title: 'Gradebook',
-  shortcutHint: 'See, enter and export all marks',
+  shortcutHint: 'See, enter and export all grades',
   emptyMessage:
     'The gradebook has a row for each student and a column for each activity.',
   missing: 'Missing',
@@ -19,24 +19,24 @@ export const gradebook = {
     'Type a score, or EX to excuse  ·  Enter goes down  ·  Tab goes right  ·  Esc cancels  ·  Delete clears',
   export: {
     action: 'Export',
-    title: 'Export marks',
+    title: 'Export grades',
     format: 'Export for',
     formats: {
       spreadsheet: {
         name: 'Spreadsheet',
         hint: 'Scores, averages and feedback, for Excel, Numbers or Google Sheets.',
-        fileTitle: 'Marks {{name}}',
+        fileTitle: 'Grades {{name}}',
       },
       canvas: {
         name: 'Canvas',
-        hint: 'In Canvas, open Grades, then Import. A blank here clears the mark there, so check the changes that it shows.',
+        hint: 'In Canvas, open Grades, then Import. A blank here clears the grade there, so check the changes that it shows.',
         fileTitle: 'Canvas {{name}}',
         unmatched:
           'Tap a student to enter their ID. Without one, Canvas tries their e-mail and exact name, then asks you.',
       },
       moodle: {
         name: 'Moodle',
-        hint: 'In Moodle, open Grades, then Import. Excused work is blank, and a blank clears the mark there.',
+        hint: 'In Moodle, open Grades, then Import. Excused work is blank, and a blank clears the grade there.',
         fileTitle: 'Moodle {{name}}',
         unmatched:
           'Tap a student to complete their details. Until then they are left out, so that Moodle accepts the rest.',

@@ -65,7 +65,7 @@ export const matrices = {
     'Work has been rated with this matrix. You can always reword it. Changing its criteria, levels or points makes a new matrix.',
   replaceTitle: 'Save as a new matrix?',
   replaceMessage:
-    'Saved marks depend on the old criteria, levels and points, so the old matrix is archived and those marks stay as they are. Activities with such marks keep it. The others switch to the new one.',
+    'Saved grades depend on the old criteria, levels and points, so the old matrix is archived and those grades stay as they are. Activities with such grades keep it. The others switch to the new one.',
   replaceConfirm: 'Save as new matrix',
   replaced: 'Saved as a new matrix. The old one is archived.',
 };

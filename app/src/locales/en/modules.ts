@@ -31,8 +31,8 @@ export const modules = {
   deleteTitle: 'Delete “{{title}}”?',
   deleteEmptyMessage: 'It has no activities.',
   deleteMessage_one:
-    'Its activity will stay in the class, with its evidence and marks.',
+    'Its activity will stay in the class, with its evidence and grades.',
   deleteMessage_other:
-    'Its {{count, number}} activities will stay in the class, with their evidence and marks.',
+    'Its {{count, number}} activities will stay in the class, with their evidence and grades.',
   deleted: 'Module deleted',
 };

@@ -9,40 +9,40 @@ export const reports = {
   reversedPeriod: 'The last day cannot be before the first',
   contents: 'Include',
   goals: 'Goals and charts ({{total, number}})',
-  marks: 'Marks and feedback ({{total, number}})',
+  marks: 'Grades and feedback ({{total, number}})',
   evidence: 'Evidence',
-  evidenceHint: 'Check each picture for other children.',
+  evidenceHint: 'Check each picture for other students.',
   selection:
-    'Evidence ticked: {{selectedCount, number}} of {{evidenceCount, number}}',
+    'Evidence selected: {{selectedCount, number}} of {{evidenceCount, number}}',
   noEvidence: 'There is no evidence to choose from. Try a longer period.',
-  selectAll: 'Tick all',
-  selectNone: 'Untick all',
+  selectAll: 'Select all',
+  selectNone: 'Select none',
   noPicture: 'No picture',
   unavailablePictures_one:
-    '{{count, number}} ticked picture is not on this device. Only its text will be printed.',
+    '{{count, number}} selected picture is not on this device. Only its text will be printed.',
   unavailablePictures_other:
-    '{{count, number}} ticked pictures are not on this device. Only their text will be printed.',
+    '{{count, number}} selected pictures are not on this device. Only their text will be printed.',
   unreadablePictures_one: '{{count, number}} picture could not be added',
   unreadablePictures_other: '{{count, number}} pictures could not be added',
   unreadableMessage:
     'Where a picture is missing, the report shows only its date and text.',
   tooManyPictures:
-    'A report holds up to {{limit, number}} pictures. Untick {{excessCount, number}} to continue.',
+    'A report holds up to {{limit, number}} pictures. Deselect {{excessCount, number}} to continue.',
   share: 'Share PDF',
   print: 'Print or save as PDF',
   privacy: {
     title: 'Privacy',
-    leftOut: 'These are left out unless you tick them.',
+    leftOut: 'These are left out unless you select them.',
     nothingLeftOut:
-      'Nothing is left out: there are no private notes, shared evidence or names of other children.',
+      'Nothing is left out: there are no private notes, shared evidence or names of other students.',
     notes: 'Your private notes',
     notesReason: 'From the profile, written for you alone.',
-    shared: 'Evidence shared with other children ({{total, number}})',
+    shared: 'Evidence shared with other students ({{total, number}})',
     sharedReason: 'It may show or describe them.',
-    mentions: 'Text that names another child ({{total, number}})',
+    mentions: 'Text that names another student ({{total, number}})',
     mentionsReason:
       'It may reveal something about them, and so may its photo or recording.',
-    mentionsTitle: 'Text that names another child',
+    mentionsTitle: 'Text that names another student',
     readMentions: 'Read the text',
   },
   export: {
@@ -51,11 +51,11 @@ export const reports = {
     workspace: 'All classes and students',
     workspaceWarningTitle: 'Not for families',
     workspaceWarning:
-      'This file holds every child’s work and your private notes, and has no password. Store it where your school keeps student records. For one child, export from their profile.',
+      'This file holds every student’s work and your private notes, and has no password. Store it where your school keeps student records. For one student, export from their profile.',
     contents: 'In the ZIP file',
     parts: {
       index: {
-        title: 'Goals, marks and evidence',
+        title: 'Goals, grades and evidence',
         description: 'Open index.html in any browser',
       },
       media: {

@@ -101,7 +101,7 @@ export const rosters = {
     duplicateId:
       'Row {{otherRow}} has the same ID, {{value}}, with another name.',
     duplicateName:
-      'Row {{otherRow}} has the same name. If they are two children, give each an ID or add this one by hand.',
+      'Row {{otherRow}} has the same name. If they are two students, give each an ID or add this one by hand.',
     note: 'A title, a note or a row without a name',
     notStudent: 'Not a student',
     inactive: 'No longer enrolled',
@@ -113,9 +113,9 @@ export const rosters = {
     externalId: 'Same ID as your student {{name}}:\n{{details}}',
     email: 'Same e-mail as your student {{name}}:\n{{details}}',
   },
-  questionLabel: 'Is {{name}} in row {{row}} the same child?',
-  sameChild: 'Same child',
-  otherChild: 'Another child',
+  questionLabel: 'Is {{name}} in row {{row}} the same student?',
+  sameChild: 'Same student',
+  otherChild: 'Another student',
   allSame: 'All the same',
   allOther: 'All different',
   unchanged: 'No change',

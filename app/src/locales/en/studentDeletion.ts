@@ -14,22 +14,22 @@ export const studentDeletion = {
   sections: {
     groupEvidence: {
       title: 'Group evidence',
-      hint: 'It stays with the other students unless you tick it.',
+      hint: 'It stays with the other students unless you select it.',
       option: 'Delete for everyone',
     },
     formerEvidence: {
       title: 'Evidence whose filing you deleted',
-      hint: 'It stays where it is unless you tick it.',
+      hint: 'It stays where it is unless you select it.',
       option: 'Delete this evidence',
     },
     note: {
       title: 'Notes that mention the name',
-      hint: 'Each stays as it is unless you edit or tick it.',
+      hint: 'Each stays as it is unless you edit or select it.',
       option: 'Delete this evidence',
     },
     caption: {
       title: 'Captions that mention the name',
-      hint: 'Each stays as it is unless you edit or tick it.',
+      hint: 'Each stays as it is unless you edit or select it.',
       option: 'Clear this caption',
     },
   },
@@ -37,8 +37,8 @@ export const studentDeletion = {
   unfiled: 'In your Inbox',
   itemAction: '{{action}}: {{item}}',
   confirmTitle: 'Delete {{name}}?',
-  evidenceDeleted_one: '{{count, number}} ticked item is deleted too.',
-  evidenceDeleted_other: '{{count, number}} ticked items are deleted too.',
+  evidenceDeleted_one: '{{count, number}} selected item is deleted too.',
+  evidenceDeleted_other: '{{count, number}} selected items are deleted too.',
   otherFilingsLost_one: 'Another student loses {{count, number}} filing.',
   otherFilingsLost_other: 'Other students lose {{count, number}} filings.',
   captionsCleared_one: '{{count, number}} caption is cleared.',

@@ -1,7 +1,7 @@
 import type { appLock as english } from '../en/appLock';
 
 export const appLock: typeof english = {
-  switchLabel: 'Bloqueo de la app',
+  switchLabel: 'Bloqueo de la aplicación',
   switchDescription:
     'Pide tu cara, tu huella o tu código al abrir Noticebook y tras un minuto fuera.',
   title: 'Noticebook está bloqueado',
@@ -9,8 +9,8 @@ export const appLock: typeof english = {
     'Desbloquéalo con tu cara, tu huella o tu código. Tu trabajo sigue como lo dejaste.',
   unlock: 'Desbloquear',
   unlockPrompt: 'Desbloquear Noticebook',
-  enablePrompt: 'Activar el bloqueo de la app',
-  disablePrompt: 'Desactivar el bloqueo de la app',
+  enablePrompt: 'Activar el bloqueo de la aplicación',
+  disablePrompt: 'Desactivar el bloqueo de la aplicación',
   failed:
     'El teléfono no pudo confirmar que eres tú. Vuelve a intentarlo en un momento.',
   noPasscode:

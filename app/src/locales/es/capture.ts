@@ -30,7 +30,7 @@ export const capture: typeof english = {
   saveToInbox: 'Guardar en Bandeja',
   savedToInbox: 'Guardado en la Bandeja',
   openSettings: 'Abrir ajustes',
-  tryAgain: 'Volver a intentarlo',
+  tryAgain: 'Reintentar',
   stopReasons: {
     limit:
       'La grabación se detuvo en el límite de {{duration}}. Está guardada entera.',
@@ -53,17 +53,17 @@ export const capture: typeof english = {
     stay: 'Quedarme',
   },
   note: {
-    label: 'Nota',
+    label: 'Observación',
     placeholder: '¿Qué has observado?',
     required: 'Escribe primero lo que has observado',
     restored: 'Sin terminar · {{time}}',
     draftFailed:
-      'No queda espacio. No cierres esta pantalla hasta guardar la nota.',
+      'No queda espacio. No cierres esta pantalla hasta guardar la observación.',
   },
   camera: {
     deniedTitle: 'Sin acceso a la cámara',
     deniedMessage:
-      'Noticebook necesita la cámara para hacer fotos y vídeos. Permítela en los ajustes. Aún puedes escribir una nota con Texto.',
+      'Noticebook necesita la cámara para hacer fotos y vídeos. Permítela en los ajustes. Aún puedes escribir una observación con Texto.',
     missingTitle: 'No hay ninguna cámara',
     missingMessage:
       'Conecta una cámara y vuelve a intentarlo, o usa Audio o Texto.',
@@ -75,7 +75,7 @@ export const capture: typeof english = {
   microphone: {
     deniedTitle: 'Sin acceso al micrófono',
     deniedMessage:
-      'Noticebook necesita el micrófono para grabar sonido. Permítelo en los ajustes. Aún puedes escribir una nota con Texto.',
+      'Noticebook necesita el micrófono para grabar sonido. Permítelo en los ajustes. Aún puedes escribir una observación con Texto.',
     missingTitle: 'No hay ningún micrófono',
     missingMessage:
       'Conecta un micrófono y vuelve a intentarlo, o usa Foto o Texto.',

@@ -52,7 +52,7 @@ export const changes: typeof english = {
     'También afecta a {{count, number}} asignación o nota añadida después de tu confirmación. {{consequence}}',
   deleteAnywayMessage_other:
     'También afecta a {{count, number}} asignaciones o notas añadidas después de tu confirmación. {{consequence}}',
-  deleteRestorable: 'Puedes deshacerlo en la papelera durante 30 días.',
+  deleteRestorable: 'Puedes deshacerlo en la Papelera durante 30 días.',
   deletePermanent: 'No se puede deshacer.',
   queued: 'Guardado. Se volverá a enviar.',
   discard: 'Descartar este cambio',
@@ -167,7 +167,7 @@ export const changes: typeof english = {
     levels: 'Niveles',
     score: 'Nota',
     feedback: 'Comentarios',
-    excused: 'Exento',
+    excused: 'Con exención',
     targetTrials: 'Intentos necesarios',
     status: 'Estado',
     published: 'Publicado',

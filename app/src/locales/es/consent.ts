@@ -4,7 +4,7 @@ export const consent: typeof english = {
   privacy: 'Privacidad',
   noPhotos: 'Sin fotos ni vídeos',
   restrictedName: '{{name}} · Sin fotos ni vídeos',
-  allowedKinds: 'Solo se le pueden asignar notas y audios.',
+  allowedKinds: 'Solo se le pueden asignar observaciones y audios.',
   alreadyFiled_one: 'Ya tiene {{count, number}} foto o vídeo',
   alreadyFiled_other: 'Ya tiene {{count, number}} fotos o vídeos',
   review_one: 'Revisar',

@@ -4,7 +4,7 @@ export const copies: typeof english = {
   copyActivity: 'Copiar a otras clases',
   copy: 'Copiar actividad',
   copyHint:
-    'Cada copia tiene la misma descripción, puntos y matriz, y la fecha de entrega si aún no ha pasado. Las notas y las evidencias no se copian.',
+    'Cada copia tiene la misma descripción, puntos y rúbrica, y la fecha de entrega si aún no ha pasado. Las notas y las evidencias no se copian.',
   hasSameTitle: 'Ya tiene una actividad con este título',
   copied_one: 'Copiada a {{count, number}} clase',
   copied_other: 'Copiada a {{count, number}} clases',

@@ -61,11 +61,11 @@ export const evidence: typeof english = {
   deleteItem: 'Eliminar {{kind}}, {{time}}',
   deleteTitle: '¿Eliminar esta evidencia?',
   deleteUnfiledMessage:
-    'No está asignada. Puedes restaurarla desde la papelera durante 30 días.',
+    'No está asignada. Puedes restaurarla desde la Papelera durante 30 días.',
   deleteMessage_one:
-    'También se elimina {{count, number}} asignación. Puedes restaurarla desde la papelera durante 30 días.',
+    'También se elimina {{count, number}} asignación. Puedes restaurarla desde la Papelera durante 30 días.',
   deleteMessage_other:
-    'También se eliminan sus {{count, number}} asignaciones. Puedes restaurarla desde la papelera durante 30 días.',
+    'También se eliminan sus {{count, number}} asignaciones. Puedes restaurarla desde la Papelera durante 30 días.',
   deleted: 'Evidencia eliminada',
   inbox: 'Bandeja',
   inboxCount_one: '{{count, number}} captura por asignar',
@@ -89,9 +89,9 @@ export const evidence: typeof english = {
     deleteTitle_one: '¿Eliminar esta captura?',
     deleteTitle_other: '¿Eliminar {{count, number}} capturas?',
     deleteMessage_one:
-      'No está asignada. Puedes restaurarla desde la papelera durante 30 días.',
+      'No está asignada. Puedes restaurarla desde la Papelera durante 30 días.',
     deleteMessage_other:
-      'No están asignadas. Puedes restaurarlas desde la papelera durante 30 días.',
+      'No están asignadas. Puedes restaurarlas desde la Papelera durante 30 días.',
     deleted_one: 'Captura eliminada',
     deleted_other: '{{count, number}} capturas eliminadas',
   },

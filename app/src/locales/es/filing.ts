@@ -60,13 +60,13 @@ export const filing: typeof english = {
   delete: 'Eliminar asignación',
   deleteTitle: '¿Eliminar esta asignación?',
   deleteLastMessage:
-    'Se quita de {{name}}. La evidencia vuelve a tu bandeja. Puedes restaurar la asignación desde la papelera durante 30 días.',
+    'Se quita de {{name}}. La evidencia vuelve a tu Bandeja. Puedes restaurar la asignación desde la Papelera durante 30 días.',
   deleteMessage_one:
-    'Se quita de {{name}}. La evidencia y su otra asignación se conservan. Puedes restaurar la asignación desde la papelera durante 30 días.',
+    'Se quita de {{name}}. La evidencia y su otra asignación se conservan. Puedes restaurar la asignación desde la Papelera durante 30 días.',
   deleteMessage_other:
-    'Se quita de {{name}}. La evidencia y sus otras {{count, number}} asignaciones se conservan. Puedes restaurar la asignación desde la papelera durante 30 días.',
+    'Se quita de {{name}}. La evidencia y sus otras {{count, number}} asignaciones se conservan. Puedes restaurar la asignación desde la Papelera durante 30 días.',
   deleted: 'Asignación eliminada',
-  deletedLast: 'Asignación eliminada. La evidencia está en tu bandeja.',
+  deletedLast: 'Asignación eliminada. La evidencia está en tu Bandeja.',
   batchFiled_one: '{{captureCount, number}} capturas asignadas a {{name}}',
   batchFiled_other:
     '{{captureCount, number}} capturas asignadas a {{count, number}} estudiantes',
@@ -79,7 +79,7 @@ export const filing: typeof english = {
     'Se ha deshecho. {{count, number}} capturas vuelven a estar en tu Bandeja.',
   lastActivity: 'Última usada: {{title}}',
   perStudent: 'Anotar o valorar a cada estudiante',
-  noteFor: 'Nota para {{name}}',
-  notePlaceholder: 'Nota (opcional)',
-  detailsOf: 'Nota y valoración de {{name}}',
+  noteFor: 'Observación para {{name}}',
+  notePlaceholder: 'Observación (opcional)',
+  detailsOf: 'Observación y valoración de {{name}}',
 };

@@ -19,7 +19,7 @@ export const profile: typeof english = {
   scoreCount_other: 'De {{count, number}} notas',
   averageHint: 'Sin contar trabajos en blanco ni exentos',
   noScores: 'Aún no hay notas',
-  noScoresHint: 'Califica un trabajo con puntos o con matriz.',
+  noScoresHint: 'Califica un trabajo con puntos o con rúbrica.',
   goalProgress: 'Progreso de los objetivos',
   noOpenGoals: 'No hay objetivos abiertos',
   allGoals: 'Todos los objetivos ({{total, number}})',

@@ -9,7 +9,7 @@ export const recentlyDeleted: typeof english = {
   count_one: '{{count, number}} elemento',
   count_other: '{{count, number}} elementos',
   filedEvidence: '{{kind}} de {{names}}',
-  unfiledEvidence: '{{kind}} de tu bandeja',
+  unfiledEvidence: '{{kind}} de tu Bandeja',
   filings_one: 'Asignación de {{names}}',
   filings_other: '{{count, number}} asignaciones de {{names}}',
   trials_one: 'Intento de {{names}}',
@@ -18,7 +18,7 @@ export const recentlyDeleted: typeof english = {
   daysLeft_other: 'Quedan {{count, number}} días',
   restore: 'Restaurar',
   restored: 'Se ha restaurado',
-  restoredToInbox: 'Se ha restaurado en tu bandeja',
+  restoredToInbox: 'Se ha restaurado en tu Bandeja',
   restoredInPart:
     'Se ha restaurado sin una actividad o un objetivo que ya no corresponde',
   purge: 'Eliminar ya',

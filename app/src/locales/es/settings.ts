@@ -33,7 +33,7 @@ export const settings: typeof english = {
   signOutUnsentTitle_other: '{{count, number}} elementos sin enviar',
   signOutUnsentMessage:
     'Lo no enviado se queda en este dispositivo, oculto para otros docentes, y se envía cuando vuelvas a iniciar sesión aquí. Todo lo demás se quita.',
-  noteDraft: 'Nota sin terminar',
+  noteDraft: 'Observación sin terminar',
   noteDraftHint: 'Espera en Capturar hasta que la guardes',
   signOutAnyway: 'Cerrar sesión igualmente',
   staySignedIn: 'Mantener la sesión',

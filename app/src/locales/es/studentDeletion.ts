@@ -8,10 +8,10 @@ export const studentDeletion: typeof english = {
     grades: 'Calificaciones',
     filings: 'Asignaciones',
     evidence: 'Evidencias no asignadas a nadie más',
-    deletedItems: 'En la papelera',
+    deletedItems: 'En la Papelera',
   },
   unenrolHint: '¿Solo deja una clase? Dale de baja y se conservará todo esto.',
-  scanning: 'Buscando este nombre en notas y descripciones…',
+  scanning: 'Buscando este nombre en observaciones y descripciones…',
   sections: {
     groupEvidence: {
       title: 'Evidencias de grupo',
@@ -24,7 +24,7 @@ export const studentDeletion: typeof english = {
       option: 'Eliminar esta evidencia',
     },
     note: {
-      title: 'Notas que mencionan el nombre',
+      title: 'Observaciones que mencionan el nombre',
       hint: 'Se quedan como están salvo que las edites o las marques.',
       option: 'Eliminar esta evidencia',
     },
@@ -35,7 +35,7 @@ export const studentDeletion: typeof english = {
     },
   },
   filedTo: 'Asignada a {{names}}',
-  unfiled: 'En tu bandeja',
+  unfiled: 'En tu Bandeja',
   itemAction: '{{action}}: {{item}}',
   confirmTitle: '¿Eliminar a {{name}}?',
   evidenceDeleted_one:
@@ -48,6 +48,6 @@ export const studentDeletion: typeof english = {
   captionsCleared_one: 'Se borra {{count, number}} descripción.',
   captionsCleared_other: 'Se borran {{count, number}} descripciones.',
   warning:
-    'Sus datos se borran al instante, sin pasar por la papelera. No se puede deshacer.',
+    'Sus datos se borran al instante, sin pasar por la Papelera. No se puede deshacer.',
   deleted: 'Se ha eliminado a {{name}}',
 };

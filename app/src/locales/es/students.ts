@@ -30,5 +30,5 @@ export const students: typeof english = {
   noMatches: 'Ningún estudiante coincide. Revisa el nombre o prueba con su ID.',
   moreMatches: 'Hay más coincidencias. Sigue escribiendo para acotar la lista.',
   noneToPick:
-    'Aquí aún no hay estudiantes. Añádelos antes a una clase; esta captura te espera en la bandeja.',
+    'Aquí aún no hay estudiantes. Añádelos antes a una clase; esta captura te espera en la Bandeja.',
 };

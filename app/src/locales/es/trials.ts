@@ -19,7 +19,7 @@ export const trials: typeof english = {
   editNote: 'Editar observación',
   unsaved_one: 'No se ha guardado {{count, number}} intento',
   unsaved_other: 'No se han guardado {{count, number}} intentos',
-  chooseGoals: 'Elige los objetivos que vais a trabajar.',
+  chooseGoals: 'Elige los objetivos que vas a trabajar.',
   start: 'Empezar',
   trialNumber: 'Intento {{number, number}}',
   result: 'Resultado',
@@ -28,9 +28,9 @@ export const trials: typeof english = {
   deleteTitle_one: '¿Eliminar este intento?',
   deleteTitle_other: '¿Eliminar {{count, number}} intentos?',
   deleteMessage:
-    'Cambia el progreso del objetivo. Puedes deshacerlo en la papelera durante 30 días.',
+    'Cambia el progreso del objetivo. Puedes deshacerlo en la Papelera durante 30 días.',
   deleteLastMessage:
-    'Cambia el progreso del objetivo. Puedes deshacerlo en la papelera durante 30 días. La observación pasa a tu bandeja.',
+    'Cambia el progreso del objetivo. Puedes deshacerlo en la Papelera durante 30 días. La observación pasa a tu Bandeja.',
   deleted_one: 'Intento eliminado',
   deleted_other: '{{count, number}} intentos eliminados',
   noteShared:
