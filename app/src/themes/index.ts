@@ -1,4 +1,5 @@
 export { classColors } from './classColors';
+export { PaneContext } from './PaneContext';
 export { SystemThemeProvider } from './SystemThemeProvider';
 export { darkTheme } from './tokens/dark';
 export { lightTheme } from './tokens/light';

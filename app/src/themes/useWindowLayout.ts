@@ -1,13 +1,27 @@
+import { useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { PaneContext } from './PaneContext';
+import { metrics } from './tokens/metrics';
 
 const TWO_COLUMN_MIN_WIDTH = 600;
 const WIDE_MIN_WIDTH = 768;
 const THREE_COLUMN_MIN_WIDTH = 1024;
+const LIST_PANE_MIN_WIDTH = 320;
+const DETAIL_PANE_MIN_WIDTH = 400;
+/** Excludes phones in landscape. */
+const TWO_PANE_MIN_HEIGHT = 500;
 
 interface WindowLayout {
   /** True where the drawer becomes a rail and dialogs are centered. */
+  hasRail: boolean;
+  /** True where a ListDetail fits both panes beside the rail, at the current text size. */
+  hasTwoPanes: boolean;
+  listPaneWidth: number;
+  /** Width of the enclosing pane, or else of the window without the rail. */
+  pageWidth: number;
+  /** True where the enclosing pane, or else the window, fits two columns of content. */
   isWide: boolean;
-  /** Number of columns in a card grid. */
+  /** Number of columns in a card grid of the enclosing pane, or else of the window. */
   columnCount: 1 | 2 | 3;
 }
 
@@ -17,9 +31,22 @@ function getColumnCount(width: number): WindowLayout['columnCount'] {
 }
 
 export function useWindowLayout(): WindowLayout {
-  const { width } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
+  const pane = useContext(PaneContext);
+  const textScale = Math.max(1, fontScale);
+  const hasRail = width >= WIDE_MIN_WIDTH;
+  const railWidth = hasRail ? metrics.sizes.rail : 0;
+  const pageWidth = pane?.width ?? width - railWidth;
   return {
-    isWide: width >= WIDE_MIN_WIDTH,
-    columnCount: getColumnCount(width),
+    hasRail,
+    hasTwoPanes:
+      hasRail &&
+      height >= TWO_PANE_MIN_HEIGHT &&
+      width - railWidth >=
+        (LIST_PANE_MIN_WIDTH + DETAIL_PANE_MIN_WIDTH) * textScale,
+    listPaneWidth: LIST_PANE_MIN_WIDTH * textScale,
+    pageWidth,
+    isWide: pageWidth + railWidth >= WIDE_MIN_WIDTH,
+    columnCount: getColumnCount(pageWidth + railWidth),
   };
 }

@@ -1,7 +1,14 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useContext,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled, useTheme } from 'styled-components/native';
+import { PaneContext } from '@/themes';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -96,6 +103,7 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const { sizes } = useTheme();
   const insets = useSafeAreaInsets();
+  const isSecondaryPane = useContext(PaneContext)?.isSecondary ?? false;
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
 
   const headerWidth = width === 'full' ? undefined : sizes.contentWidth;
@@ -125,9 +133,11 @@ export function Screen({
           <ScreenHeader title={title} {...headerProps} />
         </Constrained>
       )}
-      {banner}
+      {!isSecondaryPane && banner}
       {toolbar ? <Toolbar $maxWidth={maxWidth}>{toolbar}</Toolbar> : null}
-      <Main role="main">
+      <Main
+        role={isSecondaryPane ? 'navigation' : 'main'}
+        aria-label={isSecondaryPane ? title : undefined}>
         {scroll ? (
           <KeyboardAwareScrollView
             ref={scrollRef}

@@ -2,6 +2,7 @@
 export { CardGrid } from './CardGrid';
 export { Column, Row } from './Flex';
 export { List } from './List';
+export { ListDetail } from './ListDetail';
 export { Screen, type ScreenProps } from './Screen';
 export { Section } from './Section';
 export { Separator } from './Separator';

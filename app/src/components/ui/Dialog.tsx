@@ -75,18 +75,18 @@ function OpenDialog({
 }: Omit<DialogProps, 'visible'>): ReactElement {
   const { t } = useTranslation();
   const { space, sizes, shadows } = useTheme();
-  const { isWide } = useWindowLayout();
+  const { hasRail } = useWindowLayout();
   const insets = useSafeAreaInsets();
   const panelStyle = {
     marginTop: insets.top + space.lg,
-    marginBottom: isWide ? insets.bottom + space.lg : 0,
-    paddingBottom: space.md + (isWide ? 0 : insets.bottom),
+    marginBottom: hasRail ? insets.bottom + space.lg : 0,
+    paddingBottom: space.md + (hasRail ? 0 : insets.bottom),
     boxShadow: shadows.raised,
   };
   return (
     <ModalLayer label={title} onRequestClose={onClose}>
       <Viewport
-        $isCentered={isWide}
+        $isCentered={hasRail}
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}>
         {/* A responder instead of a Pressable, which would take keyboard focus. */}
@@ -98,7 +98,7 @@ function OpenDialog({
           }}
         />
         <Panel
-          $isCentered={isWide}
+          $isCentered={hasRail}
           $hasFixedHeight={!scroll}
           style={panelStyle}
           onAccessibilityEscape={onClose}>

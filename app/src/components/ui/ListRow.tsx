@@ -1,4 +1,5 @@
 import { useContext, type ReactElement, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { css, styled } from 'styled-components/native';
 import { GridCellContext } from '../layouts/GridCellContext';
 import { Body, Caption } from '../texts';
@@ -6,6 +7,10 @@ import { cardSurface } from './Card';
 import { Icon } from './Icon';
 import { SelectionIndicator } from './SelectionIndicator';
 import { Touchable } from './Touchable';
+
+/** Browsers allow no `aria-selected` on a button, and React Native has no `aria-current`. */
+const CURRENT_ROW_PROPS =
+  Platform.OS === 'web' ? { 'aria-current': true } : { 'aria-selected': true };
 
 interface ListRowProps {
   title: string;
@@ -22,16 +27,23 @@ interface ListRowProps {
   onPress?: () => void;
   /** Makes the row a checkbox, which `onPress` toggles. */
   checked?: boolean;
+  /** Highlights the row whose detail is open beside the list. */
+  isCurrent?: boolean;
   /** `plain` has no surface, for use inside a Card or Dialog. */
   variant?: 'card' | 'plain';
   'aria-label'?: string;
 }
 
-const Container = styled.View<{ $isCard: boolean; $grow: boolean }>`
+const Container = styled.View<{
+  $isCard: boolean;
+  $isCurrent: boolean;
+  $grow: boolean;
+}>`
   flex-grow: ${({ $grow }) => ($grow ? 1 : 0)};
   flex-direction: row;
   align-items: center;
   ${({ $isCard }) => $isCard && cardSurface}
+  ${({ theme, $isCurrent }) => $isCurrent && `border-color: ${theme.tones.primary.fill}; background-color: ${theme.tones.primary.tint};`}
 `;
 
 interface ContentProps {
@@ -88,6 +100,7 @@ export function ListRow({
   children,
   onPress,
   checked,
+  isCurrent = false,
   variant = 'card',
   'aria-label': accessibleName,
 }: ListRowProps): ReactElement {
@@ -109,12 +122,16 @@ export function ListRow({
     </>
   );
   return (
-    <Container $isCard={isCard} $grow={isCard && isInGrid}>
+    <Container
+      $isCard={isCard}
+      $isCurrent={isCurrent}
+      $grow={isCard && isInGrid}>
       {onPress ? (
         <PressableContent
           {...contentProps}
           role={isCheckbox ? 'checkbox' : 'button'}
           aria-checked={checked}
+          {...(isCurrent && CURRENT_ROW_PROPS)}
           aria-label={accessibleName}
           onPress={onPress}>
           {content}

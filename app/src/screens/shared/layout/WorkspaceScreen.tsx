@@ -41,14 +41,14 @@ export function WorkspaceScreen({
   const navigation = useStackNavigation();
   const route = useRoute();
   const isFocused = useIsFocused();
-  const { isWide } = useWindowLayout();
+  const { hasRail } = useWindowLayout();
   // A destination that another screen opened needs Back even beside the rail.
   const isOpenedFromMenu = useNavigationState(
     state => state.routes[1]?.key === route.key,
   );
   const hasBackButton =
     route.name !== 'Dashboard' &&
-    !(isDestination && isWide && isOpenedFromMenu);
+    !(isDestination && hasRail && isOpenedFromMenu);
 
   const ownProblem = useRecordProblem(recordIds);
   const notice = ownProblem && <ProblemNotice problem={ownProblem} />;
@@ -62,7 +62,7 @@ export function WorkspaceScreen({
       headerActions={
         <>
           {headerActions}
-          {isDestination && !isWide && (
+          {isDestination && !hasRail && (
             <IconButton
               icon="menu"
               label={t('shell.openMenu')}
