@@ -155,7 +155,7 @@ describe("a student's ZIP", () => {
       api,
       `${studentPath}?language=es&timeZone=Europe/Madrid`,
     );
-    expect(String(files['index.html'])).toContain('Anotación · 4 mar 2026');
+    expect(String(files['index.html'])).toContain('Observación · 4 mar 2026');
   });
 });
 

@@ -130,7 +130,7 @@ describe('the preview', () => {
     await expectStudents(api, [{ firstName: 'Eva' }]);
   });
 
-  test('"Same child" enrols the existing student', async () => {
+  test('"Same student" enrols the existing student', async () => {
     const { api, art } = await openImport([
       { firstName: 'Eva', lastName: 'Díaz' },
     ]);
