@@ -7,5 +7,3 @@ export { Screen, type ScreenProps } from './Screen';
 export { Section } from './Section';
 export { Separator } from './Separator';
 export { ScreenFocusContext } from './ScreenFocusContext';
-export { StickyColumn } from './StickyColumn';
-export type { StickyColumnProps } from './stickyColumnProps';

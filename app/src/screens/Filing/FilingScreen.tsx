@@ -7,7 +7,7 @@ import { useFormatters } from '@/components/texts';
 import { ActionMenu, Button } from '@/components/ui';
 import { useFiling } from '@/hooks/filings';
 import { useStackNavigation } from '@/hooks/navigation';
-import { EvidenceColumns } from '@/screens/shared/evidence/EvidenceColumns';
+import { SideBySide } from '@/components/layouts/SideBySide';
 import { EvidenceViewer } from '@/screens/shared/viewer/EvidenceViewer';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
 import { useDeleteEvidence } from '@/screens/shared/evidence/useDeleteEvidence';
@@ -96,11 +96,11 @@ export function FilingScreen({
           />
         </Row>
       }>
-      <EvidenceColumns evidence={<EvidenceViewer evidence={evidence} />}>
+      <SideBySide aside={<EvidenceViewer evidence={evidence} />}>
         <FilingSummary details={details} />
         <Evaluation key={filingId} filing={filing} activity={activity} />
         <OtherFilings filing={filing} onOpen={showFiling} />
-      </EvidenceColumns>
+      </SideBySide>
     </WorkspaceScreen>
   );
 }

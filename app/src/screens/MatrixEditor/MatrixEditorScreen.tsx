@@ -7,7 +7,7 @@ import { useStackNavigation } from '@/hooks/navigation';
 import { useServices } from '@/hooks/session';
 import { useCompleteness, useRecord } from '@/hooks/workspace';
 import { useWindowLayout } from '@/themes';
-import { MatrixColumns } from '@/screens/shared/assessment/MatrixColumns';
+import { SideBySide } from '@/components/layouts/SideBySide';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
 import { SaveFooter } from '@/screens/shared/editors/SaveFooter';
 import { useEditorForm } from '@/screens/shared/editors/useEditorForm';
@@ -79,7 +79,8 @@ function MatrixEditor({
       recordIds={matrix && [matrix.id]}
       footer={<SaveFooter onSave={submit} error={formError ?? listError} />}>
       {matrix && <MatrixNotice matrix={matrix} />}
-      <MatrixColumns
+      <SideBySide
+        ratio="narrowAside"
         isSideBySide={isSideBySide}
         aside={
           <>
@@ -95,7 +96,7 @@ function MatrixEditor({
           </>
         }>
         <MatrixPreview form={form} />
-      </MatrixColumns>
+      </SideBySide>
     </WorkspaceScreen>
   );
 }

@@ -15,7 +15,7 @@ import {
 } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useWindowLayout } from '@/themes';
-import { MatrixColumns } from '@/screens/shared/assessment/MatrixColumns';
+import { SideBySide } from '@/components/layouts/SideBySide';
 import { StudentCaptureButton } from '@/screens/shared/capture/StudentCaptureButton';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
@@ -95,7 +95,8 @@ export function StudentGrading({
           )}
         </>
       }>
-      <MatrixColumns
+      <SideBySide
+        ratio="narrowAside"
         isSideBySide={isWide}
         scrollRef={scrollRef}
         aside={
@@ -140,7 +141,7 @@ export function StudentGrading({
             onPress={() => runAction(actions.clearGrade)}
           />
         )}
-      </MatrixColumns>
+      </SideBySide>
     </WorkspaceScreen>
   );
 }

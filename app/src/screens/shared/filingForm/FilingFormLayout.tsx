@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
-import { EvidenceColumns } from '../evidence/EvidenceColumns';
+import { SideBySide } from '@/components/layouts/SideBySide';
 import { WorkspaceScreen } from '../layout/WorkspaceScreen';
 import { FilingFields, type FilingFieldsProps } from './FilingFields';
 
@@ -52,9 +52,9 @@ export function FilingFormLayout({
       footer={footer}
       scrollRef={scrollRef}>
       <View ref={contentRef} collapsable={false}>
-        <EvidenceColumns evidence={preview}>
+        <SideBySide aside={preview}>
           <FilingFields {...fieldsProps} scrollIntoView={scrollIntoView} />
-        </EvidenceColumns>
+        </SideBySide>
       </View>
     </WorkspaceScreen>
   );
