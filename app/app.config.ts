@@ -74,7 +74,6 @@ const config: ExpoConfig = {
   web: {
     output: 'single',
     favicon: './assets/favicon.png',
-    themeColor: LIGHT_BACKGROUND,
   },
   experiments: { baseUrl: '/app' },
   extra: {

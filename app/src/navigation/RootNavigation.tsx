@@ -13,12 +13,16 @@ import { AppLockGate } from '@/screens/AppLock/AppLockGate';
 import { SignInScreen } from '@/screens/SignIn/SignInScreen';
 import { StartupScreen } from '@/screens/Startup/StartupScreen';
 import { useFontsReady } from '@/themes';
+import { useDocumentLanguage } from '@/hooks/documentLanguage';
+import { useUpdateChecks } from '@/hooks/updates';
 import { preloadWorkspace, WorkspaceLoader } from './WorkspaceLoader';
 
 /** Chooses between start-up, Sign-in and the signed-in screens. */
 export function RootNavigation(): ReactElement {
   useSessionLifecycle();
   useSignInLinkListener();
+  useUpdateChecks();
+  useDocumentLanguage();
   useExportCleanup();
   const state = useSessionState();
   const pendingLink = usePendingLink();

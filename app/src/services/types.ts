@@ -3,6 +3,7 @@ import type { CrashReporter } from './crashes/types';
 import type { DeviceMedia } from './media/deviceTypes';
 import type { Notifier } from './reminders/notifier';
 import type { DeviceStorage } from './storage/types';
+import type { AppUpdater } from './updates/types';
 
 /** What an entry point hands to `createApp`. */
 export interface AppServices {
@@ -13,6 +14,7 @@ export interface AppServices {
   media: DeviceMedia;
   crashReporter?: CrashReporter;
   notifier?: Notifier;
+  updater?: AppUpdater;
   generateId: () => string;
   watchConnectivity: (
     serverUrl: string,

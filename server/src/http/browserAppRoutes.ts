@@ -35,6 +35,9 @@ export const browserAppRoutes: FastifyPluginAsync<{
       const filePath = path.extname(requestedPath)
         ? requestedPath
         : 'index.html';
+      // Lets the service worker answer `/` and `/app`, which lie above its directory.
+      if (filePath === 'service-worker.js')
+        reply.header('service-worker-allowed', '/');
       return reply
         .header(
           'cache-control',

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { test as baseTest, expect } from '@playwright/test';
 import { startServerWithMail } from '../serverWithMail';
 
-const browserAppDirectory = path.resolve(
+export const browserAppDirectory = path.resolve(
   process.env.WEB_BUILD_DIR ??
     path.join(import.meta.dirname, '../../../app/dist'),
 );

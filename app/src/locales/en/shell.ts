@@ -31,9 +31,12 @@ export const shell = {
   otherTabMessage:
     'It works in one tab at a time, so that nothing you save gets lost.',
   useHere: 'Use here',
+  updateReadyTitle: 'A new version of Noticebook is ready',
+  updateReadyMessage: 'Updating takes a moment, and keeps your unsent work.',
+  update: 'Update',
   updateRequiredTitle: 'Noticebook needs an update',
   updateRequiredMessage:
-    'A newer version of Noticebook saved the work on this device. Nothing has been deleted. Update the app or reload the page. If this message stays, tell your school.',
+    'A newer version of Noticebook saved the work on this device. Nothing has been deleted. Connect to the internet and update the app. If this message stays, tell your school.',
   startFailedTitle: 'Noticebook could not open',
   startFailedMessage:
     'The records on this device could not be read just now. Nothing has been deleted.',

@@ -33,9 +33,13 @@ export const shell: typeof english = {
   otherTabMessage:
     'Funciona en una sola pestaña a la vez para que no se pierda nada de lo que guardes.',
   useHere: 'Usar aquí',
+  updateReadyTitle: 'Hay una nueva versión de Noticebook',
+  updateReadyMessage:
+    'Se actualiza en un momento y conserva tu trabajo sin enviar.',
+  update: 'Actualizar',
   updateRequiredTitle: 'Hay que actualizar Noticebook',
   updateRequiredMessage:
-    'El trabajo de este dispositivo se guardó con una versión más reciente de Noticebook. No se ha eliminado nada. Actualiza la aplicación o recarga la página. Si el mensaje sigue, avisa a tu centro.',
+    'El trabajo de este dispositivo se guardó con una versión más reciente de Noticebook. No se ha eliminado nada. Conéctate a internet y actualiza la aplicación. Si el mensaje sigue, avisa a tu centro.',
   startFailedTitle: 'No se ha podido abrir Noticebook',
   startFailedMessage:
     'No se han podido leer los datos de este dispositivo. No se ha eliminado nada.',

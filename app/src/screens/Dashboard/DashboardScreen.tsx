@@ -9,6 +9,7 @@ import { useWindowLayout } from '@/themes';
 import { CaptureButton } from '@/screens/shared/capture/CaptureButton';
 import { RecordsLoading } from '@/screens/shared/layout/RecordsLoading';
 import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
+import { UpdateNotice } from '@/screens/shared/layout/UpdateNotice';
 import { Agenda } from './components/Agenda';
 import { ClassCard } from './components/ClassCard';
 import { InboxShortcut } from './components/InboxShortcut';
@@ -48,6 +49,7 @@ export function DashboardScreen(): ReactElement {
         />
       }
       floatingAction={<CaptureButton />}>
+      <UpdateNotice />
       <InboxShortcut />
       {isEmpty && !hasRosters && <RecordsLoading />}
       {isEmpty && hasRosters && (

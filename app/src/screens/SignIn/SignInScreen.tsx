@@ -10,6 +10,7 @@ import {
   useServerUrl,
 } from '@/hooks/signIn';
 import { LanguageChips } from '@/screens/shared/account/LanguageChips';
+import { UpdateNotice } from '@/screens/shared/layout/UpdateNotice';
 import { CodeForm } from './components/CodeForm';
 import { ExpiredLink } from './components/ExpiredLink';
 import { LinkConfirmation } from './components/LinkConfirmation';
@@ -112,6 +113,7 @@ export function SignInScreen(): ReactElement {
         )}
         <LanguageChips />
       </Column>
+      {!pendingLink && <UpdateNotice />}
     </Screen>
   );
 }

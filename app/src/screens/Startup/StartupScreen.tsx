@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layouts';
 import { EmptyState } from '@/components/ui';
 import { useSessionController } from '@/hooks/session';
+import { UpdateNotice } from '@/screens/shared/layout/UpdateNotice';
 
 interface StartupScreenProps {
   status: 'starting' | 'inOtherTab' | 'startFailed' | 'updateRequired';
@@ -43,6 +44,9 @@ export function StartupScreen({ status }: StartupScreenProps): ReactElement {
             onPress: () => controller.start(),
           }}
         />
+      )}
+      {(status === 'updateRequired' || status === 'startFailed') && (
+        <UpdateNotice />
       )}
     </Screen>
   );

@@ -1,0 +1,10 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+/** Keeps the page's `lang` equal to the app's language. Screen readers select their voice by it. */
+export function useDocumentLanguage(): void {
+  const { language } = useTranslation().i18n;
+  useEffect(() => {
+    document.documentElement.lang = language;
+  }, [language]);
+}

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/ui/Notice';
+import { useApplyUpdate } from '@/hooks/updates';
+
+/** Offers a downloaded version. Updating restarts the app, so this is for screens without unsaved work. */
+export function UpdateNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const applyUpdate = useApplyUpdate();
+  if (!applyUpdate) return null;
+  return (
+    <Notice
+      icon="system-update"
+      title={t('shell.updateReadyTitle')}
+      message={t('shell.updateReadyMessage')}
+      actions={[{ label: t('shell.update'), onPress: applyUpdate }]}
+    />
+  );
+}
