@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useModules } from '@/hooks/modules';
-import { PickerField } from '../../shared/filingForm/PickerField';
+import { PickerField } from '@/screens/shared/editors/PickerField';
 import { OptionDialog } from '@/screens/shared/editors/OptionDialog';
 import type { ActivityForm } from '../activityForm';
 

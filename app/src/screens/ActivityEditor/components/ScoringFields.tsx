@@ -9,7 +9,7 @@ import { useMatrices } from '@/hooks/matrices';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useServices } from '@/hooks/session';
 import { useRecord } from '@/hooks/workspace';
-import { PickerField } from '../../shared/filingForm/PickerField';
+import { PickerField } from '@/screens/shared/editors/PickerField';
 import { OptionDialog } from '@/screens/shared/editors/OptionDialog';
 import { useDescribeMatrix } from '@/screens/shared/assessment/useDescribeMatrix';
 import type { ActivityForm } from '../activityForm';

@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRoster } from '@/hooks/students';
 import { useRecord } from '@/hooks/workspace';
-import { PickerField } from '../../shared/filingForm/PickerField';
+import { PickerField } from '@/screens/shared/editors/PickerField';
 import { ScrollTarget } from '../../shared/filingForm/ScrollTarget';
 import { OptionDialog } from '@/screens/shared/editors/OptionDialog';
 import type { GoalFormControl } from '../goalForm';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { List } from '@/components/layouts';
 import { useFormatters } from '@/components/texts';
 import { Button, CheckboxRow, Dialog } from '@/components/ui';
-import { PickerField } from '../../shared/filingForm/PickerField';
+import { PickerField } from '@/screens/shared/editors/PickerField';
 
 interface ActivitiesFieldProps {
   activities: Activity[];

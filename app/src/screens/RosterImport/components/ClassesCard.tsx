@@ -3,7 +3,7 @@ import uniq from 'lodash/uniq';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, ChipGroup } from '@/components/ui';
-import { PickerField } from '../../shared/filingForm/PickerField';
+import { PickerField } from '@/screens/shared/editors/PickerField';
 import type { Destination, RosterPlan } from '../useRosterPlan';
 import { ClassesDialog } from './ClassesDialog';
 

@@ -11,7 +11,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Caption } from '@/components/texts';
 import { Button, ChipGroup, Dialog } from '@/components/ui';
-import { PickerField } from '../../shared/filingForm/PickerField';
+import { PickerField } from '@/screens/shared/editors/PickerField';
 import { OptionDialog } from '@/screens/shared/editors/OptionDialog';
 
 const NAME_FIELDS = {

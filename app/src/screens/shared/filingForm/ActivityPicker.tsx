@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useActiveClasses } from '@/hooks/classes';
 import { useWorkspace } from '@/hooks/workspace';
 import { ActivityDialog } from '../assessment/ActivityDialog';
-import { PickerField } from './PickerField';
+import { PickerField } from '../editors/PickerField';
 
 interface ActivityPickerProps {
   value: Activity | undefined;

@@ -7,7 +7,7 @@ import { Body } from '@/components/texts';
 import { useMatrices } from '@/hooks/matrices';
 import { useRecord } from '@/hooks/workspace';
 import { OptionDialog } from '../editors/OptionDialog';
-import { PickerField } from './PickerField';
+import { PickerField } from '../editors/PickerField';
 
 interface RatingPickerProps {
   matrixId: string | null;
