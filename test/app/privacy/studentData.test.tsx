@@ -8,10 +8,11 @@ import {
   openDestination,
   pressLabel,
   pressText,
+  runMenuAction,
 } from '../../support/app/steps';
 import { createFiledNote, createSitting } from '../../support/filingRecords';
 import { expectFilings } from '../filing/steps';
-import { openProfile, pressMenuAction, renderSchool } from '../students/steps';
+import { openProfile, renderSchool } from '../students/steps';
 
 const restrictAda = ({ api, ada }) =>
   api.patch(`/students/${ada.id}`, { noPhotos: true });
@@ -154,7 +155,7 @@ test('deleting a student offers the evidence whose filing was deleted', async ()
     await api.delete(`/filings/${filings[0].id}`);
   });
   await openProfile('Ada Okafor');
-  await pressMenuAction('Delete student');
+  await runMenuAction('Delete student');
   await expectLabel('In Recently deleted: 1');
   await pressLabel('Delete this evidence: Read aloud');
   await screen.findByRole('button', {

@@ -10,6 +10,7 @@ import {
   listTexts,
   pressLabel,
   pressText,
+  runMenuAction,
 } from '../../support/app/steps';
 import { createFiledNote } from '../../support/filingRecords';
 import { expectFilings, selectResult } from '../filing/steps';
@@ -17,7 +18,6 @@ import {
   openClassGoals,
   openCountingGoal,
   openProfile,
-  pressMenuAction,
   renderSchool,
 } from './steps';
 
@@ -132,7 +132,7 @@ test('lowering the target to the met trials meets the goal', async () => {
 test('a closed goal offers no way to add a trial', async () => {
   const { api, countingGoal } = await renderSchool();
   await openCountingGoal();
-  await pressMenuAction('Close goal');
+  await runMenuAction('Close goal');
 
   await expectLabel('Status: Closed');
   expect(screen.queryByLabelText(/^Capture/)).toBeNull();
@@ -143,7 +143,7 @@ test('a closed goal offers no way to add a trial', async () => {
 test('a reopened goal takes its status from its trials', async () => {
   await renderSchool(seedTrials(true, true));
   await openCountingGoal();
-  await pressMenuAction('Close goal');
+  await runMenuAction('Close goal');
   await pressLabel('Reopen goal');
 
   await expectLabel('Status: Met');
@@ -152,7 +152,7 @@ test('a reopened goal takes its status from its trials', async () => {
 test('deleting a goal counts its trials, which become artifacts', async () => {
   const { api } = await renderSchool(seedTrials(true, false));
   await openCountingGoal();
-  await pressMenuAction('Delete goal');
+  await runMenuAction('Delete goal');
   await expectText(/^2 trials will be lost/);
   await pressLabel('Delete');
 
@@ -166,7 +166,7 @@ test('a delete that missed a trial is refused on the goal', async () => {
   await setOnline(false);
   await seedTrials(true)(records);
   await openCountingGoal();
-  await pressMenuAction('Delete goal');
+  await runMenuAction('Delete goal');
   await pressLabel('Delete');
   await expectText('3 goals');
   await setOnline(true);

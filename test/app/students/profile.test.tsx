@@ -10,10 +10,11 @@ import {
   listTexts,
   pressLabel,
   pressText,
+  runMenuAction,
 } from '../../support/app/steps';
 import { createFiledNote } from '../../support/filingRecords';
 import { expectFilings } from '../filing/steps';
-import { openProfile, pressMenuAction, renderSchool, saveGrade } from './steps';
+import { openProfile, renderSchool, saveGrade } from './steps';
 
 describe('Overview', () => {
   test('shows the ID, the classes and the notes', async () => {
@@ -173,7 +174,7 @@ describe('deletion', () => {
       await api.create('/evidence', { kind: 'text', text: 'Adapt the quiz' });
     });
     await openProfile('Ada Okafor');
-    await pressMenuAction('Delete student');
+    await runMenuAction('Delete student');
     await screen.findByText('Ada listened');
   });
 

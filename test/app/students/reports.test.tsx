@@ -12,11 +12,12 @@ import {
   openDestination,
   pressLabel,
   pressText,
+  runMenuAction,
 } from '../../support/app/steps';
 import { describeImage, MEGABYTE } from '../../support/mediaSamples';
 import { seedReportRecords } from '../../support/reportRecords';
 import { joinZipText, readZip } from '../../support/zipFiles';
-import { openProfile, pressMenuAction, renderSchool } from './steps';
+import { openProfile, renderSchool } from './steps';
 
 jest.mock('expo-asset', () => require('../../support/app/doubles/asset'));
 
@@ -25,7 +26,7 @@ const SENSITIVE_TEXTS = /Built a bridge|Argued with Ben|Tires after lunch/;
 async function openFromProfile(actionLabel, seed = seedReportRecords) {
   await renderSchool(seed);
   await openProfile('Ada Okafor');
-  await pressMenuAction(actionLabel);
+  await runMenuAction(actionLabel);
   await screen.findByText('Privacy');
 }
 
@@ -105,7 +106,7 @@ describe('a report', () => {
     await renderSchool(seedReportRecords);
     await setOnline(false);
     await openProfile('Ada Okafor');
-    await pressMenuAction('Create report');
+    await runMenuAction('Create report');
     await toggleCheckbox(/A tall tower/);
 
     await expectText('No picture');

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderSignedInApp } from '../../support/app/renderApp';
-import { pressLabel, pressText } from '../../support/app/steps';
+import { pressText } from '../../support/app/steps';
 import { seedFilingRecords } from '../../support/filingRecords';
 
 /** Shows the Dashboard with `seedFilingRecords`, after `seed` has added to it. */
@@ -29,11 +29,6 @@ export async function openCountingGoal() {
   await openClassGoals();
   await pressText('Count to twenty');
   await screen.findByLabelText('Edit goal');
-}
-
-export async function pressMenuAction(label) {
-  await pressLabel('More actions');
-  await pressLabel(label);
 }
 
 export function saveGrade(api, activity, student, fields) {

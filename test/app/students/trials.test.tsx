@@ -14,6 +14,7 @@ import {
   pickOption,
   pressLabel,
   pressText,
+  runMenuAction,
 } from '../../support/app/steps';
 import { createFiledNote, createSitting } from '../../support/filingRecords';
 import { expectFilings } from '../filing/steps';
@@ -21,7 +22,6 @@ import {
   openClassGoals,
   openCountingGoal,
   openProfile,
-  pressMenuAction,
   renderSchool,
 } from './steps';
 
@@ -299,7 +299,7 @@ describe('a recorded sitting', () => {
       }),
     );
     await openSitting();
-    await pressMenuAction('Delete these trials');
+    await runMenuAction('Delete these trials');
     await pressLabel('Delete');
 
     await expectText('No trials yet');
@@ -309,7 +309,7 @@ describe('a recorded sitting', () => {
   test('has every trial counted when its goal is deleted', async () => {
     const { api } = await renderSchool(seed);
     await openCountingGoal();
-    await pressMenuAction('Delete goal');
+    await runMenuAction('Delete goal');
     await expectText(/^3 trials will be lost/);
     await pressLabel('Delete');
 
@@ -320,7 +320,7 @@ describe('a recorded sitting', () => {
 describe('copying a goal', () => {
   async function pickStudents(...names) {
     await openCountingGoal();
-    await pressMenuAction('Copy to other students');
+    await runMenuAction('Copy to other students');
     for (const name of names) await pressLabel(name);
   }
 

@@ -45,8 +45,8 @@ export async function confirmDialog(text, buttonName) {
 }
 
 export async function runMenuAction(label) {
-  await pressRole('button', 'More actions');
-  await pressRole('button', label);
+  await pressLabel('More actions');
+  await pressLabel(label);
 }
 
 /** Opens the picker whose name starts with `label`, and taps the option that starts with `option`. */
