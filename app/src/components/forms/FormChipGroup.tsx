@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { ChipGroup, type ChipGroupProps } from '../ui';
 import type { BindingProps } from './bindingProps';
+import { useFieldRef } from './useFieldRef';
 
 export function FormChipGroup<Values extends FieldValues, Output>({
   control,
@@ -12,10 +13,11 @@ export function FormChipGroup<Values extends FieldValues, Output>({
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name });
+  const inputRef = useFieldRef(ref);
   return (
     <ChipGroup
       {...inputProps}
-      ref={ref}
+      ref={inputRef}
       value={value}
       onChange={onChange}
       error={error?.message}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { ColorPicker, type ColorPickerProps } from '../ui';
 import type { BindingProps } from './bindingProps';
+import { useFieldRef } from './useFieldRef';
 
 export function FormColorPicker<Values extends FieldValues, Output>({
   control,
@@ -12,10 +13,11 @@ export function FormColorPicker<Values extends FieldValues, Output>({
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name });
+  const inputRef = useFieldRef(ref);
   return (
     <ColorPicker
       {...inputProps}
-      ref={ref}
+      ref={inputRef}
       value={value ?? null}
       onChange={onChange}
       error={error?.message}

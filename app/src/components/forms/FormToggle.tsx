@@ -1,7 +1,14 @@
 import type { ComponentType, ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { CheckboxRow, Field, SwitchRow, type ToggleRowProps } from '../ui';
+import {
+  CheckboxRow,
+  Field,
+  SwitchRow,
+  useFieldDescription,
+  type ToggleRowProps,
+} from '../ui';
 import type { BindingProps } from './bindingProps';
+import { useFieldRef } from './useFieldRef';
 
 function FormToggle<Values extends FieldValues, Output>({
   row: ToggleRow,
@@ -15,11 +22,20 @@ function FormToggle<Values extends FieldValues, Output>({
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name });
+  const inputRef = useFieldRef(ref);
+  const [descriptionId, descriptionProps] = useFieldDescription({
+    error: error?.message,
+  });
   return (
-    <Field hideLabel label={inputProps.label} error={error?.message}>
+    <Field
+      hideLabel
+      label={inputProps.label}
+      error={error?.message}
+      descriptionId={descriptionId}>
       <ToggleRow
         {...inputProps}
-        ref={ref}
+        {...descriptionProps}
+        ref={inputRef}
         checked={Boolean(value)}
         onChange={onChange}
       />

@@ -4,3 +4,4 @@ export { FormDateTimeField } from './FormDateTimeField';
 export { FormPasswordField } from './FormPasswordField';
 export { FormTextField } from './FormTextField';
 export { FormCheckbox, FormSwitch } from './FormToggle';
+export { useFieldRef } from './useFieldRef';

@@ -1,10 +1,13 @@
 import {
   useContext,
+  useRef,
   useState,
   type ReactElement,
   type ReactNode,
-  type Ref,
+  type RefObject,
 } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled, useTheme } from 'styled-components/native';
@@ -17,6 +20,7 @@ import {
 import { useToastClearance } from '../ui/ToastProvider';
 import { BottomClearanceContext } from './BottomClearanceContext';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { ScrollViewContext } from './ScrollViewContext';
 
 /** Space kept below the caret for the field's border and its error. */
 const CARET_CLEARANCE = 56;
@@ -34,7 +38,7 @@ export interface ScreenProps extends Partial<ScreenHeaderProps> {
   scroll?: boolean;
   /** Centers scrolling content vertically. */
   centered?: boolean;
-  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  scrollRef?: RefObject<KeyboardAwareScrollViewRef | null>;
   children?: ReactNode;
 }
 
@@ -101,10 +105,13 @@ export function Screen({
   children,
   ...headerProps
 }: ScreenProps): ReactElement {
+  const { t } = useTranslation();
   const { sizes } = useTheme();
   const insets = useSafeAreaInsets();
   const isSecondaryPane = useContext(PaneContext)?.isSecondary ?? false;
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
+  const ownScrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const scrollViewRef = scrollRef ?? ownScrollRef;
 
   const headerWidth = width === 'full' ? undefined : sizes.contentWidth;
   const maxWidth = width === 'form' ? sizes.formWidth : headerWidth;
@@ -120,6 +127,9 @@ export function Screen({
   // keeps its size: it scrolls to the caret and its footer is translated.
   return (
     <Page
+      // A page has one banner and one main landmark, so a list beside its detail is a single landmark.
+      role={isSecondaryPane ? 'navigation' : undefined}
+      aria-label={isSecondaryPane ? title : undefined}
       enabled={!scroll}
       behavior="padding"
       keyboardVerticalOffset={-insets.bottom}
@@ -128,19 +138,23 @@ export function Screen({
         paddingLeft: insets.left,
         paddingRight: insets.right,
       }}>
-      {title !== undefined && (
-        <Constrained $maxWidth={headerWidth}>
-          <ScreenHeader title={title} {...headerProps} />
-        </Constrained>
-      )}
-      {!isSecondaryPane && banner}
-      {toolbar ? <Toolbar $maxWidth={maxWidth}>{toolbar}</Toolbar> : null}
-      <Main
-        role={isSecondaryPane ? 'navigation' : 'main'}
-        aria-label={isSecondaryPane ? title : undefined}>
+      <View
+        role={isSecondaryPane || title === undefined ? undefined : 'banner'}>
+        {title !== undefined && (
+          <Constrained $maxWidth={headerWidth}>
+            <ScreenHeader title={title} {...headerProps} />
+          </Constrained>
+        )}
+        {/* A live region must be mounted before its content changes. */}
+        {banner && !isSecondaryPane ? (
+          <View role="status">{banner}</View>
+        ) : null}
+        {toolbar ? <Toolbar $maxWidth={maxWidth}>{toolbar}</Toolbar> : null}
+      </View>
+      <Main role={isSecondaryPane ? undefined : 'main'}>
         {scroll ? (
           <KeyboardAwareScrollView
-            ref={scrollRef}
+            ref={scrollViewRef}
             bottomOffset={footerHeight + CARET_CLEARANCE}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{
@@ -148,7 +162,9 @@ export function Screen({
               paddingBottom: bottomClearance,
             }}>
             <ScrollContent $maxWidth={maxWidth} $centered={centered}>
-              {children}
+              <ScrollViewContext value={scrollViewRef}>
+                {children}
+              </ScrollViewContext>
             </ScrollContent>
           </KeyboardAwareScrollView>
         ) : (
@@ -165,6 +181,8 @@ export function Screen({
       {footer ? (
         <KeyboardStickyView enabled={scroll} offset={{ opened: insets.bottom }}>
           <FooterBar
+            role="region"
+            aria-label={t('common.footer')}
             style={{ paddingBottom: insets.bottom }}
             onLayout={event =>
               setMeasuredFooterHeight(event.nativeEvent.layout.height)

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
 import type { BindingProps } from '../forms/bindingProps';
+import { useFieldRef } from '../forms/useFieldRef';
 import { Column } from '../layouts';
 import { FieldError } from '../ui';
 import { MatrixGrid, type MatrixGridProps } from './MatrixGrid';
@@ -17,20 +19,23 @@ export function FormMatrixGrid<Values extends FieldValues, Output>({
   ...gridProps
 }: BindingProps<GridProps, Values, Output>): ReactElement {
   const {
-    field: { value, onChange },
+    field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name });
+  const gridRef = useFieldRef(ref);
   return (
     <Column gap="sm">
-      <MatrixGrid
-        {...gridProps}
-        ratings={value}
-        onChange={ratings => {
-          onBeforeChange?.(ratings);
-          // Passed bare, ratings with a criterion id of `target` would be read as an event.
-          onChange({ target: { value: ratings } });
-        }}
-      />
+      <View ref={gridRef} collapsable={false}>
+        <MatrixGrid
+          {...gridProps}
+          ratings={value}
+          onChange={ratings => {
+            onBeforeChange?.(ratings);
+            // Passed bare, ratings with a criterion id of `target` would be read as an event.
+            onChange({ target: { value: ratings } });
+          }}
+        />
+      </View>
       <FieldError message={error?.message} />
     </Column>
   );

@@ -2,7 +2,7 @@ import type { Criterion, Level, Ratings } from '@noticebook/domain';
 import omit from 'lodash/omit';
 import { useEffect, useId, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, type View } from 'react-native';
+import type { View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { Column, Row } from '../layouts';
 import { Caption, Typography, useFormatters } from '../texts';
@@ -114,8 +114,9 @@ export function LevelCell({
       aria-checked={isSelected}
       aria-describedby={descriptorText ? descriptorId : undefined}
       accessibilityHint={descriptor}
-      // In a browser, Tab moves between criteria and the arrow keys between levels.
-      tabIndex={Platform.OS === 'web' && !isTabStop ? -1 : undefined}
+      // VoiceOver and TalkBack do not read the radio group's name.
+      accessibilityValue={{ text: criterion.label }}
+      isTabStop={isTabStop}
       disabled={!onChange}
       onFocus={() => cursor?.moveTo(criterion.id)}
       onPress={toggleLevel}>

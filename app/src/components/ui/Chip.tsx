@@ -1,11 +1,14 @@
-import type { ReactElement, Ref } from 'react';
-import type { View } from 'react-native';
+import type { ReactElement } from 'react';
 import { styled, useTheme } from 'styled-components/native';
 import { Caption } from '../texts';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import type { TouchableProps } from './touchableProps';
 
-interface ChipProps {
+interface ChipProps extends Pick<
+  TouchableProps,
+  'aria-label' | 'accessibilityHint' | 'isTabStop' | 'ref'
+> {
   label: string;
   onPress: () => void;
   selected?: boolean;
@@ -13,8 +16,6 @@ interface ChipProps {
   trailingIcon?: IconName;
   role?: 'button' | 'radio' | 'checkbox';
   disabled?: boolean;
-  'aria-label'?: string;
-  ref?: Ref<View>;
 }
 
 const Pill = styled(Touchable)<{ $background: string; $border: string }>`

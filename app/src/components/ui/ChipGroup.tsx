@@ -1,11 +1,18 @@
+import compact from 'lodash/compact';
 import xor from 'lodash/xor';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, type View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { Row } from '../layouts/Flex';
 import { Chip } from './Chip';
-import { Field, type FieldProps } from './Field';
+import {
+  Field,
+  useFieldDescription,
+  type DescriptionProps,
+  type FieldProps,
+} from './Field';
 import type { IconName } from './Icon';
+import { findTabStop } from './tabStop';
 
 export interface ChipOption<Value> {
   value: Value;
@@ -14,7 +21,7 @@ export interface ChipOption<Value> {
   disabled?: boolean;
 }
 
-interface ChipRowProps {
+interface ChipRowProps extends DescriptionProps {
   /** The group's accessible name. */
   label: string;
   /** `scroll` keeps one line, which extends into the page margins. */
@@ -32,7 +39,7 @@ interface ChoiceProps<Value> extends FieldProps {
 export interface ChipGroupProps<Value> extends ChoiceProps<Value> {
   value: Value | null | undefined;
   onChange: (value: Value) => void;
-  /** Attached to the first chip. */
+  /** Attached to the selected chip, or else the first. */
   ref?: Ref<View>;
 }
 
@@ -41,15 +48,25 @@ interface MultiChipGroupProps<Value> extends ChoiceProps<Value> {
   onChange: (values: Value[]) => void;
 }
 
+/** VoiceOver and TalkBack do not read a group's name, so each chip repeats it. */
+function describeGroup({ label, error, hint }: FieldProps): string {
+  return compact([label, error ?? hint]).join('. ');
+}
+
 export function ChipRow({
   label,
   layout = 'wrap',
   role = 'group',
   children,
+  ...descriptionProps
 }: ChipRowProps): ReactElement {
   const { sizes, space } = useTheme();
   const chips = (
-    <Row role={role} aria-label={label} wrap={layout === 'wrap'}>
+    <Row
+      {...descriptionProps}
+      role={role}
+      aria-label={label}
+      wrap={layout === 'wrap'}>
       {children}
     </Row>
   );
@@ -84,13 +101,24 @@ export function ChipGroup<Value>({
   ref,
   ...fieldProps
 }: ChipGroupProps<Value>): ReactElement {
+  const [descriptionId, descriptionProps] = useFieldDescription(fieldProps);
+  const tabStop = findTabStop(
+    options.filter(option => !option.disabled),
+    option => option.value === value,
+  );
   return (
-    <Field {...fieldProps}>
-      <ChipRow role="radiogroup" label={fieldProps.label} layout={layout}>
-        {options.map((option, index) => (
+    <Field {...fieldProps} descriptionId={descriptionId}>
+      <ChipRow
+        {...descriptionProps}
+        role="radiogroup"
+        label={fieldProps.label}
+        layout={layout}>
+        {options.map(option => (
           <Chip
             key={String(option.value)}
-            ref={index === 0 ? ref : undefined}
+            ref={option === tabStop ? ref : undefined}
+            isTabStop={option === tabStop}
+            accessibilityHint={describeGroup(fieldProps)}
             role="radio"
             label={option.label}
             icon={option.icon}
@@ -113,15 +141,17 @@ export function MultiChipGroup<Value>({
   disabled,
   ...fieldProps
 }: MultiChipGroupProps<Value>): ReactElement {
+  const [descriptionId, descriptionProps] = useFieldDescription(fieldProps);
   return (
-    <Field {...fieldProps}>
-      <ChipRow label={fieldProps.label} layout={layout}>
+    <Field {...fieldProps} descriptionId={descriptionId}>
+      <ChipRow {...descriptionProps} label={fieldProps.label} layout={layout}>
         {options.map(option => {
           const isSelected = values.includes(option.value);
           return (
             <Chip
               key={String(option.value)}
               role="checkbox"
+              accessibilityHint={describeGroup(fieldProps)}
               label={option.label}
               // An icon in both states keeps the width constant, so chips do not reflow between taps.
               icon={isSelected ? 'check' : (option.icon ?? 'add')}

@@ -5,8 +5,9 @@ import { styled, useTheme } from 'styled-components/native';
 import { classColors } from '@/themes';
 import { Row } from '../layouts/Flex';
 import { Disc } from './Disc';
-import { Field, type FieldProps } from './Field';
+import { Field, useFieldDescription, type FieldProps } from './Field';
 import { Icon } from './Icon';
+import { findTabStop } from './tabStop';
 import { Touchable } from './Touchable';
 
 const OPTIONS = [{ name: 'none', value: null }, ...classColors] as const;
@@ -15,7 +16,7 @@ export interface ColorPickerProps extends FieldProps {
   /** A hex color, or null for none. */
   value: string | null;
   onChange: (value: string | null) => void;
-  /** Attached to the first swatch. */
+  /** Attached to the selected swatch. */
   ref?: Ref<View>;
 }
 
@@ -35,13 +36,24 @@ export function ColorPicker({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const selectedValue = value ? value.toUpperCase() : null;
+  const tabStop = findTabStop(
+    OPTIONS,
+    option => option.value === selectedValue,
+  );
+  const [descriptionId, descriptionProps] = useFieldDescription(fieldProps);
   return (
-    <Field {...fieldProps}>
-      <Row role="radiogroup" aria-label={fieldProps.label} gap="none" wrap>
-        {OPTIONS.map((option, index) => (
+    <Field {...fieldProps} descriptionId={descriptionId}>
+      <Row
+        {...descriptionProps}
+        role="radiogroup"
+        aria-label={fieldProps.label}
+        gap="none"
+        wrap>
+        {OPTIONS.map(option => (
           <Swatch
             key={option.name}
-            ref={index === 0 ? ref : undefined}
+            ref={option === tabStop ? ref : undefined}
+            isTabStop={option === tabStop}
             $selected={option.value === selectedValue}
             role="radio"
             aria-label={t(`common.colors.${option.name}`)}

@@ -2,6 +2,7 @@ import {
   createContext,
   useCallback,
   useContext,
+  useId,
   useRef,
   useState,
   type ReactElement,
@@ -32,6 +33,7 @@ export function ConfirmProvider({
 }): ReactElement {
   const { t } = useTranslation();
   const [options, setOptions] = useState<ConfirmOptions | null>(null);
+  const messageId = useId();
   const resolveRef = useRef<(isConfirmed: boolean) => void>(null);
 
   const confirm = useCallback<Confirm>(nextOptions => {
@@ -55,6 +57,7 @@ export function ConfirmProvider({
         <Dialog
           visible
           title={options.title}
+          descriptionId={messageId}
           onClose={() => settleRequest(false)}
           footer={
             <>
@@ -70,7 +73,7 @@ export function ConfirmProvider({
               />
             </>
           }>
-          <Body>{options.message}</Body>
+          <Body id={messageId}>{options.message}</Body>
         </Dialog>
       )}
     </ConfirmContext>

@@ -2,14 +2,9 @@ import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 import { set } from 'date-fns/set';
-import {
-  useImperativeHandle,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform, type View } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 import { Body, useFormatters } from '../texts';
 import { Button } from './Button';
@@ -40,12 +35,8 @@ export function DateTimeField({
   const { t, i18n } = useTranslation();
   const { scheme } = useTheme();
   const { formatDate, formatDateTime } = useFormatters();
-  const triggerRef = useRef<View>(null);
   // The iOS picker's unconfirmed selection; null while the picker is closed.
   const [draft, setDraft] = useState<Date | null>(null);
-  useImperativeHandle(ref, () => ({
-    focus: () => triggerRef.current?.focus(),
-  }));
 
   const formatValue = mode === 'date' ? formatDate : formatDateTime;
   const placeholder = t(
@@ -88,7 +79,7 @@ export function DateTimeField({
     <Field {...fieldProps}>
       <InputFrame $invalid={Boolean(fieldProps.error)}>
         <Trigger
-          ref={triggerRef}
+          ref={ref}
           aria-label={fieldProps.label}
           aria-valuetext={text}
           accessibilityHint={fieldProps.error ?? fieldProps.hint}

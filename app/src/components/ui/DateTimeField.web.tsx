@@ -1,18 +1,11 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import {
-  useId,
-  useImperativeHandle,
-  useRef,
-  useState,
-  type CSSProperties,
-  type ReactElement,
-} from 'react';
+import { useState, type CSSProperties, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from 'styled-components/native';
 import type { Theme } from '@/themes';
 import { serializeDate, type DateTimeFieldProps } from './dateTimeValue';
-import { Field } from './Field';
+import { Field, useFieldDescription } from './Field';
 import { IconButton } from './IconButton';
 import { InputFrame } from './InputFrame';
 
@@ -57,17 +50,16 @@ export function DateTimeField({
   clearable = false,
   ref,
   ...fieldProps
-}: DateTimeFieldProps): ReactElement {
+}: DateTimeFieldProps<HTMLInputElement>): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
-  const descriptionId = useId();
-  const inputRef = useRef<HTMLInputElement>(null);
   const [isFocused, setIsFocused] = useState(false);
   const [hasBadInput, setHasBadInput] = useState(false);
-  useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }));
 
   const { type, pattern, max, incompleteKey } = INPUT_MODES[mode];
   const error = hasBadInput && !value ? t(incompleteKey) : fieldProps.error;
+  const [descriptionId, { accessibilityHint: _hint, ...ariaProps }] =
+    useFieldDescription({ error, hint: fieldProps.hint });
 
   function reportValue(input: HTMLInputElement): void {
     if (input.value) onChange(serializeDate(parseISO(input.value), mode));
@@ -85,14 +77,11 @@ export function DateTimeField({
     <Field {...fieldProps} error={error} descriptionId={descriptionId}>
       <InputFrame $focused={isFocused} $invalid={Boolean(error)}>
         <input
-          ref={inputRef}
+          ref={ref}
           type={type}
           max={max}
           aria-label={fieldProps.label}
-          aria-invalid={Boolean(error)}
-          aria-describedby={
-            (error ?? fieldProps.hint) ? descriptionId : undefined
-          }
+          {...ariaProps}
           style={getInputStyle(theme, Boolean(value))}
           value={value ? lightFormat(value, pattern) : ''}
           onChange={event => reportValue(event.target)}

@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled, useTheme } from 'styled-components/native';
 import { useWindowLayout } from '@/themes';
+import { ScrollViewContext } from '../layouts/ScrollViewContext';
 import { Heading } from '../texts';
 import { IconButton } from './IconButton';
 import { KeyboardAvoidingView } from './keyboardViews';
@@ -19,6 +20,8 @@ interface DialogProps {
   footer?: ReactNode;
   /** Pass false when the content is a List: the dialog gets a fixed height. */
   scroll?: boolean;
+  /** The `id` of the text that a browser's screen reader reads after the title. */
+  descriptionId?: string;
   children?: ReactNode;
 }
 
@@ -71,12 +74,14 @@ function OpenDialog({
   onClose,
   footer,
   scroll = true,
+  descriptionId,
   children,
 }: Omit<DialogProps, 'visible'>): ReactElement {
   const { t } = useTranslation();
   const { space, sizes, shadows } = useTheme();
   const { hasRail } = useWindowLayout();
   const insets = useSafeAreaInsets();
+  const scrollViewRef = useRef<ScrollView>(null);
   const panelStyle = {
     marginTop: insets.top + space.lg,
     marginBottom: hasRail ? insets.bottom + space.lg : 0,
@@ -84,7 +89,10 @@ function OpenDialog({
     boxShadow: shadows.raised,
   };
   return (
-    <ModalLayer label={title} onRequestClose={onClose}>
+    <ModalLayer
+      label={title}
+      descriptionId={descriptionId}
+      onRequestClose={onClose}>
       <Viewport
         $isCentered={hasRail}
         behavior="padding"
@@ -113,6 +121,7 @@ function OpenDialog({
           </Header>
           {scroll ? (
             <ScrollView
+              ref={scrollViewRef}
               keyboardShouldPersistTaps="handled"
               alwaysBounceVertical={false}
               contentContainerStyle={{
@@ -120,7 +129,9 @@ function OpenDialog({
                 paddingHorizontal: sizes.pageMargin,
                 paddingVertical: space.xs,
               }}>
-              {children}
+              <ScrollViewContext value={scrollViewRef}>
+                {children}
+              </ScrollViewContext>
             </ScrollView>
           ) : (
             <FixedContent>{children}</FixedContent>

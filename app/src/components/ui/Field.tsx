@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useId, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Row } from '../layouts/Flex';
 import { Caption } from '../texts';
@@ -14,6 +14,30 @@ export interface FieldProps {
   hint?: string;
   /** Replaces `hint` and is announced. */
   error?: string;
+}
+
+/** Ties an input to its error or hint. Browsers read the `aria-` props, and phones the hint. */
+export interface DescriptionProps {
+  'aria-invalid'?: boolean;
+  'aria-describedby'?: string;
+  accessibilityHint?: string;
+}
+
+/** Returns the `descriptionId` for a Field, and the props for its input. */
+export function useFieldDescription({
+  error,
+  hint,
+}: Pick<FieldProps, 'error' | 'hint'>): [string, DescriptionProps] {
+  const descriptionId = useId();
+  const description = error ?? hint;
+  return [
+    descriptionId,
+    {
+      'aria-invalid': Boolean(error),
+      'aria-describedby': description ? descriptionId : undefined,
+      accessibilityHint: description,
+    },
+  ];
 }
 
 export function FieldError({

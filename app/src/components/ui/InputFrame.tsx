@@ -21,7 +21,7 @@ function getBorderColor({
   return $focused ? theme.tones.primary.fill : theme.colors.fieldBorder;
 }
 
-/** Padding offsets the border width, so content does not shift on focus. */
+/** Padding offsets the border width, so content does not shift on focus. An invalid frame shows focus as an outline. */
 export const InputFrame = styled.View<InputFrameProps>`
   flex-direction: row;
   align-items: center;
@@ -30,6 +30,7 @@ export const InputFrame = styled.View<InputFrameProps>`
   border: ${getBorderWidth}px solid ${getBorderColor};
   border-radius: ${({ theme, $pill }) => ($pill ? theme.radii.pill : theme.radii.field)}px;
   background-color: ${({ theme, $disabled }) => ($disabled ? theme.colors.subtle : theme.colors.card)};
+  ${({ theme, $focused, $invalid }) => $focused && $invalid && `outline-style: solid; outline-width: 2px; outline-offset: 1px; outline-color: ${theme.colors.heading};`}
 `;
 
 /** Has no outline of its own, because InputFrame indicates focus. */

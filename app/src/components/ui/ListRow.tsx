@@ -1,5 +1,4 @@
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { Platform } from 'react-native';
 import { css, styled } from 'styled-components/native';
 import { GridCellContext } from '../layouts/GridCellContext';
 import { Body, Caption } from '../texts';
@@ -7,10 +6,6 @@ import { cardSurface } from './Card';
 import { Icon } from './Icon';
 import { SelectionIndicator } from './SelectionIndicator';
 import { Touchable } from './Touchable';
-
-/** Browsers allow no `aria-selected` on a button, and React Native has no `aria-current`. */
-const CURRENT_ROW_PROPS =
-  Platform.OS === 'web' ? { 'aria-current': true } : { 'aria-selected': true };
 
 interface ListRowProps {
   title: string;
@@ -131,7 +126,7 @@ export function ListRow({
           {...contentProps}
           role={isCheckbox ? 'checkbox' : 'button'}
           aria-checked={checked}
-          {...(isCurrent && CURRENT_ROW_PROPS)}
+          isCurrent={isCurrent}
           aria-label={accessibleName}
           onPress={onPress}>
           {content}

@@ -8,6 +8,7 @@ import type { ModalLayerProps } from './modalLayerProps';
  */
 export function ModalLayer({
   label,
+  descriptionId,
   onRequestClose,
   children,
 }: ModalLayerProps): ReactElement {
@@ -16,6 +17,7 @@ export function ModalLayer({
     <Modal
       transparent
       aria-label={label}
+      aria-describedby={descriptionId}
       onShow={() => setIsShown(true)}
       onRequestClose={onRequestClose}>
       {isShown && children}

@@ -1,13 +1,14 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useId, type ReactElement, type ReactNode, type Ref } from 'react';
 import type { View } from 'react-native';
 import { css, styled } from 'styled-components/native';
 import { Column } from '../layouts/Flex';
 import { Body, Caption } from '../texts';
 import { cardSurface } from './Card';
+import type { DescriptionProps } from './Field';
 import { SelectionIndicator, type SelectionRole } from './SelectionIndicator';
 import { Touchable } from './Touchable';
 
-interface RowProps {
+interface RowProps extends DescriptionProps {
   label: string;
   /** Renders only the indicator, with `label` as its accessible name. */
   hideLabel?: boolean;
@@ -16,6 +17,7 @@ interface RowProps {
   checked: boolean;
   disabled?: boolean;
   variant?: 'plain' | 'card';
+  isTabStop?: boolean;
   'aria-label'?: string;
   ref?: Ref<View>;
 }
@@ -58,8 +60,16 @@ function SelectionRow({
   leading,
   checked,
   variant = 'plain',
+  'aria-label': accessibleName = label,
+  'aria-describedby': errorId,
+  accessibilityHint: errorHint,
   ...touchableProps
 }: RowProps & { role: SelectionRole; onPress: () => void }): ReactElement {
+  const descriptionId = useId();
+  const hint =
+    description && !accessibleName.includes(description)
+      ? description
+      : undefined;
   const isCard = variant === 'card';
   const isIndicatorTrailing = role === 'switch' || Boolean(leading);
   const indicator = <SelectionIndicator kind={role} checked={checked} />;
@@ -68,9 +78,10 @@ function SelectionRow({
       $isCard={isCard}
       $isHighlighted={isCard && checked && role !== 'switch'}
       role={role}
-      aria-label={label}
+      aria-label={accessibleName}
       aria-checked={checked}
-      accessibilityHint={description}
+      aria-describedby={errorId ?? (hint && descriptionId)}
+      accessibilityHint={errorHint ?? hint}
       {...touchableProps}>
       {isIndicatorTrailing ? leading : indicator}
       {!hideLabel && (
@@ -80,7 +91,9 @@ function SelectionRow({
             tone={touchableProps.disabled ? 'secondary' : 'heading'}>
             {label}
           </Body>
-          {description ? <Caption>{description}</Caption> : null}
+          {description ? (
+            <Caption id={descriptionId}>{description}</Caption>
+          ) : null}
         </Column>
       )}
       {isIndicatorTrailing && indicator}

@@ -55,7 +55,7 @@ export function StatusStrip({
   return (
     <Strip $background={background}>
       <Icon name={icon} size={18} color={foreground} />
-      <Message role="status" variant="small" color={foreground}>
+      <Message variant="small" color={foreground}>
         {message}
       </Message>
       {action && (

@@ -3,6 +3,7 @@ import { useWindowDimensions, type ScrollView } from 'react-native';
 import { styled } from 'styled-components/native';
 import { useWindowLayout } from '@/themes';
 import { Typography } from '../texts';
+import { findTabStop } from './tabStop';
 import { Touchable } from './Touchable';
 
 /** Width of the preceding tab that stays visible after scrolling. */
@@ -67,6 +68,7 @@ export function TabBar<Value extends string>({
   const { width } = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
   const [offsets, setOffsets] = useState<Partial<Record<string, number>>>({});
+  const tabStop = findTabStop(tabs, tab => tab.value === value);
   const selectedOffset = offsets[value] ?? 0;
   const isDense = !isWide && tabs.length >= DENSE_TAB_COUNT;
   const denseVariant = width <= SMALL_PHONE_MAX_WIDTH ? 'tiny' : 'small';
@@ -97,6 +99,7 @@ export function TabBar<Value extends string>({
               role="tab"
               aria-label={tab.label}
               aria-selected={isSelected}
+              isTabStop={tab === tabStop}
               onLayout={({ nativeEvent: { layout } }) =>
                 setOffsets(previous => ({ ...previous, [tab.value]: layout.x }))
               }

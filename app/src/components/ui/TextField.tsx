@@ -1,8 +1,8 @@
-import { useId, useState, type ReactElement, type Ref } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput, TextInputProps, TextStyle } from 'react-native';
 import { useTheme } from 'styled-components/native';
-import { Field, type FieldProps } from './Field';
+import { Field, useFieldDescription, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
 import { FramedTextInput, InputFrame } from './InputFrame';
 
@@ -36,10 +36,12 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation();
   const { typography, space } = useTheme();
-  const descriptionId = useId();
+  const [descriptionId, descriptionProps] = useFieldDescription({
+    error,
+    hint,
+  });
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
-  const description = error ?? hint;
   const { lineHeight } = typography.body;
   const multilineStyle: TextStyle = {
     lineHeight,
@@ -62,9 +64,7 @@ export function TextField({
         $disabled={disabled}>
         <FramedTextInput
           aria-label={label}
-          aria-invalid={Boolean(error)}
-          aria-describedby={description ? descriptionId : undefined}
-          accessibilityHint={description}
+          {...descriptionProps}
           readOnly={disabled}
           secureTextEntry={password && !isRevealed}
           autoCapitalize={password ? 'none' : undefined}

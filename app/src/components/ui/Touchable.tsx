@@ -9,6 +9,8 @@ const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 export function Touchable({
   role = 'button',
   onPress,
+  isTabStop: _isTabStop,
+  isCurrent,
   style,
   ...pressableProps
 }: TouchableProps): ReactElement {
@@ -36,6 +38,8 @@ export function Touchable({
 
   return (
     <AnimatedPressable
+      // React Native has no `aria-current`.
+      aria-selected={isCurrent}
       {...pressableProps}
       role={role}
       onPress={() => onPress?.()}

@@ -1,40 +1,26 @@
 import type { KeyboardEvent, ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import { useTheme } from 'styled-components/native';
+import { navigateOptions } from './arrowNavigation.web';
 import type { TouchableProps } from './touchableProps';
 
-const ARROW_KEY_OFFSETS: Partial<Record<string, number>> = {
-  ArrowLeft: -1,
-  ArrowUp: -1,
-  ArrowRight: 1,
-  ArrowDown: 1,
-};
-
-/** Focuses and selects the tab or radio `offset` positions from `element`. */
-function selectSibling(element: Element, offset: number): void {
-  const group = element.closest('[role=tablist], [role=radiogroup]');
-  if (!group) return;
-  const siblings = Array.from(
-    group.querySelectorAll<HTMLElement>(
-      ':is([role=tab], [role=radio]):not([aria-disabled=true])',
-    ),
-  );
-  const index = siblings.findIndex(sibling => sibling === element);
-  const target = siblings.at((index + offset) % siblings.length);
-  target?.focus();
-  target?.click();
+/** Browsers do not scroll sideways to a focused control that is partly visible. */
+function revealAfterTab({ key, currentTarget }: KeyboardEvent): void {
+  if (key === 'Tab')
+    currentTarget.scrollIntoView({ block: 'nearest', inline: 'center' });
 }
 
 /** Base of every control. Press feedback is a CSS transition. */
 export function Touchable({
   role = 'button',
   onPress,
+  isTabStop = true,
+  isCurrent,
   style,
   ...pressableProps
 }: TouchableProps): ReactElement {
   const { motion } = useTheme();
   const baseStyle = {
-    outlineOffset: 2,
     transitionProperty: 'transform',
     transitionDuration: `${motion.durationMs}ms`,
   };
@@ -45,22 +31,25 @@ export function Touchable({
 
   // react-native-web handles Enter for every role, but Space only for buttons.
   function handleKeyDown(event: KeyboardEvent): void {
-    const offset = ARROW_KEY_OFFSETS[event.key];
     if (event.key === ' ' && role !== 'button') {
       event.preventDefault();
       if (!event.repeat && !pressableProps.disabled) onPress?.();
-    } else if (offset && (role === 'tab' || role === 'radio')) {
-      event.preventDefault();
-      selectSibling(event.currentTarget, offset);
+    } else if (role === 'tab' || role === 'radio') {
+      navigateOptions(event);
     }
   }
-  const domProps = { onKeyDown: handleKeyDown };
+  const domProps = {
+    'aria-current': isCurrent || undefined,
+    onKeyDown: handleKeyDown,
+    onKeyUp: revealAfterTab,
+  };
 
   return (
     <Pressable
       {...pressableProps}
       {...domProps}
       role={role}
+      tabIndex={isTabStop ? undefined : -1}
       onPress={() => onPress?.()}
       style={({ pressed }) => [baseStyle, style, pressed && pressedStyle]}
     />

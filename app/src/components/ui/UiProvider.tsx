@@ -7,6 +7,7 @@ import {
 } from 'react-native-safe-area-context';
 import { SystemThemeProvider, type ColorScheme } from '@/themes';
 import { ConfirmProvider } from './ConfirmProvider';
+import { GlobalStyles } from './GlobalStyles';
 import { KeyboardProvider } from './keyboardViews';
 import { ToastProvider } from './ToastProvider';
 
@@ -28,6 +29,7 @@ export function UiProvider({
       <KeyboardProvider>
         <I18nextProvider i18n={i18n}>
           <SystemThemeProvider scheme={scheme}>
+            <GlobalStyles />
             <ToastProvider>
               <ConfirmProvider>{children}</ConfirmProvider>
             </ToastProvider>

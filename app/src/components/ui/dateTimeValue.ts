@@ -1,11 +1,12 @@
 import { startOfDay } from 'date-fns/startOfDay';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import type { Ref } from 'react';
+import type { View } from 'react-native';
 import type { FieldProps } from './Field';
 
 type DateTimeMode = 'date' | 'datetime';
 
-export interface DateTimeFieldProps extends FieldProps {
+export interface DateTimeFieldProps<Input = View> extends FieldProps {
   /** An ISO 8601 UTC timestamp, displayed in the device's time zone. */
   value: string | null;
   /**
@@ -15,7 +16,7 @@ export interface DateTimeFieldProps extends FieldProps {
   onChange: (value: string | null) => void;
   mode?: DateTimeMode;
   clearable?: boolean;
-  ref?: Ref<{ focus: () => void }>;
+  ref?: Ref<Input>;
 }
 
 /** Truncates `date` to the precision of `mode` and serializes it. */

@@ -23,7 +23,7 @@ export { DateTimeField } from './DateTimeField';
 export type { DateTimeFieldProps } from './dateTimeValue';
 export { Dialog } from './Dialog';
 export { EmptyState } from './EmptyState';
-export { Field, FieldError } from './Field';
+export { Field, FieldError, useFieldDescription } from './Field';
 export { FloatingButton } from './FloatingButton';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';

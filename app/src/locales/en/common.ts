@@ -9,6 +9,7 @@ export const common = {
   discard: 'Discard',
   done: 'Done',
   edit: 'Edit',
+  footer: 'Screen controls',
   remove: 'Remove',
   retry: 'Retry',
   save: 'Save',

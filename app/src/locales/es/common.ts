@@ -11,6 +11,7 @@ export const common: typeof english = {
   discard: 'Descartar',
   done: 'Listo',
   edit: 'Editar',
+  footer: 'Controles de la pantalla',
   remove: 'Quitar',
   retry: 'Reintentar',
   save: 'Guardar',

@@ -60,7 +60,7 @@ export function MenuItem({
       aria-label={
         count > 0 ? t('shell.destinationWithCount', { label, count }) : label
       }
-      aria-current={isActive ? 'page' : undefined}>
+      isCurrent={isActive}>
       <Icon name={icon} tone={tone} />
       {isRail ? (
         <RailLabel

@@ -1,0 +1,4 @@
+/** Renders nothing: a phone draws its own focus indicator. */
+export function GlobalStyles(): null {
+  return null;
+}
