@@ -4,7 +4,7 @@ import {
   Refusal,
   type RefusalCode,
   type RefusalDetails,
-} from '@noticebook/domain';
+} from '@noticebook/domain/signIn';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApiError, type ApiFailure } from '@/services/api/apiResult';

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Refusal } from '@noticebook/domain';
+import { Refusal } from '@noticebook/domain/signIn';
 import has from 'lodash/has';
 import {
   useForm,

@@ -1,4 +1,4 @@
-import { getIssueReason } from '@noticebook/domain';
+import { getIssueReason } from '@noticebook/domain/signIn';
 import type { TFunction } from 'i18next';
 import type { z } from 'zod';
 

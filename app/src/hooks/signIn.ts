@@ -4,7 +4,7 @@ import {
   type CodeCredentials,
   type Credentials,
   type SignInOptions,
-} from '@noticebook/domain';
+} from '@noticebook/domain/signIn';
 import { useQuery } from '@tanstack/react-query';
 import Constants from 'expo-constants';
 import * as Linking from 'expo-linking';

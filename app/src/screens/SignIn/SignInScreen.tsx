@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, Screen } from '@/components/layouts';
+import { Column } from '@/components/layouts/Flex';
+import { Screen } from '@/components/layouts/Screen';
 import { BrandMark, Button } from '@/components/ui';
 import { useSessionController } from '@/hooks/session';
 import {

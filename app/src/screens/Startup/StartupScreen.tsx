@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/layouts';
+import { Screen } from '@/components/layouts/Screen';
 import { EmptyState } from '@/components/ui';
 import { useSessionController } from '@/hooks/session';
 import { UpdateNotice } from '@/screens/shared/layout/UpdateNotice';

@@ -1,4 +1,7 @@
-import { errorResponseSchema, type ApiErrorBody } from '@noticebook/domain';
+import {
+  errorResponseSchema,
+  type ApiErrorBody,
+} from '@noticebook/domain/signIn';
 import type { z } from 'zod';
 
 export interface HttpResponse {

@@ -1,4 +1,4 @@
-import { isLoopbackHost } from '@noticebook/domain';
+import { isLoopbackHost } from '@noticebook/domain/signIn';
 import { z } from 'zod';
 
 export type ServerAddress =

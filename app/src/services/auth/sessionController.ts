@@ -5,7 +5,7 @@ import {
   type Credentials,
   type DeviceLabel,
   type Teacher,
-} from '@noticebook/domain';
+} from '@noticebook/domain/signIn';
 import { Mutex } from 'async-mutex';
 import isEqual from 'lodash/isEqual';
 import { z } from 'zod';

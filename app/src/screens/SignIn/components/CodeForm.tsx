@@ -2,11 +2,11 @@ import {
   codeCredentialsSchema,
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_LINK_MINUTES,
-} from '@noticebook/domain';
+} from '@noticebook/domain/signIn';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/forms';
-import { Row } from '@/components/layouts';
+import { Row } from '@/components/layouts/Flex';
 import { Button, Notice, useToast } from '@/components/ui';
 import { useValidatedForm } from '@/hooks/forms';
 import { useRequestLink, useSignInActions } from '@/hooks/signIn';

@@ -1,4 +1,4 @@
-import { SIGN_IN_LINK_MINUTES } from '@noticebook/domain';
+import { SIGN_IN_LINK_MINUTES } from '@noticebook/domain/signIn';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, useAnnouncement } from '@/components/ui';

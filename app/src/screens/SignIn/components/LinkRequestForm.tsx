@@ -1,4 +1,4 @@
-import { linkRequestSchema } from '@noticebook/domain';
+import { linkRequestSchema } from '@noticebook/domain/signIn';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/forms';

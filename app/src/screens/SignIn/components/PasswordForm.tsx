@@ -1,8 +1,8 @@
-import { credentialsSchema } from '@noticebook/domain';
+import { credentialsSchema } from '@noticebook/domain/signIn';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormPasswordField, FormTextField } from '@/components/forms';
-import { Column } from '@/components/layouts';
+import { Column } from '@/components/layouts/Flex';
 import { Caption } from '@/components/texts';
 import { Button, Notice } from '@/components/ui';
 import { useValidatedForm } from '@/hooks/forms';

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Column } from '@/components/layouts';
+import { Column } from '@/components/layouts/Flex';
 import { Body, Title } from '@/components/texts';
 
 interface SignInStepProps {

@@ -1,0 +1,7 @@
+// The entry point for code that runs before sign-in. Metro bundles everything that an entry point exports.
+export * from './models/account';
+export * from './protocol';
+export * from './refusal';
+export { formatStudentName } from './rules/names';
+export * from './serverAddress';
+export * from './validation';
