@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import {
   EntryTooLargeError,
-  Outbox,
   StorageWriteError,
-} from '@/services/store/outbox';
+} from '@/services/storage/writeErrors';
+import { Outbox } from '@/services/store/outbox';
 import { scopeStorage } from '@/services/storage/keyValueStorage';
 import { getSessionScope } from '@/services/auth/session';
 import { Snapshot } from '@/services/store/snapshot';

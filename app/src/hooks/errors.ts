@@ -8,7 +8,10 @@ import {
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApiError, type ApiFailure } from '@/services/api/apiResult';
-import { EntryTooLargeError, StorageWriteError } from '@/services/store/outbox';
+import {
+  EntryTooLargeError,
+  StorageWriteError,
+} from '@/services/storage/writeErrors';
 import { useServices } from './session';
 import { WorkspaceContext } from './workspace';
 

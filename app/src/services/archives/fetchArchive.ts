@@ -3,7 +3,7 @@ import { ApiError } from '../api/apiResult';
 import { deleteIfExists } from '../media/native/fileDirectory';
 import { createTemporaryFile } from '../media/native/fileTransfers';
 import { runWithStallTimeout } from '../media/stallTimeout';
-import { StorageWriteError } from '../store/outbox';
+import { StorageWriteError } from '../storage/writeErrors';
 import type { ArchiveDownload } from './types';
 
 /** Room for the pages and records, and for the app's own writes. */

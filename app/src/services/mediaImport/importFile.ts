@@ -3,7 +3,7 @@ import { JPEG_QUALITY } from '../capture/encoding';
 import type { ImageRenderer } from '../media/deviceTypes';
 import { PHOTO_OPTIONS } from '../media/processCapture';
 import type { CapturedFile, MediaService } from '../media/types';
-import { StorageWriteError } from '../store/outbox';
+import { StorageWriteError } from '../storage/writeErrors';
 import { parseExifDate, selectCaptureTime } from './captureTime';
 import { ImportError } from './importError';
 import { buildMetadataPatches } from './mp4/metadataPatches';

@@ -5,7 +5,7 @@ import { shareAsync } from 'expo-sharing';
 import noop from 'lodash/noop';
 import { withSystemSheet } from '../lock/systemSheets';
 import { deleteIfExists, ensureDirectory } from '../media/native/fileDirectory';
-import { StorageWriteError } from '../store/outbox';
+import { StorageWriteError } from '../storage/writeErrors';
 import { MIME_TYPES, type ExportedFile, type FileSharing } from './types';
 
 const DIRECTORY_NAME = 'exports';

@@ -2,19 +2,10 @@ import { commands, LIMITS, type CommandCall } from '@noticebook/domain';
 import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
 import { FORMAT_VERSIONS } from '../storage/formats';
 import type { KeyValueStorage } from '../storage/keyValueStorage';
+import { EntryTooLargeError, StorageWriteError } from '../storage/writeErrors';
 import type { OutboxEntry } from './outboxEntry';
 
 export const OUTBOX_SCOPE = 'outbox';
-
-/** Thrown when unsent work could not be made durable. The action has no effect. */
-export class StorageWriteError extends Error {
-  override readonly name = 'StorageWriteError';
-}
-
-/** Thrown for an action that Android could not read back and the server would not accept. It has no effect. */
-export class EntryTooLargeError extends Error {
-  override readonly name = 'EntryTooLargeError';
-}
 
 /** A view for unsent work: after a failed write it calls `freeSpace` and writes once more. */
 export function prioritizeWrites(
