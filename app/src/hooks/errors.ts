@@ -12,8 +12,7 @@ import {
   EntryTooLargeError,
   StorageWriteError,
 } from '@/services/storage/writeErrors';
-import { useServices } from './session';
-import { WorkspaceContext } from './workspace';
+import { useServices, WorkspaceContext } from './session';
 
 /** Returns a function that words a refusal, from the device or from the server, for the teacher. */
 export function useDescribeRefusal(): (

@@ -11,12 +11,14 @@ import type {
 } from '@/services/auth/sessionController';
 import type { PreferenceValues } from '@/services/storage/preferences';
 import type { AppServices } from '@/services/types';
+import type { Workspace } from '@/services/workspace';
 import { useAppActivation } from './appState';
 
 export const SessionControllerContext = createContext<SessionController | null>(
   null,
 );
 export const SessionContext = createContext<Session | null>(null);
+export const WorkspaceContext = createContext<Workspace | null>(null);
 
 export function useSessionController(): SessionController {
   const controller = useContext(SessionControllerContext);

@@ -21,10 +21,9 @@ import {
 import type { WorkspaceRecords } from '@/services/store/workspaceRecords';
 import type { Completeness } from '@/services/store/workspaceStore';
 import type { Workspace } from '@/services/workspace';
+import { WorkspaceContext } from './session';
 
 const RECORDS_QUERY_KEY = 'records';
-
-export const WorkspaceContext = createContext<Workspace | null>(null);
 
 /** Asks which value of each conflicting field to keep. Resolves to undefined if the teacher cancels. */
 export type ConflictPrompt = (

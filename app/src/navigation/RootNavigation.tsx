@@ -6,9 +6,9 @@ import {
   SessionContext,
   useSessionLifecycle,
   useSessionState,
+  WorkspaceContext,
 } from '@/hooks/session';
 import { usePendingLink, useSignInLinkListener } from '@/hooks/signIn';
-import { WorkspaceContext } from '@/hooks/workspace';
 import { AppLockGate } from '@/screens/AppLock/AppLockGate';
 import { SignInScreen } from '@/screens/SignIn/SignInScreen';
 import { StartupScreen } from '@/screens/Startup/StartupScreen';

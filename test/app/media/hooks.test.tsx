@@ -7,7 +7,7 @@ import {
   useThumbnailUri,
   useUploadStatus,
 } from '@/hooks/media';
-import { WorkspaceContext } from '@/hooks/workspace';
+import { WorkspaceContext } from '@/hooks/session';
 import { createUploadedEvidence } from '../../support/mediaApi';
 import { createPhotoBytes, createVideoBytes } from '../../support/mediaSamples';
 import { listFileUris, setUpPhoneFixture } from './phoneFixture';

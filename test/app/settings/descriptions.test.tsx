@@ -1,7 +1,7 @@
 import { commands } from '@noticebook/domain';
 import { renderHook } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
-import { WorkspaceContext } from '@/hooks/workspace';
+import { WorkspaceContext } from '@/hooks/session';
 import { createI18n } from '@/locales/i18n';
 import { useDescribeChange } from '@/screens/shared/changes/useDescribeChange';
 import { useFormatField } from '@/screens/shared/changes/useFormatField';
