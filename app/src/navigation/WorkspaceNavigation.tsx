@@ -19,13 +19,13 @@ import { useSyncTriggers } from '@/hooks/sync';
 import { useRecordsInvalidation } from '@/hooks/workspace';
 import { ConflictPromptProvider } from '@/screens/shared/changes/ConflictPromptProvider';
 import { useWindowLayout } from '@/themes';
+import { DrawerPanel } from './components/DrawerPanel';
 import { Menu } from './components/Menu';
-import { WorkspaceStack } from './WorkspaceStack';
+import { WorkspaceScreens, WorkspaceStack } from './WorkspaceStack';
 
 const DRAWER_WIDTH = 300;
 
 const Drawer = createDrawerNavigator();
-const WorkspaceScreens = WorkspaceStack.getComponent();
 
 const linking: LinkingOptions<ParamListBase> = {
   prefixes: ['noticebook://'],
@@ -57,6 +57,9 @@ export function WorkspaceNavigation({
   const { colors, scheme, sizes } = useTheme();
   const { isWide } = useWindowLayout();
   const insets = useSafeAreaInsets();
+  const drawerWidth = isWide
+    ? sizes.rail + insets.left
+    : DRAWER_WIDTH + insets.right;
   const containerRef = useNavigationContainerRef<ParamListBase>();
   useRecordsInvalidation();
   useSyncTriggers();
@@ -93,16 +96,17 @@ export function WorkspaceNavigation({
             }}>
             <Drawer.Navigator
               drawerContent={props => (
-                <Menu {...props} containerRef={containerRef} />
+                <DrawerPanel width={drawerWidth}>
+                  <Menu {...props} containerRef={containerRef} />
+                </DrawerPanel>
               )}
               screenOptions={{
                 headerShown: false,
                 drawerType: isWide ? 'permanent' : 'front',
                 drawerPosition: isWide ? 'left' : 'right',
                 drawerStyle: {
-                  width: isWide
-                    ? sizes.rail + insets.left
-                    : DRAWER_WIDTH + insets.right,
+                  width: drawerWidth,
+                  backgroundColor: 'transparent',
                 },
                 overlayColor: colors.backdrop,
                 overlayAccessibilityLabel: t('shell.closeMenu'),

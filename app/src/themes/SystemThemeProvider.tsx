@@ -43,7 +43,12 @@ export function SystemThemeProvider({
       isMotionReduced
         ? {
             ...tokens,
-            motion: { ...tokens.motion, pressScale: 1, durationMs: 0 },
+            motion: {
+              ...tokens.motion,
+              isReduced: true,
+              pressScale: 1,
+              durationMs: 0,
+            },
           }
         : tokens,
     [tokens, isMotionReduced],

@@ -1,9 +1,11 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled, useTheme } from 'styled-components/native';
+import { PaneContext } from '@/themes';
 import { Caption, Heading } from '../texts';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from './Flex';
+import { useScreenHeading } from './useScreenHeading';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -30,6 +32,8 @@ export function ScreenHeader({
   headerActions,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const pane = useContext(PaneContext);
+  const headingProps = useScreenHeading(title, !pane?.isSecondary);
   const { sizes } = useTheme();
   const [actionsWidth, setActionsWidth] = useState(sizes.touchTarget);
   return (
@@ -49,7 +53,7 @@ export function ScreenHeader({
       <Column grow gap="none">
         <Heading
           size="small"
-          aria-level={1}
+          {...headingProps}
           align="center"
           numberOfLines={2}
           maxFontSizeMultiplier={1.5}>

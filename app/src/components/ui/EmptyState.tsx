@@ -4,6 +4,7 @@ import { Circle, Rect, Svg } from 'react-native-svg';
 import { styled, useTheme } from 'styled-components/native';
 import type { Tone } from '@/themes';
 import { Column } from '../layouts/Flex';
+import { useScreenHeading } from '../layouts/useScreenHeading';
 import { Body, Heading } from '../texts';
 import { Button, type Action } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -11,6 +12,8 @@ import { Icon, type IconName } from './Icon';
 interface EmptyStateProps {
   icon: IconName;
   title: string;
+  /** For a Screen without a header, which `title` then names. */
+  isScreenTitle?: boolean;
   message?: string;
   tone?: Tone;
   action?: Action;
@@ -77,17 +80,21 @@ function Illustration({
 export function EmptyState({
   icon,
   title,
+  isScreenTitle = false,
   message,
   tone = 'primary',
   action,
   secondaryAction,
   children,
 }: EmptyStateProps): ReactElement {
+  const headingProps = useScreenHeading(title, isScreenTitle);
   return (
     <Container>
       <Illustration icon={icon} tone={tone} />
       <Column gap="sm">
-        <Heading align="center">{title}</Heading>
+        <Heading {...headingProps} align="center">
+          {title}
+        </Heading>
         {message ? (
           <Body tone="secondary" align="center">
             {message}

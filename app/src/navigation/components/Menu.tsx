@@ -7,13 +7,14 @@ import {
   type NavigationContainerRef,
   type ParamListBase,
 } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, type View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 import { Column, Separator } from '@/components/layouts';
 import { Avatar, BrandMark, ListRow } from '@/components/ui';
+import { moveFocus } from '@/components/ui/focus';
 import { useInboxCount } from '@/hooks/evidence';
 import { useSession } from '@/hooks/session';
 import { useWindowLayout } from '@/themes';
@@ -36,7 +37,12 @@ export function Menu({
   const { isWide: isRail } = useWindowLayout();
   const { teacher } = useSession();
   const inboxCount = useInboxCount();
-  const isVisible = isRail || getDrawerStatusFromState(state) === 'open';
+  const isOpen = getDrawerStatusFromState(state) === 'open';
+  const isVisible = isRail || isOpen;
+  const activeItemRef = useRef<View>(null);
+  useEffect(() => {
+    if (isOpen && activeItemRef.current) moveFocus(activeItemRef.current);
+  }, [isOpen]);
 
   // The stack always starts with the Dashboard, and another destination sits directly above it.
   const secondRouteName = state.routes[0]?.state?.routes[1]?.name;
@@ -62,7 +68,9 @@ export function Menu({
   return (
     <ScrollView
       role="navigation"
+      aria-label={t('shell.menu')}
       aria-hidden={!isVisible}
+      onAccessibilityEscape={() => navigation.closeDrawer()}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
         gap: space.md,
@@ -90,6 +98,7 @@ export function Menu({
         {destinations.map(destination => (
           <MenuItem
             key={destination.route}
+            ref={destination === activeDestination ? activeItemRef : undefined}
             icon={destination.icon}
             label={t(`shell.destinations.${destination.route}`)}
             count={destination.route === 'Inbox' ? inboxCount : 0}

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 import { Column } from '@/components/layouts';
 import { Body, Caption } from '@/components/texts';
@@ -16,6 +17,7 @@ interface MenuItemProps {
   isRail: boolean;
   disabled: boolean;
   onPress(): void;
+  ref?: Ref<View>;
 }
 
 const Item = styled(Touchable)<{ $isActive: boolean; $isRail: boolean }>`

@@ -57,6 +57,7 @@ export function AppLockGate({
             </Column>
             {isLocked && (
               <EmptyState
+                isScreenTitle
                 icon="lock-outline"
                 title={t('appLock.title')}
                 message={t('appLock.message')}>

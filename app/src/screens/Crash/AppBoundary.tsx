@@ -12,6 +12,7 @@ function CrashedApp({ resetErrorBoundary }: FallbackProps): ReactElement {
   return (
     <Screen width="form" centered>
       <EmptyState
+        isScreenTitle
         icon="error-outline"
         tone="error"
         title={t('crash.appTitle')}

@@ -38,6 +38,7 @@ function CrashedScreen({
   return (
     <Screen width="form" centered>
       <EmptyState
+        isScreenTitle
         icon="error-outline"
         tone="error"
         title={t('crash.screenTitle')}
@@ -52,7 +53,11 @@ function CrashedScreen({
 }
 
 /** Contains a rendering error to one screen, so that the other screens, sync and uploads carry on. */
-function ScreenBoundary({ children }: { children: ReactNode }): ReactElement {
+export function ScreenBoundary({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
   const { crashReporter } = useServices();
   const route = useRoute();
   const [formRecovery] = useState(() => new FormRecovery());
@@ -72,13 +77,4 @@ function ScreenBoundary({ children }: { children: ReactNode }): ReactElement {
       <FormRecoveryContext value={formRecovery}>{children}</FormRecoveryContext>
     </ErrorBoundary>
   );
-}
-
-/** A navigator's `screenLayout`, which is called as a function and so cannot use hooks itself. */
-export function renderScreenBoundary({
-  children,
-}: {
-  children: ReactNode;
-}): ReactElement {
-  return <ScreenBoundary>{children}</ScreenBoundary>;
 }

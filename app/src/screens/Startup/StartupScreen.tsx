@@ -17,6 +17,7 @@ export function StartupScreen({ status }: StartupScreenProps): ReactElement {
     <Screen width="form" centered>
       {status === 'inOtherTab' && (
         <EmptyState
+          isScreenTitle
           icon="tab"
           title={t('shell.otherTabTitle')}
           message={t('shell.otherTabMessage')}
@@ -28,6 +29,7 @@ export function StartupScreen({ status }: StartupScreenProps): ReactElement {
       )}
       {status === 'updateRequired' && (
         <EmptyState
+          isScreenTitle
           icon="system-update"
           title={t('shell.updateRequiredTitle')}
           message={t('shell.updateRequiredMessage')}
@@ -35,6 +37,7 @@ export function StartupScreen({ status }: StartupScreenProps): ReactElement {
       )}
       {status === 'startFailed' && (
         <EmptyState
+          isScreenTitle
           icon="error-outline"
           tone="error"
           title={t('shell.startFailedTitle')}

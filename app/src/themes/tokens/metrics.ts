@@ -13,7 +13,12 @@ export const metrics = {
     formWidth: 480,
     contentWidth: 1024,
   },
-  motion: { pressScale: 0.97, pressOpacity: 0.85, durationMs: 180 },
+  motion: {
+    isReduced: false,
+    pressScale: 0.97,
+    pressOpacity: 0.85,
+    durationMs: 180,
+  },
 };
 
 export type SpaceStep = keyof typeof metrics.space;

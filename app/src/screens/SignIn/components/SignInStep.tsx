@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Column } from '@/components/layouts/Flex';
+import { useScreenHeading } from '@/components/layouts/useScreenHeading';
 import { Body, Title } from '@/components/texts';
 
 interface SignInStepProps {
@@ -13,10 +14,13 @@ export function SignInStep({
   subtitle,
   children,
 }: SignInStepProps): ReactElement {
+  const headingProps = useScreenHeading(title);
   return (
     <>
       <Column gap="xs">
-        <Title align="center">{title}</Title>
+        <Title {...headingProps} align="center">
+          {title}
+        </Title>
         <Body tone="secondary" align="center">
           {subtitle}
         </Body>

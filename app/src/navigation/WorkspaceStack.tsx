@@ -1,9 +1,13 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { renderScreenBoundary } from '@/screens/Crash/ScreenBoundary';
+import type { ReactElement } from 'react';
+import { useTheme } from 'styled-components/native';
+import { ScreenBoundary } from '@/screens/Crash/ScreenBoundary';
+import { ScreenFocusScope } from './components/ScreenFocusScope';
 import { assessmentRoutes } from './routes/assessment';
 import { captureRoutes } from './routes/capture';
 import { classRoutes } from './routes/classes';
 import { evidenceRoutes } from './routes/evidence';
+import { fallbackRoutes } from './routes/fallback';
 import { planningRoutes } from './routes/planning';
 import { reportRoutes } from './routes/reports';
 import { settingsRoutes } from './routes/settings';
@@ -18,7 +22,11 @@ export const WorkspaceStack = createNativeStackNavigator({
     // By default iOS 26 goes back on a swipe from anywhere, which would end a recording.
     fullScreenGestureEnabled: false,
   },
-  screenLayout: renderScreenBoundary,
+  screenLayout: ({ children }) => (
+    <ScreenFocusScope>
+      <ScreenBoundary>{children}</ScreenBoundary>
+    </ScreenFocusScope>
+  ),
   screens: {
     ...classRoutes,
     ...studentRoutes,
@@ -29,8 +37,20 @@ export const WorkspaceStack = createNativeStackNavigator({
     ...planningRoutes,
     ...reportRoutes,
     ...settingsRoutes,
+    ...fallbackRoutes,
   },
 });
+
+const StackNavigator = WorkspaceStack.getComponent();
+
+export function WorkspaceScreens(): ReactElement {
+  const { motion } = useTheme();
+  return (
+    <StackNavigator
+      screenOptions={{ animation: motion.isReduced ? 'fade' : 'default' }}
+    />
+  );
+}
 
 type WorkspaceStackType = typeof WorkspaceStack;
 

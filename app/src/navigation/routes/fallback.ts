@@ -1,0 +1,5 @@
+import { NotFoundScreen } from '@/screens/NotFound/NotFoundScreen';
+
+export const fallbackRoutes = {
+  NotFound: { screen: NotFoundScreen, linking: '*' },
+};
