@@ -8,6 +8,11 @@ import { AccessibilityInfo } from 'react-native';
 import { useToast } from '@/components/ui';
 import { createWrapper } from './renderWithProviders';
 
+const UNDO_TOAST = {
+  message: 'Archived',
+  action: { label: 'Undo', onPress: jest.fn() },
+};
+
 let showToast;
 const advanceTime = milliseconds =>
   act(() => jest.advanceTimersByTime(milliseconds));
@@ -24,9 +29,35 @@ afterEach(() => jest.useRealTimers());
 
 test('announces its message', async () => {
   await showToast({ message: 'Filed to Mei' });
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-    'Filed to Mei',
+  expect(
+    AccessibilityInfo.announceForAccessibilityWithOptions,
+  ).toHaveBeenCalledWith('Filed to Mei', { queue: true });
+});
+
+test('announces its action', async () => {
+  await showToast(UNDO_TOAST);
+  expect(
+    AccessibilityInfo.announceForAccessibilityWithOptions,
+  ).toHaveBeenCalledWith('Archived. Undo', { queue: true });
+});
+
+test('with a screen reader, an action stays for 30 seconds', async () => {
+  AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(true);
+  AccessibilityInfo.getRecommendedTimeoutMillis.mockImplementationOnce(
+    async timeoutMs => timeoutMs,
   );
+  await showToast(UNDO_TOAST);
+  advanceTime(29_000);
+  expect(screen.getByText('Archived')).toBeOnTheScreen();
+  advanceTime(1000);
+  expect(screen.queryByText('Archived')).toBeNull();
+});
+
+test('stays for the time that the system recommends', async () => {
+  AccessibilityInfo.getRecommendedTimeoutMillis.mockResolvedValueOnce(60_000);
+  await showToast({ message: 'Saved' });
+  advanceTime(59_000);
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
 });
 
 test('disappears after its timeout', async () => {

@@ -192,8 +192,8 @@ describe('concealed content', () => {
   test('announces nothing to a screen reader', async () => {
     await renderConcealed(<Notice tone="error" message="Ada Okafor" />);
 
-    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith(
-      'Ada Okafor',
-    );
+    expect(
+      AccessibilityInfo.announceForAccessibilityWithOptions,
+    ).not.toHaveBeenCalledWith('Ada Okafor', expect.anything());
   });
 });

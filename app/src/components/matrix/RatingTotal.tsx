@@ -3,36 +3,39 @@ import {
   calculateRatingTotal,
   hasRatings,
 } from '@noticebook/domain';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../layouts';
 import { Caption, Typography } from '../texts';
-import { Badge } from '../ui';
+import { Badge, useAnnouncement } from '../ui';
 import type { RatingProps } from './LevelCell';
 
 export function RatingTotal({ matrix, ratings }: RatingProps): ReactElement {
   const { t } = useTranslation();
   const total = calculateRatingTotal(matrix, ratings);
   const isStarted = hasRatings(ratings);
+  const text =
+    total === null
+      ? t(isStarted ? 'matrices.incomplete' : 'matrices.notRated')
+      : t('matrices.total', { total, maximum: calculateMatrixMaximum(matrix) });
+
+  // Only changes are announced, not the text that the grid opens with.
+  const [initialText, setInitialText] = useState<string | null>(text);
+  if (initialText !== null && text !== initialText) setInitialText(null);
+  useAnnouncement(initialText === null ? text : undefined);
+
   return (
     // A constant height keeps the content below from moving between taps.
-    <Row accessible aria-live="polite" style={{ minHeight: 36 }}>
+    <Row accessible role="status" style={{ minHeight: 36 }}>
       {total !== null && (
         <Typography variant="subheading" tone="heading">
-          {t('matrices.total', {
-            total,
-            maximum: calculateMatrixMaximum(matrix),
-          })}
+          {text}
         </Typography>
       )}
       {total === null && isStarted && (
-        <Badge
-          tone="warning"
-          icon="timelapse"
-          label={t('matrices.incomplete')}
-        />
+        <Badge tone="warning" icon="timelapse" label={text} />
       )}
-      {!isStarted && <Caption>{t('matrices.notRated')}</Caption>}
+      {!isStarted && <Caption>{text}</Caption>}
     </Row>
   );
 }

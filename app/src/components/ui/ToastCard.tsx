@@ -1,15 +1,22 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
+import type { View } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 import { Caption } from '../texts';
+import { Badge } from './Badge';
 import { Button, type Action } from './Button';
 import { cardSurface } from './Card';
+import { moveFocus } from './focus';
+import { hasHardwareKeyboard, useKeyboardShortcuts } from './keyboard';
 import { messageIcons, type MessageTone } from './messageTones';
 import { SlideIn } from './SlideIn';
 import { StatusDisc } from './StatusDisc';
+import { useToastTimeout } from './toastTimeout';
 import { useAnnouncement } from './useAnnouncement';
 
 const SHORT_TIMEOUT_MS = 4000;
 const LONG_TIMEOUT_MS = 8000;
+/** Moves focus to the action, which Tab reaches only after the whole screen. */
+const ACTION_KEY = 'F8';
 
 export interface ToastOptions {
   message: string;
@@ -47,9 +54,23 @@ export function ToastCard({
   onDismiss,
 }: ToastOptions & { onDismiss: () => void }): ReactElement {
   const { shadows } = useTheme();
-  const timeoutMs =
-    action || tone === 'error' ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS;
-  useAnnouncement(message);
+  const toastRef = useRef<View>(null);
+  const hasAction = action !== undefined;
+  const timeoutMs = useToastTimeout(
+    hasAction || tone === 'error' ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS,
+    hasAction,
+    toastRef,
+  );
+  useAnnouncement(action ? `${message}. ${action.label}` : message);
+  useKeyboardShortcuts(
+    [
+      {
+        key: ACTION_KEY,
+        run: () => toastRef.current && moveFocus(toastRef.current),
+      },
+    ],
+    hasAction,
+  );
 
   useEffect(() => {
     const timer = setTimeout(onDismiss, timeoutMs);
@@ -58,7 +79,7 @@ export function ToastCard({
 
   return (
     <Container pointerEvents="box-none">
-      <Surface style={{ boxShadow: shadows.raised }}>
+      <Surface ref={toastRef} style={{ boxShadow: shadows.raised }}>
         <Message>
           <StatusDisc
             icon={messageIcons[tone]}
@@ -70,6 +91,7 @@ export function ToastCard({
             {message}
           </Caption>
         </Message>
+        {hasAction && hasHardwareKeyboard() && <Badge label={ACTION_KEY} />}
         {action && (
           <Button
             label={action.label}
