@@ -4,27 +4,18 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { RootView } from '@/components/layouts/RootView';
 import { UiProvider } from '@/components/ui';
-import { useReminderScheduling } from '@/hooks/reminders';
 import { SessionControllerContext } from '@/hooks/session';
 import { createI18n, getDeviceLanguage, isLanguage } from '@/locales/i18n';
 import { RootNavigation } from '@/navigation/RootNavigation';
+import { loadWorkspaceModule } from '@/navigation/WorkspaceLoader';
 import { AppBoundary } from '@/screens/Crash/AppBoundary';
 import { SessionController } from '@/services/auth/sessionController';
 import type { AppServices } from '@/services/types';
 
-function AppContent(): ReactElement {
-  useReminderScheduling();
-  return (
-    <AppBoundary>
-      <RootNavigation />
-    </AppBoundary>
-  );
-}
-
 /** Builds the root component from the services that an entry point hands in. */
 export function createApp(services: AppServices): () => ReactElement {
   void SplashScreen.preventAutoHideAsync();
-  const controller = new SessionController(services);
+  const controller = new SessionController(services, loadWorkspaceModule);
   const i18n = createI18n(getDeviceLanguage());
   controller.preferences.subscribe(() => {
     const { language } = controller.preferences.values;
@@ -38,7 +29,9 @@ export function createApp(services: AppServices): () => ReactElement {
         <UiProvider i18n={i18n}>
           <SessionControllerContext value={controller}>
             <StatusBar style="auto" />
-            <AppContent />
+            <AppBoundary>
+              <RootNavigation />
+            </AppBoundary>
           </SessionControllerContext>
         </UiProvider>
       </RootView>

@@ -1,4 +1,5 @@
 // The entry point for code that runs before sign-in. Metro bundles everything that an entry point exports.
+export { createFileName } from './exports/fileName';
 export * from './models/account';
 export * from './protocol';
 export * from './refusal';

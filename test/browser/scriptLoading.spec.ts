@@ -3,7 +3,7 @@ import { signIn } from '../support/browser/actions';
 import { expect, test } from '../support/browser/fixtures';
 import { getButton } from '../support/browser/locators';
 
-const WORKSPACE_SCRIPT = '**/WorkspaceNavigation-*.js';
+const WORKSPACE_SCRIPT = '**/workspaceModule-*.js';
 
 test('a screen that was never opened works offline', async ({
   page,
@@ -17,7 +17,7 @@ test('a screen that was never opened works offline', async ({
   await expect(page.getByRole('searchbox')).toBeVisible();
 });
 
-test('the signed-in screens load on a retry after their script failed', async ({
+test('signing in succeeds on a retry after the workspace script failed', async ({
   page,
   account,
   pageErrors,
@@ -27,11 +27,28 @@ test('the signed-in screens load on a retry after their script failed', async ({
   await page.getByLabel('E-mail', { exact: true }).fill(account.email);
   await page.getByLabel('Password', { exact: true }).fill(account.password);
   await getButton(page, 'Sign in').click();
-  await expect(getButton(page, 'Reopen Noticebook')).toBeVisible();
+  await expect(page.getByText('No connection').first()).toBeVisible();
   await page.unroute(WORKSPACE_SCRIPT);
 
-  await getButton(page, 'Reopen Noticebook').click();
+  await getButton(page, 'Sign in').click();
 
   await expect(page.getByText('No classes yet')).toBeVisible();
-  remove(pageErrors, error => error.includes('WorkspaceNavigation-'));
+  remove(pageErrors, error => error.includes('workspaceModule-'));
+});
+
+test('a saved session opens on a retry after the workspace script failed', async ({
+  page,
+  account,
+  pageErrors,
+}) => {
+  await signIn(page, account);
+  await page.route(WORKSPACE_SCRIPT, route => route.abort());
+  await page.reload();
+  await expect(page.getByText('Noticebook could not open')).toBeVisible();
+  await page.unroute(WORKSPACE_SCRIPT);
+
+  await getButton(page, 'Retry').click();
+
+  await expect(page.getByText('No classes yet')).toBeVisible();
+  remove(pageErrors, error => error.includes('workspaceModule-'));
 });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { commands } from '@noticebook/domain';
 import isEqual from 'lodash/isEqual.js';
 import partition from 'lodash/partition.js';
-import { SessionController } from '../../app/src/services/auth/sessionController';
+import { createSessionController } from '../support/device/createSessionController';
 import { storeNoteDraft } from '../../app/src/services/capture/noteDraft';
 import {
   createOneDeletionOfEach,
@@ -56,7 +56,7 @@ async function signInNewDevice(server, { email, password }) {
   const storage = createMemoryStorage();
   const media = createTestMedia();
   const proxy = await startFaultProxy(server.url);
-  const controller = new SessionController({
+  const controller = createSessionController({
     defaultServerUrl: proxy.url,
     storage: storage.connect(new AbortController().signal),
     sessionStore: { load: async () => null, save: async () => {} },

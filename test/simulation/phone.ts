@@ -1,6 +1,6 @@
 import { createClock } from '@sinonjs/fake-timers';
 import pull from 'lodash/pull.js';
-import { SessionController } from '@/services/auth/sessionController';
+import { createSessionController } from '../support/device/createSessionController';
 import { createMemoryStorage } from '../support/device/memoryStorage';
 import { runOnPhone } from './nativeModules';
 import { createPhoneMedia } from './phoneMedia';
@@ -76,7 +76,7 @@ export class Phone {
     this.storageConnection = this.storage.connect(this.killController.signal);
     this.keychainConnection = this.keychain.connect(this.killController.signal);
     const storage = this.factories.createDeviceStorage();
-    this.controller = new SessionController({
+    this.controller = createSessionController({
       defaultServerUrl: this.serverUrl,
       storage,
       sessionStore: this.factories.createSessionStore(storage),

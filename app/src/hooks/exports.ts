@@ -1,10 +1,8 @@
 import type { DecimalSeparator } from '@noticebook/domain';
 import { lightFormat } from 'date-fns/lightFormat';
 import { getLocales } from 'expo-localization';
-import { useEffect } from 'react';
 import { fileSharing } from '@/services/sharing/fileSharing';
 import type { ExportedFile } from '@/services/sharing/types';
-import { useServices, useSessionState } from './session';
 
 /** Hands `file` to the teacher, with today's date before its title. */
 export function exportFile(file: ExportedFile): Promise<void> {
@@ -15,16 +13,4 @@ export function exportFile(file: ExportedFile): Promise<void> {
 /** A spreadsheet follows the device's region, whatever the app's language. */
 export function getDecimalSeparator(): DecimalSeparator {
   return getLocales()[0].decimalSeparator === ',' ? ',' : '.';
-}
-
-/** Deletes the app's copies of exported files at launch, and whenever a session ends. */
-export function useExportCleanup(): void {
-  const { crashReporter } = useServices();
-  const isSignedIn = useSessionState().status === 'signedIn';
-  useEffect(() => {
-    if (isSignedIn) return;
-    fileSharing
-      .removeCopies()
-      .catch(error => crashReporter?.reportError(error));
-  }, [isSignedIn, crashReporter]);
 }

@@ -1,15 +1,13 @@
 import { listReminders, type Reminder, type Student } from '@noticebook/domain';
 import type { TFunction } from 'i18next';
 import throttle from 'lodash/throttle';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ReminderScheduler,
-  type ReminderNotification,
-} from '@/services/reminders/reminderScheduler';
+import type { ReminderNotification } from '@/services/reminders/reminderScheduler';
 import type { WorkspaceRecords } from '@/services/store/workspaceRecords';
+import type { WorkspaceStore } from '@/services/store/workspaceStore';
 import { useStartOfToday } from './clock';
-import { useServices, useSessionState } from './session';
+import { useServices, useSessionController } from './session';
 import { useRecords } from './workspace';
 
 const RESCHEDULE_INTERVAL_MS = 500;
@@ -63,29 +61,19 @@ function listNotifications(
 }
 
 /** Keeps the Notifier, if there is one, in step with the signed-in teacher's records. */
-export function useReminderScheduling(): void {
+export function useReminderScheduling(store: WorkspaceStore): void {
   const { t } = useTranslation();
-  const { notifier, storage, crashReporter } = useServices();
-  const state = useSessionState();
-  const [scheduler] = useState(
-    () => notifier && new ReminderScheduler(notifier, storage),
-  );
+  const { crashReporter } = useServices();
+  const { reminderScheduler } = useSessionController();
 
   useEffect(() => {
-    if (!scheduler) return;
-    const setNotifications = (notifications: ReminderNotification[]): void => {
-      scheduler
-        .setNotifications(notifications)
-        .catch(error => crashReporter?.reportError(error));
-    };
-    if (state.status === 'signedOut') setNotifications([]);
-    if (state.status !== 'signedIn') return;
-
-    const { store } = state.workspace;
+    if (!reminderScheduler) return;
     const updateSchedule = throttle(
       () => {
-        if (store.completeness === 'all')
-          setNotifications(listNotifications(store.records, t));
+        if (store.completeness !== 'all') return;
+        reminderScheduler
+          .setNotifications(listNotifications(store.records, t))
+          .catch(error => crashReporter?.reportError(error));
       },
       RESCHEDULE_INTERVAL_MS,
       { leading: false },
@@ -96,5 +84,5 @@ export function useReminderScheduling(): void {
       unsubscribe();
       updateSchedule.cancel();
     };
-  }, [scheduler, state, t, crashReporter]);
+  }, [reminderScheduler, store, t, crashReporter]);
 }

@@ -1,14 +1,13 @@
 import noop from 'lodash/noop';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 import { useAppActivation } from './appState';
 import { useServices } from './session';
 
 const subscribeToNothing = (): (() => void) => noop;
 
-/** Checks for a new version at launch, and each time the app returns to the foreground. */
+/** Checks for a new version each time the app returns to the foreground. */
 export function useUpdateChecks(): void {
   const { updater } = useServices();
-  useEffect(() => void updater?.checkForUpdate(), [updater]);
   useAppActivation(() => void updater?.checkForUpdate());
 }
 

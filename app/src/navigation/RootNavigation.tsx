@@ -1,21 +1,18 @@
-import { QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
-import { useExportCleanup } from '@/hooks/exports';
+import { useDocumentLanguage } from '@/hooks/documentLanguage';
 import {
-  SessionContext,
+  useServices,
   useSessionLifecycle,
   useSessionState,
-  WorkspaceContext,
 } from '@/hooks/session';
+import { useExportCleanup, useReminderCleanup } from '@/hooks/sessionCleanup';
 import { usePendingLink, useSignInLinkListener } from '@/hooks/signIn';
-import { AppLockGate } from '@/screens/AppLock/AppLockGate';
+import { useUpdateChecks } from '@/hooks/updates';
 import { SignInScreen } from '@/screens/SignIn/SignInScreen';
 import { StartupScreen } from '@/screens/Startup/StartupScreen';
 import { useFontsReady } from '@/themes';
-import { useDocumentLanguage } from '@/hooks/documentLanguage';
-import { useUpdateChecks } from '@/hooks/updates';
-import { preloadWorkspace, WorkspaceLoader } from './WorkspaceLoader';
+import { preloadWorkspace, WorkspaceRoot } from './WorkspaceLoader';
 
 /** Chooses between start-up, Sign-in and the signed-in screens. */
 export function RootNavigation(): ReactElement {
@@ -24,14 +21,17 @@ export function RootNavigation(): ReactElement {
   useUpdateChecks();
   useDocumentLanguage();
   useExportCleanup();
+  useReminderCleanup();
+  const { updater } = useServices();
   const state = useSessionState();
   const pendingLink = usePendingLink();
   const isReady = useFontsReady() && state.status !== 'starting';
   useEffect(() => {
     if (!isReady) return;
     SplashScreen.hide();
-    preloadWorkspace();
-  }, [isReady]);
+    // Downloads run in order of need, so that none delays an earlier screen.
+    void preloadWorkspace().then(() => updater?.checkForUpdate());
+  }, [isReady, updater]);
 
   if (!isReady) return <StartupScreen status="starting" />;
   if (
@@ -41,15 +41,5 @@ export function RootNavigation(): ReactElement {
     return <SignInScreen />;
   if (state.status !== 'signedIn')
     return <StartupScreen status={state.status} />;
-  return (
-    <SessionContext value={state.session}>
-      <WorkspaceContext value={state.workspace}>
-        <QueryClientProvider client={state.workspace.queryClient}>
-          <AppLockGate startsLocked={!state.isNewSession}>
-            <WorkspaceLoader startsAtDashboard={state.isNewSession} />
-          </AppLockGate>
-        </QueryClientProvider>
-      </WorkspaceContext>
-    </SessionContext>
-  );
+  return <WorkspaceRoot state={state} />;
 }

@@ -1,4 +1,11 @@
-export { WorkspaceNavigation as WorkspaceLoader } from './WorkspaceNavigation';
+import type { WorkspaceServices } from '@/services/auth/sessionController';
+import { clearSyncedData, openWorkspace } from './workspaceModule';
 
-/** Has no effect: a phone's bundle holds every screen. */
-export function preloadWorkspace(): void {}
+export { WorkspaceRoot } from './workspaceModule';
+
+export async function loadWorkspaceModule(): Promise<WorkspaceServices> {
+  return { clearSyncedData, openWorkspace };
+}
+
+/** Has no effect: a phone's bundle holds every module. */
+export async function preloadWorkspace(): Promise<void> {}

@@ -1,28 +1,33 @@
 import noop from 'lodash/noop';
-import { useEffect, useState, type ReactElement } from 'react';
-import { useErrorBoundary } from 'react-error-boundary';
-import { StartupScreen } from '@/screens/Startup/StartupScreen';
-import type { WorkspaceNavigationProps } from './WorkspaceNavigation';
+import type { ReactElement } from 'react';
+import type { WorkspaceServices } from '@/services/auth/sessionController';
+import type { WorkspaceRootProps } from './WorkspaceRoot';
 
-type WorkspaceModule = typeof import('./WorkspaceNavigation');
+type WorkspaceModule = typeof import('./workspaceModule');
+
+let loadedModule: WorkspaceModule | undefined;
 
 /** One script holds every signed-in screen, so none is missing when the connection is lost. */
-function importWorkspace(): Promise<WorkspaceModule> {
-  return import('./WorkspaceNavigation');
+function importWorkspaceModule(): Promise<WorkspaceModule> {
+  return import('./workspaceModule');
 }
 
-/** After a failure, `WorkspaceLoader` requests the script again. */
-export function preloadWorkspace(): void {
-  importWorkspace().catch(noop);
+/** After a failure, the next call requests the script again. */
+export async function loadWorkspaceModule(): Promise<WorkspaceServices> {
+  loadedModule ??= await importWorkspaceModule();
+  return loadedModule;
 }
 
-/** Unlike `React.lazy`, which keeps a failure, this tries again each time it mounts. */
-export function WorkspaceLoader(props: WorkspaceNavigationProps): ReactElement {
-  const { showBoundary } = useErrorBoundary();
-  const [workspaceModule, setWorkspaceModule] = useState<WorkspaceModule>();
-  useEffect(() => {
-    importWorkspace().then(setWorkspaceModule, showBoundary);
-  }, [showBoundary]);
-  if (!workspaceModule) return <StartupScreen status="starting" />;
-  return <workspaceModule.WorkspaceNavigation {...props} />;
+/** Downloads what later screens need, once the current screen has its fonts. Never rejects. */
+export async function preloadWorkspace(): Promise<void> {
+  await document.fonts.ready;
+  await importWorkspaceModule().catch(noop);
+}
+
+export function WorkspaceRoot(props: WorkspaceRootProps): ReactElement {
+  if (!loadedModule)
+    throw new Error(
+      'WorkspaceRoot requires a completed loadWorkspaceModule call',
+    );
+  return <loadedModule.WorkspaceRoot {...props} />;
 }

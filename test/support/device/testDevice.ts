@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { onTestFinished } from 'vitest';
-import { SessionController } from '@/services/auth/sessionController';
+import { createSessionController } from './createSessionController';
 import { startFaultProxy } from './faultProxy';
 import { createMemoryStorage } from './memoryStorage';
 import { createTestMedia } from './testMedia';
@@ -46,7 +46,7 @@ export async function createTestDevice(
     async launch() {
       instance = new AbortController();
       const deviceStorage = storage.connect(instance.signal);
-      device.controller = new SessionController({
+      device.controller = createSessionController({
         defaultServerUrl: proxy.url,
         storage: deviceStorage,
         sessionStore: createSessionStore(deviceStorage),

@@ -10,20 +10,23 @@ import { Mutex } from 'async-mutex';
 import isEqual from 'lodash/isEqual';
 import { z } from 'zod';
 import { ApiClient } from '../api/apiClient';
-import { unwrapResult } from '../api/apiResult';
+import { ApiError, unwrapResult } from '../api/apiResult';
 import { Emitter } from '../emitter';
+import { ReminderScheduler } from '../reminders/reminderScheduler';
 import { NewerFormatError, upgradeStoredFormats } from '../storage/formats';
 import { Preferences } from '../storage/preferences';
 import type { AppServices } from '../types';
-import { openWorkspace, type Workspace } from '../workspace';
+import type { openWorkspace, Workspace } from '../workspace';
+import { listEndedScopes, listOtherScopes, setRetention } from './retention';
 import { getSessionScope, type Session } from './session';
 import type { SignInLink } from './signInLink';
-import {
-  clearEndedSessions,
-  clearOtherTeachers,
-  clearSyncedData,
-  setRetention,
-} from './syncedData';
+import type { clearSyncedData } from './syncedData';
+
+/** The code that Sign-in does not need. A browser downloads it separately. */
+export interface WorkspaceServices {
+  openWorkspace: typeof openWorkspace;
+  clearSyncedData: typeof clearSyncedData;
+}
 
 export type SignOutReason = 'requested' | 'expired' | 'revoked';
 
@@ -50,14 +53,23 @@ export class SessionController extends Emitter {
   /** A link that was opened, and that the teacher has yet to use or dismiss. */
   pendingLink: SignInLink | null = null;
   readonly preferences: Preferences;
+  readonly reminderScheduler: ReminderScheduler | undefined;
   readonly services: AppServices;
+  private readonly loadWorkspaceServices: () => Promise<WorkspaceServices>;
   private readonly mutex = new Mutex();
   private hasLock = false;
 
-  constructor(services: AppServices) {
+  constructor(
+    services: AppServices,
+    loadWorkspaceServices: () => Promise<WorkspaceServices>,
+  ) {
     super();
     this.services = services;
-    this.preferences = new Preferences(services.storage);
+    this.loadWorkspaceServices = loadWorkspaceServices;
+    const { storage, notifier } = services;
+    this.preferences = new Preferences(storage);
+    this.reminderScheduler =
+      notifier && new ReminderScheduler(notifier, storage);
   }
 
   get serverUrl(): string {
@@ -77,9 +89,9 @@ export class SessionController extends Emitter {
         if (!this.hasLock) return this.setState({ status: 'inOtherTab' });
         await upgradeStoredFormats(this.services);
         const session = await this.services.sessionStore.load();
-        await clearEndedSessions(this.services, session).catch(
-          this.reportError,
-        );
+        await listEndedScopes(this.services, session)
+          .then(this.clearScopes)
+          .catch(this.reportError);
         if (session) await this.openSession(session, { isNewSession: false });
         else this.setState({ status: 'signedOut' });
       } catch (error) {
@@ -152,6 +164,11 @@ export class SessionController extends Emitter {
     body: object,
     isPersistent: boolean,
   ): Promise<void> {
+    // Loaded first, so that a failed download spends no link or code.
+    await this.loadWorkspaceServices().catch((error: unknown) => {
+      this.reportError(error);
+      throw new ApiError({ kind: 'unreachable' });
+    });
     const { serverUrl } = this;
     const result = await new ApiClient({ serverUrl }).request({
       method: 'POST',
@@ -169,7 +186,10 @@ export class SessionController extends Emitter {
   private beginSession(session: Session): Promise<void> {
     return this.mutex.runExclusive(async () => {
       if (this.state.status !== 'signedOut') return;
-      await clearOtherTeachers(this.services, session).catch(this.reportError);
+      // Other teachers leave their synced data behind when their tokens expire.
+      await listOtherScopes(this.services, session)
+        .then(this.clearScopes)
+        .catch(this.reportError);
       await this.services.sessionStore.save(session);
       try {
         await this.openSession(session, { isNewSession: true });
@@ -188,6 +208,7 @@ export class SessionController extends Emitter {
     await setRetention(this.services, session, retention).catch(
       this.reportError,
     );
+    const { openWorkspace } = await this.loadWorkspaceServices();
     const workspace = await openWorkspace(this.services, session, error => {
       const reason =
         error.code === ERROR_CODES.sessionRevoked ? 'revoked' : 'expired';
@@ -230,6 +251,13 @@ export class SessionController extends Emitter {
         await previousState.workspace.close();
     });
   }
+
+  private readonly clearScopes = async (scopes: string[]): Promise<void> => {
+    for (const scope of scopes) {
+      const { clearSyncedData } = await this.loadWorkspaceServices();
+      await clearSyncedData(this.services, scope);
+    }
+  };
 
   private readonly reportError = (error: unknown): void =>
     this.services.crashReporter?.reportError(error);

@@ -1,4 +1,4 @@
-import { createFileName } from '@noticebook/domain';
+import { createFileName } from '@noticebook/domain/signIn';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';

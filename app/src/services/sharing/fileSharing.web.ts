@@ -1,4 +1,4 @@
-import { createFileName } from '@noticebook/domain';
+import { createFileName } from '@noticebook/domain/signIn';
 import { MIME_TYPES, type FileSharing } from './types';
 
 /** Safari reads an object URL only after the teacher has allowed the download. */

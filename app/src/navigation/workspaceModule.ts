@@ -1,0 +1,4 @@
+// Everything that only a signed-in teacher needs.
+export { clearSyncedData } from '@/services/auth/syncedData';
+export { openWorkspace } from '@/services/workspace';
+export { WorkspaceRoot } from './WorkspaceRoot';
