@@ -61,6 +61,9 @@ export const grading = {
     open: 'Shortcuts',
     hint: '{{saveKeys}} to save',
     matrixHint: '{{levelKeys}} to rate · {{saveKeys}} to save',
+    singleKeys: 'Single-key shortcuts',
+    singleKeysHint:
+      'Turn them off if they get in the way of dictation or a screen reader.',
     backspaceKey: 'Backspace',
     actions: {
       rate: 'Pick a level, then go to the next criterion',

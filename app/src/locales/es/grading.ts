@@ -64,6 +64,9 @@ export const grading: typeof english = {
     open: 'Atajos',
     hint: '{{saveKeys}} para guardar',
     matrixHint: '{{levelKeys}} para valorar · {{saveKeys}} para guardar',
+    singleKeys: 'Atajos de una sola tecla',
+    singleKeysHint:
+      'Desactívalos si interfieren con el dictado o con un lector de pantalla.',
     backspaceKey: 'Retroceso',
     actions: {
       rate: 'Elegir un nivel y pasar al siguiente criterio',

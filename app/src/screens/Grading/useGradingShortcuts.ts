@@ -2,6 +2,7 @@ import { Keyboard } from 'react-native';
 import { useKeyboardShortcuts } from '@/components/ui';
 import type { GradeSaver } from './useGradeSaver';
 import type { GradingActions } from './useGradingActions';
+import { useSingleKeyShortcuts } from './useSingleKeyShortcuts';
 
 interface GradingShortcutOptions {
   actions: GradingActions;
@@ -18,6 +19,7 @@ export function useGradingShortcuts({
   index,
   isEnabled,
 }: GradingShortcutOptions): void {
+  const [hasSingleKeys] = useSingleKeyShortcuts();
   useKeyboardShortcuts(
     [
       { key: 'Enter', modifier: 'primary', run: saveAndAdvance },
@@ -28,11 +30,16 @@ export function useGradingShortcuts({
         modifier: 'alt',
         run: () => selectStudent(index + 1),
       },
-      { key: 's', run: () => form.setFocus('score') },
-      { key: 'f', run: () => form.setFocus('feedback') },
       { key: 'Escape', run: () => Keyboard.dismiss() },
     ],
     isEnabled,
+  );
+  useKeyboardShortcuts(
+    [
+      { key: 's', run: () => form.setFocus('score') },
+      { key: 'f', run: () => form.setFocus('feedback') },
+    ],
+    isEnabled && hasSingleKeys,
   );
   // In an edited form, this key belongs to the text fields.
   useKeyboardShortcuts(

@@ -10,6 +10,7 @@ export interface PreferenceValues {
   serverUrl?: string;
   captureMode?: EvidenceKind;
   isAppLockEnabled?: boolean;
+  hasSingleKeyShortcuts?: boolean;
 }
 
 export class Preferences extends Emitter {

@@ -15,6 +15,7 @@ import { FormMatrixGrid } from '@/components/matrix';
 import { Notice } from '@/components/ui';
 import type { QueueEntry } from '@/hooks/grades';
 import { setScore, type GradeForm } from '../useGradeForm';
+import { useSingleKeyShortcuts } from '../useSingleKeyShortcuts';
 import { ScoreSuggestion } from './ScoreSuggestion';
 
 interface MarkFieldsProps {
@@ -30,6 +31,7 @@ export function MarkFields({
   hasShortcuts,
 }: MarkFieldsProps): ReactElement {
   const { t } = useTranslation();
+  const [hasSingleKeys] = useSingleKeyShortcuts();
   const { control } = form;
   const { activity, matrix, filings } = entry;
   const [scoreText, ratings] = useWatch({
@@ -80,7 +82,7 @@ export function MarkFields({
             control={control}
             name="ratings"
             matrix={matrix}
-            hasShortcuts={hasShortcuts}
+            hasShortcuts={hasShortcuts && hasSingleKeys}
             onBeforeChange={followRatings}
           />
         </Section>

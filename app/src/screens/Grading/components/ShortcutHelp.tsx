@@ -7,8 +7,10 @@ import {
   Button,
   Dialog,
   hasCommandKey,
+  SwitchRow,
   useKeyboardShortcuts,
 } from '@/components/ui';
+import { useSingleKeyShortcuts } from '../useSingleKeyShortcuts';
 
 /** The main keys in one line, and a dialog with all of them. `levelCount` is undefined without a matrix. */
 export function ShortcutHelp({
@@ -18,22 +20,27 @@ export function ShortcutHelp({
 }): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  useKeyboardShortcuts([{ key: '?', run: () => setIsOpen(true) }], true);
+  const [hasSingleKeys, setHasSingleKeys] = useSingleKeyShortcuts();
+  useKeyboardShortcuts(
+    [{ key: '?', run: () => setIsOpen(true) }],
+    hasSingleKeys,
+  );
 
   const [primaryKey, altKey] = hasCommandKey() ? ['⌘', '⌥'] : ['Ctrl', 'Alt'];
-  const levelKeys = levelCount === undefined ? undefined : `1–${levelCount}`;
+  const levelKeys =
+    hasSingleKeys && levelCount !== undefined && `1–${levelCount}`;
   const saveKeys = `${primaryKey}+Enter`;
   const shortcuts = [
     ['rate', levelKeys],
     ['previousCriterion', levelKeys && t('grading.shortcuts.backspaceKey')],
-    ['score', 'S'],
-    ['feedback', 'F'],
+    ['score', hasSingleKeys && 'S'],
+    ['feedback', hasSingleKeys && 'F'],
     ['leaveField', 'Esc'],
     ['save', saveKeys],
     ['excuse', `${primaryKey}+E`],
     ['undo', `${primaryKey}+Z`],
     ['changeStudent', `${altKey}+↑ ↓`],
-    ['help', '?'],
+    ['help', hasSingleKeys && '?'],
   ] as const;
 
   return (
@@ -64,6 +71,13 @@ export function ShortcutHelp({
             ) : null,
           )}
         </Column>
+        <SwitchRow
+          variant="card"
+          label={t('grading.shortcuts.singleKeys')}
+          description={t('grading.shortcuts.singleKeysHint')}
+          checked={hasSingleKeys}
+          onChange={setHasSingleKeys}
+        />
       </Dialog>
     </Row>
   );
