@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { View } from 'react-native';
 import type { BindingProps } from '../forms/bindingProps';
-import { useFieldRef } from '../forms/useFieldRef';
+import { FocusTarget } from '../forms/FocusTarget';
 import { Column } from '../layouts';
 import { FieldError } from '../ui';
 import { MatrixGrid, type MatrixGridProps } from './MatrixGrid';
@@ -19,23 +18,22 @@ export function FormMatrixGrid<Values extends FieldValues, Output>({
   ...gridProps
 }: BindingProps<GridProps, Values, Output>): ReactElement {
   const {
-    field: { ref, value, onChange },
+    field,
     fieldState: { error },
   } = useController({ control, name });
-  const gridRef = useFieldRef(ref);
   return (
     <Column gap="sm">
-      <View ref={gridRef} collapsable={false}>
+      <FocusTarget field={field}>
         <MatrixGrid
           {...gridProps}
-          ratings={value}
+          ratings={field.value}
           onChange={ratings => {
             onBeforeChange?.(ratings);
             // Passed bare, ratings with a criterion id of `target` would be read as an event.
-            onChange({ target: { value: ratings } });
+            field.onChange({ target: { value: ratings } });
           }}
         />
-      </View>
+      </FocusTarget>
       <FieldError message={error?.message} />
     </Column>
   );

@@ -7,9 +7,8 @@ import {
   type Student,
 } from '@noticebook/domain';
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { FormTextField } from '@/components/forms';
 import { useToast } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
@@ -40,7 +39,6 @@ function GoalEditor({
   const { generateId } = useServices();
   const createGoal = useCommand('createGoal');
   const updateGoal = useCommand('updateGoal');
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [initialFields] = useState<GoalFields>(
     goal ?? { ...BLANK_GOAL, studentId: student?.id ?? '' },
   );
@@ -72,14 +70,9 @@ function GoalEditor({
       title={goal ? t('goals.edit') : t('goals.add')}
       subtitle={student ? formatStudentName(student) : schoolClass?.name}
       recordIds={goal && [goal.id]}
-      scrollRef={scrollRef}
       footer={<SaveFooter onSave={submit} error={formError} />}>
       {!student && schoolClass && (
-        <StudentField
-          control={control}
-          classId={schoolClass.id}
-          scrollIntoView={() => scrollRef.current?.scrollTo({ y: 0 })}
-        />
+        <StudentField control={control} classId={schoolClass.id} />
       )}
       <FormTextField
         control={control}

@@ -53,6 +53,7 @@ export function ModeSwitcher({
               label={t(`evidence.kinds.${kind}`)}
               icon={hasIcons ? evidenceKindStyles[kind].icon : undefined}
               selected={kind === mode}
+              isTabStop={kind === mode}
               disabled={!allowedModes.includes(kind)}
               onPress={() => onChange(kind)}
             />

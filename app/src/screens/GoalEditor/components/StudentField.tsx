@@ -2,23 +2,21 @@ import { formatStudentName } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { FocusTarget } from '@/components/forms';
 import { useRoster } from '@/hooks/students';
 import { useRecord } from '@/hooks/workspace';
 import { PickerField } from '@/screens/shared/editors/PickerField';
-import { ScrollTarget } from '../../shared/filingForm/ScrollTarget';
 import { OptionDialog } from '@/screens/shared/editors/OptionDialog';
 import type { GoalFormControl } from '../goalForm';
 
 interface StudentFieldProps {
   control: GoalFormControl;
   classId: string;
-  scrollIntoView(): void;
 }
 
 export function StudentField({
   control,
   classId,
-  scrollIntoView,
 }: StudentFieldProps): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'studentId' });
@@ -29,7 +27,7 @@ export function StudentField({
     description: student.externalId ?? undefined,
   }));
   return (
-    <ScrollTarget field={field} scrollIntoView={scrollIntoView}>
+    <FocusTarget field={field}>
       <PickerField
         label={t('goals.student')}
         valueLabel={selectedStudent && formatStudentName(selectedStudent)}
@@ -46,6 +44,6 @@ export function StudentField({
           />
         )}
       />
-    </ScrollTarget>
+    </FocusTarget>
   );
 }

@@ -43,6 +43,7 @@ export function ConflictQuestion({
               value: conflict.texts[choice],
             })}
             checked={value === choice}
+            isTabStop={choice === (value ?? CHOICES[0])}
             onSelect={() => onChange(choice)}
           />
         ))}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { styled } from 'styled-components/native';
 import { Body } from '@/components/texts';
-import { Field, Icon, Touchable } from '@/components/ui';
+import { Field, Icon, Touchable, useFieldDescription } from '@/components/ui';
 import type { FieldProps } from '@/components/ui/Field';
 import { InputFrame } from '@/components/ui/InputFrame';
 
@@ -32,6 +32,7 @@ export function PickerField({
 }: PickerFieldProps): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  const [descriptionId, descriptionProps] = useFieldDescription(fieldProps);
   const text = valueLabel ?? placeholder;
 
   function openDialog(): void {
@@ -40,9 +41,10 @@ export function PickerField({
   }
 
   return (
-    <Field {...fieldProps}>
+    <Field {...fieldProps} descriptionId={descriptionId}>
       <InputFrame $invalid={Boolean(fieldProps.error)}>
         <Trigger
+          {...descriptionProps}
           aria-label={t('filing.pickerValue', {
             label: fieldProps.label,
             value: text,

@@ -6,8 +6,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { View } from 'react-native';
-import { FormSwitch, FormTextField } from '@/components/forms';
+import { FocusTarget, FormSwitch, FormTextField } from '@/components/forms';
 import { Column, Row, Section } from '@/components/layouts';
 import { Chip } from '@/components/ui';
 import { useStudentsWithClasses } from '@/hooks/students';
@@ -17,7 +16,6 @@ import { ActivityPicker } from './ActivityPicker';
 import { buildFilingDrafts, type FilingForm } from './filingFormValues';
 import { PurposePicker } from './PurposePicker';
 import { RatingPicker } from './RatingPicker';
-import { ScrollTarget } from './ScrollTarget';
 import { StudentFields } from './StudentFields';
 import { getDefaultPurpose } from './targetValues';
 import { TrialCard } from './TrialCard';
@@ -32,7 +30,6 @@ export interface FilingFieldsProps {
   recentActivity?: Activity;
   /** Allows exactly one student. */
   singleStudent?: boolean;
-  scrollIntoView(view: View): void;
 }
 
 export function FilingFields({
@@ -41,7 +38,6 @@ export function FilingFields({
   onClassChange,
   recentActivity,
   singleStudent = false,
-  scrollIntoView,
 }: FilingFieldsProps): ReactElement {
   const { t } = useTranslation();
   const purpose = useController({ control, name: 'purpose' }).field;
@@ -117,9 +113,7 @@ export function FilingFields({
       <Column gap="sm">
         <PurposePicker value={purpose.value} onChange={changePurpose} />
         {!isTrial && (
-          <ScrollTarget
-            field={activityId.field}
-            scrollIntoView={scrollIntoView}>
+          <FocusTarget field={activityId.field}>
             <ActivityPicker
               value={activity}
               onChange={changeActivity}
@@ -127,7 +121,7 @@ export function FilingFields({
               preferredClassIds={preferredClassIds}
               error={getActivityError()}
             />
-          </ScrollTarget>
+          </FocusTarget>
         )}
         {!isTrial &&
           recentActivity &&
@@ -145,7 +139,7 @@ export function FilingFields({
             </Row>
           )}
       </Column>
-      <ScrollTarget field={studentIds.field} scrollIntoView={scrollIntoView}>
+      <FocusTarget field={studentIds.field}>
         <Section title={getStudentsTitle()}>
           <StudentPicker
             selectedIds={students.map(({ student }) => student.id)}
@@ -163,9 +157,9 @@ export function FilingFields({
             }
           />
         </Section>
-      </ScrollTarget>
+      </FocusTarget>
       {isTrial && students.length > 0 && (
-        <ScrollTarget field={trials.field} scrollIntoView={scrollIntoView}>
+        <FocusTarget field={trials.field}>
           <Column>
             {students.map(({ student }) => (
               <TrialCard
@@ -182,7 +176,7 @@ export function FilingFields({
               />
             ))}
           </Column>
-        </ScrollTarget>
+        </FocusTarget>
       )}
       <FormTextField
         control={control}

@@ -1,14 +1,9 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { SideBySide } from '@/components/layouts/SideBySide';
 import { WorkspaceScreen } from '../layout/WorkspaceScreen';
 import { FilingFields, type FilingFieldsProps } from './FilingFields';
 
-interface FilingFormLayoutProps extends Omit<
-  FilingFieldsProps,
-  'scrollIntoView'
-> {
+interface FilingFormLayoutProps extends FilingFieldsProps {
   title: string;
   /** The evidence that is being filed. */
   preview: ReactNode;
@@ -24,8 +19,6 @@ export function FilingFormLayout({
   footer,
   ...fieldsProps
 }: FilingFormLayoutProps): ReactElement {
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const contentRef = useRef<View>(null);
   const { form } = fieldsProps;
 
   // A refusal, such as a class mismatch, describes the values that were submitted.
@@ -38,24 +31,14 @@ export function FilingFormLayout({
     return () => subscription.unsubscribe();
   }, [form, isRefused]);
 
-  function scrollIntoView(view: View): void {
-    if (!contentRef.current) return;
-    view.measureLayout(contentRef.current, (_x, y) =>
-      scrollRef.current?.scrollTo({ y }),
-    );
-  }
-
   return (
     <WorkspaceScreen
       title={title}
       headerActions={headerActions}
-      footer={footer}
-      scrollRef={scrollRef}>
-      <View ref={contentRef} collapsable={false}>
-        <SideBySide aside={preview}>
-          <FilingFields {...fieldsProps} scrollIntoView={scrollIntoView} />
-        </SideBySide>
-      </View>
+      footer={footer}>
+      <SideBySide aside={preview}>
+        <FilingFields {...fieldsProps} />
+      </SideBySide>
     </WorkspaceScreen>
   );
 }

@@ -55,6 +55,7 @@ export function PurposePicker({
             role="radio"
             aria-label={label}
             aria-checked={isSelected}
+            isTabStop={isSelected}
             onPress={() => onChange(purpose)}
             style={{ flexBasis: MIN_TILE_WIDTH * fontScale }}>
             <Icon
