@@ -23,7 +23,7 @@ export function SortableList<Item extends { id: string }>({
   header,
   ...gridProps
 }: SortableListProps<Item>): ReactElement {
-  const { space, sizes } = useTheme();
+  const { space, sizes, motion } = useTheme();
   const bottomClearance = useContext(BottomClearanceContext);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   return (
@@ -47,7 +47,8 @@ export function SortableList<Item extends { id: string }>({
         dragActivationDelay={0}
         dragActivationFailOffset={ACTIVATION_FAIL_OFFSET}
         enableActiveItemSnap={false}
-        activeItemScale={1.02}
+        activeItemScale={motion.isReduced ? 1 : 1.02}
+        dropAnimationDuration={motion.durationMs}
         inactiveItemOpacity={1}
         onDragEnd={({ data, fromIndex, toIndex }) => {
           if (fromIndex !== toIndex) onReorder(data);

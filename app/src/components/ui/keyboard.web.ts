@@ -27,7 +27,7 @@ function matchesShortcut(
   );
 }
 
-/** No shortcut runs under a dialog. In a text field, only Escape and those with a modifier do. */
+/** A screen's shortcuts do not run under a dialog. In a text field, only Escape and those with a modifier do. */
 export function useKeyboardShortcuts(
   shortcuts: KeyboardShortcut[],
   isEnabled: boolean,
@@ -37,7 +37,8 @@ export function useKeyboardShortcuts(
       matchesShortcut(event, candidate),
     );
     if (!shortcut || event.isComposing) return;
-    if (document.querySelector('[aria-modal=true]')) return;
+    if (!shortcut.isInDialog && document.querySelector('[aria-modal=true]'))
+      return;
     event.preventDefault();
     event.stopPropagation();
     if (!event.repeat) shortcut.run();

@@ -3,5 +3,7 @@ export interface KeyboardShortcut {
   key: string;
   /** `primary` is Command on Apple devices and Control elsewhere. */
   modifier?: 'primary' | 'alt';
+  /** For a shortcut that belongs to the open dialog. */
+  isInDialog?: boolean;
   run(): unknown;
 }

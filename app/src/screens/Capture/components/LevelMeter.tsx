@@ -5,11 +5,13 @@ import { Path, Svg } from 'react-native-svg';
 import { styled, useTheme } from 'styled-components/native';
 
 const SAMPLE_INTERVAL_MS = 80;
+const REDUCED_MOTION_INTERVAL_MS = 500;
 const SILENCE_DECIBELS = -55;
 const BAR_COUNT = 36;
 const BAR_WIDTH = 4;
 const BAR_SPACING = 8;
 const HEIGHT = 120;
+const GAUGE_BAR_LEVEL = 0.2;
 
 interface LevelMeterProps {
   isActive: boolean;
@@ -33,14 +35,26 @@ function buildBarsPath(levels: number[]): string {
     .join('');
 }
 
-/** The microphone's recent levels, newest on the right. */
+/** Raises as many bars, from the left, as the newest level fills. */
+function buildGauge(levels: number[]): number[] {
+  const raisedCount = (levels.at(-1) ?? 0) * BAR_COUNT;
+  return levels.map((_level, index) =>
+    index < raisedCount ? GAUGE_BAR_LEVEL : 0,
+  );
+}
+
+/** The microphone's recent levels, newest on the right. With reduced motion it is a slow gauge that does not scroll. */
 export function LevelMeter({
   isActive,
   readDecibels,
 }: LevelMeterProps): ReactElement {
   const { t } = useTranslation();
-  const { colors, tones } = useTheme();
+  const { colors, tones, motion } = useTheme();
   const [levels, setLevels] = useState(() => Array<number>(BAR_COUNT).fill(0));
+
+  const intervalMs = motion.isReduced
+    ? REDUCED_MOTION_INTERVAL_MS
+    : SAMPLE_INTERVAL_MS;
 
   useEffect(() => {
     if (!isActive) return;
@@ -48,9 +62,9 @@ export function LevelMeter({
       const decibels = readDecibels() ?? SILENCE_DECIBELS;
       const level = clamp(1 - decibels / SILENCE_DECIBELS, 0, 1);
       setLevels(previous => [...previous.slice(1), level]);
-    }, SAMPLE_INTERVAL_MS);
+    }, intervalMs);
     return () => clearInterval(timer);
-  }, [isActive, readDecibels]);
+  }, [isActive, readDecibels, intervalMs]);
 
   return (
     <Frame
@@ -65,7 +79,7 @@ export function LevelMeter({
         height="100%"
         viewBox={`0 0 ${BAR_COUNT * BAR_SPACING} ${HEIGHT}`}>
         <Path
-          d={buildBarsPath(levels)}
+          d={buildBarsPath(motion.isReduced ? buildGauge(levels) : levels)}
           stroke={isActive ? tones.success.fill : colors.fieldBorder}
           strokeWidth={BAR_WIDTH}
           strokeLinecap="round"

@@ -13,13 +13,20 @@ import {
   type Vector,
 } from 'react-native-zoom-toolkit';
 import { styled, useTheme } from 'styled-components/native';
-import { IconButton } from '@/components/ui';
+import { IconButton, useKeyboardShortcuts } from '@/components/ui';
 import { ModalLayer } from '@/components/ui/ModalLayer';
 import { useWheelZoom } from './wheelZoom';
 
 const MAX_SCALE = 4;
 const BUTTON_ZOOM_FACTOR = 2;
 const CENTER = { x: 0, y: 0 };
+/** How far each key moves a zoomed photo, in points. */
+const PAN_OFFSETS = {
+  ArrowLeft: { x: 160, y: 0 },
+  ArrowRight: { x: -160, y: 0 },
+  ArrowUp: { x: 0, y: 160 },
+  ArrowDown: { x: 0, y: -160 },
+};
 
 const Controls = styled.View`
   position: absolute;
@@ -60,6 +67,23 @@ export function FullScreenPhoto({
     );
   }
   useWheelZoom(zoomBy);
+
+  function panBy({ x, y }: Vector<number>): void {
+    if (!zoomRef.current) return;
+    const { scale, translateX, translateY } = zoomRef.current.getState();
+    zoomRef.current.setTransformState(
+      { scale, translateX: translateX + x, translateY: translateY + y },
+      false,
+    );
+  }
+  useKeyboardShortcuts(
+    Object.entries(PAN_OFFSETS).map(([key, offset]) => ({
+      key,
+      isInDialog: true,
+      run: () => panBy(offset),
+    })),
+    true,
+  );
 
   return (
     <ModalLayer label={t('evidence.kinds.photo')} onRequestClose={onClose}>

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { styled } from 'styled-components/native';
+import { styled, useTheme } from 'styled-components/native';
 import { Icon, Touchable } from '@/components/ui';
 import { useThumbnailUri } from '@/hooks/media';
 import { FullScreenPhoto } from './FullScreenPhoto';
@@ -25,29 +25,38 @@ export function PhotoView({
   onError,
 }: MediaViewProps): ReactElement {
   const { t } = useTranslation();
+  const { radii } = useTheme();
   const thumbnailUri = useThumbnailUri(evidence);
   const [aspectRatio, setAspectRatio] = useState(1);
   const [isFullScreen, setIsFullScreen] = useState(false);
   return (
-    <MediaFrame $fill={fill}>
+    <>
+      {/* The button is outside the frame, which would clip its focus ring. */}
       <Touchable
         aria-label={t('evidence.openPhoto')}
         onPress={() => setIsFullScreen(true)}
-        style={{ flex: 1, outlineOffset: -4 }}>
-        <Image
-          source={{ uri }}
-          placeholder={thumbnailUri ? { uri: thumbnailUri } : undefined}
-          contentFit="contain"
-          placeholderContentFit="contain"
-          cachePolicy="memory"
-          accessibilityLabel=""
-          onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-          onError={onError}
-          style={StyleSheet.absoluteFill}
-        />
-        <ExpandHint>
-          <Icon name="open-in-full" tone="onMedia" size={18} />
-        </ExpandHint>
+        style={[
+          { width: '100%', borderRadius: radii.media },
+          fill && { flex: 1 },
+        ]}>
+        <MediaFrame $fill={fill}>
+          <Image
+            source={{ uri }}
+            placeholder={thumbnailUri ? { uri: thumbnailUri } : undefined}
+            contentFit="contain"
+            placeholderContentFit="contain"
+            cachePolicy="memory"
+            accessibilityLabel=""
+            onLoad={({ source }) =>
+              setAspectRatio(source.width / source.height)
+            }
+            onError={onError}
+            style={StyleSheet.absoluteFill}
+          />
+          <ExpandHint>
+            <Icon name="open-in-full" tone="onMedia" size={18} />
+          </ExpandHint>
+        </MediaFrame>
       </Touchable>
       {isFullScreen && (
         <FullScreenPhoto
@@ -56,6 +65,6 @@ export function PhotoView({
           onClose={() => setIsFullScreen(false)}
         />
       )}
-    </MediaFrame>
+    </>
   );
 }
