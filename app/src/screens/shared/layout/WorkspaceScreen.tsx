@@ -17,6 +17,7 @@ import { useRecordProblem } from '@/hooks/problems';
 import { useWindowLayout } from '@/themes';
 import { ProblemNotice } from '../changes/ProblemNotice';
 import { SyncBanner } from '../changes/SyncBanner';
+import { useGoBack } from './useGoBack';
 
 export interface WorkspaceScreenProps extends Omit<ScreenProps, 'banner'> {
   /** A destination of the drawer: on a phone its header has the menu button. */
@@ -40,6 +41,7 @@ export function WorkspaceScreen({
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const route = useRoute();
+  const goBack = useGoBack();
   const isFocused = useIsFocused();
   const { hasRail } = useWindowLayout();
   // A destination that another screen opened needs Back even beside the rail.
@@ -57,7 +59,7 @@ export function WorkspaceScreen({
 
   return (
     <Screen
-      onBack={hasBackButton ? () => navigation.goBack() : undefined}
+      onBack={hasBackButton ? goBack : undefined}
       banner={<SyncBanner linksToProblems={!showsProblems && !ownProblem} />}
       headerActions={
         <>
