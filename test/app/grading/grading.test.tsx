@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { startRecording } from '../../support/app/capture';
+import { setWindowSize } from '../../support/app/doubles/window';
 import { setOnline } from '../../support/app/renderApp';
 import {
   expectFieldValue,
@@ -203,13 +204,42 @@ describe('moving between students', () => {
     await expectText('First root');
   });
 
-  test('the arrows ask before discarding input', async () => {
-    await renderAdaForm(OUT_OF_TEN);
+  test('the arrows save input before leaving', async () => {
+    const { getSyncedGrade } = await renderAdaForm(OUT_OF_TEN);
     await fillField('Score', '8');
     await pressLabel('Next student');
-    await pressLabel('Keep editing');
 
+    await expectText('2 of 3');
+    expect(await getSyncedGrade()).toMatchObject({ score: 8 });
+  });
+});
+
+describe('the queue beside the form', () => {
+  let context;
+  beforeEach(async () => {
+    context = await renderAdaForm(OUT_OF_TEN);
+    await fillField('Score', '8');
+    await act(async () => setWindowSize({ width: 1280, height: 800 }));
+  });
+
+  test('appears without resetting the form', async () => {
+    await expectText('Cleo');
     await expectFieldValue('Score', '8');
+  });
+
+  test('saves input before it opens another student', async () => {
+    await pressText('Cleo');
+
+    await expectText('3 of 3');
+    expect(await context.getSyncedGrade()).toMatchObject({ score: 8 });
+  });
+
+  test('stays on a student whose score is invalid', async () => {
+    await fillField('Score', '12');
+    await pressText('Cleo');
+
+    await expectText(/between 0 and 10/);
+    await expectFieldValue('Score', '12');
   });
 });
 

@@ -22,6 +22,7 @@ interface ListProps<Item> extends Pick<
   | 'extraData'
   | 'getItemType'
   | 'onEndReached'
+  | 'onLoad'
   | 'onRefresh'
   | 'refreshing'
   | 'overrideItemLayout'

@@ -1,13 +1,20 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ListDetail } from '@/components/layouts';
 import { DescriptorVisibilityProvider } from '@/components/matrix';
-import { filterQueue, useGradingQueue, type QueueFilter } from '@/hooks/grades';
+import { useGradingQueue, type QueueFilter } from '@/hooks/grades';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCompleteness } from '@/hooks/workspace';
+import { QueueFilterChips } from '@/screens/shared/assessment/QueueFilterChips';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
-import { StudentGrading } from './components/StudentGrading';
+import { QueuePane } from './components/QueuePane';
+import {
+  StudentGrading,
+  type StudentGradingHandle,
+} from './components/StudentGrading';
 import { useGradeSaver } from './useGradeSaver';
+import { useStudentSequence } from './useStudentSequence';
 
 type GradingParams = {
   activityId: string;
@@ -19,7 +26,7 @@ type GradingParams = {
 function GradingSequence({
   activityId,
   studentId,
-  filter,
+  filter = 'all',
 }: GradingParams): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
@@ -28,32 +35,41 @@ function GradingSequence({
     if (navigation.isFocused())
       navigation.setParams({ studentId: undoneStudentId });
   });
-  // Fixed on opening, so that a student who has just been graded stays in the sequence.
-  const [studentIds] = useState(
-    () =>
-      new Set([
-        studentId,
-        ...filterQueue(queue, filter).map(({ student }) => student.id),
-      ]),
-  );
-  const entries = queue.filter(
-    ({ student }) => student.id === studentId || studentIds.has(student.id),
-  );
+  const gradingRef = useRef<StudentGradingHandle>(null);
+  const entries = useStudentSequence(queue, filter, studentId);
   const index = entries.findIndex(({ student }) => student.id === studentId);
   const entry = entries[index];
   if (!entry) return <MissingRecordScreen title={t('grading.title')} />;
 
   return (
     <DescriptorVisibilityProvider>
-      {/* The key gives each student a new form, so no input carries over. */}
-      <StudentGrading
-        key={entry.grade.id}
-        entry={entry}
-        saver={saver}
-        index={index}
-        count={entries.length}
-        onSelect={nextIndex =>
-          navigation.setParams({ studentId: entries[nextIndex]?.student.id })
+      <ListDetail
+        list={
+          <QueuePane
+            activity={entry.activity}
+            entries={entries}
+            currentIndex={index}
+            filterChips={<QueueFilterChips queue={queue} filter={filter} />}
+            onSelect={nextIndex =>
+              void gradingRef.current?.selectStudent(nextIndex)
+            }
+          />
+        }
+        detail={
+          <StudentGrading
+            // The key gives each student a new form, so no input carries over.
+            key={entry.grade.id}
+            ref={gradingRef}
+            entry={entry}
+            saver={saver}
+            index={index}
+            count={entries.length}
+            onSelect={nextIndex =>
+              navigation.setParams({
+                studentId: entries[nextIndex]?.student.id,
+              })
+            }
+          />
         }
       />
     </DescriptorVisibilityProvider>

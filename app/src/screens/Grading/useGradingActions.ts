@@ -1,6 +1,5 @@
 import { useRef, useState } from 'react';
 import { useStackNavigation } from '@/hooks/navigation';
-import { useConfirmDiscard } from '@/screens/shared/editors/useConfirmDiscard';
 import type { StudentPagerProps } from './components/StudentPager';
 import { useGradeForm, type GradeEditor } from './useGradeForm';
 import type { GradeSaver } from './useGradeSaver';
@@ -13,7 +12,7 @@ export interface GradingActions extends Omit<GradeEditor, 'submit'> {
   /** After the last student, this closes the screen. */
   saveAndAdvance(): Promise<void>;
   excuseAndAdvance(): Promise<void>;
-  /** Asks before it discards input. An index outside the sequence is ignored. */
+  /** Saves any input first, and stays if that fails. An index outside the sequence is ignored. */
   selectStudent(index: number): Promise<void>;
 }
 
@@ -23,14 +22,16 @@ export function useGradingActions(
   saver: GradeSaver,
 ): GradingActions {
   const navigation = useStackNavigation();
-  const confirmDiscard = useConfirmDiscard();
   const [mountedAt] = useState(() => Date.now());
-  const shouldAdvanceRef = useRef(false);
+  const nextIndexRef = useRef<number>(undefined);
   const { submit, ...editor } = useGradeForm(entry, saver, () =>
-    shouldAdvanceRef.current ? onSelect(index + 1) : navigation.goBack(),
+    nextIndexRef.current === undefined
+      ? navigation.goBack()
+      : onSelect(nextIndexRef.current),
   );
   const { isDirty } = editor.form.formState;
   const hasNextStudent = index < count - 1;
+  const followingIndex = hasNextStudent ? index + 1 : undefined;
 
   /** The second tap of a double tap lands on the next student's form, and must not skip or excuse that student. */
   function isSecondTap(): boolean {
@@ -39,26 +40,28 @@ export function useGradingActions(
     );
   }
 
-  function saveAndLeave(shouldAdvance: boolean): Promise<void> {
-    shouldAdvanceRef.current = shouldAdvance;
+  /** Without `nextIndex`, it closes the screen. */
+  function saveAndLeave(nextIndex?: number): Promise<void> {
+    nextIndexRef.current = nextIndex;
     return submit();
   }
 
   return {
     ...editor,
     hasNextStudent,
-    saveAndClose: () => saveAndLeave(false),
+    saveAndClose: () => saveAndLeave(),
     async saveAndAdvance() {
-      if (!isSecondTap()) await saveAndLeave(hasNextStudent);
+      if (!isSecondTap()) await saveAndLeave(followingIndex);
     },
     async excuseAndAdvance() {
       if (isSecondTap()) return;
       editor.form.setValue('excused', true, { shouldDirty: true });
-      await saveAndLeave(hasNextStudent);
+      await saveAndLeave(followingIndex);
     },
     async selectStudent(nextIndex) {
-      if (nextIndex < 0 || nextIndex >= count) return;
-      if (!isDirty || (await confirmDiscard())) onSelect(nextIndex);
+      if (nextIndex < 0 || nextIndex >= count || nextIndex === index) return;
+      if (isDirty) await saveAndLeave(nextIndex);
+      else onSelect(nextIndex);
     },
   };
 }

@@ -1,18 +1,14 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, List } from '@/components/layouts';
-import { ActionMenu, ChipGroup, EmptyState, IconButton } from '@/components/ui';
+import { ActionMenu, EmptyState, IconButton } from '@/components/ui';
 import { useActivitySummary } from '@/hooks/activities';
-import {
-  filterQueue,
-  QUEUE_FILTERS,
-  useGradingQueue,
-  type QueueFilter,
-} from '@/hooks/grades';
+import { filterQueue, useGradingQueue, type QueueFilter } from '@/hooks/grades';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCompleteness, useRecord } from '@/hooks/workspace';
 import { useWindowLayout } from '@/themes';
+import { QueueFilterChips } from '@/screens/shared/assessment/QueueFilterChips';
 import { CaptureButton } from '@/screens/shared/capture/CaptureButton';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
 import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
@@ -21,8 +17,11 @@ import { QueueRow } from './components/QueueRow';
 
 export function GradingQueueScreen({
   route,
-}: StaticScreenProps<{ activityId: string }>): ReactElement {
-  const { activityId } = route.params;
+}: StaticScreenProps<{
+  activityId: string;
+  filter?: QueueFilter;
+}>): ReactElement {
+  const { activityId, filter = 'all' } = route.params;
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { isWide } = useWindowLayout();
@@ -30,16 +29,10 @@ export function GradingQueueScreen({
   const schoolClass = useRecord('classes', summary?.activity.classId);
   const entries = useGradingQueue(activityId);
   const isLoaded = useCompleteness() === 'all';
-  const [filter, setFilter] = useState<QueueFilter>('all');
   if (!summary || !isLoaded)
     return <MissingRecordScreen title={t('grading.title')} />;
 
   const { title, classId } = summary.activity;
-  const filterOptions = QUEUE_FILTERS.flatMap(value => {
-    const count = filterQueue(entries, value).length;
-    const label = t(`grading.filters.${value}`, { count });
-    return count > 0 || value === filter ? [{ value, label }] : [];
-  });
 
   return (
     <WorkspaceScreen
@@ -83,16 +76,7 @@ export function GradingQueueScreen({
         header={
           <Column gap="lg">
             <ActivityDetails summary={summary} />
-            {filterOptions.length > 1 && (
-              <ChipGroup
-                label={t('grading.filter')}
-                hideLabel
-                layout="scroll"
-                options={filterOptions}
-                value={filter}
-                onChange={setFilter}
-              />
-            )}
+            <QueueFilterChips queue={entries} filter={filter} />
           </Column>
         }
         empty={
@@ -114,7 +98,7 @@ export function GradingQueueScreen({
               title={t('grading.filterEmptyTitle')}
               action={{
                 label: t('grading.showEveryone'),
-                onPress: () => setFilter('all'),
+                onPress: () => navigation.setParams({ filter: 'all' }),
               }}
             />
           )

@@ -1,6 +1,11 @@
 import { formatStudentName, hasMark } from '@noticebook/domain';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAnimatedRef } from 'react-native-reanimated';
@@ -20,7 +25,7 @@ import { StudentCaptureButton } from '@/screens/shared/capture/StudentCaptureBut
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 import type { GradeSaver } from '../useGradeSaver';
-import { useGradingActions } from '../useGradingActions';
+import { useGradingActions, type GradingActions } from '../useGradingActions';
 import { useGradingShortcuts } from '../useGradingShortcuts';
 import { EvidencePanel } from './EvidencePanel';
 import { FeedbackField } from './FeedbackField';
@@ -29,24 +34,33 @@ import { ScoreSuggestion } from './ScoreSuggestion';
 import { ShortcutHelp } from './ShortcutHelp';
 import { StudentPager, type StudentPagerProps } from './StudentPager';
 
+export type StudentGradingHandle = Pick<GradingActions, 'selectStudent'>;
+
+interface StudentGradingProps extends StudentPagerProps {
+  saver: GradeSaver;
+  ref: Ref<StudentGradingHandle>;
+}
+
 /** The grading screen for one student. */
 export function StudentGrading({
   saver,
+  ref,
   ...pagerProps
-}: StudentPagerProps & { saver: GradeSaver }): ReactElement {
+}: StudentGradingProps): ReactElement {
   const { entry, index } = pagerProps;
   const { activity, student, grade } = entry;
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const runAction = useRunAction();
   const dismissToast = useDismissToast();
-  const { isWide } = useWindowLayout();
+  const { isWide, hasTwoPanes } = useWindowLayout();
   const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
   const actions = useGradingActions(pagerProps, saver);
   const { form, formError, hasNextStudent } = actions;
   const { isDirty } = form.formState;
   const hasShortcuts = useIsFocused() && hasHardwareKeyboard();
   useGradingShortcuts({ actions, saver, index, isEnabled: hasShortcuts });
+  useImperativeHandle(ref, () => actions);
 
   // The previous student's toast covers part of the matrix, where a tap for a level would hit Undo.
   useEffect(() => {
@@ -63,6 +77,7 @@ export function StudentGrading({
     <WorkspaceScreen
       title={formatStudentName(student)}
       subtitle={activity.title}
+      {...(hasTwoPanes && { onBack: undefined })}
       recordIds={[grade.id]}
       scrollRef={scrollRef}
       headerActions={entry.isEnrolled && <StudentCaptureButton {...target} />}
