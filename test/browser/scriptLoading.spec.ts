@@ -1,9 +1,8 @@
 import remove from 'lodash/remove.js';
 import { signIn } from '../support/browser/actions';
+import { WORKSPACE_SCRIPT } from '../support/browser/firstVisit';
 import { expect, test } from '../support/browser/fixtures';
 import { getButton } from '../support/browser/locators';
-
-const WORKSPACE_SCRIPT = '**/workspaceModule-*.js';
 
 test('a screen that was never opened works offline', async ({
   page,

@@ -1,21 +1,21 @@
-import { execFile } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { promisify } from 'node:util';
+import zip from 'lodash/zip.js';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { EMPTY_TEACHER, SAMPLE_TEACHER } from '../../dev/testLogins';
+import { exportApp } from '../support/exportApp';
 
 const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 const SERVER_BUILD_DIRECTORY = path.join(ROOT_DIRECTORY, 'server/dist');
 const WEB_BUILD_DIRECTORY = path.join(ROOT_DIRECTORY, 'app/dist');
-const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 const EXPORT_TIMEOUT_MS = 15 * 60_000;
 
 const RELEASE_MODULE_PATTERN = /^(app|domain|server|node_modules)\//;
 const TOOLING_PACKAGE_PATTERN =
   /node_modules\/(@playwright|@testing-library|fast-check|jest[\w-]*|mailparser|smtp-server|vitest)\//;
+const WORKSPACE_MODULE_PATTERN =
+  /^\/domain\/src\/index\.ts$|\/services\/store\/|node_modules\/(@react-navigation|@sentry|@shopify\/flash-list|react-native-(gesture-handler|reanimated))\//;
 const TEST_LOGIN_VALUES = [SAMPLE_TEACHER, EMPTY_TEACHER].flatMap(
   Object.values,
 );
@@ -65,30 +65,7 @@ function describeMetroBundle(
 }
 
 // One export covers all three platforms. The web part reuses the cache of `npm run build`.
-beforeAll(async () => {
-  await promisify(execFile)(
-    process.execPath,
-    [
-      EXPO_CLI_PATH,
-      'export',
-      '--platform',
-      'all',
-      '--source-maps',
-      '--output-dir',
-      exportDirectory,
-    ],
-    {
-      cwd: path.join(ROOT_DIRECTORY, 'app'),
-      env: {
-        ...process.env,
-        NODE_ENV: 'production',
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
-        EXPO_UNSTABLE_HEADLESS: '1',
-      },
-    },
-  );
-}, EXPORT_TIMEOUT_MS);
+beforeAll(() => exportApp('all', exportDirectory), EXPORT_TIMEOUT_MS);
 
 afterAll(() => rmSync(exportDirectory, { recursive: true, force: true }));
 
@@ -149,6 +126,45 @@ describe.each(['ios', 'android'])('the %s export', platform => {
       ),
     ).toEqual([]);
   });
+});
+
+describe('the scripts that index.html loads', () => {
+  /** Maps each module's path to its source text. */
+  function readModules() {
+    const readExportedFile = filePath =>
+      readFileSync(path.join(exportDirectory, filePath), 'utf8');
+    const sourceMaps = readExportedFile('index.html')
+      .match(/_expo\/[^"]+\.js/g)
+      .map(scriptPath => JSON.parse(readExportedFile(`${scriptPath}.map`)));
+    return new Map(
+      sourceMaps.flatMap(({ sources, sourcesContent }) =>
+        zip(sources, sourcesContent),
+      ),
+    );
+  }
+
+  test('contain no module that only signed-in screens need', () => {
+    expect(
+      [...readModules().keys()].filter(modulePath =>
+        WORKSPACE_MODULE_PATTERN.test(modulePath),
+      ),
+    ).toEqual([]);
+  });
+
+  test.each(['en', 'es'])(
+    'contain every section of %s texts that their modules read',
+    language => {
+      const modules = readModules();
+      const sectionPaths = [...modules]
+        .filter(([modulePath]) => modulePath.startsWith('/app/'))
+        .flatMap(([, source]) => source.match(/(?<=\bt\(\s*['`])\w+/g) ?? [])
+        .map(section => `/app/src/locales/${language}/${section}.ts`);
+      expect(sectionPaths).toContain(`/app/src/locales/${language}/signIn.ts`);
+      expect(
+        sectionPaths.filter(sectionPath => !modules.has(sectionPath)),
+      ).toEqual([]);
+    },
+  );
 });
 
 describe('the served web build', () => {
