@@ -73,6 +73,7 @@ export function ToastCard({
   );
 
   useEffect(() => {
+    if (timeoutMs === null) return;
     const timer = setTimeout(onDismiss, timeoutMs);
     return () => clearTimeout(timer);
   }, [onDismiss, timeoutMs]);

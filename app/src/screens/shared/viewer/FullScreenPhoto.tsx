@@ -20,13 +20,8 @@ import { useWheelZoom } from './wheelZoom';
 const MAX_SCALE = 4;
 const BUTTON_ZOOM_FACTOR = 2;
 const CENTER = { x: 0, y: 0 };
-/** How far each key moves a zoomed photo, in points. */
-const PAN_OFFSETS = {
-  ArrowLeft: { x: 160, y: 0 },
-  ArrowRight: { x: -160, y: 0 },
-  ArrowUp: { x: 0, y: 160 },
-  ArrowDown: { x: 0, y: -160 },
-};
+/** How far an arrow key moves a zoomed photo, in points. */
+const PAN_STEP = 160;
 
 const Controls = styled.View`
   position: absolute;
@@ -68,7 +63,7 @@ export function FullScreenPhoto({
   }
   useWheelZoom(zoomBy);
 
-  function panBy({ x, y }: Vector<number>): void {
+  function panBy(x: number, y: number): void {
     if (!zoomRef.current) return;
     const { scale, translateX, translateY } = zoomRef.current.getState();
     zoomRef.current.setTransformState(
@@ -77,11 +72,12 @@ export function FullScreenPhoto({
     );
   }
   useKeyboardShortcuts(
-    Object.entries(PAN_OFFSETS).map(([key, offset]) => ({
-      key,
-      isInDialog: true,
-      run: () => panBy(offset),
-    })),
+    [
+      { key: 'ArrowLeft', isInDialog: true, run: () => panBy(PAN_STEP, 0) },
+      { key: 'ArrowRight', isInDialog: true, run: () => panBy(-PAN_STEP, 0) },
+      { key: 'ArrowUp', isInDialog: true, run: () => panBy(0, PAN_STEP) },
+      { key: 'ArrowDown', isInDialog: true, run: () => panBy(0, -PAN_STEP) },
+    ],
     true,
   );
 
