@@ -3,6 +3,7 @@ import { styled } from 'styled-components/native';
 import type { Tone } from '@/themes';
 import { Typography } from '../texts';
 import { Icon, type IconName } from './Icon';
+import { scaleWithText } from './scaleWithText';
 
 interface BadgeProps {
   label: string;
@@ -22,7 +23,7 @@ const Pill = styled.View<{ $tone: Tone }>`
   align-items: center;
   gap: ${({ theme }) => theme.space.xs}px;
   padding: 3px 10px;
-  border-radius: ${({ theme }) => theme.radii.pill}px;
+  border-radius: ${({ theme }) => theme.radii.media}px;
   background-color: ${({ theme, $tone }) => theme.tones[$tone].tint};
 `;
 
@@ -34,7 +35,7 @@ export function Badge({
   return (
     <Wrapper>
       <Pill $tone={tone}>
-        {icon && <Icon name={icon} size={14} tone={tone} />}
+        {icon && <Icon name={icon} size={scaleWithText(14)} tone={tone} />}
         <Typography variant="small" tone={tone}>
           {label}
         </Typography>

@@ -4,6 +4,7 @@ import { styled, useTheme } from 'styled-components/native';
 import type { Theme } from '@/themes';
 import { Typography } from '../texts';
 import { Icon, type IconName } from './Icon';
+import { scaleWithText } from './scaleWithText';
 import { Touchable } from './Touchable';
 
 type ButtonVariant =
@@ -132,7 +133,7 @@ export function Button({
       {icon && !loading && (
         <Icon
           name={icon}
-          size={size === 'small' ? 18 : 20}
+          size={scaleWithText(size === 'small' ? 18 : 20)}
           color={colors.foreground}
         />
       )}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { styled, useTheme } from 'styled-components/native';
 import { Caption } from '../texts';
 import { Icon, type IconName } from './Icon';
+import { scaleWithText } from './scaleWithText';
 import { Touchable } from './Touchable';
 import type { TouchableProps } from './touchableProps';
 
@@ -54,11 +55,13 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : selected}
       disabled={disabled}
       {...touchableProps}>
-      {icon && <Icon name={icon} size={18} color={color} />}
+      {icon && <Icon name={icon} size={scaleWithText(18)} color={color} />}
       <Caption strong color={color}>
         {label}
       </Caption>
-      {trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}
+      {trailingIcon && (
+        <Icon name={trailingIcon} size={scaleWithText(18)} color={color} />
+      )}
     </Pill>
   );
 }

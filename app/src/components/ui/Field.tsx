@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Column, Row } from '../layouts/Flex';
 import { Caption } from '../texts';
 import { Icon } from './Icon';
+import { scaleWithText } from './scaleWithText';
 import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
@@ -51,7 +52,7 @@ export function FieldError({
   if (!message) return null;
   return (
     <Row gap="xs" align="flex-start">
-      <Icon name="error-outline" size={20} tone="error" />
+      <Icon name="error-outline" size={scaleWithText(20)} tone="error" />
       <Caption strong id={id} role="alert" tone="error">
         {message}
       </Caption>

@@ -4,6 +4,7 @@ import { Column, Row } from '../layouts/Flex';
 import { Caption } from '../texts';
 import { Button, type Action } from './Button';
 import { Icon, type IconName } from './Icon';
+import { scaleWithText } from './scaleWithText';
 import { messageIcons, type MessageTone } from './messageTones';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -38,7 +39,7 @@ export function Notice({
   useAnnouncement(isError ? message : undefined);
   return (
     <Container $tone={tone}>
-      <Icon name={icon} size={20} tone={tone} />
+      <Icon name={icon} size={scaleWithText(20)} tone={tone} />
       <Column grow gap="sm">
         <Column accessible role={isError ? 'alert' : undefined} gap="none">
           {title ? (

@@ -3,6 +3,7 @@ import { styled, useTheme } from 'styled-components/native';
 import { Typography } from '../texts';
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
+import { scaleWithText } from './scaleWithText';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -54,7 +55,7 @@ export function StatusStrip({
   useAnnouncement(message);
   return (
     <Strip $background={background}>
-      <Icon name={icon} size={18} color={foreground} />
+      <Icon name={icon} size={scaleWithText(18)} color={foreground} />
       <Message variant="small" color={foreground}>
         {message}
       </Message>

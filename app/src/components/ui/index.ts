@@ -36,6 +36,7 @@ export { ListRow } from './ListRow';
 export { LoadingState } from './LoadingState';
 export { Notice } from './Notice';
 export { ProgressBar, ProgressRing } from './Progress';
+export { scaleWithText } from './scaleWithText';
 export { SearchField } from './SearchField';
 export {
   CheckboxRow,

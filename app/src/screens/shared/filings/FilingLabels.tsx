@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/layouts';
 import { Caption, useFormatters } from '@/components/texts';
-import { Badge, Icon } from '@/components/ui';
+import { Badge, Icon, scaleWithText } from '@/components/ui';
 import type { FilingDetails } from '@/hooks/filings';
 import { filingPurposeIcons } from './filingPurposeIcons';
 
@@ -20,7 +20,7 @@ export function FilingPurposeLabel({
       <Icon
         name={filingPurposeIcons[filing.purpose]}
         tone="secondary"
-        size={16}
+        size={scaleWithText(16)}
       />
       <Caption numberOfLines={1}>
         {title || t(`filing.purposes.${filing.purpose}`)}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Row } from '@/components/layouts';
 import { Typography } from '@/components/texts';
-import { Icon } from '@/components/ui';
+import { Icon, scaleWithText } from '@/components/ui';
 
 interface RecencyLabelProps {
   text: string;
@@ -14,7 +14,9 @@ export function RecencyLabel({
 }: RecencyLabelProps): ReactElement {
   return (
     <Row gap="xs">
-      {isOverdue && <Icon name="schedule" size={14} tone="warning" />}
+      {isOverdue && (
+        <Icon name="schedule" size={scaleWithText(14)} tone="warning" />
+      )}
       <Typography variant="tiny" tone={isOverdue ? 'warning' : 'secondary'}>
         {text}
       </Typography>
