@@ -115,6 +115,14 @@ const KEYBOARD_TAP_SYNTAX = {
     'Set keyboardShouldPersistTaps. By default, a tap while the keyboard is open only dismisses it.',
 };
 
+const UNTRANSLATED_TEXT_SYNTAX = [
+  'JSXText[value=/[A-Za-z]{2}/]',
+  'JSXAttribute[name.name=/^(aria-label|label|title|subtitle|message|hint|placeholder|description)$/] > Literal[value=/[A-Za-z]{2}/]',
+].map(selector => ({
+  selector,
+  message: 'Text for users belongs in app/src/locales.',
+}));
+
 const IMPURE_SYNTAX = [
   'MemberExpression[object.name=/^(Date|performance)$/][property.name="now"]',
   ':matches(NewExpression, CallExpression)[callee.name="Date"][arguments.length=0]',
@@ -211,13 +219,14 @@ export default defineConfig(
         ENVIRONMENT_BRANCH_SYNTAX,
         HERMES_SYNTAX,
         KEYBOARD_TAP_SYNTAX,
+        UNTRANSLATED_TEXT_SYNTAX,
       ),
     },
   },
   {
     // Only a browser runs these files.
     files: ['app/src/**/*.web.{ts,tsx}', 'app/src/**/browser/*.{ts,tsx}'],
-    rules: restrictSyntax(ENVIRONMENT_BRANCH_SYNTAX),
+    rules: restrictSyntax(ENVIRONMENT_BRANCH_SYNTAX, UNTRANSLATED_TEXT_SYNTAX),
   },
   restrictAppImports(APP_FILES),
   restrictAppImports(

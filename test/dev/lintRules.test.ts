@@ -47,6 +47,8 @@ test.each([
   ['domain/src/a.ts', 'Math.random();'],
   ['domain/src/a.ts', "'é'.normalize('NFKD');"],
   ['app/src/hooks/a.ts', '[2, 1].toSorted();'],
+  ['app/src/screens/A/a.tsx', '<p>Saved</p>;'],
+  ['app/src/screens/A/a.tsx', '<p aria-label="Saved" />;'],
   ['app/src/hooks/a.ts', 'crypto.randomUUID();'],
   ['app/src/hooks/a.ts', 'export const isDevelopment = __DEV__;'],
   ['server/src/a.ts', 'export const mode = process.env.NODE_ENV;'],

@@ -157,6 +157,17 @@ describe("a student's ZIP", () => {
     );
     expect(String(files['index.html'])).toContain('Observación · 4 mar 2026');
   });
+
+  test.each([
+    ['GB', '4 Mar 2026'],
+    ['US', 'Mar 4, 2026'],
+  ])('formats dates for the region %s', async (region, expected) => {
+    const files = await downloadZip(
+      api,
+      `${studentPath}?region=${region}&timeZone=Europe/Madrid`,
+    );
+    expect(String(files['index.html'])).toContain(`Observation · ${expected}`);
+  });
 });
 
 describe("a workspace's ZIP", () => {

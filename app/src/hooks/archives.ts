@@ -5,6 +5,7 @@ import {
 import { getCalendars } from 'expo-localization';
 import mapValues from 'lodash/mapValues';
 import { useTranslation } from 'react-i18next';
+import { getRegion } from '@/locales/region';
 import { unwrapResult } from '@/services/api/apiResult';
 import { fetchArchive } from '@/services/archives/fetchArchive';
 import type { TransferControls } from '@/services/media/deviceTypes';
@@ -28,6 +29,7 @@ export function useExportArchive(): (
   const { api, sync } = useWorkspace();
   return async ({ title, studentId, options }, controls) => {
     await sync.requestSync();
+    const region = getRegion(i18n.language);
     const { path, sizeBytes } = unwrapResult(
       await api.request({
         method: 'GET',
@@ -35,6 +37,7 @@ export function useExportArchive(): (
         query: {
           ...mapValues(options, String),
           language: i18n.language,
+          ...(region && { region }),
           timeZone: getCalendars()[0].timeZone ?? 'UTC',
         },
         responseSchema: signedUrlResponseSchema,

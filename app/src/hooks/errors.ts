@@ -7,6 +7,7 @@ import {
 } from '@noticebook/domain/signIn';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormatters } from '@/components/texts';
 import { ApiError, type ApiFailure } from '@/services/api/apiResult';
 import {
   EntryTooLargeError,
@@ -19,6 +20,7 @@ export function useDescribeRefusal(): (
   refusal: RefusalDetails & { code: string },
 ) => string {
   const { t, i18n } = useTranslation();
+  const { formatList } = useFormatters();
   const workspace = useContext(WorkspaceContext);
   return ({ code, field, ids = [], limit }) => {
     if (code === 'conflict' && field === 'confirmedIds')
@@ -32,7 +34,7 @@ export function useDescribeRefusal(): (
     const students = ids.flatMap(
       id => workspace?.store.records.get('students', id) ?? [],
     );
-    const names = students.map(formatStudentName).join(', ');
+    const names = formatList(students.map(formatStudentName));
     return t(`errors.refusals.${code as RefusalCode}`, { names, limit });
   };
 }

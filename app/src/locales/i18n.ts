@@ -2,8 +2,10 @@
 import 'intl-pluralrules';
 import { getLocales } from 'expo-localization';
 import { createInstance, type i18n } from 'i18next';
+import { americanEnglish } from './americanEnglish';
 import * as en from './en';
 import * as es from './es';
+import { getNumberFormats, getRegion } from './region';
 
 export const languages = [
   { code: 'en', name: 'English' },
@@ -14,10 +16,18 @@ export type Language = (typeof languages)[number]['code'];
 
 const DEFAULT_LANGUAGE: Language = 'en';
 
-const resources: Record<Language, { translation: typeof en }> = {
-  en: { translation: en },
-  es: { translation: es },
+type PluralForm = 'one' | 'other';
+
+/** `Texts` with every plural form of each key that has one. */
+type WithPluralForms<Texts> = {
+  [
+    Key in keyof Texts as Key extends `${infer Name}_${PluralForm}`
+      ? `${Name}_${PluralForm}`
+      : Key
+  ]: WithPluralForms<Texts[Key]>;
 };
+
+type Translation = WithPluralForms<typeof en>;
 
 export function isLanguage(code: unknown): code is Language {
   return languages.some(language => language.code === code);
@@ -31,6 +41,10 @@ export function getDeviceLanguage(): Language {
 
 /** Returns an instance that is initialized synchronously. */
 export function createI18n(language: Language): i18n {
+  const resources: Record<Language, { translation: Translation }> = {
+    en: { translation: getRegion('en') === 'US' ? americanEnglish : en },
+    es: { translation: es },
+  };
   const instance = createInstance();
   void instance.init({
     resources,
@@ -40,5 +54,9 @@ export function createI18n(language: Language): i18n {
     // React escapes text when it renders it.
     interpolation: { escapeValue: false },
   });
+  // The built-in formatter has the language but not the region.
+  instance.services.formatter?.add('number', (value: number, lng = language) =>
+    getNumberFormats(lng).number.format(value),
+  );
   return instance;
 }

@@ -38,6 +38,10 @@ const workspaceRequestSchemas = {
   tags: ['exports'],
   querystring: z.object({
     language: mailLanguageSchema.default('en'),
+    region: z
+      .string()
+      .regex(/^([A-Z]{2}|\d{3})$/, 'expected a region code, such as MX or 419')
+      .optional(),
     timeZone: z
       .string()
       .refine(isTimeZone, 'expected an IANA time zone')

@@ -12,6 +12,8 @@ import { archiveWords } from './words';
 
 export interface ArchiveLocale {
   language: ReportLanguage;
+  /** Selects the formats of dates and numbers, such as `MX`. */
+  region?: string;
   /** An IANA name, such as `Europe/Madrid`. */
   timeZone: string;
 }
@@ -61,17 +63,18 @@ function renderTrialTable(
 
 /** `rootPath` leads from the page's directory to the archive's root. */
 export function createPageContext(
-  { language, timeZone }: ArchiveLocale,
+  { language, region, timeZone }: ArchiveLocale,
   rootPath: '.' | '..',
 ): ReportContext {
-  const dateFormat = new Intl.DateTimeFormat(language, {
+  const locale = new Intl.Locale(language, { region });
+  const dateFormat = new Intl.DateTimeFormat(locale, {
     dateStyle: 'medium',
     timeZone,
   });
-  const numberFormat = new Intl.NumberFormat(language, {
+  const numberFormat = new Intl.NumberFormat(locale, {
     maximumFractionDigits: 2,
   });
-  const percentFormat = new Intl.NumberFormat(language, { style: 'percent' });
+  const percentFormat = new Intl.NumberFormat(locale, { style: 'percent' });
   const context: ReportContext = {
     language,
     createdAt: new Date().toISOString(),

@@ -134,7 +134,7 @@ describe('when the photo cannot be saved', () => {
 });
 
 test('the torch goes off when the camera is flipped', async () => {
-  await pressButton('Turn torch on');
+  await pressButton('Turn flashlight on');
   expect(cameraState.view.props).toMatchObject({
     facing: 'back',
     enableTorch: true,

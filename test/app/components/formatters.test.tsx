@@ -1,8 +1,30 @@
 import { renderHookAsync } from '@testing-library/react-native';
+import { getCalendars, getLocales } from 'expo-localization';
 import { useFormatters } from '@/components/texts';
+import { createI18n } from '@/locales/i18n';
+import { getDateFormats, getLocale, getNumberFormats } from '@/locales/region';
 import { createWrapper } from './renderWithProviders';
 
-async function getFormatters(language) {
+jest.mock('expo-localization', () => ({
+  getCalendars: jest.fn(),
+  getLocales: jest.fn(),
+}));
+
+function setDeviceLocales(...tags) {
+  getLocales.mockReturnValue(
+    tags.map(tag => {
+      const [languageCode, regionCode = null] = tag.split('-');
+      return { languageCode, regionCode };
+    }),
+  );
+  getDateFormats.cache.clear();
+  getNumberFormats.cache.clear();
+}
+
+async function getFormatters(locale, { uses24hourClock = true } = {}) {
+  setDeviceLocales(locale);
+  getCalendars.mockReturnValue([{ uses24hourClock }]);
+  const [language] = locale.split('-');
   const { result } = await renderHookAsync(useFormatters, {
     wrapper: createWrapper(language),
   });
@@ -39,3 +61,55 @@ test.each([
   const { formatDuration } = await getFormatters('en');
   expect(formatDuration(seconds)).toBe(expected);
 });
+
+test.each([
+  ['es', ['en-US', 'es-MX'], 'es-MX'],
+  ['es', ['en-US', 'es'], 'es-US'],
+  ['en', ['de-DE'], 'en-DE'],
+  ['en', ['en'], 'en'],
+])('resolves %s on a device with %j to %s', (language, tags, expected) => {
+  setDeviceLocales(...tags);
+  expect(getLocale(language)).toBe(expected);
+});
+
+test.each([
+  ['es-ES', '7,5 / 10'],
+  ['es-MX', '7.5 / 10'],
+])('formats a number inside a translation for %s', (locale, expected) => {
+  setDeviceLocales(locale);
+  const { t } = createI18n('es');
+  expect(t('grading.scoreOutOf', { score: 7.5, maximum: 10 })).toBe(expected);
+});
+
+test.each([
+  ['en-GB', 'Colour'],
+  ['en-US', 'Color'],
+])('spells for %s', (locale, expected) => {
+  setDeviceLocales(locale);
+  expect(createI18n('en').t('classes.colour')).toBe(expected);
+});
+
+test('follows a 12-hour clock setting in a 24-hour region', async () => {
+  const { formatTime } = await getFormatters('en-GB', {
+    uses24hourClock: false,
+  });
+  expect(formatTime('2027-01-08T15:05')).toMatch(/^3:05\spm$/);
+});
+
+test.each(['en-GB', 'en-US', 'es-ES', 'es-MX'])(
+  'joins names as Intl.ListFormat does in %s',
+  async locale => {
+    const { formatList } = await getFormatters(locale);
+    const lists = [
+      [],
+      ['Ana'],
+      ['Ana', 'Inés'],
+      ['Ana', 'Hiago'],
+      ['Ana', 'Leo', 'Hilda'],
+      ['Ana', 'Inés', 'Leo'],
+    ];
+    expect(lists.map(formatList)).toEqual(
+      lists.map(names => new Intl.ListFormat(locale).format(names)),
+    );
+  },
+);

@@ -139,7 +139,7 @@ describe('archiving', () => {
     const { api } = await renderArchivedClass();
     await requestDeletion();
     await expectText(
-      /^Deleted with it: 1 activity, 1 grade, 1 module\. .* 1 filing will stay/,
+      /^Deleted with it: 1 activity, 1 grade, and 1 module\. .* 1 filing will stay/,
     );
     await pressLabel('Delete');
 

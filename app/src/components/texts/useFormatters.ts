@@ -1,11 +1,10 @@
 import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
-import { getCalendars, getLocales } from 'expo-localization';
 import type { TFunction } from 'i18next';
-import memoize from 'lodash/memoize';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getDateFormats, getNumberFormats } from '@/locales/region';
 
 /** An ISO 8601 timestamp, epoch milliseconds or a Date. */
 type Timestamp = string | number | Date;
@@ -29,35 +28,23 @@ export interface Formatters {
   formatPercent: (ratio: number) => string;
   /** 65 becomes "1:05". */
   formatDuration: (seconds: number) => string;
+  /** "Ada, Ben and Cai", for use in a sentence. */
+  formatList: (texts: string[]) => string;
 }
 
-function createIntlFormats(language: string) {
-  const locale =
-    getLocales().find(({ languageCode }) => languageCode === language)
-      ?.languageTag ?? language;
-  const day = { day: 'numeric', month: 'short' } as const;
-  const date = { ...day, year: 'numeric' } as const;
-  const time = {
-    hour: 'numeric',
-    minute: '2-digit',
-    hourCycle: getCalendars()[0].uses24hourClock ? 'h23' : undefined,
-  } as const;
-  return {
-    day: new Intl.DateTimeFormat(locale, day),
-    date: new Intl.DateTimeFormat(locale, date),
-    time: new Intl.DateTimeFormat(locale, time),
-    dateTime: new Intl.DateTimeFormat(locale, { ...date, ...time }),
-    number: new Intl.NumberFormat(locale, { maximumFractionDigits: 2 }),
-    percent: new Intl.NumberFormat(locale, { style: 'percent' }),
-  };
-}
+/** Spanish writes "y" as "e" before the sound of "i", as in "Ana e Inés" but "Ana y Hiago". */
+const I_SOUND_PATTERN = /^(hi(?![ae])|hí|[ií])/i;
 
-// A DateTimeFormat keeps the time zone it was constructed in, so the cache key
-// includes the current UTC offset.
-const getIntlFormats = memoize(
-  createIntlFormats,
-  language => `${language}:${new Date().getTimezoneOffset()}`,
-);
+// Hermes has no Intl.ListFormat.
+function formatList(texts: string[], t: TFunction): string {
+  const last = texts.at(-1) ?? '';
+  if (texts.length <= 1) return last;
+  return t(texts.length === 2 ? 'common.listOfTwo' : 'common.listOfMany', {
+    others: texts.slice(0, -1).join(', '),
+    and: t(I_SOUND_PATTERN.test(last) ? 'common.andBeforeI' : 'common.and'),
+    last,
+  });
+}
 
 function formatDuration(seconds: number): string {
   const wholeSeconds = Number.isFinite(seconds)
@@ -68,7 +55,7 @@ function formatDuration(seconds: number): string {
 }
 
 function createFormatters(language: string, t: TFunction): Formatters {
-  const getFormats = () => getIntlFormats(language);
+  const getFormats = () => getDateFormats(language);
   const formatTime = (timestamp: Timestamp) =>
     getFormats().time.format(new Date(timestamp));
   const formatShortDate = (timestamp: Timestamp) => {
@@ -78,6 +65,7 @@ function createFormatters(language: string, t: TFunction): Formatters {
   return {
     formatTime,
     formatDuration,
+    formatList: texts => formatList(texts, t),
     formatDay: timestamp => getFormats().day.format(new Date(timestamp)),
     formatDate: timestamp => getFormats().date.format(new Date(timestamp)),
     formatDateTime: timestamp =>
@@ -96,8 +84,8 @@ function createFormatters(language: string, t: TFunction): Formatters {
       }
       return formatShortDate(timestamp);
     },
-    formatNumber: value => getFormats().number.format(value),
-    formatPercent: ratio => getFormats().percent.format(ratio),
+    formatNumber: value => getNumberFormats(language).number.format(value),
+    formatPercent: ratio => getNumberFormats(language).percent.format(ratio),
   };
 }
 

@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
+import { getLocale } from '@/locales/region';
 import { Body, useFormatters } from '../texts';
 import { Button } from './Button';
 import { serializeDate, type DateTimeFieldProps } from './dateTimeValue';
@@ -112,7 +113,7 @@ export function DateTimeField({
             display="spinner"
             mode={mode}
             value={draft}
-            locale={i18n.language}
+            locale={getLocale(i18n.language)}
             themeVariant={scheme}
             style={{ alignSelf: 'center' }}
             onValueChange={(_event, date) => setDraft(date)}

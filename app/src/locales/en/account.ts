@@ -27,7 +27,7 @@ export const account = {
   devices: {
     title: 'Signed-in devices',
     explanation:
-      'Revoke a device that you have lost or no longer use. If you do not recognise one, change your password too.',
+      'Revoke a device that you have lost or no longer use. If one is not yours, change your password too.',
     current: 'This device',
     unknown: 'Unknown device',
     browserOnSystem: '{{browser}} on {{system}}',

@@ -8,7 +8,7 @@ export const profile = {
   },
   editClasses: 'Edit classes',
   enrolmentHint:
-    'Switch a class on to enrol {{name}}, or off to unenrol them. Their evidence, goals and grades are always kept.',
+    'Choose the classes that {{name}} is in. Their evidence, goals and grades are always kept.',
   noClasses: 'No classes yet. Create one on the Dashboard.',
   recentEvidence: 'Evidence, last {{days, number}} days',
   labelledCount: '{{label}}: {{value, number}}',

@@ -9,7 +9,7 @@ export const studentDeletion = {
     deletedItems: 'In Recently deleted',
   },
   unenrolHint:
-    'Only leaving a class? Unenrol them instead, and all of this is kept.',
+    'Only leaving a class? Take them out of it instead, and all of this is kept.',
   scanning: 'Checking notes and captions for this name…',
   sections: {
     groupEvidence: {

@@ -10,7 +10,7 @@ export const profile: typeof english = {
   },
   editClasses: 'Editar clases',
   enrolmentHint:
-    'Activa una clase para inscribir a {{name}} o desactívala para darle de baja. Sus evidencias, objetivos y calificaciones siempre se conservan.',
+    'Elige en qué clases está {{name}}. Sus evidencias, objetivos y calificaciones siempre se conservan.',
   noClasses: 'Aún no hay clases. Crea una en Inicio.',
   recentEvidence: 'Evidencias, últimos {{days, number}} días',
   labelledCount: '{{label}}: {{value, number}}',

@@ -1,6 +1,7 @@
 import type { SchoolClass } from '@noticebook/domain';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
+import { useFormatters } from '@/components/texts';
 import { useConfirm, useToast } from '@/components/ui';
 import {
   useFindClassDependents,
@@ -10,7 +11,11 @@ import { useStackNavigation } from '@/hooks/navigation';
 import { useCommand } from '@/hooks/workspace';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 
-function describeDeletion(t: TFunction, dependents: ClassDependents): string {
+function describeDeletion(
+  t: TFunction,
+  formatList: (texts: string[]) => string,
+  dependents: ClassDependents,
+): string {
   const { gradeIds, filingIds } = dependents;
   const counts = [
     ['activities.count', dependents.activityCount],
@@ -23,7 +28,7 @@ function describeDeletion(t: TFunction, dependents: ClassDependents): string {
     .map(([key, count]) => t(key, { count }));
   const sentences = [
     losses.length > 0 &&
-      t('classes.deleteLosses', { losses: losses.join(', ') }),
+      t('classes.deleteLosses', { losses: formatList(losses) }),
     t('classes.studentsStay'),
     filingIds.length > 0 &&
       t('activities.filingsDetached', { count: filingIds.length }),
@@ -35,6 +40,7 @@ function describeDeletion(t: TFunction, dependents: ClassDependents): string {
 /** Returns a function that deletes a class after a confirmation, and closes its screen. */
 export function useDeleteClass(): (schoolClass: SchoolClass) => Promise<void> {
   const { t } = useTranslation();
+  const { formatList } = useFormatters();
   const navigation = useStackNavigation();
   const confirm = useConfirm();
   const showToast = useToast();
@@ -46,7 +52,7 @@ export function useDeleteClass(): (schoolClass: SchoolClass) => Promise<void> {
       const dependents = findDependents(id);
       const isConfirmed = await confirm({
         title: t('classes.deleteTitle', { name }),
-        message: describeDeletion(t, dependents),
+        message: describeDeletion(t, formatList, dependents),
         confirmLabel: t('common.delete'),
         destructive: true,
       });

@@ -2,7 +2,7 @@ import { formatStudentName, type Evidence } from '@noticebook/domain';
 import uniq from 'lodash/uniq';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Caption } from '@/components/texts';
+import { Caption, useFormatters } from '@/components/texts';
 import { useRecentTarget } from '@/hooks/capture/recentTarget';
 import { useStackNavigation } from '@/hooks/navigation';
 import type { RefusedCommand } from '@/hooks/sync';
@@ -35,6 +35,7 @@ export function FileEvidenceForm({
   refusedCommand,
 }: FileEvidenceFormProps): ReactElement {
   const { t } = useTranslation();
+  const { formatList } = useFormatters();
   const navigation = useStackNavigation();
   const { store } = useWorkspace();
   const saveFilings = useSaveFilings();
@@ -101,7 +102,7 @@ export function FileEvidenceForm({
           )}
           {filedNames.length > 0 && (
             <Caption numberOfLines={2}>
-              {t('filing.alreadyFiled', { names: filedNames.join(', ') })}
+              {t('filing.alreadyFiled', { names: formatList(filedNames) })}
             </Caption>
           )}
         </>

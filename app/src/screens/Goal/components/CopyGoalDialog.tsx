@@ -2,7 +2,7 @@ import { formatStudentName, type Goal } from '@noticebook/domain';
 import partition from 'lodash/partition';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Caption } from '@/components/texts';
+import { Caption, useFormatters } from '@/components/texts';
 import { Button, Dialog, Notice } from '@/components/ui';
 import { useDescribeError } from '@/hooks/errors';
 import { useServices } from '@/hooks/session';
@@ -24,6 +24,7 @@ export function CopyGoalDialog({
   onClose,
 }: CopyGoalDialogProps): ReactElement {
   const { t } = useTranslation();
+  const { formatList } = useFormatters();
   const { generateId } = useServices();
   const describeError = useDescribeError();
   const showUndoToast = useUndoToast();
@@ -89,7 +90,7 @@ export function CopyGoalDialog({
             <Caption role="status">
               {t('goals.copySkipped', {
                 count: skippedStudents.length,
-                names: skippedStudents.map(formatStudentName).join(', '),
+                names: formatList(skippedStudents.map(formatStudentName)),
               })}
             </Caption>
           )}

@@ -32,12 +32,12 @@ export function DeletedItemCard({
   onPurge,
 }: DeletedItemCardProps): ReactElement {
   const { t } = useTranslation();
-  const { formatRelativeDateTime } = useFormatters();
+  const { formatList, formatRelativeDateTime } = useFormatters();
   const { filings, students, targetTitles } = item;
   const sittingCapturedAt = filings[0]?.sittingCapturedAt;
   const evidence =
     item.type === 'filings' && sittingCapturedAt ? undefined : item.evidence;
-  const names = students.map(formatStudentName).join(', ');
+  const names = formatList(students.map(formatStudentName));
   const kindName = evidence && t(`evidence.kinds.${evidence.kind}`);
   const capturedAt = evidence?.capturedAt ?? sittingCapturedAt;
   const description = filings[0]?.caption ?? evidence?.text;

@@ -24,14 +24,14 @@ export function RetainedItemCard({
 }: RetainedItemCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { formatRelativeDate } = useFormatters();
+  const { formatList, formatRelativeDate } = useFormatters();
   const { type, evidence, otherStudents } = item;
   const [filing] = item.otherFilings;
   const title =
     item.text ?? filing?.caption ?? t(`evidence.kinds.${evidence.kind}`);
   const location = filing
     ? t('studentDeletion.filedTo', {
-        names: otherStudents.map(formatStudentName).join(', '),
+        names: formatList(otherStudents.map(formatStudentName)),
       })
     : t('studentDeletion.unfiled');
   const optionLabel = t(`studentDeletion.sections.${type}.option`);
