@@ -1,6 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'org.noticebook.app';
+/** The stores require a higher number for every upload. */
+const BUILD_NUMBER = 1;
 const LIGHT_BACKGROUND = '#FFF9EE';
 const DARK_BACKGROUND = '#0C121D';
 
@@ -33,6 +35,24 @@ const {
   NSFaceIDUsageDescription: faceIDPermission,
 } = permissionTexts.en;
 
+/** What the app sends to the school's server, in the terms of Apple's privacy manifest. */
+const COLLECTED_DATA_TYPES = [
+  'Name',
+  'EmailAddress',
+  'UserID',
+  'PhotosorVideos',
+  'AudioData',
+  'OtherUserContent',
+];
+
+/** Apple's reason codes for the restricted system APIs that the app's libraries call. */
+const ACCESSED_API_REASONS = {
+  DiskSpace: ['E174.1'],
+  FileTimestamp: ['C617.1', '3B52.1'],
+  SystemBootTime: ['35F9.1'],
+  UserDefaults: ['CA92.1'],
+};
+
 const config: ExpoConfig = {
   name: 'Noticebook',
   slug: 'noticebook',
@@ -45,6 +65,7 @@ const config: ExpoConfig = {
   locales: { en: { ios: permissionTexts.en }, es: { ios: permissionTexts.es } },
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(BUILD_NUMBER),
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
@@ -54,9 +75,27 @@ const config: ExpoConfig = {
         NSAllowsLocalNetworking: true,
       },
     },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: COLLECTED_DATA_TYPES.map(dataType => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
+        NSPrivacyCollectedDataTypeLinked: true,
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: [
+          'NSPrivacyCollectedDataTypePurposeAppFunctionality',
+        ],
+      })),
+      NSPrivacyAccessedAPITypes: Object.entries(ACCESSED_API_REASONS).map(
+        ([category, reasons]) => ({
+          NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+          NSPrivacyAccessedAPITypeReasons: reasons,
+        }),
+      ),
+    },
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: BUILD_NUMBER,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
@@ -65,6 +104,7 @@ const config: ExpoConfig = {
     },
     // Expo's template and library manifests request these by default.
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_IMAGES',
       'android.permission.WRITE_EXTERNAL_STORAGE',
