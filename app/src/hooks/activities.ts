@@ -62,17 +62,6 @@ export function useActivitySummary(
   });
 }
 
-/** The classes that are not archived and have an activity called `title`. */
-export function useClassIdsWithActivity(title: string): string[] {
-  return useRecords(['classIdsWithActivity', title], records =>
-    records
-      .find('classes', 'archived', false)
-      .flatMap(({ id }) => records.find('activities', 'classId', id))
-      .filter(activity => activity.title === title)
-      .map(activity => activity.classId),
-  );
-}
-
 /** The marks that deleting an activity would remove, and the filings that it would detach. */
 export interface ActivityDependents {
   gradeIds: string[];

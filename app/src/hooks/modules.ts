@@ -5,6 +5,7 @@ import {
   type ClassModule,
 } from '@noticebook/domain';
 import sortBy from 'lodash/sortBy';
+import type { WorkspaceRecords } from '@/services/store/workspaceRecords';
 import { summarizeActivity, type ActivitySummary } from './activities';
 import { useRecords } from './workspace';
 
@@ -22,12 +23,21 @@ export function useModuleActivityCount(moduleId: string): number {
 }
 
 /** In teaching order: earliest due date first. An activity without one sorts by its creation time. */
+export function listModuleActivities(
+  records: WorkspaceRecords,
+  moduleId: string,
+): Activity[] {
+  return sortBy(records.find('activities', 'moduleId', moduleId), [
+    activity => activity.dueAt ?? activity.createdAt,
+    'id',
+  ]);
+}
+
 export function useModuleActivities(moduleId: string): ActivitySummary[] {
   return useRecords(['moduleActivities', moduleId], records =>
-    sortBy(records.find('activities', 'moduleId', moduleId), [
-      activity => activity.dueAt ?? activity.createdAt,
-      'id',
-    ]).map(activity => summarizeActivity(records, activity)),
+    listModuleActivities(records, moduleId).map(activity =>
+      summarizeActivity(records, activity),
+    ),
   );
 }
 

@@ -1,4 +1,5 @@
 import type { CommandInput } from '@noticebook/domain';
+import sumBy from 'lodash/sumBy';
 import { useServices } from './session';
 import { useCommand, useRecords } from './workspace';
 
@@ -10,11 +11,16 @@ interface RolloverCounts {
   studentCount: number;
 }
 
-export function useRolloverCounts(classId: string): RolloverCounts {
-  return useRecords(['rolloverCounts', classId], records => ({
-    moduleCount: records.count('modules', 'classId', classId),
-    activityCount: records.count('activities', 'classId', classId),
-    studentCount: records.count('students', 'classIds', classId),
+/** The totals over `classIds`. */
+export function useRolloverCounts(classIds: string[]): RolloverCounts {
+  return useRecords(['rolloverCounts', ...classIds], records => ({
+    moduleCount: sumBy(classIds, id => records.count('modules', 'classId', id)),
+    activityCount: sumBy(classIds, id =>
+      records.count('activities', 'classId', id),
+    ),
+    studentCount: sumBy(classIds, id =>
+      records.count('students', 'classIds', id),
+    ),
   }));
 }
 

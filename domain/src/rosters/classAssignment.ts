@@ -48,7 +48,7 @@ export function listRosterClasses(entries: RosterEntry[]): ListedClass[] {
  */
 export function resolveTargetClasses(
   listedClasses: ListedClass[],
-  currentClass: SchoolClass,
+  currentClass: TargetClass & Pick<SchoolClass, 'term'>,
   activeClasses: SchoolClass[],
 ): Map<string, TargetClass> {
   // Of several classes with one key, the map keeps the last.

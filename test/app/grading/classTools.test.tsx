@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
+import sortBy from 'lodash/sortBy';
 import { WorkspaceRecords } from '@/services/store/workspaceRecords';
 import { setOnline } from '../../support/app/renderApp';
 import {
@@ -49,6 +50,130 @@ describe('copying an activity offline', () => {
 
     expect(await listSyncedRecords(context, '/activities')).toEqual([
       context.activity,
+    ]);
+  });
+});
+
+describe('copying a module', () => {
+  let context;
+  let year4;
+
+  async function copyPlants() {
+    await pressLabel('Actions for Plants');
+    await pressLabel('Copy to other classes');
+    await pressText('Year 4');
+    await pressLabel('Copy module');
+    await screen.findByText('Copied to 1 class');
+  }
+
+  const listYear4 = resource =>
+    listSyncedRecords(context, `/${resource}?classId=${year4.id}`);
+
+  /** "Plants" holds "Bean diary" and "Quiz". Year 4 has its own "Quiz" in no module. */
+  beforeEach(async () => {
+    context = await renderGradingClass({}, async ({ api, activity }) => {
+      const { classId } = activity;
+      const { id: moduleId } = await api.create('/modules', {
+        classId,
+        title: 'Plants',
+      });
+      year4 = await api.create('/classes', { name: 'Year 4' });
+      const quiz = { title: 'Quiz', type: 'activity' };
+      await api.patch(`/activities/${activity.id}`, { moduleId });
+      await api.create('/activities', { ...quiz, classId, moduleId });
+      await api.create('/activities', { ...quiz, classId: year4.id });
+    });
+    await pressText('Year 3 Science');
+    await pressText('Modules');
+    await copyPlants();
+  });
+
+  test('twice gives the class each activity once, in one module', async () => {
+    await copyPlants();
+
+    const [{ id: moduleId }, ...otherModules] = await listYear4('modules');
+    expect(otherModules).toEqual([]);
+    expect(sortBy(await listYear4('activities'), 'title')).toMatchObject([
+      { title: 'Bean diary', moduleId },
+      { title: 'Quiz', moduleId },
+    ]);
+  });
+
+  test('can be undone, which keeps what the class had', async () => {
+    await pressLabel('Undo');
+    await expectText('Undone');
+
+    expect(await listYear4('modules')).toEqual([]);
+    expect(await listYear4('activities')).toMatchObject([
+      { title: 'Quiz', moduleId: null },
+    ]);
+  });
+});
+
+describe('a form for several classes', () => {
+  let context;
+  beforeEach(async () => {
+    context = await renderGradingClass({}, ({ api }) =>
+      api.create('/classes', { name: 'Year 4' }),
+    );
+    await pressText('Year 3 Science');
+  });
+
+  async function selectAllClasses(label) {
+    await pressLabel(new RegExp(`^${label}`));
+    await pressText('All classes');
+    await pressLabel('Done');
+  }
+
+  async function countClassesWithTitle(path, title) {
+    const records = await listSyncedRecords(context, path);
+    return new Set(
+      records
+        .filter(record => record.title === title)
+        .map(({ classId }) => classId),
+    ).size;
+  }
+
+  test('adds an activity to each', async () => {
+    await pressText('Activities');
+    await pressLabel('Add activity');
+    await fillField('Title', 'Quiz');
+    await selectAllClasses('Also add to');
+    await pressLabel('Save');
+    await expectText('Activity added to 2 classes');
+
+    expect(await countClassesWithTitle('/activities', 'Quiz')).toBe(2);
+  });
+
+  test('posts an announcement to each', async () => {
+    await pressText('Announcements');
+    await pressLabel('New announcement');
+    await fillField('Title', 'Trip');
+    await fillField('Message', 'Bring boots');
+    await selectAllClasses('Also post to');
+    await pressLabel('Publish now');
+    await expectText('Announcement published in 2 classes');
+
+    expect(await countClassesWithTitle('/announcements', 'Trip')).toBe(2);
+  });
+
+  test('rolls each over under its own name', async () => {
+    await pressLabel('Class actions');
+    await pressLabel('Roll into a new term');
+    await fillField('New term', 'Summer');
+    await selectAllClasses('Also roll over');
+    await pressLabel('Start new term');
+    await expectText('2 classes are ready for the new term');
+
+    const classes = await listSyncedRecords(context, '/classes');
+    expect(
+      sortBy(
+        classes.filter(({ archived }) => !archived),
+        'name',
+      ),
+    ).toMatchObject([
+      { name: 'Year 3 Science', term: 'Summer' },
+      { name: 'Year 4', term: 'Summer' },
     ]);
   });
 });

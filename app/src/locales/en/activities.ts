@@ -5,6 +5,13 @@ export const activities = {
   edit: 'Edit activity',
   actions: 'Activity actions',
   added: 'Activity added',
+  addedToClasses: 'Activity added to {{count, number}} classes',
+  groups: {
+    toGrade: 'To grade',
+    upcoming: 'Coming up',
+    undated: 'No due date',
+    past: 'Earlier',
+  },
   saved: 'Activity saved',
   emptyTitle: 'No activities yet',
   emptyMessage:
@@ -16,6 +23,7 @@ export const activities = {
   },
   due: 'Due {{date}}',
   dueToday: 'Due today',
+  dueTomorrow: 'Due tomorrow',
   dueYesterday: 'Due yesterday',
   toGrade: '{{count, number}} to grade',
   progress: '{{gradedCount, number}} of {{studentCount, number}} graded',

@@ -28,6 +28,7 @@ export const announcements = {
     scheduled: 'Announcement scheduled',
     draft: 'Draft saved',
   },
+  outcomeInClasses: '{{outcome}} in {{count, number}} classes',
   saved: 'Announcement saved',
   actions: 'Actions for {{title}}',
   share: 'Share',

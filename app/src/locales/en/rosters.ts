@@ -1,5 +1,10 @@
 export const rosters = {
   title: 'Import students',
+  importClasses: 'Import classes',
+  importClassesHint:
+    'A list of students with a Class column creates all your classes at once.',
+  classNameHint: 'For the students whose class the list does not name.',
+  nameClassFirst: 'Name the class first',
   open: 'Import a list',
   openShort: 'Import',
   saveAndImport: 'Save and import a list',
@@ -69,7 +74,6 @@ export const rosters = {
   classes: 'Classes to import',
   allClasses: 'All {{count, number}} classes',
   noClasses: 'None',
-  selectAll: 'All classes',
   newClasses_one: 'Creates {{count, number}} class: {{names}}',
   newClasses_other: 'Creates {{count, number}} classes: {{names}}',
   show: 'Show',

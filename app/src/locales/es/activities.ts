@@ -7,6 +7,13 @@ export const activities: typeof english = {
   edit: 'Editar actividad',
   actions: 'Acciones de la actividad',
   added: 'Actividad añadida',
+  addedToClasses: 'Actividad añadida a {{count, number}} clases',
+  groups: {
+    toGrade: 'Por calificar',
+    upcoming: 'Próximas',
+    undated: 'Sin fecha de entrega',
+    past: 'Anteriores',
+  },
   saved: 'Actividad guardada',
   emptyTitle: 'Aún no hay actividades',
   emptyMessage:
@@ -18,6 +25,7 @@ export const activities: typeof english = {
   },
   due: 'Para el {{date}}',
   dueToday: 'Para hoy',
+  dueTomorrow: 'Para mañana',
   dueYesterday: 'Venció ayer',
   toGrade: '{{count, number}} por calificar',
   progress: '{{gradedCount, number}} de {{studentCount, number}} con nota',

@@ -38,6 +38,7 @@ export const announcements: typeof english = {
     scheduled: 'Aviso programado',
     draft: 'Borrador guardado',
   },
+  outcomeInClasses: '{{outcome}} en {{count, number}} clases',
   saved: 'Aviso guardado',
   actions: 'Acciones de {{title}}',
   share: 'Compartir',

@@ -1,26 +1,43 @@
 import type { copies as english } from '../en/copies';
 
 export const copies: typeof english = {
-  copyActivity: 'Copiar a otras clases',
-  copy: 'Copiar actividad',
-  copyHint:
-    'Cada copia tiene la misma descripción, puntos y rúbrica, y la fecha de entrega si aún no ha pasado. Las notas y las evidencias no se copian.',
-  hasSameTitle: 'Ya tiene una actividad con este título',
-  copied_one: 'Copiada a {{count, number}} clase',
-  copied_other: 'Copiada a {{count, number}} clases',
+  copyToClasses: 'Copiar a otras clases',
+  activities: {
+    submit: 'Copiar actividad',
+    hint: 'Cada clase recibe su propia copia, sin notas, evidencias ni una fecha de entrega pasada.',
+    hasSameTitle: 'Ya tiene una actividad con este título',
+  },
+  modules: {
+    submit: 'Copiar módulo',
+    hint: 'Cada clase recibe el módulo y sus actividades, sin notas, evidencias ni fechas de entrega pasadas.',
+    hasSameTitle:
+      'Ya tiene este módulo. Solo recibe las actividades que le faltan',
+  },
+  alsoAddTo: 'Añadir también a',
+  alsoPostTo: 'Publicar también en',
+  alsoPostHint: 'Cada clase recibe su propia copia, que se edita por separado.',
+  alsoRollOver: 'Pasar también',
+  alsoRollOverHint:
+    'Cada una conserva su nombre, sus módulos y sus actividades.',
+  noOtherClass: 'Ninguna otra clase',
+  otherClassCount: 'Otras {{count, number}} clases',
+  allClasses: 'Todas las clases',
+  copied_one: 'Se ha copiado a {{count, number}} clase',
+  copied_other: 'Se ha copiado a {{count, number}} clases',
   noClassesTitle: 'No hay otras clases',
-  noClassesMessage: 'Crea otra clase para copiar allí esta actividad.',
+  noClassesMessage: 'Crea otra clase y vuelve para hacer la copia.',
   rollOver: 'Pasar a un periodo nuevo',
   newTerm: 'Periodo nuevo',
   previousTerm: 'Hasta ahora: {{term}}',
-  keepStudents_one: 'Incluir a su estudiante',
-  keepStudents_other: 'Incluir a sus {{count, number}} estudiantes',
+  keepStudents: 'Mantener a los estudiantes',
   keepStudentsHint: 'Desactívalo si es un grupo nuevo',
-  archivePrevious: 'Archivar la clase anterior',
-  archivePreviousHint: 'Sale de Inicio y conserva sus registros',
+  archivePrevious_one: 'Archivar la clase anterior',
+  archivePrevious_other: 'Archivar las {{count, number}} clases anteriores',
+  archivePreviousHint: 'Una clase archivada conserva sus registros',
   rolloverContent: 'Se copian {{modules}} y {{activities}}',
   rolloverHint:
     'Las notas, las evidencias, los avisos y las fechas de entrega pasadas se quedan en la clase anterior.',
   startTerm: 'Empezar periodo',
-  rolledOver: 'Periodo nuevo listo para {{name}}',
+  rolledOver_one: 'Periodo nuevo listo para {{name}}',
+  rolledOver_other: 'Periodo nuevo listo para {{count, number}} clases',
 };

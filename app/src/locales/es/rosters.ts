@@ -2,6 +2,11 @@ import type { rosters as english } from '../en/rosters';
 
 export const rosters: typeof english = {
   title: 'Importar estudiantes',
+  importClasses: 'Importar clases',
+  importClassesHint:
+    'Una lista de estudiantes con una columna Clase crea todas tus clases de una vez.',
+  classNameHint: 'Para los estudiantes cuya clase no figura en la lista.',
+  nameClassFirst: 'Ponle nombre a la clase',
   open: 'Importar una lista',
   openShort: 'Importar',
   saveAndImport: 'Guardar e importar una lista',
@@ -73,7 +78,6 @@ export const rosters: typeof english = {
   classes: 'Clases que se importan',
   allClasses: 'Las {{count, number}} clases',
   noClasses: 'Ninguna',
-  selectAll: 'Todas las clases',
   newClasses_one: 'Se crea {{count, number}} clase: {{names}}',
   newClasses_other: 'Se crean {{count, number}} clases: {{names}}',
   show: 'Mostrar',

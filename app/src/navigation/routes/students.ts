@@ -1,6 +1,9 @@
 import { GoalScreen } from '@/screens/Goal/GoalScreen';
 import { GoalEditorScreen } from '@/screens/GoalEditor/GoalEditorScreen';
-import { RosterImportScreen } from '@/screens/RosterImport/RosterImportScreen';
+import {
+  ClassesImportScreen,
+  RosterImportScreen,
+} from '@/screens/RosterImport/RosterImportScreen';
 import { StudentDeletionScreen } from '@/screens/StudentDeletion/StudentDeletionScreen';
 import { StudentEditorScreen } from '@/screens/StudentEditor/StudentEditorScreen';
 import { StudentMediaScreen } from '@/screens/StudentMedia/StudentMediaScreen';
@@ -10,6 +13,7 @@ import { StudentSearchScreen } from '@/screens/StudentSearch/StudentSearchScreen
 export const studentRoutes = {
   StudentSearch: { screen: StudentSearchScreen, linking: 'search' },
   StudentEditor: { screen: StudentEditorScreen, linking: 'student-editor' },
+  ClassesImport: { screen: ClassesImportScreen, linking: 'import' },
   RosterImport: {
     screen: RosterImportScreen,
     linking: 'classes/:classId/import',

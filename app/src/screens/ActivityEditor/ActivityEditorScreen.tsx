@@ -14,10 +14,15 @@ import {
   FormDateTimeField,
   FormTextField,
 } from '@/components/forms';
+import { SideBySide } from '@/components/layouts/SideBySide';
 import { useToast } from '@/components/ui';
+import { useCopyActivity } from '@/hooks/copies';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useServices } from '@/hooks/session';
 import { useCommand, useRecord } from '@/hooks/workspace';
+import { useWindowLayout } from '@/themes';
+import { useRunAction } from '@/screens/shared/actions/useRunAction';
+import { OtherClassesField } from '@/screens/shared/classes/OtherClassesField';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
 import { SaveFooter } from '@/screens/shared/editors/SaveFooter';
 import { useEditorForm } from '@/screens/shared/editors/useEditorForm';
@@ -45,6 +50,11 @@ function ActivityEditor({
   const { generateId } = useServices();
   const createActivity = useCommand('createActivity');
   const updateActivity = useCommand('updateActivity');
+  const copyActivity = useCopyActivity();
+  const runAction = useRunAction();
+  const { isWide } = useWindowLayout();
+  const [newId] = useState(() => generateId());
+  const [otherClassIds, setOtherClassIds] = useState<string[]>([]);
   const [initialFields] = useState<ActivityFields>(
     activity ?? { ...BLANK_ACTIVITY, moduleId },
   );
@@ -63,14 +73,17 @@ function ActivityEditor({
           })
         : createActivity({
             ...fields,
-            id: generateId(),
+            id: newId,
             classId: schoolClass.id,
             createdAt: new Date().toISOString(),
           }),
-    onSaved() {
-      showToast({
-        message: activity ? t('activities.saved') : t('activities.added'),
-      });
+    onSaved({ title }) {
+      if (otherClassIds.length > 0)
+        void runAction(() => addToOtherClasses(title));
+      else
+        showToast({
+          message: t(activity ? 'activities.saved' : 'activities.added'),
+        });
       navigation.goBack();
     },
   });
@@ -82,6 +95,15 @@ function ActivityEditor({
   // A picker cannot take focus, so an error beside it could be scrolled out of view.
   const pickerError = errors.matrixId?.message ?? errors.moduleId?.message;
 
+  async function addToOtherClasses(title: string): Promise<void> {
+    await copyActivity({ id: newId, title }, otherClassIds);
+    showToast({
+      message: t('activities.addedToClasses', {
+        count: 1 + otherClassIds.length,
+      }),
+    });
+  }
+
   function closeDeletedActivity(): void {
     allowLeaving();
     const previousRoute = navigation.getState().routes.at(-2);
@@ -90,46 +112,61 @@ function ActivityEditor({
 
   return (
     <WorkspaceScreen
-      width="form"
+      width={isWide ? 'content' : 'form'}
       title={activity ? t('activities.edit') : t('activities.add')}
       subtitle={schoolClass.name}
       recordIds={activity && [activity.id]}
       footer={<SaveFooter onSave={submit} error={formError ?? pickerError} />}>
-      <FormTextField
-        control={control}
-        name="title"
-        label={t('activities.title')}
-        placeholder={t('activities.titlePlaceholder')}
-        autoFocus={!activity}
-      />
-      <FormChipGroup
-        control={control}
-        name="type"
-        label={t('activities.type')}
-        hint={t(`activities.typeHints.${type}`)}
-        options={ACTIVITY_TYPES.map(value => ({
-          value,
-          label: t(`activities.types.${value}`),
-        }))}
-      />
-      <FormTextField
-        control={control}
-        name="description"
-        label={t('activities.description')}
-        optional
-        multiline
-        minLines={3}
-      />
-      <ModuleField form={form} classId={schoolClass.id} />
-      <FormDateTimeField
-        control={control}
-        name="dueAt"
-        label={t('activities.dueAt')}
-        mode="datetime"
-        optional
-        clearable
-      />
-      <ScoringFields form={form} />
+      <SideBySide
+        aside={
+          <>
+            <FormTextField
+              control={control}
+              name="title"
+              label={t('activities.title')}
+              placeholder={t('activities.titlePlaceholder')}
+              autoFocus={!activity}
+            />
+            <FormChipGroup
+              control={control}
+              name="type"
+              label={t('activities.type')}
+              hint={t(`activities.typeHints.${type}`)}
+              options={ACTIVITY_TYPES.map(value => ({
+                value,
+                label: t(`activities.types.${value}`),
+              }))}
+            />
+            <FormTextField
+              control={control}
+              name="description"
+              label={t('activities.description')}
+              optional
+              multiline
+              minLines={isWide ? 8 : 3}
+            />
+          </>
+        }>
+        <ModuleField form={form} classId={schoolClass.id} />
+        <FormDateTimeField
+          control={control}
+          name="dueAt"
+          label={t('activities.dueAt')}
+          mode="datetime"
+          optional
+          clearable
+        />
+        <ScoringFields form={form} />
+        {!activity && (
+          <OtherClassesField
+            label={t('copies.alsoAddTo')}
+            hint={t('copies.activities.hint')}
+            classId={schoolClass.id}
+            values={otherClassIds}
+            onChange={setOtherClassIds}
+          />
+        )}
+      </SideBySide>
       {activity && (
         <DeleteActivityButton
           activity={activity}

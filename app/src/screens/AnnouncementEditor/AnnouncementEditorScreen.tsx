@@ -15,6 +15,8 @@ import { Button, Notice, useToast } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useServices } from '@/hooks/session';
 import { useCommand, useRecord } from '@/hooks/workspace';
+import { useRunAction } from '@/screens/shared/actions/useRunAction';
+import { OtherClassesField } from '@/screens/shared/classes/OtherClassesField';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
 import { SaveFooter } from '@/screens/shared/editors/SaveFooter';
 import { useDeleteAnnouncement } from '@/screens/shared/classes/useDeleteAnnouncement';
@@ -44,21 +46,41 @@ function AnnouncementEditor({
   const { generateId } = useServices();
   const createAnnouncement = useCommand('createAnnouncement');
   const updateAnnouncement = useCommand('updateAnnouncement');
+  const runAction = useRunAction();
+  const [otherClassIds, setOtherClassIds] = useState<string[]>([]);
   const [initialFields] = useState<AnnouncementFields>(
     announcement ?? BLANK_ANNOUNCEMENT,
   );
   const publishedAt =
     announcement?.status === 'published' ? announcement.publishAt : null;
 
+  function postToClass(
+    classId: string,
+    fields: AnnouncementFields,
+  ): Promise<void> {
+    return createAnnouncement({
+      ...fields,
+      id: generateId(),
+      classId,
+      createdAt: new Date().toISOString(),
+    });
+  }
+
+  async function postToOtherClasses(
+    fields: AnnouncementFields,
+    outcome: string,
+  ): Promise<void> {
+    for (const classId of otherClassIds) await postToClass(classId, fields);
+    showToast({
+      message: t('announcements.outcomeInClasses', {
+        outcome,
+        count: 1 + otherClassIds.length,
+      }),
+    });
+  }
+
   function saveAnnouncement(fields: AnnouncementFields): Promise<void> {
-    if (!announcement) {
-      return createAnnouncement({
-        ...fields,
-        id: generateId(),
-        classId: schoolClass.id,
-        createdAt: new Date().toISOString(),
-      });
-    }
+    if (!announcement) return postToClass(schoolClass.id, fields);
     const shownFields = publishedAt ? pick(fields, 'title', 'body') : fields;
     return updateAnnouncement({
       id: announcement.id,
@@ -75,11 +97,12 @@ function AnnouncementEditor({
     save: saveAnnouncement,
     onSaved(fields) {
       const { status } = derivePublication(fields, new Date().toISOString());
-      showToast({
-        message: publishedAt
-          ? t('announcements.saved')
-          : t(`announcements.outcomes.${status}`),
-      });
+      const outcome = publishedAt
+        ? t('announcements.saved')
+        : t(`announcements.outcomes.${status}`);
+      if (otherClassIds.length > 0)
+        void runAction(() => postToOtherClasses(fields, outcome));
+      else showToast({ message: outcome });
       navigation.goBack();
     },
   });
@@ -134,6 +157,15 @@ function AnnouncementEditor({
         minLines={5}
       />
       {publishedAt === null && <TimingFields form={form} />}
+      {!announcement && (
+        <OtherClassesField
+          label={t('copies.alsoPostTo')}
+          hint={t('copies.alsoPostHint')}
+          classId={schoolClass.id}
+          values={otherClassIds}
+          onChange={setOtherClassIds}
+        />
+      )}
       <Caption>{t('announcements.audienceHint')}</Caption>
       {announcement && (
         <Button

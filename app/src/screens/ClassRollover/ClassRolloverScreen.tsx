@@ -12,6 +12,8 @@ import { useRecord } from '@/hooks/workspace';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
 import { SaveFooter } from '@/screens/shared/editors/SaveFooter';
 import { useEditorForm } from '@/screens/shared/editors/useEditorForm';
+import { OtherClassesField } from '@/screens/shared/classes/OtherClassesField';
+import { useRunAction } from '@/screens/shared/actions/useRunAction';
 import { useUndoToast } from '@/screens/shared/actions/useUndoToast';
 import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 
@@ -32,9 +34,13 @@ function ClassRolloverForm({
   const navigation = useStackNavigation();
   const showUndoToast = useUndoToast();
   const rollOverClass = useRollOverClass();
-  const { moduleCount, activityCount, studentCount } = useRolloverCounts(
+  const runAction = useRunAction();
+  const [otherClassIds, setOtherClassIds] = useState<string[]>([]);
+  const classCount = 1 + otherClassIds.length;
+  const { moduleCount, activityCount, studentCount } = useRolloverCounts([
     schoolClass.id,
-  );
+    ...otherClassIds,
+  ]);
   const [canArchive] = useState(!schoolClass.archived);
 
   const { form, submit, formError } = useEditorForm({
@@ -45,11 +51,20 @@ function ClassRolloverForm({
       keepStudents: true,
       archivePrevious: canArchive,
     },
-    async save(fields) {
-      const undo = await rollOverClass({ ...fields, classId: schoolClass.id });
-      showUndoToast({
-        message: t('copies.rolledOver', { name: fields.name }),
-        undo,
+    async save({ name, ...fields }) {
+      const undoSteps = [
+        await rollOverClass({ ...fields, name, classId: schoolClass.id }),
+      ];
+      // A later failure must not keep the form open, where a retry would repeat the first class.
+      await runAction(async () => {
+        for (const classId of otherClassIds)
+          undoSteps.push(await rollOverClass({ ...fields, classId }));
+        showUndoToast({
+          message: t('copies.rolledOver', { name, count: classCount }),
+          async undo() {
+            for (const undoStep of undoSteps) await undoStep();
+          },
+        });
       });
     },
     // The Dashboard shows the result, and remains after an undo deletes the new class.
@@ -82,7 +97,6 @@ function ClassRolloverForm({
         control={control}
         name="term"
         label={t('copies.newTerm')}
-        placeholder={t('classes.termPlaceholder')}
         hint={
           schoolClass.term
             ? t('copies.previousTerm', { term: schoolClass.term })
@@ -90,12 +104,19 @@ function ClassRolloverForm({
         }
         autoCapitalize="words"
       />
+      <OtherClassesField
+        label={t('copies.alsoRollOver')}
+        hint={t('copies.alsoRollOverHint')}
+        classId={schoolClass.id}
+        values={otherClassIds}
+        onChange={setOtherClassIds}
+      />
       <Column gap="lg">
         {studentCount > 0 && (
           <FormSwitch
             control={control}
             name="keepStudents"
-            label={t('copies.keepStudents', { count: studentCount })}
+            label={t('copies.keepStudents')}
             description={t('copies.keepStudentsHint')}
           />
         )}
@@ -103,7 +124,7 @@ function ClassRolloverForm({
           <FormSwitch
             control={control}
             name="archivePrevious"
-            label={t('copies.archivePrevious')}
+            label={t('copies.archivePrevious', { count: classCount })}
             description={t('copies.archivePreviousHint')}
           />
         )}

@@ -54,8 +54,13 @@ export function GradingQueueScreen({
             title={title}
             actions={[
               {
+                icon: 'grid-on',
+                label: t('gradebook.title'),
+                onPress: () => navigation.navigate('Gradebook', { classId }),
+              },
+              {
                 icon: 'content-copy',
-                label: t('copies.copyActivity'),
+                label: t('copies.copyToClasses'),
                 onPress: () =>
                   navigation.navigate('ActivityCopy', { activityId }),
               },

@@ -24,7 +24,7 @@ const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 function RosterImport({
   schoolClass,
 }: {
-  schoolClass: SchoolClass;
+  schoolClass?: SchoolClass;
 }): ReactElement {
   const navigation = useStackNavigation();
   const confirmDiscard = useConfirmDiscard();
@@ -52,7 +52,8 @@ function RosterImport({
 
   function showImportedStudents(destination: Destination): void {
     isFinishedRef.current = true;
-    if (destination === 'listedClasses') navigation.popTo('Dashboard');
+    if (!schoolClass || destination === 'listedClasses')
+      navigation.popTo('Dashboard');
     else navigation.popTo('Class', { classId: schoolClass.id });
   }
 
@@ -81,4 +82,9 @@ export function RosterImportScreen({
   const schoolClass = useRecord('classes', route.params.classId);
   if (!schoolClass) return <MissingRecordScreen title={t('rosters.title')} />;
   return <RosterImport schoolClass={schoolClass} />;
+}
+
+/** Imports a pasted list or a file without an open class, and creates the classes that are missing. */
+export function ClassesImportScreen(): ReactElement {
+  return <RosterImport />;
 }

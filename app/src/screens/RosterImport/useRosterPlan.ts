@@ -29,6 +29,10 @@ interface RosterChoices {
   destination: Destination;
   /** Undefined until the teacher selects classes. */
   classKeys: string[] | undefined;
+  /** Without an open class, the name of the class for rows that name none. */
+  className: string;
+  /** The term of the classes that the import creates. */
+  term: string;
   excludedRows: number[];
   /** Whether it is the same child, by `getQuestionKey`. */
   answers: Record<string, boolean>;
@@ -39,6 +43,8 @@ export interface RosterPlan {
   reading: RosterReading;
   listedClasses: ListedClass[];
   selectedClasses: ListedClass[];
+  /** True without an open class, if a selected row names no class. */
+  needsClassName: boolean;
   /** With the teacher's answers. */
   matches: RosterMatch[];
   /** The matches that importing would create or change a student for. */
@@ -53,27 +59,44 @@ export function getQuestionKey({ entry, student }: Question): string {
   return `${entry.row}/${student.id}`;
 }
 
-function createChoices(table: RosterTable): RosterChoices {
+function getDefaultDestination(
+  schoolClass: SchoolClass | undefined,
+): Destination {
+  return schoolClass ? 'currentClass' : 'listedClasses';
+}
+
+function createChoices(
+  table: RosterTable,
+  schoolClass: SchoolClass | undefined,
+): RosterChoices {
   return {
     table,
     mapping: table.mapping,
     isMappingConfirmed: table.ambiguity === null,
-    destination: 'currentClass',
+    destination: getDefaultDestination(schoolClass),
+    className: '',
+    term: schoolClass?.term ?? '',
     classKeys: undefined,
     excludedRows: [],
     answers: {},
   };
 }
 
-function hasClassName(name: string | null, schoolClass: SchoolClass): boolean {
-  return buildClassKey(name ?? '') === buildClassKey(schoolClass.name);
+function hasClassName(
+  name: string | null,
+  schoolClass: SchoolClass | undefined,
+): boolean {
+  return (
+    schoolClass !== undefined &&
+    buildClassKey(name ?? '') === buildClassKey(schoolClass.name)
+  );
 }
 
 /** By default, the listed class that is named like `schoolClass`, or else all. */
 function selectClasses(
   listedClasses: ListedClass[],
   classKeys: string[] | undefined,
-  schoolClass: SchoolClass,
+  schoolClass: SchoolClass | undefined,
 ): ListedClass[] {
   if (classKeys)
     return listedClasses.filter(({ key }) => classKeys.includes(key));
@@ -86,17 +109,20 @@ function selectClasses(
 /** Holds the teacher's choices, and derives what importing would do. */
 export function useRosterPlan(
   tables: RosterTables,
-  schoolClass: SchoolClass,
+  schoolClass: SchoolClass | undefined,
   { students, activeClasses }: RosterRecords,
 ): RosterPlan {
   const [choices, setChoices] = useState(() =>
     createChoices(
       tables.find(({ sheetName }) => hasClassName(sheetName, schoolClass)) ??
         tables[0],
+      schoolClass,
     ),
   );
   const { table, mapping, destination, classKeys, excludedRows, answers } =
     choices;
+  const className = choices.className.trim();
+  const term = choices.term.trim();
 
   const reading = useMemo(
     () => readRosterStudents(table.rows, mapping),
@@ -109,10 +135,15 @@ export function useRosterPlan(
       classKeys,
       schoolClass,
     );
+    const defaultClass = schoolClass ??
+      activeClasses.find(
+        activeClass =>
+          activeClass.term === term && hasClassName(className, activeClass),
+      ) ?? { name: className, term };
     const targetsByKey =
       destination === 'listedClasses'
-        ? resolveTargetClasses(selectedClasses, schoolClass, activeClasses)
-        : new Map(selectedClasses.map(({ key }) => [key, schoolClass]));
+        ? resolveTargetClasses(selectedClasses, defaultClass, activeClasses)
+        : new Map(selectedClasses.map(({ key }) => [key, defaultClass]));
     return {
       listedClasses,
       selectedClasses,
@@ -121,7 +152,16 @@ export function useRosterPlan(
         students,
       ),
     };
-  }, [reading, classKeys, destination, schoolClass, activeClasses, students]);
+  }, [
+    reading,
+    classKeys,
+    destination,
+    className,
+    term,
+    schoolClass,
+    activeClasses,
+    students,
+  ]);
 
   const matches = defaultMatches.map(match =>
     match.type === 'question'
@@ -143,16 +183,21 @@ export function useRosterPlan(
 
   return {
     ...classes,
+    needsClassName:
+      !schoolClass && classes.selectedClasses.some(({ key }) => key === ''),
     choices,
     reading,
     matches,
     changes,
     updateChoices,
-    setTable: nextTable => setChoices(createChoices(nextTable)),
+    setTable: nextTable => setChoices(createChoices(nextTable, schoolClass)),
     setMapping(nextMapping) {
       updateChoices({ mapping: nextMapping, isMappingConfirmed: true });
       if (nextMapping.columns.className !== mapping.columns.className)
-        updateChoices({ destination: 'currentClass', classKeys: undefined });
+        updateChoices({
+          destination: getDefaultDestination(schoolClass),
+          classKeys: undefined,
+        });
     },
   };
 }

@@ -1,10 +1,9 @@
 import type { Activity } from '@noticebook/domain';
-import xor from 'lodash/xor';
+import difference from 'lodash/difference';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { List } from '@/components/layouts';
 import { useFormatters } from '@/components/texts';
-import { Button, CheckboxRow, Dialog } from '@/components/ui';
+import { ChecklistDialog } from '@/screens/shared/editors/ChecklistDialog';
 import { PickerField } from '@/screens/shared/editors/PickerField';
 
 interface ActivitiesFieldProps {
@@ -20,8 +19,9 @@ export function ActivitiesField({
 }: ActivitiesFieldProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const total = activities.length;
-  const count = activities.filter(({ id }) => !excludedIds.includes(id)).length;
+  const ids = activities.map(({ id }) => id);
+  const selectedIds = difference(ids, excludedIds);
+  const count = selectedIds.length;
   const label = t('gradebook.export.activities');
 
   return (
@@ -31,40 +31,22 @@ export function ActivitiesField({
       valueLabel={
         count === 0
           ? undefined
-          : t('gradebook.export.selection', { count, total })
+          : t('gradebook.export.selection', { count, total: ids.length })
       }
       error={count === 0 ? t('gradebook.export.noActivities') : undefined}
       renderDialog={onClose => (
-        <Dialog
-          visible
-          scroll={false}
+        <ChecklistDialog
           title={label}
+          options={activities.map(({ id, title, dueAt }) => ({
+            value: id,
+            label: title,
+            description: dueAt ? formatDate(dueAt) : undefined,
+          }))}
+          values={selectedIds}
+          selectAllLabel={t('gradebook.export.allActivities')}
+          onChange={values => onChange(difference(ids, values))}
           onClose={onClose}
-          footer={<Button label={t('common.done')} onPress={onClose} />}>
-          <List
-            data={activities}
-            extraData={excludedIds}
-            keyExtractor={({ id }) => id}
-            header={
-              <CheckboxRow
-                label={t('gradebook.export.allActivities')}
-                checked={count === total}
-                onChange={isChecked =>
-                  onChange(isChecked ? [] : activities.map(({ id }) => id))
-                }
-              />
-            }
-            renderItem={({ item: { id, title, dueAt } }) => (
-              <CheckboxRow
-                variant="card"
-                label={title}
-                description={dueAt ? formatDate(dueAt) : undefined}
-                checked={!excludedIds.includes(id)}
-                onChange={() => onChange(xor(excludedIds, [id]))}
-              />
-            )}
-          />
-        </Dialog>
+        />
       )}
     />
   );

@@ -18,7 +18,7 @@ import { MappingCard } from './MappingCard';
 import { PreviewList } from './PreviewList';
 
 interface PreviewStepProps {
-  schoolClass: SchoolClass;
+  schoolClass: SchoolClass | undefined;
   source: RosterSource;
   onImported(destination: Destination): void;
 }
@@ -32,7 +32,6 @@ export function PreviewStep({
   const { isWide } = useWindowLayout();
   const showToast = useToast();
   const describeError = useDescribeError();
-  const importRoster = useImportRoster(schoolClass.term);
   const currentRecords = useRosterRecords();
   // Keeps the preview from matching each saved batch anew. After a failure it shows what remains.
   const [recordsBeforeSave, setRecordsBeforeSave] = useState<RosterRecords>();
@@ -42,9 +41,11 @@ export function PreviewStep({
     schoolClass,
     recordsBeforeSave ?? currentRecords,
   );
-  const { destination, isMappingConfirmed } = plan.choices;
+  const { destination, isMappingConfirmed, className, term } = plan.choices;
+  const importRoster = useImportRoster(term.trim());
+  const lacksClassName = plan.needsClassName && className.trim() === '';
   const count = plan.changes.length;
-  const hasClasses = plan.listedClasses.length > 1;
+  const hasClasses = !schoolClass || plan.listedClasses.length > 1;
 
   async function saveRoster(): Promise<void> {
     setSaveError(undefined);
@@ -61,6 +62,7 @@ export function PreviewStep({
 
   function getButtonLabel(): string {
     if (!isMappingConfirmed) return t('rosters.ambiguityTitle');
+    if (lacksClassName) return t('rosters.nameClassFirst');
     return count > 0
       ? t('rosters.confirm', { count })
       : t('rosters.nothingNew');
@@ -69,14 +71,14 @@ export function PreviewStep({
   return (
     <WorkspaceScreen
       title={t('rosters.previewTitle')}
-      subtitle={schoolClass.name}
+      subtitle={schoolClass?.name}
       scroll={false}
       footer={
         <>
           {saveError ? <Notice tone="error" message={saveError} /> : null}
           <Button
             label={getButtonLabel()}
-            disabled={!isMappingConfirmed || count === 0}
+            disabled={!isMappingConfirmed || lacksClassName || count === 0}
             loading={recordsBeforeSave !== undefined}
             onPress={saveRoster}
           />
@@ -85,7 +87,9 @@ export function PreviewStep({
       <PreviewList plan={plan}>
         <CardGrid columnCount={isWide && hasClasses ? 2 : 1} gap="sm">
           <MappingCard source={source} plan={plan} />
-          {hasClasses && <ClassesCard plan={plan} />}
+          {hasClasses && (
+            <ClassesCard plan={plan} hasOpenClass={schoolClass !== undefined} />
+          )}
         </CardGrid>
       </PreviewList>
     </WorkspaceScreen>

@@ -13,7 +13,7 @@ import { SaveFooter } from '@/screens/shared/editors/SaveFooter';
 import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 
 interface SourceStepProps {
-  schoolClass: SchoolClass;
+  schoolClass: SchoolClass | undefined;
   control: Control<{ text: string }>;
   textError: string | undefined;
   onPreviewText(): Promise<void>;
@@ -46,8 +46,8 @@ export function SourceStep({
   return (
     <WorkspaceScreen
       width="form"
-      title={t('rosters.title')}
-      subtitle={schoolClass.name}
+      title={t(schoolClass ? 'rosters.title' : 'rosters.importClasses')}
+      subtitle={schoolClass?.name}
       footer={
         <SaveFooter
           label={t('rosters.preview')}
@@ -55,16 +55,15 @@ export function SourceStep({
           onSave={onPreviewText}
         />
       }>
+      {!schoolClass && <Body>{t('rosters.importClassesHint')}</Body>}
       <Card gap="md">
-        <Row gap="md" align="flex-start">
+        <Row gap="md">
           <StatusDisc icon="upload-file" tone="primary" />
-          <Column grow gap="none">
-            <Body strong>{t('rosters.fileTitle')}</Body>
-            <Caption>
-              {isOnline ? t('rosters.fileMessage') : t('rosters.fileOffline')}
-            </Caption>
-          </Column>
+          <Body strong>{t('rosters.fileTitle')}</Body>
         </Row>
+        <Caption>
+          {isOnline ? t('rosters.fileMessage') : t('rosters.fileOffline')}
+        </Caption>
         {fileError ? <Notice tone="error" message={fileError} /> : null}
         <Button
           variant="secondary"

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu, useConfirm, useToast } from '@/components/ui';
 import { useModuleActivityCount } from '@/hooks/modules';
+import { useStackNavigation } from '@/hooks/navigation';
 import { useCommand } from '@/hooks/workspace';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 import { ModuleTitleDialog } from './ModuleTitleDialog';
@@ -24,6 +25,7 @@ export function ModuleMenu({
 }: ModuleMenuProps): ReactElement {
   const { id, classId, title } = classModule;
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const confirm = useConfirm();
   const showToast = useToast();
   const runAction = useRunAction();
@@ -58,6 +60,11 @@ export function ModuleMenu({
             onPress: () => setIsRenaming(true),
           },
           { label: t('modules.attach'), icon: 'link', onPress: onAttach },
+          {
+            label: t('copies.copyToClasses'),
+            icon: 'content-copy',
+            onPress: () => navigation.navigate('ModuleCopy', { moduleId: id }),
+          },
           {
             label: t('modules.moveUp'),
             icon: 'arrow-upward',

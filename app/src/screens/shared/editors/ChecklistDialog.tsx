@@ -1,0 +1,60 @@
+import xor from 'lodash/xor';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { List } from '@/components/layouts';
+import { Button, CheckboxRow, Dialog } from '@/components/ui';
+import type { Option } from './OptionDialog';
+
+interface ChecklistDialogProps {
+  title: string;
+  options: Option<string>[];
+  values: string[];
+  selectAllLabel: string;
+  onChange(values: string[]): void;
+  onClose(): void;
+}
+
+/** Picks any number of `options`. Mount it to open it. */
+export function ChecklistDialog({
+  title,
+  options,
+  values,
+  selectAllLabel,
+  onChange,
+  onClose,
+}: ChecklistDialogProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Dialog
+      visible
+      scroll={false}
+      title={title}
+      onClose={onClose}
+      footer={<Button label={t('common.done')} onPress={onClose} />}>
+      <List
+        data={options}
+        // A value may be empty.
+        keyExtractor={({ value }) => `option/${value}`}
+        header={
+          <CheckboxRow
+            variant="card"
+            label={selectAllLabel}
+            checked={values.length === options.length}
+            onChange={isChecked =>
+              onChange(isChecked ? options.map(({ value }) => value) : [])
+            }
+          />
+        }
+        renderItem={({ item: { value, label, description } }) => (
+          <CheckboxRow
+            variant="card"
+            label={label}
+            description={description}
+            checked={values.includes(value)}
+            onChange={() => onChange(xor(values, [value]))}
+          />
+        )}
+      />
+    </Dialog>
+  );
+}
