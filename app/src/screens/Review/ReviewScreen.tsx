@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { List } from '@/components/layouts';
 import { EmptyState, LoadingState, SearchField } from '@/components/ui';
+import { useStackNavigation } from '@/hooks/navigation';
 import {
   useIsSearchReady,
   useReviewItems,
-  type FilingFilter,
   type ReviewFilter,
 } from '@/hooks/review';
 import { useCompleteness } from '@/hooks/workspace';
@@ -19,7 +19,12 @@ import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 import { FilterChips } from './components/FilterChips';
 import { ReviewCard } from './components/ReviewCard';
 import { resolveDateFilter } from './dateFilter';
-import type { ReviewSelection } from './reviewSelection';
+import {
+  parseSelection,
+  serializeSelection,
+  type ReviewParams,
+  type ReviewSelection,
+} from './reviewSelection';
 
 function ReviewGrid({
   filter,
@@ -52,15 +57,14 @@ function ReviewGrid({
   );
 }
 
-/** The route's parameters are the initial filters. */
+/** The route's parameters are the filters. The search text is not one, since it may hold a name. */
 export function ReviewScreen({
   route,
-}: StaticScreenProps<FilingFilter | undefined>): ReactElement {
+}: StaticScreenProps<ReviewParams | undefined>): ReactElement {
   const { t } = useTranslation();
   const isLoaded = useCompleteness() === 'all';
-  const [selection, setSelection] = useState<ReviewSelection>(
-    route.params ?? {},
-  );
+  const navigation = useStackNavigation();
+  const selection = parseSelection(route.params);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const terms = isSearchableQuery(deferredQuery)
@@ -74,6 +78,10 @@ export function ReviewScreen({
     ...resolveDateFilter(date, new Date()),
     terms,
   };
+
+  function setSelection(newSelection: ReviewSelection): void {
+    navigation.setParams(serializeSelection(newSelection));
+  }
 
   function showAll(): void {
     setSelection({});
