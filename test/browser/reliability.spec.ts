@@ -53,7 +53,7 @@ test.describe('a met trial counts once', () => {
   async function expectOneTrial(page: Page, api) {
     await waitForEmptyOutbox(page);
     await page.goto(`/app/goals/${goal.id}`);
-    await expect(page.getByText('1 of 2 trials met')).toBeVisible();
+    await expect(page.getByText('1 met · target 2')).toBeVisible();
     await expect(page.getByText('Active', { exact: true })).toBeVisible();
     expect(await listFilings(api)).toHaveLength(1);
   }

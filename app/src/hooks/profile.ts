@@ -3,6 +3,7 @@ import {
   countEvidenceByKind,
   createBlankGrade,
   hasGradeHistory,
+  isTrial,
   OVERVIEW_DAY_COUNT,
   OVERVIEW_FILING_COUNT,
   type AverageScore,
@@ -15,6 +16,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
 import groupBy from 'lodash/groupBy';
 import orderBy from 'lodash/orderBy';
+import sumBy from 'lodash/sumBy';
 import { useState } from 'react';
 import type { WorkspaceRecords } from '@/services/store/workspaceRecords';
 import { useAppActivation } from './appState';
@@ -24,6 +26,8 @@ import { useRecords } from './workspace';
 
 export interface StudentOverview {
   evidenceCounts: Record<EvidenceKind, number>;
+  /** In the same period as `evidenceCounts`. */
+  trialCount: number;
   averageScore: AverageScore | null;
   /** Newest capture first. */
   latestFilings: FilingDetails[];
@@ -70,8 +74,14 @@ export function useStudentOverview(studentId: string): StudentOverview {
     );
     return {
       evidenceCounts: countEvidenceByKind(
-        filings.map(({ evidence }) => evidence),
+        filings
+          .map(({ evidence }) => evidence)
+          .filter(({ sitting, text }) => !sitting || text !== null),
         periodStart,
+      ),
+      trialCount: sumBy(
+        filings.filter(({ evidence }) => evidence.capturedAt >= periodStart),
+        ({ filing, tally }) => tally?.trialCount ?? (isTrial(filing) ? 1 : 0),
       ),
       averageScore: calculateAverageScore(grades),
       latestFilings: filings.slice(0, OVERVIEW_FILING_COUNT),

@@ -45,7 +45,7 @@ test('a goal added from the class, offline, belongs to the picked student', asyn
   await fillField('Target trials', '12');
   await pressLabel('Save');
 
-  await expectText('0 of 12 trials met');
+  await expectText('0 met · target 12');
   await expectText('Pending');
   await setOnline(true);
   await expectRecord(api, `/goals?studentId=${ben.id}`, {
@@ -93,7 +93,7 @@ test('a goal lists all its trials and counts the met ones', async () => {
   await renderSchool(seedTrials(true, false));
   await openCountingGoal();
 
-  await expectText('1 of 2 trials met');
+  await expectText('1 met · target 2');
   await expectLabel('Status: Active');
   expect(listTexts(/^Attempt/)).toEqual(['Attempt 2', 'Attempt 1']);
 });

@@ -93,7 +93,7 @@ describe('Overview', () => {
   test('leaves closed goals to the Goals tab', async () => {
     await renderSchool();
     await openProfile('Ada Okafor');
-    await expectText('0 of 2 trials met');
+    await expectText('0 met · target 2');
     expect(screen.queryByText('Hold a pencil')).toBeNull();
 
     await pressLabel('All goals (2)');
@@ -193,7 +193,7 @@ describe('deletion', () => {
   test('the confirmation counts what is deleted', async () => {
     await expectLabel('Goals: 2');
     await expectLabel('Grades: 1');
-    await expectLabel('Filings: 2');
+    await expectLabel('Filings and trials: 2');
     await expectLabel('Evidence filed to nobody else: 1');
   });
 

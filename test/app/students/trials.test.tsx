@@ -61,6 +61,24 @@ describe('recording', () => {
     await expectFilings(api, Array(20).fill({ purpose: 'goalTrial' }));
   });
 
+  test('reaching the target shows that the goal is met', async () => {
+    await renderSchool(seedSitting([true]));
+    await openRecorder();
+    await pressLabel('Met');
+
+    await expectText('Goal met');
+  });
+
+  test('a class with one open goal starts without a choice', async () => {
+    await renderSchool(({ api, turnsGoal }) =>
+      api.patch(`/goals/${turnsGoal.id}`, { status: 'closed' }),
+    );
+    await openClassGoals();
+    await pressLabel('Record trials');
+
+    await expectLabel('Not met');
+  });
+
   test('Met and Not met vibrate differently', async () => {
     await renderSchool();
     await openRecorder();
@@ -135,7 +153,7 @@ describe('recording', () => {
     await changeAppState('active');
     nowSpy.mockRestore();
 
-    await expectText('No trials yet');
+    await expectText('Ready');
   });
 
   test('a note is saved on the sitting', async () => {
@@ -271,6 +289,17 @@ describe('a recorded sitting', () => {
       await expectText('Skipped fifteen');
     },
   );
+
+  test('counts as trials on the overview, and as text only with a note', async () => {
+    await renderSchool(async records => {
+      await seed(records);
+      await seedSitting([true])(records);
+    });
+    await openProfile('Ada Okafor');
+
+    await expectLabel('Trials: 4');
+    await expectLabel('Text: 1');
+  });
 
   test('is read out by the chart under its local date', async () => {
     await renderSchool(seed);

@@ -1,6 +1,6 @@
 import type { DailyTally } from '@noticebook/domain';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { G, Line, Path, Polyline, Svg, Text } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import {
@@ -13,8 +13,8 @@ import {
   useTrialChartLabels,
 } from './useTrialChartText';
 
-/** Used until the container is measured. It fits the narrowest phone. */
-const INITIAL_WIDTH = 250;
+/** The narrowest layout in which two date labels fit, in SVG units. */
+const MIN_WIDTH = 220;
 
 function ChartLabel({
   text,
@@ -44,7 +44,11 @@ export function TrialChart({
   tallies: DailyTally[];
 }): ReactElement {
   const { colors, tones } = useTheme();
-  const [width, setWidth] = useState(INITIAL_WIDTH);
+  const { fontScale } = useWindowDimensions();
+  const [containerWidth, setContainerWidth] = useState(MIN_WIDTH);
+  // SVG text ignores the text size, so the whole chart is enlarged as far as it fits.
+  const scale = Math.max(1, Math.min(fontScale, containerWidth / MIN_WIDTH));
+  const width = containerWidth / scale;
   const description = useTrialChartDescription(tallies);
   const { height, plotLeft, pointRadius, panels, dateLabels } =
     layOutTrialChart(tallies, width, useTrialChartLabels());
@@ -60,9 +64,12 @@ export function TrialChart({
       aria-label={description}
       // In a browser, a covered screen measures zero.
       onLayout={({ nativeEvent }) =>
-        setWidth(nativeEvent.layout.width || width)
+        setContainerWidth(nativeEvent.layout.width || containerWidth)
       }>
-      <Svg width="100%" height={height}>
+      <Svg
+        width="100%"
+        height={height * scale}
+        viewBox={`0 0 ${width} ${height}`}>
         {panels.map(({ name, title, gridLines, points }) => (
           <G key={name}>
             <ChartLabel {...title} isTitle />

@@ -10,6 +10,7 @@ export const CHART_FONT_SIZE = 12;
 
 const ACCURACY_TICKS = [1, 0.75, 0.5, 0.25, 0];
 const PLOT_LEFT = 84;
+const TICK_GAP = 6;
 const PLOT_PADDING = 14;
 const TITLE_HEIGHT = 32;
 const PANEL_GAP = 28;
@@ -87,7 +88,12 @@ function layOutPanel({
       const y = bottom - height * (1 - index / (tickLabels.length - 1));
       return {
         y,
-        label: { text, x: 0, y: y + BASELINE_OFFSET, anchor: 'start' },
+        label: {
+          text,
+          x: PLOT_LEFT - TICK_GAP,
+          y: y + BASELINE_OFFSET,
+          anchor: 'end',
+        },
       };
     }),
     points: values.map(({ x, ratio }) => ({ x, y: bottom - height * ratio })),

@@ -36,7 +36,7 @@ export function Section({
           </Row>
         )}
       </Row>
-      <Column gap={gap}>{children}</Column>
+      {children ? <Column gap={gap}>{children}</Column> : null}
     </Column>
   );
 }

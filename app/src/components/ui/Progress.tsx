@@ -8,7 +8,7 @@ import { Typography } from '../texts';
 import { Disc } from './Disc';
 
 const RING_SIZES = {
-  small: { diameter: 52, strokeWidth: 4, variant: 'small' },
+  small: { diameter: 52, strokeWidth: 4, variant: 'tiny' },
   medium: { diameter: 76, strokeWidth: 6, variant: 'subheading' },
   large: { diameter: 120, strokeWidth: 10, variant: 'title' },
 } as const;

@@ -28,7 +28,7 @@ export const filing = {
   due: 'Due {{date}}',
   goalsOf: 'Goals of {{name}}',
   resultOf: 'Result for {{name}}',
-  goalProgress: '{{met, number}} of {{target, number}} trials met',
+  goalProgress: '{{met, number}} met · target {{target, number}}',
   met: 'Met',
   notMet: 'Not met',
   chooseGoal: 'Choose a goal for {{name}}',

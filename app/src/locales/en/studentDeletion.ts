@@ -4,7 +4,7 @@ export const studentDeletion = {
   counts: {
     goals: 'Goals',
     grades: 'Grades',
-    filings: 'Filings',
+    filings: 'Filings and trials',
     evidence: 'Evidence filed to nobody else',
     deletedItems: 'In Recently deleted',
   },

@@ -1,7 +1,10 @@
 export const trials = {
   record: 'Record trials',
+  recordFor: 'Record trials: {{name}}, {{goal}}',
   title: 'Trials',
   tally: '{{metCount, number}} of {{trialCount, number}} met',
+  ready: 'Ready',
+  goalMet: 'Goal met',
   resultFor: '{{result}}: {{name}}, {{goal}}',
   promptLevel: 'Prompt level',
   promptLevels: {
@@ -17,7 +20,7 @@ export const trials = {
   editNote: 'Edit note',
   unsaved_one: '{{count, number}} trial was not saved',
   unsaved_other: '{{count, number}} trials were not saved',
-  chooseGoals: 'Choose the goals that you are working on.',
+  chooseGoals: 'Which goals today?',
   start: 'Start',
   trialNumber: 'Trial {{number, number}}',
   result: 'Result',

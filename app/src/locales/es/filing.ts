@@ -32,7 +32,7 @@ export const filing: typeof english = {
   due: 'Entrega: {{date}}',
   goalsOf: 'Objetivos de {{name}}',
   resultOf: 'Resultado de {{name}}',
-  goalProgress: '{{met, number}} de {{target, number}} intentos logrados',
+  goalProgress: 'Lleva {{met, number}} · meta {{target, number}}',
   met: 'Logrado',
   notMet: 'No logrado',
   chooseGoal: 'Elige un objetivo para {{name}}',

@@ -11,8 +11,7 @@ export const goals: typeof english = {
   },
   statusLabel: 'Estado: {{status}}',
   emptyTitle: 'Aún no hay objetivos',
-  emptyMessage:
-    'Fija un objetivo y asígnale evidencias como intentos para seguir el progreso.',
+  emptyMessage: 'Fija un objetivo y registra intentos para seguir el progreso.',
   noStudentsMessage:
     'Añade estudiantes a la clase para fijar aquí sus objetivos.',
   add: 'Añadir objetivo',
@@ -24,7 +23,7 @@ export const goals: typeof english = {
   chooseStudent: 'Elige un estudiante',
   studentRequired: 'Elige para quién es este objetivo',
   title: 'Título',
-  titlePlaceholder: 'Cuenta hasta 20 sin ayuda',
+  titlePlaceholder: 'Por ejemplo, Cuenta hasta 20',
   description: 'Descripción',
   descriptionHint: '¿Qué cuenta como intento logrado?',
   targetTrials: 'Intentos necesarios',
@@ -36,6 +35,7 @@ export const goals: typeof english = {
   noTrialsTitle: 'Aún no hay intentos',
   noTrialsMessage:
     'Toca Registrar intentos y marca cada uno como Logrado o No logrado.',
+  openProfile: 'Abrir el perfil',
   copy: 'Copiar a otros estudiantes',
   copyConfirm: 'Copiar objetivo',
   copySkipped_one: '{{names}} ya tiene este objetivo.',

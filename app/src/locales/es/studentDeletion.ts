@@ -6,7 +6,7 @@ export const studentDeletion: typeof english = {
   counts: {
     goals: 'Objetivos',
     grades: 'Calificaciones',
-    filings: 'Asignaciones',
+    filings: 'Asignaciones e intentos',
     evidence: 'Evidencias no asignadas a nadie más',
     deletedItems: 'En la Papelera',
   },

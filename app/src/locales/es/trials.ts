@@ -2,8 +2,11 @@ import type { trials as english } from '../en/trials';
 
 export const trials: typeof english = {
   record: 'Registrar intentos',
+  recordFor: 'Registrar intentos: {{name}}, {{goal}}',
   title: 'Intentos',
   tally: '{{metCount, number}} de {{trialCount, number}} logrados',
+  ready: 'Todo listo',
+  goalMet: 'Objetivo logrado',
   resultFor: '{{result}}: {{name}}, {{goal}}',
   promptLevel: 'Nivel de ayuda',
   promptLevels: {
@@ -19,7 +22,7 @@ export const trials: typeof english = {
   editNote: 'Editar observación',
   unsaved_one: 'No se ha guardado {{count, number}} intento',
   unsaved_other: 'No se han guardado {{count, number}} intentos',
-  chooseGoals: 'Elige los objetivos que vas a trabajar.',
+  chooseGoals: '¿Qué objetivos tocan?',
   start: 'Empezar',
   trialNumber: 'Intento {{number, number}}',
   result: 'Resultado',

@@ -75,7 +75,9 @@ function EvidenceEditorForm({
   return (
     <WorkspaceScreen
       width="form"
-      title={t('evidence.detailsTitle')}
+      title={t(
+        evidence.sitting ? 'evidence.editDetails' : 'evidence.detailsTitle',
+      )}
       footer={<SaveFooter onSave={submit} error={formError} />}>
       {filing && (
         <FormTextField
@@ -92,6 +94,7 @@ function EvidenceEditorForm({
         name="text"
         label={t('evidence.note')}
         optional={!isNote}
+        autoFocus={evidence.sitting && evidence.text === null}
         multiline
         minLines={isNote ? 6 : 3}
       />

@@ -4,7 +4,8 @@ import sumBy from 'lodash/sumBy';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TrialChart } from '@/components/charts';
-import { CardGrid, Column, List, Row } from '@/components/layouts';
+import { Column, Row } from '@/components/layouts';
+import { AsideList } from '@/components/layouts/AsideList';
 import { MonoLabel } from '@/components/texts';
 import {
   ActionMenu,
@@ -19,7 +20,6 @@ import { useFilings } from '@/hooks/filings';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useDailyTallies } from '@/hooks/trials';
 import { useCompleteness, useRecord } from '@/hooks/workspace';
-import { useWindowLayout } from '@/themes';
 import { FilingRow } from '@/screens/shared/filings/FilingRow';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
 import { RecordsLoading } from '@/screens/shared/layout/RecordsLoading';
@@ -39,7 +39,6 @@ function GoalDetails({ goal, classId }: GoalDetailsProps): ReactElement {
   const { id: goalId, studentId } = goal;
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { isWide } = useWindowLayout();
   const student = useRecord('students', studentId);
   const trials = useFilings('goalIds', goalId);
   const tallies = useDailyTallies(goalId);
@@ -49,6 +48,12 @@ function GoalDetails({ goal, classId }: GoalDetailsProps): ReactElement {
   const [isCopyDialogOpen, setIsCopyDialogOpen] = useState(false);
   const isClosed = goal.status === 'closed';
   const trialCount = sumBy(tallies, tally => tally.trialCount);
+  const profileAction: MenuAction = {
+    icon: 'person-outline',
+    label: t('goals.openProfile'),
+    onPress: () =>
+      navigation.navigate('StudentProfile', { studentId, classId }),
+  };
   const copyAction: MenuAction = {
     icon: 'content-copy',
     label: t('goals.copy'),
@@ -70,6 +75,7 @@ function GoalDetails({ goal, classId }: GoalDetailsProps): ReactElement {
           />
           <ActionMenu
             actions={[
+              profileAction,
               copyAction,
               exportAction,
               isClosed ? reopenAction : closeAction,
@@ -100,17 +106,14 @@ function GoalDetails({ goal, classId }: GoalDetailsProps): ReactElement {
           </Row>
         )
       }>
-      <List
-        layout="grid"
-        columnCount={isWide ? 2 : 1}
-        gap="sm"
+      <AsideList
         data={trials}
         keyExtractor={({ filing }) => filing.id}
         renderItem={({ item }) => (
           <FilingRow details={item} showGoals={false} />
         )}
-        header={
-          <Column gap="xl">
+        aside={
+          <Column gap="sm">
             {isClosed && (
               <Notice
                 icon="lock-outline"
@@ -118,20 +121,20 @@ function GoalDetails({ goal, classId }: GoalDetailsProps): ReactElement {
                 actions={[reopenAction]}
               />
             )}
-            <CardGrid columnCount={isWide && trialCount > 0 ? 2 : 1} gap="sm">
-              <GoalSummary goal={goal} />
-              {trialCount > 0 && (
-                <Card>
-                  <TrialChart tallies={tallies} />
-                </Card>
-              )}
-            </CardGrid>
+            <GoalSummary goal={goal} />
             {trialCount > 0 && (
-              <MonoLabel role="heading" aria-level={2}>
-                {t('goals.trialCount', { count: trialCount })}
-              </MonoLabel>
+              <Card>
+                <TrialChart tallies={tallies} />
+              </Card>
             )}
           </Column>
+        }
+        header={
+          trialCount > 0 ? (
+            <MonoLabel role="heading" aria-level={2}>
+              {t('goals.trialCount', { count: trialCount })}
+            </MonoLabel>
+          ) : null
         }
         empty={
           isLoaded ? (

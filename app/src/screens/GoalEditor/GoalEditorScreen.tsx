@@ -13,6 +13,7 @@ import { FormTextField } from '@/components/forms';
 import { useToast } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useServices } from '@/hooks/session';
+import { useRoster } from '@/hooks/students';
 import { useCommand, useRecord } from '@/hooks/workspace';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
 import { SaveFooter } from '@/screens/shared/editors/SaveFooter';
@@ -39,8 +40,11 @@ function GoalEditor({
   const { generateId } = useServices();
   const createGoal = useCommand('createGoal');
   const updateGoal = useCommand('updateGoal');
+  const roster = useRoster(schoolClass?.id);
+  const initialStudent =
+    student ?? (roster.length === 1 ? roster[0] : undefined);
   const [initialFields] = useState<GoalFields>(
-    goal ?? { ...BLANK_GOAL, studentId: student?.id ?? '' },
+    goal ?? { ...BLANK_GOAL, studentId: initialStudent?.id ?? '' },
   );
 
   const { form, submit, formError } = useEditorForm({
@@ -79,7 +83,7 @@ function GoalEditor({
         name="title"
         label={t('goals.title')}
         placeholder={t('goals.titlePlaceholder')}
-        autoFocus={!goal && student !== undefined}
+        autoFocus={!goal && initialStudent !== undefined}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('description')}

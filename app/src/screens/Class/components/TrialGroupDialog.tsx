@@ -2,7 +2,7 @@ import { formatStudentName, type Goal } from '@noticebook/domain';
 import xor from 'lodash/xor';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { List } from '@/components/layouts';
+import { List, Row } from '@/components/layouts';
 import { Caption } from '@/components/texts';
 import { Button, CheckboxRow, Dialog } from '@/components/ui';
 import { useRecord } from '@/hooks/workspace';
@@ -42,6 +42,7 @@ export function TrialGroupDialog({
 }: TrialGroupDialogProps): ReactElement {
   const { t } = useTranslation();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const isAllSelected = selectedIds.length === goals.length;
   return (
     <Dialog
       visible
@@ -58,7 +59,24 @@ export function TrialGroupDialog({
       <List
         data={goals}
         keyExtractor={goal => goal.id}
-        header={<Caption>{t('trials.chooseGoals')}</Caption>}
+        header={
+          <Row wrap justify="space-between">
+            <Caption>{t('trials.chooseGoals')}</Caption>
+
+            <Button
+              variant="tertiary"
+              size="medium"
+              label={t(
+                isAllSelected
+                  ? 'evidence.selection.none'
+                  : 'evidence.selection.all',
+              )}
+              onPress={() =>
+                setSelectedIds(isAllSelected ? [] : goals.map(goal => goal.id))
+              }
+            />
+          </Row>
+        }
         renderItem={({ item: goal }) => (
           <GoalOption
             goal={goal}

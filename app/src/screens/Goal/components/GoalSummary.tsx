@@ -21,13 +21,13 @@ export function GoalSummary({ goal }: { goal: Goal }): ReactElement {
     status: t(`goals.statuses.${goal.status}`),
   });
   return (
-    <Card gap="lg">
+    <Card>
       <Column gap="xs">
         <Heading>{goal.title}</Heading>
         {goal.description ? <ExpandableText text={goal.description} /> : null}
       </Column>
-      <Row gap="lg" style={{ flexGrow: 1 }}>
-        <GoalRing goal={goal} size="large" />
+      <Row gap="lg">
+        <GoalRing goal={goal} size="medium" />
         <Column grow gap="xs">
           <Row wrap gap="xs">
             <View accessible role="status" aria-label={statusLabel}>

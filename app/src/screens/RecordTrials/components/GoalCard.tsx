@@ -3,9 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Row } from '@/components/layouts';
 import { Caption, Heading } from '@/components/texts';
-import { Avatar, Card, Chip } from '@/components/ui';
+import { Card, Chip } from '@/components/ui';
 import { usePromptLevel, type GoalTrials } from '@/hooks/trials';
 import { OptionDialog } from '@/screens/shared/editors/OptionDialog';
+import { GoalRing } from '@/screens/shared/goals/GoalLabels';
 import { usePromptLevelOptions } from '@/screens/shared/goals/TrialLabels';
 import type { RecordTrial } from '../useTrialRecorder';
 import { LiveTally } from './LiveTally';
@@ -32,13 +33,15 @@ export function GoalCard({
   const subject = { name, goal: goal.title };
   const level = t(`trials.promptLevels.${promptLevel}`);
   return (
-    <Card padding="md" gap="sm" style={{ justifyContent: 'space-between' }}>
-      <Row gap="md">
-        {showStudent && <Avatar name={name} seed={student.id} />}
+    <Card padding="md" gap="sm">
+      <Row gap="md" style={{ flexGrow: 1 }}>
         <Column grow gap="none">
-          <Heading size="small">{showStudent ? name : goal.title}</Heading>
+          <Heading size="small" numberOfLines={showStudent ? 2 : 3}>
+            {showStudent ? name : goal.title}
+          </Heading>
           {showStudent && <Caption numberOfLines={2}>{goal.title}</Caption>}
         </Column>
+        <GoalRing goal={goal} size="small" />
       </Row>
       <Row justify="space-between">
         <Chip

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Column } from '@/components/layouts';
-import { Heading } from '@/components/texts';
+import { Caption, Heading } from '@/components/texts';
 import { Card, ChipGroup } from '@/components/ui';
 import { usePromptLevel, type GoalTrials } from '@/hooks/trials';
 import {
@@ -15,9 +15,11 @@ import { LiveTally } from './LiveTally';
 import { RecentTrials } from './RecentTrials';
 import { RecorderPage } from './RecorderPage';
 import { ResultButtons } from './ResultButtons';
+import { TargetProgress } from './TargetProgress';
 
-/** Window heights below which the ring, and then the large buttons, would push the prompt levels out of view. */
-const MIN_RING_WINDOW_HEIGHT = 760;
+/** Window heights, at the default text size, below which each part would push the prompt levels out of view. */
+const MIN_RING_WINDOW_HEIGHT = 840;
+const MIN_DESCRIPTION_WINDOW_HEIGHT = 700;
 const MIN_LARGE_BUTTON_WINDOW_HEIGHT = 600;
 
 /** A sitting on one goal, with its buttons pinned in thumb reach. */
@@ -28,7 +30,8 @@ export function GoalRecorder({
   recorder,
 }: GoalTrials & { recorder: TrialRecorder }): ReactElement {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
+  const scaledHeight = height / Math.max(1, fontScale);
   const promptLevelOptions = usePromptLevelOptions();
   const [promptLevel, setPromptLevel] = usePromptLevel(goal.id);
   const tally = tallyTrials(trials);
@@ -39,17 +42,31 @@ export function GoalRecorder({
       subtitle={formatStudentName(student)}
       footer={
         <ResultButtons
-          size={height < MIN_LARGE_BUTTON_WINDOW_HEIGHT ? 'medium' : 'large'}
+          size={
+            scaledHeight < MIN_LARGE_BUTTON_WINDOW_HEIGHT ? 'medium' : 'large'
+          }
           onPress={isMet => recorder.recordTrial(goal, isMet, promptLevel)}
         />
       }>
       <Card style={{ flexGrow: 1, justifyContent: 'space-between' }}>
-        <Heading size="small" align="center">
-          {goal.title}
-        </Heading>
+        <Column gap="sm">
+          <Heading
+            size="small"
+            align="center"
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.5}>
+            {goal.title}
+          </Heading>
+          {scaledHeight >= MIN_DESCRIPTION_WINDOW_HEIGHT && goal.description ? (
+            <Caption align="center" numberOfLines={2}>
+              {goal.description}
+            </Caption>
+          ) : null}
+          <TargetProgress goal={goal} />
+        </Column>
         <Column align="center" gap="sm">
-          {height >= MIN_RING_WINDOW_HEIGHT && (
-            <AccuracyRing tally={tally} size="large" />
+          {scaledHeight >= MIN_RING_WINDOW_HEIGHT && (
+            <AccuracyRing tally={tally} size="medium" />
           )}
           <LiveTally tally={tally} variant="title" />
         </Column>

@@ -1,5 +1,6 @@
 import type { TrialTally } from '@noticebook/domain';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Typography } from '@/components/texts';
 import { useAnnouncement } from '@/components/ui';
 import { useTallyLabel } from '@/screens/shared/goals/TrialLabels';
@@ -11,6 +12,7 @@ interface LiveTallyProps {
 
 /** The running tally, which a screen reader announces after each trial. */
 export function LiveTally({ tally, variant }: LiveTallyProps): ReactElement {
+  const { t } = useTranslation();
   const label = useTallyLabel(tally);
   const hasTrials = tally.trialCount > 0;
   useAnnouncement(hasTrials ? label : undefined);
@@ -20,7 +22,7 @@ export function LiveTally({ tally, variant }: LiveTallyProps): ReactElement {
       variant={variant}
       tone={hasTrials ? 'heading' : 'secondary'}
       align="center">
-      {label}
+      {hasTrials ? label : t('trials.ready')}
     </Typography>
   );
 }

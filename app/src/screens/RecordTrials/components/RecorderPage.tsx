@@ -6,6 +6,7 @@ import { Button, Notice, useConfirm } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useUnloadWarning } from '@/hooks/unloadWarning';
 import { useRecord } from '@/hooks/workspace';
+import { useDismissToastOnMount } from '@/screens/shared/actions/useDismissToastOnMount';
 import {
   WorkspaceScreen,
   type WorkspaceScreenProps,
@@ -33,6 +34,7 @@ export function RecorderPage({
   const lastFailure = failures.at(-1);
   const unsavedTitle = t('trials.unsaved', { count: failures.length });
 
+  useDismissToastOnMount();
   useUnloadWarning(failures.length > 0);
   usePreventRemove(failures.length > 0, async ({ data }) => {
     const isConfirmed = await confirm({

@@ -8,23 +8,23 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { CardGrid, Column, Section } from '@/components/layouts';
 import { BigNumber, Caption, useFormatters } from '@/components/texts';
-import { Card, StatusDisc } from '@/components/ui';
+import { Card, StatusDisc, type IconName } from '@/components/ui';
+import type { Tone } from '@/themes';
 import { evidenceKindStyles } from '@/screens/shared/evidence/evidenceKindStyles';
 
-/** Above this, four labels do not fit side by side on a phone. */
+/** Above this, the labels do not fit side by side on a phone. */
 const MAX_SINGLE_ROW_FONT_SCALE = 1.4;
 
-function KindCount({
-  kind,
-  value,
-}: {
-  kind: EvidenceKind;
+interface CountProps {
+  label: string;
   value: number;
-}): ReactElement {
+  icon: IconName;
+  tone: Tone;
+}
+
+function Count({ label, value, icon, tone }: CountProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const { icon, tone } = evidenceKindStyles[kind];
-  const label = t(`evidence.kinds.${kind}`);
   return (
     <Column
       accessible
@@ -47,8 +47,10 @@ function KindCount({
 
 export function EvidenceCounts({
   counts,
+  trialCount,
 }: {
   counts: Record<EvidenceKind, number>;
+  trialCount: number;
 }): ReactElement {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
@@ -56,11 +58,28 @@ export function EvidenceCounts({
     <Section title={t('profile.recentEvidence', { days: OVERVIEW_DAY_COUNT })}>
       <Card padding="md">
         <CardGrid
-          gap="sm"
-          columnCount={fontScale > MAX_SINGLE_ROW_FONT_SCALE ? 2 : 4}>
+          gap="xs"
+          columnCount={
+            fontScale > MAX_SINGLE_ROW_FONT_SCALE
+              ? 2
+              : EVIDENCE_KINDS.length + (trialCount > 0 ? 1 : 0)
+          }>
           {EVIDENCE_KINDS.map(kind => (
-            <KindCount key={kind} kind={kind} value={counts[kind]} />
+            <Count
+              key={kind}
+              {...evidenceKindStyles[kind]}
+              label={t(`evidence.kinds.${kind}`)}
+              value={counts[kind]}
+            />
           ))}
+          {trialCount > 0 && (
+            <Count
+              icon="rule"
+              tone="success"
+              label={t('trials.title')}
+              value={trialCount}
+            />
+          )}
         </CardGrid>
       </Card>
     </Section>

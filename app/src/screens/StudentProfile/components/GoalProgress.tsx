@@ -28,10 +28,10 @@ export function GoalProgress({
     .slice(0, MAX_GOAL_COUNT);
   return (
     <Section title={t('profile.goalProgress')}>
+      <RecordTrialsButton goals={goals} classId={classId} />
       {visibleGoals.map(goal => (
         <GoalRow key={goal.id} goal={goal} classId={classId} />
       ))}
-      <RecordTrialsButton goals={goals} classId={classId} />
       {visibleGoals.length === 0 && (
         <ListRow
           leading={<StatusDisc icon="flag" />}

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { styled } from 'styled-components/native';
-import { Column } from '@/components/layouts';
+import { SideBySide } from '@/components/layouts/SideBySide';
 import { useStudentOverview } from '@/hooks/profile';
 import { useCompleteness } from '@/hooks/workspace';
 import { useWindowLayout } from '@/themes';
@@ -13,11 +12,6 @@ import type { ProfileTabProps } from './profileTabProps';
 import { ScoreAverage } from './ScoreAverage';
 import { StudentDetails } from './StudentDetails';
 
-const Columns = styled.View<{ $isWide: boolean }>`
-  flex-direction: ${({ $isWide }) => ($isWide ? 'row' : 'column')};
-  gap: ${({ theme }) => theme.space.xl}px;
-`;
-
 export function OverviewTab({
   student,
   classes,
@@ -25,40 +19,44 @@ export function OverviewTab({
   onSelectTab,
   onEditClasses,
 }: ProfileTabProps): ReactElement {
-  const { isWide } = useWindowLayout();
+  const { hasTwoPanes, isWide } = useWindowLayout();
   const overview = useStudentOverview(student.id);
   const isLoaded = useCompleteness() === 'all';
   return (
-    <Columns $isWide={isWide}>
-      <Column grow={isWide} gap="xl">
-        {student.noPhotos && <ConsentNotice studentId={student.id} />}
-        <StudentDetails
-          student={student}
-          classes={classes}
-          onEditClasses={onEditClasses}
-        />
-        {isLoaded && (
-          <>
-            <EvidenceCounts counts={overview.evidenceCounts} />
-            <ScoreAverage average={overview.averageScore} />
-            <GoalProgress
-              studentId={student.id}
-              classId={classId}
-              onShowAll={() => onSelectTab('goals')}
-            />
-          </>
-        )}
-      </Column>
-      <Column grow={isWide}>
-        {isLoaded ? (
-          <LatestFilings
-            overview={overview}
-            onShowAll={() => onSelectTab('evidence')}
+    <SideBySide
+      isSideBySide={isWide && hasTwoPanes}
+      aside={
+        <>
+          {student.noPhotos && <ConsentNotice studentId={student.id} />}
+          <StudentDetails
+            student={student}
+            classes={classes}
+            onEditClasses={onEditClasses}
           />
-        ) : (
-          <RecordsLoading />
-        )}
-      </Column>
-    </Columns>
+          {isLoaded && (
+            <>
+              <GoalProgress
+                studentId={student.id}
+                classId={classId}
+                onShowAll={() => onSelectTab('goals')}
+              />
+              <EvidenceCounts
+                counts={overview.evidenceCounts}
+                trialCount={overview.trialCount}
+              />
+              <ScoreAverage average={overview.averageScore} />
+            </>
+          )}
+        </>
+      }>
+      {isLoaded ? (
+        <LatestFilings
+          overview={overview}
+          onShowAll={() => onSelectTab('evidence')}
+        />
+      ) : (
+        <RecordsLoading />
+      )}
+    </SideBySide>
   );
 }

@@ -1,16 +1,20 @@
 import { formatStudentName } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
 import { Column, Row, Separator } from '@/components/layouts';
 import { Caption, MonoLabel, Typography } from '@/components/texts';
 import { Avatar, Button, Card } from '@/components/ui';
+import { useStackNavigation } from '@/hooks/navigation';
 import type { StudentWithClasses } from '@/hooks/students';
 import { ClassBadges } from '@/screens/shared/classes/ClassBadges';
 import { ExpandableText } from '@/components/ui/ExpandableText';
 import { SyncBadge } from '@/screens/shared/changes/SyncBadge';
 
-/** With less room than this, as at a large text size, the button wraps below the badges. */
-const MIN_BADGES_WIDTH = 160;
+/** Extends into the card's padding, so that the buttons' labels align with its text. */
+const ActionRow = styled(Row)`
+  margin: -4px -16px -12px;
+`;
 
 export function StudentDetails({
   student,
@@ -18,6 +22,7 @@ export function StudentDetails({
   onEditClasses,
 }: StudentWithClasses & { onEditClasses(): void }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const { id, externalId, email, notes } = student;
   const name = formatStudentName(student);
   return (
@@ -36,27 +41,35 @@ export function StudentDetails({
           {email !== null && <Caption selectable>{email}</Caption>}
         </Column>
       </Row>
-      <Row wrap gap="none">
-        <Row wrap gap="xs" style={{ flexGrow: 1, flexBasis: MIN_BADGES_WIDTH }}>
-          <ClassBadges classes={classes} />
-          <SyncBadge recordId={id} />
-        </Row>
+      <Row wrap gap="xs">
+        <ClassBadges classes={classes} />
+        <SyncBadge recordId={id} />
+      </Row>
+      {notes !== null && (
+        <Column gap="none">
+          <MonoLabel>{t('students.notes')}</MonoLabel>
+          <ExpandableText text={notes} />
+        </Column>
+      )}
+      <Separator />
+      <ActionRow wrap gap="none" justify="space-between">
         <Button
           variant="tertiary"
-          size="small"
+          size="medium"
+          icon="school"
           label={t('profile.editClasses')}
           onPress={onEditClasses}
         />
-      </Row>
-      {notes !== null && (
-        <>
-          <Separator />
-          <Column gap="xs">
-            <MonoLabel>{t('students.notes')}</MonoLabel>
-            <ExpandableText text={notes} />
-          </Column>
-        </>
-      )}
+        <Button
+          variant="tertiary"
+          size="medium"
+          icon="description"
+          label={t('reports.title')}
+          onPress={() =>
+            navigation.navigate('StudentReport', { studentId: id })
+          }
+        />
+      </ActionRow>
     </Card>
   );
 }

@@ -10,7 +10,7 @@ const statusStyles = {
   closed: { tone: 'neutral', icon: 'lock-outline' },
 } as const;
 
-/** "2 of 5 trials met" */
+/** "2 met · target 5" */
 export function useGoalProgressLabel(goal: Goal): string {
   const { t } = useTranslation();
   return t('filing.goalProgress', {
@@ -19,12 +19,12 @@ export function useGoalProgressLabel(goal: Goal): string {
   });
 }
 
-/** The number of characters that fit inside each size of ring. */
-const MAX_RING_TEXT_LENGTHS = { small: 4, large: 5 };
+/** The number of characters that fit inside a ring. */
+const MAX_RING_TEXT_LENGTH = 5;
 
 interface GoalRingProps {
   goal: Goal;
-  size: 'small' | 'large';
+  size: 'small' | 'medium';
 }
 
 /** Decorative: state the progress in adjacent text as well. */
@@ -40,7 +40,7 @@ export function GoalRing({ goal, size }: GoalRingProps): ReactElement {
         value={goal.trialsMet}
         max={goal.targetTrials}
         text={
-          fraction.length <= MAX_RING_TEXT_LENGTHS[size]
+          fraction.length <= MAX_RING_TEXT_LENGTH
             ? fraction
             : String(goal.trialsMet)
         }

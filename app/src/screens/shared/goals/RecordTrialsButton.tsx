@@ -10,7 +10,7 @@ interface RecordTrialsButtonProps {
   goals: Goal[];
   /** The class that the trials are filed in. */
   classId: string | undefined;
-  /** Called instead of starting the sitting, so that the teacher can pick among `openGoals`. */
+  /** Called instead of starting the sitting, so that the teacher can pick among several `openGoals`. */
   onChooseGoals?: (openGoals: Goal[]) => void;
 }
 
@@ -34,7 +34,7 @@ export function RecordTrialsButton({
         icon="rule"
         label={t('trials.record')}
         onPress={() =>
-          onChooseGoals
+          onChooseGoals && openGoals.length > 1
             ? onChooseGoals(openGoals)
             : navigation.navigate('RecordTrials', { goalIds, classId })
         }
