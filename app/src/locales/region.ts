@@ -28,6 +28,7 @@ function createDateFormats(language: string) {
   } as const;
   return {
     day: new Intl.DateTimeFormat(locale, day),
+    month: new Intl.DateTimeFormat(locale, { month: 'short' }),
     date: new Intl.DateTimeFormat(locale, date),
     time: new Intl.DateTimeFormat(locale, time),
     dateTime: new Intl.DateTimeFormat(locale, { ...date, ...time }),

@@ -14,6 +14,8 @@ export interface Formatters {
   formatDate: (timestamp: Timestamp) => string;
   /** "8 Jan" */
   formatDay: (timestamp: Timestamp) => string;
+  /** "Jan" */
+  formatMonth: (timestamp: Timestamp) => string;
   /** "10:42" */
   formatTime: (timestamp: Timestamp) => string;
   /** "8 Jan 2027, 10:42" */
@@ -67,6 +69,7 @@ function createFormatters(language: string, t: TFunction): Formatters {
     formatDuration,
     formatList: texts => formatList(texts, t),
     formatDay: timestamp => getFormats().day.format(new Date(timestamp)),
+    formatMonth: timestamp => getFormats().month.format(new Date(timestamp)),
     formatDate: timestamp => getFormats().date.format(new Date(timestamp)),
     formatDateTime: timestamp =>
       getFormats().dateTime.format(new Date(timestamp)),

@@ -1,8 +1,9 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabBar } from '@/components/ui';
 import { useClassCoverage } from '@/hooks/coverage';
+import { useStackNavigation } from '@/hooks/navigation';
 import { useRecord } from '@/hooks/workspace';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
 import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
@@ -13,12 +14,16 @@ import { useHeatMapLayout } from './useHeatMapLayout';
 /** Who in a class has gone longest without evidence, and which goals without a trial. */
 export function CoverageScreen({
   route,
-}: StaticScreenProps<{ classId: string }>): ReactElement {
+}: StaticScreenProps<{
+  classId: string;
+  tab?: 'students' | 'goals';
+}>): ReactElement {
   const { classId } = route.params;
   const { t } = useTranslation();
   const schoolClass = useRecord('classes', classId);
   const coverage = useClassCoverage(classId, useHeatMapLayout().weekCount);
-  const [tab, setTab] = useState<'students' | 'goals'>('students');
+  const navigation = useStackNavigation();
+  const tab = route.params.tab === 'goals' ? 'goals' : 'students';
   if (!schoolClass || !coverage)
     return <MissingRecordScreen title={t('coverage.title')} />;
 
@@ -37,7 +42,7 @@ export function CoverageScreen({
             },
           ]}
           value={tab}
-          onChange={setTab}
+          onChange={value => navigation.setParams({ tab: value })}
         />
       }>
       {tab === 'students' ? (

@@ -1,9 +1,9 @@
 import { formatStudentName, OVERDUE_DAY_COUNT } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { List } from '@/components/layouts';
+import { List, Row } from '@/components/layouts';
 import { Caption } from '@/components/texts';
-import { EmptyState, ListRow } from '@/components/ui';
+import { EmptyState, IconButton, ListRow } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import type { GoalCoverage } from '@/services/store/coverage';
 import { useWindowLayout } from '@/themes';
@@ -37,13 +37,30 @@ export function GoalGaps({ classId, goals }: GoalGapsProps): ReactElement {
       renderItem={({ item: { goal, student, dayCount, isOverdue } }) => (
         <ListRow
           title={goal.title}
+          titleLines={3}
           subtitle={formatStudentName(student)}
           actions={
-            <StudentCaptureButton
-              studentId={student.id}
-              classId={classId}
-              goalId={goal.id}
-            />
+            <Row gap="xs">
+              <IconButton
+                variant="tinted"
+                icon="rule"
+                label={t('trials.recordFor', {
+                  name: formatStudentName(student),
+                  goal: goal.title,
+                })}
+                onPress={() =>
+                  navigation.navigate('RecordTrials', {
+                    goalIds: [goal.id],
+                    classId,
+                  })
+                }
+              />
+              <StudentCaptureButton
+                studentId={student.id}
+                classId={classId}
+                goalId={goal.id}
+              />
+            </Row>
           }
           onPress={() =>
             navigation.navigate('Goal', { goalId: goal.id, classId })

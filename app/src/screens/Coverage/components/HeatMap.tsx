@@ -19,8 +19,9 @@ const HeaderRow = styled(Row)`
 /** Hidden from screen readers, since each row names its weeks. */
 function WeekHeader({ weeks }: Pick<StudentCoverage, 'weeks'>): ReactElement {
   const { t } = useTranslation();
-  const { formatDay } = useFormatters();
+  const { formatMonth, formatNumber } = useFormatters();
   const { columnWidth } = useHeatMapLayout();
+  const months = weeks.map(({ weekStart }) => formatMonth(weekStart));
   return (
     <HeaderRow aria-hidden gap="none" align="flex-end">
       <Column grow>
@@ -35,7 +36,8 @@ function WeekHeader({ weeks }: Pick<StudentCoverage, 'weeks'>): ReactElement {
           tone={index === weeks.length - 1 ? 'primary' : 'secondary'}
           align="center"
           style={{ width: columnWidth }}>
-          {formatDay(weekStart).replace(' ', '\n')}
+          {months[index] !== months[index - 1] && `${months[index]}\n`}
+          {formatNumber(new Date(weekStart).getDate())}
         </Typography>
       ))}
     </HeaderRow>
