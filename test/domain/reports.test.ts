@@ -70,6 +70,20 @@ test.each([
   expect(renderReport()).toContain(expectedHtml);
 });
 
+test('a goal shows its accuracy and the prompt level of its latest day', async () => {
+  const goal = await classroom.addGoal();
+  await classroom.recordTrials(goal, [true, true], {
+    capturedAt: '2026-03-05T09:00:00Z',
+    promptLevel: 'verbal',
+  });
+  await classroom.recordTrials(goal, [true, false], {
+    capturedAt: '2026-03-04T09:00:00Z',
+    promptLevel: 'model',
+  });
+
+  expect(renderReport()).toMatch(/<dd>3 of 4 met<.*<dd>75%<.*<dd>Verbal</);
+});
+
 test("a goal's trials are tallied by day, earliest first", async () => {
   const goal = await classroom.addGoal();
   await classroom.recordTrials(goal, [true], {

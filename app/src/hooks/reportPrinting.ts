@@ -54,7 +54,9 @@ export function usePrintReport(): (
       language: isLanguage(i18n.language) ? i18n.language : 'en',
       createdAt: new Date().toISOString(),
       teacherName: teacher.displayName,
-      renderTrials: tallies => renderChartSvg(tallies, chartLabels),
+      // The goal's figures say all that a chart of one day would.
+      renderTrials: tallies =>
+        tallies.length > 1 && renderChartSvg(tallies, chartLabels),
       renderMedia: ({ id }) =>
         pictureUrls.has(id) &&
         markup`<img class="picture" alt="" src="${pictureUrls.get(id)}">`,

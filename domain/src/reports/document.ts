@@ -37,17 +37,23 @@ export function renderDocument({
 </html>`.source;
 }
 
+type Fact = [name: string, value: MarkupValue];
+
 /** A fact without a value is omitted. */
+export function renderFacts(facts: Fact[]): Markup {
+  return markup`<dl>${facts.map(([name, value]) => value && markup`<div><dt>${name}</dt><dd>${value}</dd></div>`)}</dl>`;
+}
+
 export function renderHeader(
   label: string,
   title: string,
-  facts: [name: string, value: MarkupValue][],
+  facts: Fact[],
 ): Markup {
   return markup`
     <header>
       <p class="label">${label}</p>
       <h1><bdi>${title}</bdi></h1>
-      <dl>${facts.map(([name, value]) => value && markup`<div><dt>${name}</dt><dd>${value}</dd></div>`)}</dl>
+      ${renderFacts(facts)}
     </header>`;
 }
 

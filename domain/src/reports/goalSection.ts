@@ -1,6 +1,11 @@
+import compact from 'lodash/compact.js';
 import groupBy from 'lodash/groupBy.js';
-import { tallyTrials, type DailyTally } from '../rules/trials';
-import { renderText } from './document';
+import {
+  calculateAccuracy,
+  tallyTrials,
+  type DailyTally,
+} from '../rules/trials';
+import { renderFacts, renderText } from './document';
 import { markup, type Markup } from './markup';
 import type { ReportContext } from './reportContext';
 import type { ReportGoal } from './studentReport';
@@ -22,13 +27,28 @@ function tallyByDate(
   );
 }
 
-export function renderGoal(
+function renderGoal(
   { goal, trials }: ReportGoal,
   context: ReportContext,
 ): Markup {
-  const { formatNumber } = context;
+  const { formatNumber, formatPercent } = context;
   const words = reportWords[context.language];
-  const { metCount, trialCount } = tallyTrials(trials);
+  const tally = tallyTrials(trials);
+  const { metCount, trialCount } = tally;
+  const dailyTallies = tallyByDate(trials, context);
+  const latestLevel = compact(dailyTallies.map(day => day.promptLevel)).at(-1);
+  const facts = renderFacts([
+    [words.metSoFar, formatNumber(goal.trialsMet)],
+    [words.target, formatNumber(goal.targetTrials)],
+    [
+      words.inPeriod,
+      trialCount > 0
+        ? words.formatTally(formatNumber(metCount), formatNumber(trialCount))
+        : words.noTrials,
+    ],
+    [words.accuracy, trialCount > 0 && formatPercent(calculateAccuracy(tally))],
+    [words.latestPromptLevel, latestLevel && words.promptLevels[latestLevel]],
+  ]);
   const progressPercent = Math.min(
     100,
     (100 * goal.trialsMet) / goal.targetTrials,
@@ -41,10 +61,22 @@ export function renderGoal(
       </div>
       ${renderText(goal.description)}
       <div class="progress"><div style="width: ${progressPercent}%"></div></div>
-      <p class="secondary">
-        ${words.formatGoalProgress(formatNumber(goal.trialsMet), formatNumber(goal.targetTrials))}
-        ${trialCount > 0 ? words.formatPeriodTally(formatNumber(metCount), formatNumber(trialCount)) : words.noTrials}
-      </p>
-      ${trialCount > 0 && markup`<div class="trials">${context.renderTrials(tallyByDate(trials, context))}</div>`}
+      ${facts}
+      ${trialCount > 0 && markup`<div class="trials">${context.renderTrials(dailyTallies)}</div>`}
     </article>`;
+}
+
+/** One block for each goal, followed by a key to the prompt levels if any is shown. */
+export function renderGoals(
+  goals: ReportGoal[],
+  context: ReportContext,
+): Markup[] {
+  const hasPromptLevels = goals.some(({ trials }) =>
+    trials.some(trial => trial.promptLevel),
+  );
+  return compact([
+    ...goals.map(goal => renderGoal(goal, context)),
+    hasPromptLevels &&
+      markup`<p class="secondary">${reportWords[context.language].trialKey}</p>`,
+  ]);
 }

@@ -7,7 +7,7 @@ import {
   renderText,
 } from './document';
 import { renderEvidenceItems } from './evidenceSection';
-import { renderGoal } from './goalSection';
+import { renderGoals } from './goalSection';
 import { renderClassMarks } from './markSection';
 import { markup } from './markup';
 import type { ReportContext } from './reportContext';
@@ -53,10 +53,9 @@ export function renderStudentReport(
         renderInlineList(currentClasses.map(schoolClass => schoolClass.name)),
       ],
     ]),
-    renderSection(
-      words.goals,
-      goals.map(goal => renderGoal(goal, context)),
-    ),
+    report.summary &&
+      renderSection(words.summary, [markup`${renderText(report.summary)}`]),
+    renderSection(words.goals, renderGoals(goals, context)),
     renderSection(
       words.marks,
       classMarks.flatMap(group => renderClassMarks(group, context)),

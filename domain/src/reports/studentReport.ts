@@ -36,6 +36,8 @@ export interface ReportEvidence {
 /** Dated lists are earliest first. */
 export interface StudentReport {
   student: Student;
+  /** Written by the teacher for this report alone. */
+  summary?: string;
   currentClasses: SchoolClass[];
   goals: ReportGoal[];
   classMarks: ReportClassMarks[];
@@ -140,11 +142,13 @@ export function buildStudentReport(records: MemoryRecords): StudentReport {
 
 export function isReportEmpty({
   student,
+  summary,
   goals,
   classMarks,
   evidenceItems,
 }: StudentReport): boolean {
   return (
+    !summary &&
     student.notes === null &&
     goals.length + classMarks.length + evidenceItems.length === 0
   );

@@ -55,7 +55,7 @@ function renderTrialTable(
       <tr>
         <td>${formatDate(day)}</td>
         <td>${metCount} / ${trialCount}</td>
-        <td>${promptLevel && words.promptLevels[promptLevel]}</td>
+        <td>${promptLevel && reportWords[language].promptLevels[promptLevel]}</td>
       </tr>`,
   );
   return markup`<table><tr>${headings}</tr>${rows}</table>`;

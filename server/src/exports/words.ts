@@ -14,13 +14,6 @@ const english = {
   date: 'Date',
   trialsMet: 'Trials met',
   promptLevel: 'Prompt level',
-  promptLevels: {
-    independent: 'Independent',
-    verbal: 'Verbal',
-    gesture: 'Gesture',
-    model: 'Model',
-    physical: 'Physical',
-  },
 };
 
 const spanish: typeof english = {
@@ -39,13 +32,6 @@ const spanish: typeof english = {
   date: 'Fecha',
   trialsMet: 'Intentos logrados',
   promptLevel: 'Nivel de ayuda',
-  promptLevels: {
-    independent: 'Sin ayuda',
-    verbal: 'Verbal',
-    gesture: 'Gestual',
-    model: 'Modelado',
-    physical: 'Física',
-  },
 };
 
 export const archiveWords = { en: english, es: spanish };

@@ -1,5 +1,6 @@
 import { REPORT_PALETTE } from '@noticebook/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { subDays } from 'date-fns/subDays';
 import { lightTheme } from '@/themes';
 import { ASSET_CONTENT } from '../../support/app/doubles/asset';
 import { File, fileSystemState } from '../../support/app/doubles/fileSystem';
@@ -9,11 +10,13 @@ import { setOnline } from '../../support/app/renderApp';
 import { takeSharedFile } from '../../support/app/sharedFiles';
 import {
   expectText,
+  fillField,
   openDestination,
   pressLabel,
   pressText,
   runMenuAction,
 } from '../../support/app/steps';
+import { createSitting } from '../../support/filingRecords';
 import { describeImage, MEGABYTE } from '../../support/mediaSamples';
 import { seedReportRecords } from '../../support/reportRecords';
 import { joinZipText, readZip } from '../../support/zipFiles';
@@ -51,7 +54,12 @@ describe('a report', () => {
   });
 
   test('is made offline, with fonts, goals and marks but no evidence', async () => {
-    await openFromProfile('Create report');
+    await openFromProfile('Create report', async records => {
+      await seedReportRecords(records);
+      await createSitting(records.api, records.countingGoal, [false], {
+        capturedAt: subDays(new Date(), 2).toISOString(),
+      });
+    });
     await setOnline(false);
     await pressLabel('Share PDF');
 
@@ -67,6 +75,26 @@ describe('a report', () => {
     ])
       expect(String(bytes)).toContain(text);
     expect(String(bytes)).not.toContain('A tall tower');
+  });
+
+  describe('with a summary', () => {
+    async function writeSummary() {
+      await openFromProfile('Create report');
+      await pressText('Write a summary');
+      await fillField('Summary', 'Counts <b>daily</b>');
+      await pressLabel('Done');
+    }
+
+    test('prints it as text', async () => {
+      await writeSummary();
+      expect(await shareReportHtml()).toContain('Counts &lt;b&gt;daily');
+    });
+
+    test('asks before leaving', async () => {
+      await writeSummary();
+      await pressLabel('Back');
+      await expectText('Discard your changes?');
+    });
   });
 
   test('withholds sensitive content when all evidence is selected', async () => {

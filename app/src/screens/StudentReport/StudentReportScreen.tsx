@@ -10,9 +10,10 @@ import sumBy from 'lodash/sumBy';
 import xor from 'lodash/xor';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, List, Section } from '@/components/layouts';
+import { Section } from '@/components/layouts';
+import { AsideList } from '@/components/layouts/AsideList';
 import { Caption } from '@/components/texts';
-import { Card, CheckboxRow } from '@/components/ui';
+import { Card, CheckboxRow, ListRow, StatusDisc } from '@/components/ui';
 import { usePrintReport } from '@/hooks/reportPrinting';
 import {
   MAX_PICTURE_COUNT,
@@ -20,26 +21,26 @@ import {
   useUnavailablePictureIds,
 } from '@/hooks/reports';
 import { useCompleteness, useRecord } from '@/hooks/workspace';
-import { useWindowLayout } from '@/themes';
 import { DisclosureFields } from '@/screens/shared/students/DisclosureFields';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
 import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 import { EvidenceChoice } from './components/EvidenceChoice';
 import { PeriodFields } from './components/PeriodFields';
 import { ReportFooter } from './components/ReportFooter';
+import { SummaryDialog } from './components/SummaryDialog';
 import { convertToPeriod, getRecentRange, isRangeValid } from './reportPeriod';
-
-const DEFAULT_MONTH_COUNT = 3;
+import { useReportSummary } from './useReportSummary';
 
 function ReportForm({ student }: { student: Student }): ReactElement {
   const { t } = useTranslation();
-  const { isWide } = useWindowLayout();
   const printReport = usePrintReport();
-  const [range, setRange] = useState(() => getRecentRange(DEFAULT_MONTH_COUNT));
+  const [range, setRange] = useState(() => getRecentRange('quarter'));
   const [options, setOptions] = useState(DEFAULT_DISCLOSURE_OPTIONS);
   const [includesGoals, setIncludesGoals] = useState(true);
   const [includesMarks, setIncludesMarks] = useState(true);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const [summary, setSummary] = useReportSummary();
+  const [isEditingSummary, setIsEditingSummary] = useState(false);
 
   const period = convertToPeriod(range);
   const { report: fullReport, sensitiveContent } = useStudentReport(student, {
@@ -49,6 +50,7 @@ function ReportForm({ student }: { student: Student }): ReactElement {
   const { goals, classMarks, evidenceItems } = fullReport;
   const report = {
     ...fullReport,
+    summary: summary.trim(),
     goals: includesGoals ? goals : [],
     classMarks: includesMarks ? classMarks : [],
     evidenceItems: evidenceItems.filter(({ evidence }) =>
@@ -75,50 +77,51 @@ function ReportForm({ student }: { student: Student }): ReactElement {
             setSelectedIds(evidenceItems.map(({ evidence }) => evidence.id)),
         };
 
-  const header = (
-    <Column gap="xl">
-      <Column
-        gap={isWide ? 'md' : 'xl'}
-        style={isWide && { flexDirection: 'row' }}>
-        <Column gap="xl" grow={isWide}>
-          <PeriodFields range={range} onChange={setRange} />
-          <Section title={t('reports.contents')}>
-            <Card gap="none">
-              <CheckboxRow
-                label={t('reports.goals', { total: goals.length })}
-                checked={includesGoals}
-                onChange={setIncludesGoals}
-              />
-              <CheckboxRow
-                label={t('reports.marks', {
-                  total: sumBy(classMarks, ({ marks }) => marks.length),
-                })}
-                checked={includesMarks}
-                onChange={setIncludesMarks}
-              />
-            </Card>
-          </Section>
-        </Column>
-        <Column grow={isWide}>
-          <DisclosureFields
-            sensitiveContent={sensitiveContent}
-            options={options}
-            onChange={setOptions}
+  const optionFields = (
+    <>
+      <PeriodFields range={range} onChange={setRange} />
+      <Section title={t('reports.contents')}>
+        <Card gap="none">
+          <CheckboxRow
+            label={t('reports.goals', { total: goals.length })}
+            checked={includesGoals}
+            onChange={setIncludesGoals}
           />
-        </Column>
-      </Column>
-      <Section
-        title={t('reports.evidence')}
-        action={evidenceItems.length > 0 ? selectionAction : undefined}>
-        <Caption>
-          {t(
-            evidenceItems.length > 0
-              ? 'reports.evidenceHint'
-              : 'reports.noEvidence',
-          )}
-        </Caption>
+          <CheckboxRow
+            label={t('reports.marks', {
+              total: sumBy(classMarks, ({ marks }) => marks.length),
+            })}
+            checked={includesMarks}
+            onChange={setIncludesMarks}
+          />
+        </Card>
+        <ListRow
+          leading={<StatusDisc icon="edit-note" tone="primary" />}
+          title={t(report.summary ? 'reports.summary' : 'reports.addSummary')}
+          subtitle={report.summary || t('reports.summaryPurpose')}
+          onPress={() => setIsEditingSummary(true)}
+        />
       </Section>
-    </Column>
+      <DisclosureFields
+        sensitiveContent={sensitiveContent}
+        options={options}
+        onChange={setOptions}
+      />
+    </>
+  );
+
+  const header = (
+    <Section
+      title={t('reports.evidence')}
+      action={evidenceItems.length > 0 ? selectionAction : undefined}>
+      <Caption>
+        {t(
+          evidenceItems.length > 0
+            ? 'reports.evidenceHint'
+            : 'reports.noEvidence',
+        )}
+      </Caption>
+    </Section>
   );
 
   return (
@@ -138,10 +141,8 @@ function ReportForm({ student }: { student: Student }): ReactElement {
           }
         />
       }>
-      <List
-        layout="grid"
-        columnCount={isWide ? 2 : 1}
-        gap="md"
+      <AsideList
+        aside={optionFields}
         header={header}
         data={[...evidenceItems].reverse()}
         keyExtractor={({ evidence }) => evidence.id}
@@ -154,6 +155,13 @@ function ReportForm({ student }: { student: Student }): ReactElement {
           />
         )}
       />
+      {isEditingSummary && (
+        <SummaryDialog
+          summary={summary}
+          onChange={setSummary}
+          onClose={() => setIsEditingSummary(false)}
+        />
+      )}
     </WorkspaceScreen>
   );
 }

@@ -1,7 +1,7 @@
 import type { Period } from '@noticebook/domain';
 import { endOfDay } from 'date-fns/endOfDay';
 import { startOfDay } from 'date-fns/startOfDay';
-import { subMonths } from 'date-fns/subMonths';
+import { sub } from 'date-fns/sub';
 
 /** The local start of the first and last day. Null is an open bound, and '' a half-typed date. */
 export interface DayRange {
@@ -9,10 +9,21 @@ export interface DayRange {
   to: string | null;
 }
 
-export function getRecentRange(monthCount: number): DayRange {
+/** How long before today each preset starts. */
+const PRESET_DURATIONS = {
+  week: { days: 6 },
+  month: { months: 1 },
+  quarter: { months: 3 },
+  year: { years: 1 },
+};
+
+export const PERIOD_PRESETS = ['week', 'month', 'quarter', 'year'] as const;
+export type PeriodPreset = (typeof PERIOD_PRESETS)[number];
+
+export function getRecentRange(preset: PeriodPreset): DayRange {
   const today = startOfDay(new Date());
   return {
-    from: subMonths(today, monthCount).toISOString(),
+    from: sub(today, PRESET_DURATIONS[preset]).toISOString(),
     to: today.toISOString(),
   };
 }

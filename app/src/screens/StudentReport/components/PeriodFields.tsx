@@ -6,10 +6,10 @@ import { Chip, ChipRow, DateTimeField } from '@/components/ui';
 import {
   getRecentRange,
   isRangeReversed,
+  PERIOD_PRESETS,
   type DayRange,
+  type PeriodPreset,
 } from '../reportPeriod';
-
-const PRESET_MONTH_COUNTS = [1, 3, 12];
 
 export function PeriodFields({
   range,
@@ -19,11 +19,14 @@ export function PeriodFields({
   onChange: (range: DayRange) => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const [isCustom, setIsCustom] = useState(false);
+  const matchingPreset = PERIOD_PRESETS.find(preset =>
+    isEqual(range, getRecentRange(preset)),
+  );
+  const [isCustom, setIsCustom] = useState(!matchingPreset);
 
-  function selectPreset(monthCount: number): void {
+  function selectPreset(preset: PeriodPreset): void {
     setIsCustom(false);
-    onChange(getRecentRange(monthCount));
+    onChange(getRecentRange(preset));
   }
 
   function getError(bound: keyof DayRange): string | undefined {
@@ -35,16 +38,18 @@ export function PeriodFields({
 
   return (
     <Section title={t('reports.period')}>
-      <ChipRow label={t('reports.period')}>
-        {PRESET_MONTH_COUNTS.map(count => (
+      <ChipRow role="radiogroup" label={t('reports.period')}>
+        {PERIOD_PRESETS.map(preset => (
           <Chip
-            key={count}
-            label={t('reports.recentMonths', { count })}
-            selected={!isCustom && isEqual(range, getRecentRange(count))}
-            onPress={() => selectPreset(count)}
+            key={preset}
+            role="radio"
+            label={t(`reports.periods.${preset}`)}
+            selected={!isCustom && preset === matchingPreset}
+            onPress={() => selectPreset(preset)}
           />
         ))}
         <Chip
+          role="radio"
           label={t('reports.chooseDates')}
           selected={isCustom}
           onPress={() => setIsCustom(true)}
