@@ -204,6 +204,17 @@ describe('moving between students', () => {
     await expectText('First root');
   });
 
+  test('"Start grading" goes through the waiting submissions', async () => {
+    await renderGradingClass(OUT_OF_TEN, ({ cleo, fileNote }) =>
+      fileNote(cleo, 'First root'),
+    );
+    await openQueue();
+    await pressLabel('Start grading');
+
+    await expectText('1 of 1');
+    await expectText('First root');
+  });
+
   test('the arrows save input before leaving', async () => {
     const { getSyncedGrade } = await renderAdaForm(OUT_OF_TEN);
     await fillField('Score', '8');
@@ -333,7 +344,9 @@ describe('status', () => {
     await renderAdaForm(OUT_OF_TEN, ({ ada, fileNote }) =>
       fileNote(ada, 'First leaf'),
     );
-    await pressText('Excused');
+    await fillField('Feedback', 'Absent');
+    await pressLabel('Excuse');
+    await screen.findByText('2 of 3');
     await saveAndReturn();
 
     await expectText('0 of 2 graded');

@@ -7,7 +7,8 @@ import { styled } from 'styled-components/native';
 import { PaneContext, useWindowLayout } from '@/themes';
 
 interface ListDetailProps {
-  list: ReactNode;
+  /** Without it, `detail` fills the page. */
+  list?: ReactNode;
   /** The selected item's screen. Where only one pane fits, it replaces `list`. */
   detail?: ReactNode;
   /** Fills the second pane while there is no `detail`. Without it, `list` fills the page. */
@@ -73,7 +74,8 @@ export function ListDetail({
 }: ListDetailProps): ReactElement {
   const { hasTwoPanes, listPaneWidth, pageWidth } = useWindowLayout();
   const hasDetail = Boolean(detail);
-  const isSplit = hasTwoPanes && (hasDetail || Boolean(placeholder));
+  const isSplit =
+    hasTwoPanes && Boolean(list) && (hasDetail || Boolean(placeholder));
   return (
     <Panes>
       {(isSplit || !hasDetail) && (

@@ -1,11 +1,14 @@
 import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled, useTheme } from 'styled-components/native';
-import { PaneContext } from '@/themes';
+import { PaneContext, useWindowLayout } from '@/themes';
 import { Caption, Heading } from '../texts';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from './Flex';
 import { useScreenHeading } from './useScreenHeading';
+
+/** On a phone, a longer title needs the room that centering would take. */
+const MAX_CENTERED_TITLE_LENGTH = 16;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -36,10 +39,13 @@ export function ScreenHeader({
   const headingProps = useScreenHeading(title, !pane?.isSecondary);
   const { sizes } = useTheme();
   const [actionsWidth, setActionsWidth] = useState(sizes.touchTarget);
+  const { isWide, isCramped } = useWindowLayout();
+  const isCentered =
+    isWide || (!isCramped && title.length <= MAX_CENTERED_TITLE_LENGTH);
   return (
     <Bar>
-      {/* Both sides have the same width, which centers the title. */}
-      <Row style={{ minWidth: actionsWidth }}>
+      {/* Sides of equal width center the title. */}
+      <Row style={{ minWidth: isCentered ? actionsWidth : sizes.touchTarget }}>
         {onBack ? (
           <IconButton
             icon="arrow-back"

@@ -7,8 +7,12 @@ import { LevelCell, type RatingProps } from './LevelCell';
 /** The narrow layout: each criterion above its levels. With one column, the levels show their descriptors. */
 export const CriterionTiles = memo(function CriterionTiles({
   columnCount,
+  tileVariant,
   ...ratingProps
-}: RatingProps & { columnCount: number }): ReactElement {
+}: RatingProps & {
+  columnCount: number;
+  tileVariant: 'tile' | 'wideTile';
+}): ReactElement {
   const { criteria, levels } = ratingProps.matrix;
   return (
     <Column gap="lg">
@@ -24,7 +28,7 @@ export const CriterionTiles = memo(function CriterionTiles({
                     key={level.id}
                     criterion={criterion}
                     level={level}
-                    variant={columnCount === 1 ? 'row' : 'tile'}
+                    variant={columnCount === 1 ? 'row' : tileVariant}
                   />
                 ))}
               </Row>

@@ -26,8 +26,8 @@ export interface RatingProps {
   cursor?: CriterionCursor;
 }
 
-/** `tile` omits the descriptor, `table` omits the label and points, and `row` shows all three. */
-type CellVariant = 'tile' | 'row' | 'table';
+/** `tile` omits the descriptor, `table` omits the label and points, and the others show all three. */
+type CellVariant = 'tile' | 'wideTile' | 'row' | 'table';
 
 interface LevelCellProps extends RatingProps {
   criterion: Criterion;
@@ -35,7 +35,12 @@ interface LevelCellProps extends RatingProps {
   variant: CellVariant;
 }
 
-const PADDINGS = { tile: '7px 0px', row: '10px 12px', table: '10px 4px' };
+const PADDINGS = {
+  tile: '7px 0px',
+  wideTile: '7px 4px',
+  row: '10px 12px',
+  table: '10px 4px',
+};
 
 const Cell = styled(Touchable)<{ $variant: CellVariant; $selected: boolean }>`
   flex: 1;
@@ -96,7 +101,7 @@ export function LevelCell({
       <Caption
         id={descriptorId}
         tone="body"
-        align={variant === 'table' ? 'center' : 'auto'}>
+        align={variant === 'row' ? 'auto' : 'center'}>
         {descriptor}
       </Caption>
     ) : null;
@@ -120,7 +125,7 @@ export function LevelCell({
       disabled={!onChange}
       onFocus={() => cursor?.moveTo(criterion.id)}
       onPress={toggleLevel}>
-      {variant === 'tile' && (
+      {(variant === 'tile' || variant === 'wideTile') && (
         <>
           <Row gap="xs" wrap justify="center">
             {marker}
@@ -129,6 +134,7 @@ export function LevelCell({
           <Typography variant="tiny" tone={tone} align="center">
             {level.label}
           </Typography>
+          {descriptorText}
         </>
       )}
       {variant === 'row' && (

@@ -9,7 +9,12 @@ import { Button, Card } from '../ui';
 import { useStableCallback } from '../ui/useStableCallback';
 import { CriterionTiles } from './CriterionTiles';
 import { useDescriptorVisibility } from './DescriptorVisibility';
-import { fitsAsTable, getTileColumnCount, hasDescriptors } from './gridLayout';
+import {
+  fitsAsTable,
+  fitsDescribedTiles,
+  getTileColumnCount,
+  hasDescriptors,
+} from './gridLayout';
 import type { RatingProps } from './LevelCell';
 import { MatrixTable } from './MatrixTable';
 import { RatingTotal } from './RatingTotal';
@@ -29,18 +34,22 @@ export function MatrixGrid({
 }: MatrixGridProps): ReactElement {
   const { t } = useTranslation();
   const { sizes, space } = useTheme();
-  const window = useWindowDimensions();
-  const isPhonePortrait = useWindowLayout().columnCount === 1;
+  const { fontScale } = useWindowDimensions();
+  const windowLayout = useWindowLayout();
+  const isPhonePortrait = windowLayout.columnCount === 1;
   const [measuredWidth, setMeasuredWidth] = useState<number>();
   const [showsDescriptors, setShowsDescriptors] = useDescriptorVisibility();
 
   // A screen that is covered by another one measures 0 in a browser.
   const width =
-    measuredWidth || window.width - 2 * (sizes.pageMargin + space.md);
-  const unscaledWidth = width / window.fontScale;
+    measuredWidth || windowLayout.pageWidth - 2 * (sizes.pageMargin + space.md);
+  const unscaledWidth = width / fontScale;
   const isTable = !isPhonePortrait && fitsAsTable(matrix, unscaledWidth);
   const columnCount = getTileColumnCount(matrix, unscaledWidth);
-  const canExpand = !isTable && columnCount > 1 && hasDescriptors(matrix);
+  const hasWideTiles =
+    !isPhonePortrait && fitsDescribedTiles(matrix, unscaledWidth);
+  const canExpand =
+    !isTable && !hasWideTiles && columnCount > 1 && hasDescriptors(matrix);
 
   // A form renders several times on opening and on saving. With stable props, the cells do not.
   const knownRatings = useMemo(
@@ -67,6 +76,7 @@ export function MatrixGrid({
           <CriterionTiles
             {...ratingProps}
             cursor={cursor}
+            tileVariant={hasWideTiles ? 'wideTile' : 'tile'}
             columnCount={canExpand && showsDescriptors ? 1 : columnCount}
           />
         )}

@@ -34,6 +34,14 @@ export function fitsAsTable(matrix: MatrixAxes, width: number): boolean {
   return width >= CRITERION_COLUMN_WIDTH + matrix.levels.length * columnWidth;
 }
 
+/** Whether one line of tiles is wide enough for their descriptors. */
+export function fitsDescribedTiles(
+  { levels }: MatrixAxes,
+  width: number,
+): boolean {
+  return width >= levels.length * DESCRIPTOR_COLUMN_WIDTH;
+}
+
 /** The number of tiles per line, balanced so that six levels wrap as 3 + 3 instead of 5 + 1. */
 export function getTileColumnCount(matrix: MatrixAxes, width: number): number {
   const levelCount = matrix.levels.length;

@@ -1,5 +1,6 @@
 export const grading = {
   title: 'Grading',
+  start: 'Start grading',
   statuses: {
     notSubmitted: 'Not submitted',
     notGraded: 'Not graded',
@@ -30,7 +31,7 @@ export const grading = {
   evidenceWithCount: 'Evidence ({{count, number}})',
   evidenceOption: '{{number}}. {{kind}}',
   newEvidenceOption: '{{number}}. {{kind}}, new',
-  noEvidence: 'Nothing is filed to this activity yet. You can still grade.',
+  noEvidence: 'Nothing from this student yet. You can still grade.',
   openFiling: 'Open filing',
   ratedSubmission:
     'You rated a submission {{total, number}} / {{maximum, number}}.',

@@ -5,7 +5,7 @@ export const gradebook: typeof english = {
   shortcutHint: 'Consulta, pon y exporta todas las notas',
   emptyMessage:
     'Aquí verás una fila por estudiante y una columna por actividad.',
-  missing: 'Atrasada',
+  missing: 'Sin entregar',
   rated: 'Valorada',
   unsaved: 'Sin guardar',
   average: 'Media {{percent}}',

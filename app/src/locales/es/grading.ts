@@ -2,12 +2,13 @@ import type { grading as english } from '../en/grading';
 
 export const grading: typeof english = {
   title: 'Calificar',
+  start: 'Empezar a calificar',
   statuses: {
     notSubmitted: 'Sin entregar',
     notGraded: 'Sin calificar',
     submitted: 'Entregada',
     graded: 'Calificada',
-    excused: 'Con exención',
+    excused: 'Exenta',
   },
   newEvidence: 'Evidencia nueva',
   unenrolled: 'Dejó la clase',
@@ -33,7 +34,7 @@ export const grading: typeof english = {
   evidenceOption: '{{number}}. {{kind}}',
   newEvidenceOption: '{{number}}. {{kind}}, novedad',
   noEvidence:
-    'Aún no hay nada asignado a esta actividad. Puedes calificar igualmente.',
+    'Aún no hay nada de este estudiante. Puedes calificar igualmente.',
   openFiling: 'Abrir asignación',
   ratedSubmission:
     'Valoraste una entrega con {{total, number}} / {{maximum, number}}.',

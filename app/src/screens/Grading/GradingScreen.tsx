@@ -62,6 +62,7 @@ function GradingSequence({
             ref={gradingRef}
             entry={entry}
             saver={saver}
+            hasAnyEvidence={queue.some(({ filings }) => filings.length > 0)}
             index={index}
             count={entries.length}
             onSelect={nextIndex =>

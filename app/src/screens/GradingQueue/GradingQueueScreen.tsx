@@ -33,6 +33,7 @@ export function GradingQueueScreen({
     return <MissingRecordScreen title={t('grading.title')} />;
 
   const { title, classId } = summary.activity;
+  const [firstToGrade] = filterQueue(entries, 'toGrade');
 
   return (
     <WorkspaceScreen
@@ -80,7 +81,18 @@ export function GradingQueueScreen({
         renderItem={({ item }) => <QueueRow entry={item} filter={filter} />}
         header={
           <Column gap="lg">
-            <ActivityDetails summary={summary} />
+            <ActivityDetails
+              summary={summary}
+              onStartGrading={
+                firstToGrade &&
+                (() =>
+                  navigation.navigate('Grading', {
+                    activityId,
+                    studentId: firstToGrade.student.id,
+                    filter: 'toGrade',
+                  }))
+              }
+            />
             <QueueFilterChips queue={entries} filter={filter} />
           </Column>
         }

@@ -1,11 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, List, Section } from '@/components/layouts';
+import { Column, Section } from '@/components/layouts';
+import { SectionedList } from '@/components/layouts/SectionedList';
+import { Caption } from '@/components/texts';
 import { EmptyState, type Action } from '@/components/ui';
 import { useActivitySummaries } from '@/hooks/activities';
+import { useStartOfToday } from '@/hooks/clock';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCompleteness } from '@/hooks/workspace';
 import { useWindowLayout } from '@/themes';
+import { groupActivities } from '../activityGroups';
 import { ActivityRow } from './ActivityRow';
 import { RecordsLoading } from '@/screens/shared/layout/RecordsLoading';
 import { GradebookShortcut } from './GradebookShortcut';
@@ -15,6 +19,7 @@ export function ActivitiesTab({ classId }: { classId: string }): ReactElement {
   const navigation = useStackNavigation();
   const { isWide } = useWindowLayout();
   const summaries = useActivitySummaries(classId);
+  const startOfToday = useStartOfToday();
   const isLoaded = useCompleteness() === 'all';
   const addAction: Action = {
     label: t('activities.add'),
@@ -22,13 +27,18 @@ export function ActivitiesTab({ classId }: { classId: string }): ReactElement {
     onPress: () => navigation.navigate('ActivityEditor', { classId }),
   };
   return (
-    <List
-      layout="grid"
+    <SectionedList
       columnCount={isWide ? 2 : 1}
-      gap="sm"
-      data={summaries}
+      sections={groupActivities(summaries, startOfToday).map(group => ({
+        ...group,
+        heading: (
+          <Caption strong tone="heading" role="heading" aria-level={3}>
+            {t(`activities.groups.${group.key}`)}
+          </Caption>
+        ),
+      }))}
       keyExtractor={({ activity }) => activity.id}
-      renderItem={({ item }) => <ActivityRow summary={item} />}
+      renderItem={summary => <ActivityRow summary={summary} />}
       header={
         summaries.length > 0 ? (
           <Column>

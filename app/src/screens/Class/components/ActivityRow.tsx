@@ -1,4 +1,5 @@
 import { isToday } from 'date-fns/isToday';
+import { isTomorrow } from 'date-fns/isTomorrow';
 import { isYesterday } from 'date-fns/isYesterday';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { useFormatters } from '@/components/texts';
 import { Badge, ListRow, StatusDisc } from '@/components/ui';
 import type { ActivitySummary } from '@/hooks/activities';
 import { useStackNavigation } from '@/hooks/navigation';
+import { useWindowLayout } from '@/themes';
 import { SyncBadge } from '@/screens/shared/changes/SyncBadge';
 
 const typeIcons = { assignment: 'assignment', activity: 'extension' } as const;
@@ -40,25 +42,26 @@ export function ActivityRow({
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { formatRelativeDate } = useFormatters();
+  const { isCramped } = useWindowLayout();
   const { activity, awaitingGradingCount, gradedCount, studentCount } = summary;
   const { id, title, type, dueAt, maxPoints } = activity;
 
   function formatDueDate(instant: string): string {
     if (isToday(instant)) return t('activities.dueToday');
+    if (isTomorrow(instant)) return t('activities.dueTomorrow');
     if (isYesterday(instant)) return t('activities.dueYesterday');
     return t('activities.due', { date: formatRelativeDate(instant) });
   }
 
   const details = [
-    t(`activities.types.${type}`),
-    dueAt !== null && formatDueDate(dueAt),
+    dueAt === null ? t(`activities.types.${type}`) : formatDueDate(dueAt),
     maxPoints !== null && t('matrices.pointCount', { count: maxPoints }),
   ];
   return (
     <ListRow
-      leading={<ActivityDisc summary={summary} />}
+      leading={!isCramped && <ActivityDisc summary={summary} />}
       title={title}
-      titleLines={2}
+      titleLines={3}
       subtitle={details.filter(Boolean).join(' · ')}
       actions={actions}
       variant={variant}

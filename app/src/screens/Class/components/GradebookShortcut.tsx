@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, StatusDisc } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
+import { useWindowLayout } from '@/themes';
 
 export function GradebookShortcut({
   classId,
@@ -10,11 +11,12 @@ export function GradebookShortcut({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const { isCramped } = useWindowLayout();
   return (
     <ListRow
-      leading={<StatusDisc icon="grid-on" tone="primary" />}
+      leading={!isCramped && <StatusDisc icon="grid-on" tone="primary" />}
       title={t('gradebook.title')}
-      subtitle={t('gradebook.shortcutHint')}
+      subtitle={isCramped ? undefined : t('gradebook.shortcutHint')}
       onPress={() => navigation.navigate('Gradebook', { classId })}
     />
   );

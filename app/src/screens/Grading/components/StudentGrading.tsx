@@ -6,6 +6,7 @@ import {
   type ReactElement,
   type Ref,
 } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAnimatedRef } from 'react-native-reanimated';
@@ -30,6 +31,7 @@ import { useGradingShortcuts } from '../useGradingShortcuts';
 import { EvidencePanel } from './EvidencePanel';
 import { FeedbackField } from './FeedbackField';
 import { MarkFields } from './MarkFields';
+import { SaveButtons } from './SaveButtons';
 import { ScoreSuggestion } from './ScoreSuggestion';
 import { ShortcutHelp } from './ShortcutHelp';
 import { StudentPager, type StudentPagerProps } from './StudentPager';
@@ -38,12 +40,15 @@ export type StudentGradingHandle = Pick<GradingActions, 'selectStudent'>;
 
 interface StudentGradingProps extends StudentPagerProps {
   saver: GradeSaver;
+  /** Whether any student has evidence for the activity, so that the layout is the same for all. */
+  hasAnyEvidence: boolean;
   ref: Ref<StudentGradingHandle>;
 }
 
 /** The grading screen for one student. */
 export function StudentGrading({
   saver,
+  hasAnyEvidence,
   ref,
   ...pagerProps
 }: StudentGradingProps): ReactElement {
@@ -53,11 +58,12 @@ export function StudentGrading({
   const navigation = useStackNavigation();
   const runAction = useRunAction();
   const dismissToast = useDismissToast();
-  const { isWide, hasTwoPanes } = useWindowLayout();
+  const { isWide, isCramped, hasTwoPanes } = useWindowLayout();
   const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
   const actions = useGradingActions(pagerProps, saver);
-  const { form, formError, hasNextStudent } = actions;
+  const { form, formError } = actions;
   const { isDirty } = form.formState;
+  const isExcused = useWatch({ control: form.control, name: 'excused' });
   const hasShortcuts = useIsFocused() && hasHardwareKeyboard();
   useGradingShortcuts({ actions, saver, index, isEnabled: hasShortcuts });
   useImperativeHandle(ref, () => actions);
@@ -72,55 +78,43 @@ export function StudentGrading({
     activityId: activity.id,
     studentId: student.id,
   };
+  const pager = (
+    <StudentPager {...pagerProps} onSelect={actions.selectStudent} />
+  );
+  const hasEvidenceColumn = isWide && hasAnyEvidence;
 
   return (
     <WorkspaceScreen
+      width={hasEvidenceColumn || entry.matrix ? 'content' : 'form'}
       title={formatStudentName(student)}
       subtitle={activity.title}
       {...(hasTwoPanes && { onBack: undefined })}
       recordIds={[grade.id]}
       scrollRef={scrollRef}
       headerActions={entry.isEnrolled && <StudentCaptureButton {...target} />}
-      toolbar={
-        <StudentPager {...pagerProps} onSelect={actions.selectStudent} />
-      }
+      toolbar={!isCramped && pager}
       footer={
         <>
           {formError ? <Notice tone="error" message={formError} /> : null}
           <ScoreSuggestion form={form} entry={entry} placement="footer" />
-          <Row>
-            {hasNextStudent && (
-              <Button
-                grow
-                variant="secondary"
-                label={t('common.save')}
-                onPress={actions.saveAndClose}
-              />
-            )}
-            <Button
-              grow
-              label={
-                hasNextStudent ? t('grading.saveAndNext') : t('common.save')
-              }
-              onPress={actions.saveAndAdvance}
-            />
-          </Row>
+          <SaveButtons actions={actions} />
           {hasShortcuts && (
             <ShortcutHelp levelCount={entry.matrix?.levels.length} />
           )}
         </>
       }>
+      {isCramped && pager}
       <SideBySide
         ratio="narrowAside"
-        isSideBySide={isWide}
+        isSideBySide={hasEvidenceColumn}
         scrollRef={scrollRef}
         aside={
           <Column>
-            {(isWide || entry.filings.length > 0) && (
+            {(hasEvidenceColumn || entry.filings.length > 0) && (
               <EvidencePanel entry={entry} />
             )}
             {entry.isEnrolled && (
-              <Row wrap justify={isWide ? 'flex-start' : 'center'}>
+              <Row wrap>
                 <Chip
                   icon="videocam"
                   label={t('grading.record')}
@@ -139,14 +133,16 @@ export function StudentGrading({
             )}
           </Column>
         }>
+        {(grade.excused || isExcused) && (
+          <FormSwitch
+            control={form.control}
+            name="excused"
+            label={t('grading.statuses.excused')}
+            description={t('grading.excusedHint')}
+          />
+        )}
         <MarkFields form={form} entry={entry} hasShortcuts={hasShortcuts} />
         <FeedbackField form={form} activityId={activity.id} />
-        <FormSwitch
-          control={form.control}
-          name="excused"
-          label={t('grading.statuses.excused')}
-          description={t('grading.excusedHint')}
-        />
         {hasMark(grade) && (
           <Button
             variant="destructiveTertiary"

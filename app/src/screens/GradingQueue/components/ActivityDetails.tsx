@@ -3,19 +3,45 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Row } from '@/components/layouts';
 import { Body, Caption, useFormatters } from '@/components/texts';
-import { Badge, Card, ProgressRing } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Icon,
+  ProgressRing,
+  type IconName,
+} from '@/components/ui';
 import type { ActivitySummary } from '@/hooks/activities';
 import { useRecord } from '@/hooks/workspace';
 import { ExpandableText } from '@/components/ui/ExpandableText';
+import { useWindowLayout } from '@/themes';
 import { SyncBadge } from '@/screens/shared/changes/SyncBadge';
+
+function LinkedRecord({
+  icon,
+  name,
+}: {
+  icon: IconName;
+  name: string;
+}): ReactElement {
+  return (
+    <Row gap="xs" style={{ maxWidth: '100%' }}>
+      <Icon name={icon} tone="secondary" size={16} />
+      <Caption numberOfLines={1}>{name}</Caption>
+    </Row>
+  );
+}
 
 export function ActivityDetails({
   summary: { activity, gradedCount, studentCount },
+  onStartGrading,
 }: {
   summary: ActivitySummary;
+  /** Undefined while no submission awaits grading. */
+  onStartGrading: (() => void) | undefined;
 }): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime, formatPercent } = useFormatters();
+  const { isWide, isCramped } = useWindowLayout();
   const matrix = useRecord('matrices', activity.matrixId);
   const classModule = useRecord('modules', activity.moduleId);
   const possiblePoints = getPossiblePoints(activity, matrix);
@@ -26,16 +52,26 @@ export function ActivityDetails({
     possiblePoints !== null &&
       t('matrices.pointCount', { count: possiblePoints }),
   ];
+  const startButton = onStartGrading && (
+    <Button
+      variant="secondary"
+      size="medium"
+      label={t('grading.start')}
+      onPress={onStartGrading}
+    />
+  );
   return (
     <Card>
       <Row gap="md">
-        <ProgressRing
-          size="small"
-          tone={ratio === 1 ? 'success' : 'primary'}
-          label={progress}
-          value={ratio}
-          text={formatPercent(ratio)}
-        />
+        {!isCramped && (
+          <ProgressRing
+            size="small"
+            tone={ratio === 1 ? 'success' : 'primary'}
+            label={progress}
+            value={ratio}
+            text={formatPercent(ratio)}
+          />
+        )}
         <Column grow gap="none">
           <Body strong>{progress}</Body>
           <Caption>{details.filter(Boolean).join(' · ')}</Caption>
@@ -46,18 +82,20 @@ export function ActivityDetails({
           )}
           <SyncBadge recordId={activity.id} />
         </Column>
+        {isWide && startButton}
       </Row>
       {activity.description ? (
         <ExpandableText text={activity.description} />
       ) : null}
       {(classModule || matrix) && (
-        <Row wrap gap="xs">
+        <Row wrap>
           {classModule && (
-            <Badge icon="folder-open" label={classModule.title} />
+            <LinkedRecord icon="folder-open" name={classModule.title} />
           )}
-          {matrix && <Badge icon="grid-on" label={matrix.name} />}
+          {matrix && <LinkedRecord icon="grid-on" name={matrix.name} />}
         </Row>
       )}
+      {!isWide && startButton}
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import { buildEdit, type QualityMatrix } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/layouts';
+import { Caption, useFormatters } from '@/components/texts';
 import {
   ActionMenu,
   Badge,
@@ -14,6 +15,7 @@ import {
 import { useMatrixUsage } from '@/hooks/matrices';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCommand, useCompleteness } from '@/hooks/workspace';
+import { useWindowLayout } from '@/themes';
 import { SyncBadge } from '@/screens/shared/changes/SyncBadge';
 import { useDescribeMatrix } from '@/screens/shared/assessment/useDescribeMatrix';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
@@ -22,6 +24,8 @@ export function MatrixRow({ matrix }: { matrix: QualityMatrix }): ReactElement {
   const { id, name, archived } = matrix;
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const { formatList } = useFormatters();
+  const { isCramped } = useWindowLayout();
   const confirm = useConfirm();
   const showToast = useToast();
   const runAction = useRunAction();
@@ -75,10 +79,12 @@ export function MatrixRow({ matrix }: { matrix: QualityMatrix }): ReactElement {
   return (
     <ListRow
       leading={
-        <StatusDisc icon="grid-on" tone={archived ? 'neutral' : 'primary'} />
+        !isCramped && (
+          <StatusDisc icon="grid-on" tone={archived ? 'neutral' : 'primary'} />
+        )
       }
       title={name}
-      titleLines={2}
+      titleLines={3}
       subtitle={describeMatrix(matrix)}
       onPress={() => navigation.navigate('MatrixEditor', { matrixId: id })}
       actions={
@@ -89,6 +95,9 @@ export function MatrixRow({ matrix }: { matrix: QualityMatrix }): ReactElement {
           actions={actions}
         />
       }>
+      <Caption tone="body" numberOfLines={2}>
+        {formatList(matrix.criteria.map(({ label }) => label))}
+      </Caption>
       <Row wrap gap="xs">
         {activityCount > 0 && (
           <Badge label={t('activities.count', { count: activityCount })} />

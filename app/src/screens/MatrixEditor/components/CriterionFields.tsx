@@ -12,7 +12,7 @@ import { DescriptorFields } from './DescriptorFields';
 import { RowMenu } from './RowMenu';
 
 export function CriterionFields({
-  form: { control },
+  form: { control, getValues, setFocus },
 }: {
   form: MatrixForm;
 }): ReactElement {
@@ -22,12 +22,20 @@ export function CriterionFields({
     control,
     name: 'criteria',
   });
+  const canAdd = fields.length < LIMITS.criterionCount;
 
   function addCriterion(): void {
     append(
       { id: generateId(), label: '', descriptors: {} },
       { focusName: `criteria.${fields.length}.label` },
     );
+  }
+
+  /** After the last criterion this adds one, unless that criterion is blank. */
+  function focusNextCriterion(index: number): void {
+    if (index < fields.length - 1) setFocus(`criteria.${index + 1}.label`);
+    else if (canAdd && getValues(`criteria.${index}.label`).trim())
+      addCriterion();
   }
 
   return (
@@ -44,6 +52,9 @@ export function CriterionFields({
                   label={t('matrices.criterionLabel', { number: index + 1 })}
                   hideLabel
                   placeholder={t('matrices.criterionPlaceholder')}
+                  enterKeyHint="next"
+                  submitBehavior="submit"
+                  onSubmitEditing={() => focusNextCriterion(index)}
                 />
               </Column>
               <RowMenu
@@ -59,7 +70,7 @@ export function CriterionFields({
           </Card>
         );
       })}
-      {fields.length < LIMITS.criterionCount ? (
+      {canAdd ? (
         <Button
           variant="secondary"
           size="medium"

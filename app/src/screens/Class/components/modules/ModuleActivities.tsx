@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { Row, Separator } from '@/components/layouts';
-import { Button, IconButton, useToast } from '@/components/ui';
+import { Button, IconButton } from '@/components/ui';
 import { useModuleActivities } from '@/hooks/modules';
 import { useStackNavigation } from '@/hooks/navigation';
 import { ActivityRow } from '../ActivityRow';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
+import { useUndoToast } from '@/screens/shared/actions/useUndoToast';
 import { useSetActivityModule } from './useSetActivityModule';
 
 const Buttons = styled(Row)`
@@ -25,7 +26,7 @@ export function ModuleActivities({
 }: ModuleActivitiesProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const showToast = useToast();
+  const showUndoToast = useUndoToast();
   const runAction = useRunAction();
   const setActivityModule = useSetActivityModule();
   const summaries = useModuleActivities(moduleId);
@@ -33,13 +34,9 @@ export function ModuleActivities({
   async function detachActivity(activity: Activity): Promise<void> {
     await setActivityModule(activity, null);
     const detachedActivity = { ...activity, moduleId: null };
-    showToast({
+    showUndoToast({
       message: t('modules.detached'),
-      action: {
-        label: t('common.undo'),
-        onPress: () =>
-          runAction(() => setActivityModule(detachedActivity, moduleId)),
-      },
+      undo: () => setActivityModule(detachedActivity, moduleId),
     });
   }
 

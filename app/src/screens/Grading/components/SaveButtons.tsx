@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row } from '@/components/layouts';
+import { Button, IconButton } from '@/components/ui';
+import { useWindowLayout } from '@/themes';
+import type { GradingActions } from '../useGradingActions';
+
+export function SaveButtons({
+  actions: { hasNextStudent, saveAndClose, saveAndAdvance },
+}: {
+  actions: GradingActions;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { isCramped } = useWindowLayout();
+  const label = t('common.save');
+  if (!hasNextStudent) return <Button label={label} onPress={saveAndAdvance} />;
+  return (
+    <Row>
+      {isCramped ? (
+        <IconButton
+          variant="tinted"
+          icon="check"
+          label={label}
+          onPress={saveAndClose}
+        />
+      ) : (
+        <Button grow variant="secondary" label={label} onPress={saveAndClose} />
+      )}
+      <Button
+        grow
+        size={isCramped ? 'medium' : 'large'}
+        label={t('grading.saveAndNext')}
+        onPress={saveAndAdvance}
+      />
+    </Row>
+  );
+}
