@@ -2,8 +2,30 @@ export const dashboard = {
   title: 'Dashboard',
   yourClasses: 'Your classes',
   emptyTitle: 'No classes yet',
-  emptyMessage:
-    'Create a class and add its students. Then you can file what you capture to them.',
+  emptyMessage: 'Start with a class and your students’ names.',
+  firstSteps: {
+    progress: 'Step {{number, number}} of {{total, number}}',
+    students: {
+      title: 'Add your students',
+      message: 'Type their names or import a list. First names are enough.',
+      action: 'Add students',
+    },
+    capture: {
+      title: 'Capture something you notice',
+      message:
+        'Take a photo, record video or audio, or write a note. It works with no signal.',
+      action: 'Open the camera',
+    },
+    file: {
+      title: 'File it to a student',
+      message:
+        'Tap the name of everyone it is about. It is then kept on their profiles.',
+      action: 'Choose students',
+    },
+  },
+  todayTitle: 'Today’s evidence',
+  filedCount_one: '{{count, number}} filed',
+  filedCount_other: '{{count, number}} filed',
   allArchivedTitle: 'All your classes are archived',
   allArchivedMessage:
     'Create a class for the new term, or restore an archived one.',
@@ -17,6 +39,4 @@ export const dashboard = {
   tomorrow: 'Tomorrow',
   showMore: 'Show {{count, number}} more',
   awaitingGrading: '{{count, number}} to grade',
-  inboxCount_one: '{{count, number}} capture to file',
-  inboxCount_other: '{{count, number}} captures to file',
 };

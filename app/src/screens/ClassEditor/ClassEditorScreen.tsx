@@ -41,7 +41,7 @@ function ClassEditor({
     term: schoolClass?.term ?? '',
     colour: schoolClass?.colour ?? null,
     studentIds: roster.map(student => student.id),
-    newStudents: schoolClass ? [] : [BLANK_STUDENT_DRAFT],
+    newStudents: roster.length > 0 ? [] : [BLANK_STUDENT_DRAFT],
   });
 
   function saveClass({
@@ -113,7 +113,11 @@ function ClassEditor({
         name="term"
         label={t('classes.term')}
         placeholder={t('classes.termPlaceholder')}
+        optional
         autoCapitalize="words"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('newStudents.0.firstName')}
       />
       <FormColorPicker
         control={form.control}

@@ -12,7 +12,8 @@ import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 import { UpdateNotice } from '@/screens/shared/layout/UpdateNotice';
 import { Agenda } from './components/Agenda';
 import { ClassCard } from './components/ClassCard';
-import { InboxShortcut } from './components/InboxShortcut';
+import { EvidenceShortcuts } from './components/EvidenceShortcuts';
+import { FirstSteps } from './components/FirstSteps';
 import { OverdueStudents } from './components/OverdueStudents';
 
 export function DashboardScreen(): ReactElement {
@@ -29,6 +30,11 @@ export function DashboardScreen(): ReactElement {
     label: t('classes.create'),
     icon: 'add',
     onPress: () => navigation.navigate('ClassEditor'),
+  };
+  const importAction: Action = {
+    label: t('rosters.importClasses'),
+    icon: 'upload-file',
+    onPress: () => navigation.navigate('ClassesImport'),
   };
   const openArchiveAction: Action = {
     label: t('dashboard.archivedClasses', { count: archivedCount }),
@@ -50,7 +56,8 @@ export function DashboardScreen(): ReactElement {
       }
       floatingAction={<CaptureButton />}>
       <UpdateNotice />
-      <InboxShortcut />
+      <FirstSteps />
+      <EvidenceShortcuts />
       {isEmpty && !hasRosters && <RecordsLoading />}
       {isEmpty && hasRosters && (
         <EmptyState
@@ -66,13 +73,13 @@ export function DashboardScreen(): ReactElement {
               : t('dashboard.emptyMessage')
           }
           action={createAction}
-          secondaryAction={hasArchive ? openArchiveAction : undefined}
+          secondaryAction={hasArchive ? openArchiveAction : importAction}
         />
       )}
       {!isEmpty && (
         <>
           <Section title={t('dashboard.yourClasses')} action={createAction}>
-            <CardGrid gap={columnCount === 1 ? 'md' : 'xl'}>
+            <CardGrid gap={columnCount === 1 ? 'sm' : 'xl'}>
               {summaries.map(summary => (
                 <ClassCard key={summary.schoolClass.id} summary={summary} />
               ))}
@@ -80,11 +87,12 @@ export function DashboardScreen(): ReactElement {
           </Section>
           <OverdueStudents />
           <Agenda summaries={summaries} />
-          {hasArchive && (
-            <Row>
+          <Row wrap>
+            <Button {...importAction} variant="tertiary" size="medium" />
+            {hasArchive && (
               <Button {...openArchiveAction} variant="tertiary" size="medium" />
-            </Row>
-          )}
+            )}
+          </Row>
         </>
       )}
     </WorkspaceScreen>

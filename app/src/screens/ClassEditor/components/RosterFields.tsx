@@ -7,7 +7,7 @@ import { Section } from '@/components/layouts';
 import { Avatar, Button, Card, IconButton, ListRow } from '@/components/ui';
 import { useStudentsWithClasses } from '@/hooks/students';
 import { BLANK_STUDENT_DRAFT, type ClassForm } from '../classForm';
-import { NewStudentCard } from './NewStudentCard';
+import { NewStudentRow } from './NewStudentRow';
 
 interface RosterFieldsProps {
   form: ClassForm;
@@ -25,6 +25,7 @@ export function RosterFields({
   } = useController({ control, name: 'studentIds' });
   const newStudents = useFieldArray({ control, name: 'newStudents' });
   const enrolledStudents = useStudentsWithClasses(studentIds);
+  const lastIndex = newStudents.fields.length - 1;
   const appendRow = (): void =>
     newStudents.append(BLANK_STUDENT_DRAFT, {
       focusName: `newStudents.${newStudents.fields.length}.firstName`,
@@ -66,14 +67,15 @@ export function RosterFields({
         </Card>
       )}
       {newStudents.fields.map((row, index) => (
-        <NewStudentCard
+        <NewStudentRow
           key={row.id}
           form={form}
           index={index}
+          isLast={index === lastIndex}
           enrolledIds={studentIds}
           onRemove={() => newStudents.remove(index)}
           onFinish={
-            index === newStudents.fields.length - 1
+            index === lastIndex
               ? appendRow
               : () => form.setFocus(`newStudents.${index + 1}.firstName`)
           }

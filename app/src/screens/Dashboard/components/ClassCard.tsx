@@ -25,16 +25,17 @@ export function ClassCard({
   const { schoolClass, studentCount, awaitingGradingCount } = summary;
   return (
     <Card
+      padding="md"
       onPress={() => navigation.navigate('Class', { classId: schoolClass.id })}>
-      <Row gap="lg" align="stretch" style={{ flexGrow: 1 }}>
+      <Row gap="md" align="stretch" style={{ flexGrow: 1 }}>
         <ColorBar $color={schoolClass.colour} />
-        <Column grow justify="space-between">
-          <Column gap="xs">
-            <Heading>{schoolClass.name}</Heading>
+        <Column grow gap="sm" justify="space-between">
+          <Row justify="space-between" wrap style={{ rowGap: 0 }}>
+            <Heading size="small">{schoolClass.name}</Heading>
             {schoolClass.term ? (
               <MonoLabel>{schoolClass.term}</MonoLabel>
             ) : null}
-          </Column>
+          </Row>
           <Row wrap>
             <Badge
               icon="people-outline"
