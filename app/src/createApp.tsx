@@ -15,8 +15,10 @@ import type { AppServices } from '@/services/types';
 /** Builds the root component from the services that an entry point hands in. */
 export function createApp(services: AppServices): () => ReactElement {
   void SplashScreen.preventAutoHideAsync();
-  const controller = new SessionController(services, loadWorkspaceModule);
   const i18n = createI18n(getDeviceLanguage());
+  const controller = new SessionController(services, () =>
+    loadWorkspaceModule(i18n),
+  );
   controller.preferences.subscribe(() => {
     const { language } = controller.preferences.values;
     if (isLanguage(language) && language !== i18n.language)

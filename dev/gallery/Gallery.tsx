@@ -2,7 +2,8 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 import { Screen, type ScreenProps } from '@/components/layouts';
 import { IconButton, TabBar, UiProvider } from '@/components/ui';
-import { createI18n, getDeviceLanguage } from '@/locales/i18n';
+import { addTranslations, createI18n, getDeviceLanguage } from '@/locales/i18n';
+import { getTranslations } from '@/locales/translations';
 import { useFontsReady } from '@/themes';
 import { ContentPage } from './ContentPage';
 import { ControlsPage } from './ControlsPage';
@@ -21,7 +22,11 @@ export function Gallery(): ReactElement | null {
   const [isDark, setIsDark] = useState(useColorScheme() === 'dark');
   const [language, setLanguage] = useState(getDeviceLanguage);
   const [page, setPage] = useState<(typeof tabs)[number]['value']>('Controls');
-  const i18n = useMemo(() => createI18n(language), [language]);
+  const i18n = useMemo(() => {
+    const instance = createI18n(language);
+    addTranslations(instance, getTranslations());
+    return instance;
+  }, [language]);
   if (!areFontsReady) return null;
 
   const screenProps: ScreenProps = {

@@ -1,10 +1,8 @@
-// Hermes does not implement Intl.PluralRules, which i18next requires.
-import 'intl-pluralrules';
+import './pluralRules';
 import { getLocales } from 'expo-localization';
 import { createInstance, type i18n } from 'i18next';
-import { americanEnglish } from './americanEnglish';
-import * as en from './en';
-import * as es from './es';
+import mapValues from 'lodash/mapValues';
+import { getInitialTranslations } from './initialTranslations';
 import { getNumberFormats, getRegion } from './region';
 
 export const languages = [
@@ -16,18 +14,8 @@ export type Language = (typeof languages)[number]['code'];
 
 const DEFAULT_LANGUAGE: Language = 'en';
 
-type PluralForm = 'one' | 'other';
-
-/** `Texts` with every plural form of each key that has one. */
-type WithPluralForms<Texts> = {
-  [
-    Key in keyof Texts as Key extends `${infer Name}_${PluralForm}`
-      ? `${Name}_${PluralForm}`
-      : Key
-  ]: WithPluralForms<Texts[Key]>;
-};
-
-type Translation = WithPluralForms<typeof en>;
+/** Each language's texts, by section. */
+export type Translations = Record<Language, object>;
 
 export function isLanguage(code: unknown): code is Language {
   return languages.some(language => language.code === code);
@@ -41,13 +29,11 @@ export function getDeviceLanguage(): Language {
 
 /** Returns an instance that is initialized synchronously. */
 export function createI18n(language: Language): i18n {
-  const resources: Record<Language, { translation: Translation }> = {
-    en: { translation: getRegion('en') === 'US' ? americanEnglish : en },
-    es: { translation: es },
-  };
   const instance = createInstance();
   void instance.init({
-    resources,
+    resources: mapValues(getInitialTranslations(), translation => ({
+      translation,
+    })),
     lng: language,
     fallbackLng: DEFAULT_LANGUAGE,
     initAsync: false,
@@ -59,4 +45,13 @@ export function createI18n(language: Language): i18n {
     getNumberFormats(lng).number.format(value),
   );
   return instance;
+}
+
+/** Adds the sections of `translations` to `instance`, replacing those that it has. */
+export function addTranslations(
+  instance: i18n,
+  translations: Translations,
+): void {
+  for (const { code } of languages)
+    instance.addResourceBundle(code, 'translation', translations[code]);
 }

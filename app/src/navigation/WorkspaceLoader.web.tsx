@@ -1,5 +1,7 @@
+import type { i18n as I18n } from 'i18next';
 import noop from 'lodash/noop';
 import type { ReactElement } from 'react';
+import { addTranslations } from '@/locales/i18n';
 import type { WorkspaceServices } from '@/services/auth/sessionController';
 import type { WorkspaceRootProps } from './WorkspaceRoot';
 
@@ -12,9 +14,14 @@ function importWorkspaceModule(): Promise<WorkspaceModule> {
   return import('./workspaceModule');
 }
 
-/** After a failure, the next call requests the script again. */
-export async function loadWorkspaceModule(): Promise<WorkspaceServices> {
-  loadedModule ??= await importWorkspaceModule();
+/** Also adds the screens' texts to `i18n`. After a failure, the next call requests the script again. */
+export async function loadWorkspaceModule(
+  i18n: I18n,
+): Promise<WorkspaceServices> {
+  if (!loadedModule) {
+    loadedModule = await importWorkspaceModule();
+    addTranslations(i18n, loadedModule.getTranslations());
+  }
   return loadedModule;
 }
 

@@ -1,7 +1,4 @@
-export { common } from './common';
-export { shell } from './shell';
-export { errors } from './errors';
-export { signIn } from './signIn';
+export * from './initial';
 export { dashboard } from './dashboard';
 export { classes } from './classes';
 export { students } from './students';
@@ -21,7 +18,6 @@ export { studentDeletion } from './studentDeletion';
 export { modules } from './modules';
 export { announcements } from './announcements';
 export { reminders } from './reminders';
-export { crash } from './crash';
 export { account } from './account';
 export { trials } from './trials';
 export { copies } from './copies';

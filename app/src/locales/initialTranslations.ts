@@ -1,0 +1,2 @@
+// A phone's bundle holds every text.
+export { getTranslations as getInitialTranslations } from './translations';
