@@ -112,6 +112,36 @@ describe('moving a filing', () => {
     ]);
   });
 
+  it('restores a trial’s goal, result and prompt level on Undo', async () => {
+    const trial = {
+      purpose: 'goalTrial',
+      trialMet: true,
+      promptLevel: 'verbal',
+    };
+    const { api, countingGoal } = await openFiling(({ countingGoal }) => ({
+      ...trial,
+      goalIds: [countingGoal.id],
+    }));
+    await pressRole('button', 'Move');
+    await pressRole('radio', 'Artifact');
+    await pressRole('button', 'Save');
+    await expectFilings(api, [{ purpose: 'artifact' }]);
+    await pressRole('button', 'Undo');
+    await expectFilings(api, [{ ...trial, goalIds: [countingGoal.id] }]);
+  });
+
+  it('restores the student and the removed rating on Undo', async () => {
+    const { api, ada, ben } = await openRatedFiling();
+    await pressRole('button', 'Move');
+    await pressRole('button', 'Change student');
+    await pressRole('radio', 'Ben Hill');
+    await pickOption('Quality matrix', 'Teamwork');
+    await pressRole('button', 'Save');
+    await expectFilings(api, [{ studentId: ben.id, ratings: {} }]);
+    await pressRole('button', 'Undo');
+    await expectFilings(api, [{ studentId: ada.id, ratings: RATINGS_WORTH_5 }]);
+  });
+
   it('asks for one of the new student’s goals when a trial moves', async () => {
     await openFiling(({ countingGoal }) => ({
       purpose: 'goalTrial',
@@ -230,6 +260,15 @@ describe('deleting', () => {
     await screen.findByText('Nothing filed yet');
     await openDestination('Inbox');
     expect(await screen.findByText(NOTE)).toBeOnTheScreen();
+  });
+
+  it.each(['Delete filing', 'Delete evidence'])('undoes %s', async action => {
+    const { api, ada } = await openFiling();
+    await runMenuAction(action);
+    await pressRole('button', 'Delete');
+    await expectFilings(api, []);
+    await pressRole('button', 'Undo');
+    await expectFilings(api, [{ studentId: ada.id }]);
   });
 
   it('keeps the other students’ filings', async () => {

@@ -20,6 +20,8 @@ interface ListRowProps {
   /** Non-interactive content below the subtitle, such as badges. */
   children?: ReactNode;
   onPress?: () => void;
+  /** A shortcut for an action that also has a visible control. */
+  onLongPress?: () => void;
   /** Makes the row a checkbox, which `onPress` toggles. */
   checked?: boolean;
   /** Highlights the row whose detail is open beside the list. */
@@ -94,6 +96,7 @@ export function ListRow({
   actions,
   children,
   onPress,
+  onLongPress,
   checked,
   isCurrent = false,
   variant = 'card',
@@ -128,7 +131,8 @@ export function ListRow({
           aria-checked={checked}
           isCurrent={isCurrent}
           aria-label={accessibleName}
-          onPress={onPress}>
+          onPress={onPress}
+          onLongPress={onLongPress}>
           {content}
           {isCheckbox && (
             <SelectionIndicator kind="checkbox" checked={checked} />

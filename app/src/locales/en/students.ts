@@ -26,6 +26,6 @@ export const students = {
   classTabs: 'Classes',
   noMatches: 'No student matches. Check the spelling, or try their ID.',
   moreMatches: 'More students match. Keep typing to narrow the list.',
-  noneToPick:
-    'No students here yet. Add them to a class first; this capture waits in your Inbox.',
+  new: 'New student',
+  noneToPick: 'No students here yet.',
 };

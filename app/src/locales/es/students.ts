@@ -29,6 +29,6 @@ export const students: typeof english = {
   classTabs: 'Clases',
   noMatches: 'Ningún estudiante coincide. Revisa el nombre o prueba con su ID.',
   moreMatches: 'Hay más coincidencias. Sigue escribiendo para acotar la lista.',
-  noneToPick:
-    'Aquí aún no hay estudiantes. Añádelos antes a una clase; esta captura te espera en la Bandeja.',
+  new: 'Nuevo estudiante',
+  noneToPick: 'Aquí aún no hay estudiantes.',
 };

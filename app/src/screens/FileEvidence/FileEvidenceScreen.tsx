@@ -2,11 +2,13 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import uniq from 'lodash/uniq';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStackNavigation } from '@/hooks/navigation';
 import { useRefusedCommand } from '@/hooks/sync';
 import { useRecords } from '@/hooks/workspace';
+import { useDismissToastOnMount } from '@/screens/shared/actions/useDismissToastOnMount';
 import type { FilingTarget } from '@/screens/shared/capture/filingTarget';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
-import { FileEvidenceForm } from './components/FileEvidenceForm';
+import { FileEvidenceForm } from '@/screens/shared/filingForm/FileEvidenceForm';
 
 interface EvidenceLoaderProps {
   evidenceIds: string[];
@@ -21,6 +23,8 @@ function EvidenceLoader({
   entryId,
 }: EvidenceLoaderProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  useDismissToastOnMount();
   const refusedCommand = useRefusedCommand('createFilings', entryId);
   // Read once, because saving ends the refusal.
   const [ids] = useState(() =>
@@ -38,6 +42,7 @@ function EvidenceLoader({
       evidenceList={evidenceList}
       target={target}
       refusedCommand={refusedCommand}
+      onFinished={() => navigation.goBack()}
     />
   );
 }

@@ -1,9 +1,10 @@
 import { formatStudentName } from '@noticebook/domain';
 import { useTranslation } from 'react-i18next';
-import { useConfirm, useToast } from '@/components/ui';
+import { useConfirm } from '@/components/ui';
 import type { FilingDetails } from '@/hooks/filings';
 import { useCommand, useWorkspace } from '@/hooks/workspace';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
+import { useUndoToast } from '@/screens/shared/actions/useUndoToast';
 
 /** Returns a function that deletes a filing after a confirmation that says what happens to its evidence. */
 export function useDeleteFiling(): (
@@ -13,9 +14,10 @@ export function useDeleteFiling(): (
   const { t } = useTranslation();
   const { store } = useWorkspace();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const showUndoToast = useUndoToast();
   const runAction = useRunAction();
   const deleteFiling = useCommand('deleteFiling');
+  const restoreFilings = useCommand('restoreFilings');
 
   return ({ filing, student }, onDeleted) =>
     runAction(async () => {
@@ -36,8 +38,9 @@ export function useDeleteFiling(): (
         id: filing.id,
         deletedAt: new Date().toISOString(),
       });
-      showToast({
+      showUndoToast({
         message: isLast ? t('filing.deletedLast') : t('filing.deleted'),
+        undo: () => restoreFilings({ filingIds: [filing.id] }),
       });
       onDeleted();
     });

@@ -1,13 +1,11 @@
-import { buildEdit } from '@noticebook/domain';
 import type { StaticScreenProps } from '@react-navigation/native';
-import isEmpty from 'lodash/isEmpty';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Notice, useToast } from '@/components/ui';
+import { Notice } from '@/components/ui';
 import { useFiling, type FilingDetails } from '@/hooks/filings';
 import { useStackNavigation } from '@/hooks/navigation';
-import { useCommand, useWorkspace } from '@/hooks/workspace';
+import { useWorkspace } from '@/hooks/workspace';
 import { EvidencePreview } from '../shared/filingForm/EvidencePreview';
 import { FilingFormLayout } from '../shared/filingForm/FilingFormLayout';
 import {
@@ -19,6 +17,8 @@ import {
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
 import { SaveFooter } from '@/screens/shared/editors/SaveFooter';
 import { useEditorForm } from '@/screens/shared/editors/useEditorForm';
+import { useDismissToastOnMount } from '@/screens/shared/actions/useDismissToastOnMount';
+import { useMoveFiling } from './useMoveFiling';
 
 function FilingEditorForm({
   details,
@@ -27,29 +27,22 @@ function FilingEditorForm({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const showToast = useToast();
   const { store } = useWorkspace();
-  const updateFiling = useCommand('updateFiling');
+  const moveFiling = useMoveFiling();
+  useDismissToastOnMount();
   // The edit is made against the values that the teacher saw, so that a change from another device is a conflict.
   const [{ filing, matrix }] = useState(details);
 
   async function saveFiling(values: FilingFormValues): Promise<void> {
     const [draft] = buildFilingDrafts(values);
-    if (!draft) return;
-    const edit = buildEdit(filing, draft);
-    // Without `ratings`, a new matrix clears the rating, even if its cell ids happen to be the same.
-    if (edit.matrixId) edit.ratings = draft.ratings;
-    if (!isEmpty(edit.was)) await updateFiling({ id: filing.id, ...edit });
+    if (draft) await moveFiling(filing, draft);
   }
 
   const { form, submit, formError } = useEditorForm({
     schema: filingFormSchema,
     defaultValues: buildFormValues(store.records, [filing]),
     save: saveFiling,
-    onSaved() {
-      showToast({ message: t('filing.saved') });
-      navigation.goBack();
-    },
+    onSaved: () => navigation.goBack(),
   });
   const matrixId = useWatch({ control: form.control, name: 'matrixId' });
 

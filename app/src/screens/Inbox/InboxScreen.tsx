@@ -1,74 +1,80 @@
-import type { ReactElement } from 'react';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { List } from '@/components/layouts';
+import { ListDetail } from '@/components/layouts';
 import { EmptyState } from '@/components/ui';
 import { useInbox } from '@/hooks/evidence';
-import { useCompleteness } from '@/hooks/workspace';
+import { useStackNavigation } from '@/hooks/navigation';
 import { useWindowLayout } from '@/themes';
-import { CaptureButton } from '@/screens/shared/capture/CaptureButton';
-import { RecordsLoading } from '@/screens/shared/layout/RecordsLoading';
-import { useDeleteEvidence } from '@/screens/shared/evidence/useDeleteEvidence';
-import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
-import { InboxRow } from './components/InboxRow';
-import { InboxToolbar } from './components/InboxToolbar';
-import { SelectionActions } from './components/SelectionActions';
+import {
+  FileEvidenceForm,
+  type FileEvidenceFormHandle,
+} from '@/screens/shared/filingForm/FileEvidenceForm';
+import { InboxList } from './components/InboxList';
 import { useInboxSelection } from './useInboxSelection';
 
-export function InboxScreen(): ReactElement {
+/** Lists the unfiled evidence. Where two panes fit, `evidenceId` is filed beside the list. */
+export function InboxScreen({
+  route,
+}: StaticScreenProps<{ evidenceId?: string } | undefined>): ReactElement {
   const { t } = useTranslation();
-  const deleteEvidence = useDeleteEvidence();
-  const { isWide } = useWindowLayout();
+  const navigation = useStackNavigation();
+  const { hasTwoPanes } = useWindowLayout();
   const inbox = useInbox();
-  const isLoaded = useCompleteness() === 'all';
   const selection = useInboxSelection(inbox);
+  const evidence = inbox.find(({ id }) => id === route.params?.evidenceId);
+  const formRef = useRef<FileEvidenceFormHandle>(null);
 
-  function getSubtitle(): string | undefined {
-    const count = selection.evidenceIds.length;
-    if (count > 0) return t('evidence.selection.count', { count });
-    if (selection.isActive) return t('evidence.selection.hint');
-    return inbox.length > 0
-      ? t('evidence.inboxCount', { count: inbox.length })
-      : undefined;
+  async function showInPane(evidenceId: string | undefined): Promise<void> {
+    if (evidenceId === evidence?.id) return;
+    if (!formRef.current || (await formRef.current.confirmLeaving()))
+      navigation.setParams({ evidenceId });
+  }
+
+  function openEvidence(evidenceId: string): void {
+    if (hasTwoPanes) void showInPane(evidenceId);
+    else navigation.navigate('FileEvidence', { evidenceId });
+  }
+
+  function showNextEvidence(): void {
+    const index = inbox.findIndex(({ id }) => id === evidence?.id);
+    const nextEvidence = inbox[index + 1] ?? inbox[index - 1];
+    navigation.setParams({
+      evidenceId: hasTwoPanes ? nextEvidence?.id : undefined,
+    });
   }
 
   return (
-    <WorkspaceScreen
-      isDestination
-      title={t('evidence.inbox')}
-      subtitle={getSubtitle()}
-      scroll={false}
-      toolbar={<InboxToolbar inbox={inbox} selection={selection} />}
-      footer={
-        selection.isActive && (
-          <SelectionActions evidenceIds={selection.evidenceIds} />
+    <ListDetail
+      list={
+        <InboxList
+          inbox={inbox}
+          selection={selection}
+          currentId={evidence?.id}
+          onOpen={openEvidence}
+        />
+      }
+      detail={
+        evidence && (
+          <FileEvidenceForm
+            key={evidence.id}
+            ref={formRef}
+            evidenceList={[evidence]}
+            onBack={hasTwoPanes ? undefined : () => void showInPane(undefined)}
+            onFinished={showNextEvidence}
+          />
         )
       }
-      floatingAction={!selection.isActive && <CaptureButton />}>
-      <List
-        layout="grid"
-        columnCount={isWide ? 2 : 1}
-        gap={isWide ? 'md' : 'sm'}
-        data={inbox}
-        keyExtractor={evidence => evidence.id}
-        renderItem={({ item }) => (
-          <InboxRow
-            evidence={item}
-            selection={selection}
-            onDelete={deleteEvidence}
+      placeholder={
+        inbox.length > 0 &&
+        !selection.isActive && (
+          <EmptyState
+            icon="drive-file-move"
+            title={t('evidence.chooseTitle')}
+            message={t('evidence.chooseMessage')}
           />
-        )}
-        empty={
-          isLoaded ? (
-            <EmptyState
-              icon="inbox"
-              title={t('evidence.inboxEmptyTitle')}
-              message={t('evidence.inboxEmptyMessage')}
-            />
-          ) : (
-            <RecordsLoading />
-          )
-        }
-      />
-    </WorkspaceScreen>
+        )
+      }
+    />
   );
 }

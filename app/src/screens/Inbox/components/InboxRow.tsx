@@ -3,23 +3,26 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/components/texts';
 import { IconButton } from '@/components/ui';
-import { useStackNavigation } from '@/hooks/navigation';
 import { EvidenceRow } from '@/screens/shared/evidence/EvidenceRow';
 import type { InboxSelection } from '../useInboxSelection';
 
 interface InboxRowProps {
   evidence: Evidence;
   selection: InboxSelection;
-  onDelete(evidenceId: string): void;
+  isCurrent: boolean;
+  onOpen(evidenceId: string): void;
+  /** Undefined in a list pane, which has no room for the button. */
+  onDelete: ((evidenceId: string) => void) | undefined;
 }
 
 export function InboxRow({
   evidence,
   selection,
+  isCurrent,
+  onOpen,
   onDelete,
 }: InboxRowProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
   const { formatRelativeDateTime } = useFormatters();
   const evidenceId = evidence.id;
   if (selection.isActive) {
@@ -34,17 +37,21 @@ export function InboxRow({
   return (
     <EvidenceRow
       evidence={evidence}
-      onPress={() => navigation.navigate('FileEvidence', { evidenceId })}
+      isCurrent={isCurrent}
+      onPress={() => onOpen(evidenceId)}
+      onLongPress={() => selection.selectItems([evidenceId])}
       actions={
-        <IconButton
-          icon="delete-outline"
-          tone="secondary"
-          label={t('evidence.deleteItem', {
-            kind: t(`evidence.kinds.${evidence.kind}`),
-            time: formatRelativeDateTime(evidence.capturedAt),
-          })}
-          onPress={() => onDelete(evidenceId)}
-        />
+        onDelete && (
+          <IconButton
+            icon="delete-outline"
+            tone="secondary"
+            label={t('evidence.deleteItem', {
+              kind: t(`evidence.kinds.${evidence.kind}`),
+              time: formatRelativeDateTime(evidence.capturedAt),
+            })}
+            onPress={() => onDelete(evidenceId)}
+          />
+        )
       }
     />
   );

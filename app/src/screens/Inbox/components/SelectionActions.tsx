@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/layouts';
-import { Button, useConfirm, useToast } from '@/components/ui';
+import { Button, useConfirm } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCommand } from '@/hooks/workspace';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
+import { useUndoToast } from '@/screens/shared/actions/useUndoToast';
 
 export function SelectionActions({
   evidenceIds,
@@ -14,9 +15,10 @@ export function SelectionActions({
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const showUndoToast = useUndoToast();
   const runAction = useRunAction();
   const deleteEvidenceBatch = useCommand('deleteEvidenceBatch');
+  const restoreEvidence = useCommand('restoreEvidence');
   const count = evidenceIds.length;
 
   async function deleteSelection(): Promise<void> {
@@ -33,11 +35,16 @@ export function SelectionActions({
       confirmedIds: [],
       deletedAt: new Date().toISOString(),
     });
-    showToast({ message: t('evidence.selection.deleted', { count }) });
+    showUndoToast({
+      message: t('evidence.selection.deleted', { count }),
+      async undo() {
+        for (const id of evidenceIds) await restoreEvidence({ id });
+      },
+    });
   }
 
   return (
-    <Row>
+    <Row wrap justify="center">
       <Button
         variant="destructiveTertiary"
         label={t('common.delete')}

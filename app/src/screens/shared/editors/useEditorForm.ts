@@ -26,6 +26,8 @@ interface EditorForm<Values extends FieldValues, Output> extends ValidatedForm<
 > {
   /** Lets the screen close without a question, as after deleting its record. */
   allowLeaving(): void;
+  /** Resolves to true if nothing would be lost, or if the teacher agrees to lose it. */
+  confirmLeaving(): Promise<boolean>;
 }
 
 /** The form of an editor screen: it saves at most once, and asks before typed work is discarded. */
@@ -55,10 +57,15 @@ export function useEditorForm<Values extends FieldValues, Output>({
   useFormRecovery(validatedForm.form);
   const { isDirty } = validatedForm.form.formState;
   useUnloadWarning(isDirty);
+
+  async function confirmLeaving(): Promise<boolean> {
+    return !isDirty || isFinishedRef.current || confirmDiscard();
+  }
+
   usePreventRemove(isDirty, async ({ data }) => {
     if (isFinishedRef.current || (await confirmDiscard()))
       navigation.dispatch(data.action);
   });
 
-  return { ...validatedForm, allowLeaving };
+  return { ...validatedForm, allowLeaving, confirmLeaving };
 }

@@ -16,6 +16,8 @@ interface EvidenceRowProps {
   /** Shown above the badges. */
   context?: ReactNode;
   onPress?: () => void;
+  onLongPress?: () => void;
+  isCurrent?: boolean;
   checked?: boolean;
   trailing?: ReactNode;
   actions?: ReactNode;

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useConfirm, useToast } from '@/components/ui';
+import { useConfirm } from '@/components/ui';
 import { useCommand, useWorkspace } from '@/hooks/workspace';
 import { useRunAction } from '../actions/useRunAction';
+import { useUndoToast } from '@/screens/shared/actions/useUndoToast';
 
 /** Returns a function that deletes evidence after a confirmation that counts its filings. */
 export function useDeleteEvidence(): (
@@ -11,9 +12,10 @@ export function useDeleteEvidence(): (
   const { t } = useTranslation();
   const { store } = useWorkspace();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const showUndoToast = useUndoToast();
   const runAction = useRunAction();
   const deleteEvidence = useCommand('deleteEvidence');
+  const restoreEvidence = useCommand('restoreEvidence');
 
   return (id, onDeleted) =>
     runAction(async () => {
@@ -36,7 +38,10 @@ export function useDeleteEvidence(): (
         confirmedIds,
         deletedAt: new Date().toISOString(),
       });
-      showToast({ message: t('evidence.deleted') });
+      showUndoToast({
+        message: t('evidence.deleted'),
+        undo: () => restoreEvidence({ id }),
+      });
       onDeleted?.();
     });
 }

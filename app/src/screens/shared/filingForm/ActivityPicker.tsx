@@ -1,8 +1,9 @@
 import type { Activity } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Caption } from '@/components/texts';
 import { useActiveClasses } from '@/hooks/classes';
-import { useWorkspace } from '@/hooks/workspace';
+import { useRecords, useWorkspace } from '@/hooks/workspace';
 import { ActivityDialog } from '../assessment/ActivityDialog';
 import { PickerField } from '../editors/PickerField';
 
@@ -25,6 +26,13 @@ export function ActivityPicker({
   const { t } = useTranslation();
   const { store } = useWorkspace();
   const activeClassIds = useActiveClasses().map(({ id }) => id);
+  const classIds = [...preferredClassIds, ...activeClassIds];
+  const hasActivities = useRecords(['hasActivities', classIds], records =>
+    classIds.some(id => records.count('activities', 'classId', id) > 0),
+  );
+  if (!hasActivities && !isSubmission && !error)
+    return <Caption>{t('filing.artifactHint')}</Caption>;
+
   const label = isSubmission ? t('filing.assignment') : t('filing.activity');
   return (
     <PickerField
@@ -38,7 +46,7 @@ export function ActivityPicker({
       renderDialog={onClose => (
         <ActivityDialog
           title={label}
-          classIds={[...preferredClassIds, ...activeClassIds]}
+          classIds={classIds}
           assignmentsOnly={isSubmission}
           noneLabel={isSubmission ? undefined : t('filing.noActivity')}
           value={value?.id}

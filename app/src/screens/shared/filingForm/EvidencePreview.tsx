@@ -13,11 +13,11 @@ export function EvidencePreview({
   evidence: Evidence;
 }): ReactElement {
   const { t } = useTranslation();
-  const { isWide } = useWindowLayout();
+  const { hasRail } = useWindowLayout();
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <>
-      {!isWide && (
+      {!hasRail && (
         <EvidenceRow
           evidence={evidence}
           onPress={() => setIsExpanded(!isExpanded)}
@@ -28,7 +28,7 @@ export function EvidencePreview({
           }
         />
       )}
-      {(isWide || isExpanded) && <EvidenceViewer evidence={evidence} />}
+      {(hasRail || isExpanded) && <EvidenceViewer evidence={evidence} />}
     </>
   );
 }

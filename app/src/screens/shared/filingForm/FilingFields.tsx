@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { FocusTarget, FormSwitch, FormTextField } from '@/components/forms';
 import { Column, Row, Section } from '@/components/layouts';
 import { Chip } from '@/components/ui';
+import { useStackNavigation } from '@/hooks/navigation';
 import { useStudentsWithClasses } from '@/hooks/students';
 import { useRecord } from '@/hooks/workspace';
 import { StudentPicker } from '../students/StudentPicker';
@@ -40,6 +41,7 @@ export function FilingFields({
   singleStudent = false,
 }: FilingFieldsProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const purpose = useController({ control, name: 'purpose' }).field;
   const activityId = useController({ control, name: 'activityId' });
   const studentIds = useController({ control, name: 'studentIds' });
@@ -94,6 +96,12 @@ export function FilingFields({
     purpose.onChange(getDefaultPurpose(nextActivity));
   }
 
+  function createStudent(rosterClassId: string | undefined): void {
+    if (rosterClassId)
+      navigation.navigate('StudentEditor', { classId: rosterClassId });
+    else navigation.navigate('ClassEditor');
+  }
+
   function getStudentsTitle(): string {
     if (singleStudent) return t('filing.student');
     return students.length > 0
@@ -146,6 +154,7 @@ export function FilingFields({
             onChange={studentIds.field.onChange}
             initialClassId={preferredClassIds[0]}
             onClassChange={onClassChange}
+            onCreate={createStudent}
             single={singleStudent}
             // Scrolls the picker to the top, so that the keyboard does not cover the matches.
             onSearchStart={() => setFocus('studentIds')}

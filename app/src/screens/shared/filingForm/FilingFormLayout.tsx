@@ -1,25 +1,35 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useAnimatedRef } from 'react-native-reanimated';
 import { SideBySide } from '@/components/layouts/SideBySide';
-import { WorkspaceScreen } from '../layout/WorkspaceScreen';
+import {
+  WorkspaceScreen,
+  type WorkspaceScreenProps,
+} from '../layout/WorkspaceScreen';
 import { FilingFields, type FilingFieldsProps } from './FilingFields';
 
-interface FilingFormLayoutProps extends FilingFieldsProps {
-  title: string;
+export interface FilingFormLayoutProps
+  extends
+    FilingFieldsProps,
+    Pick<
+      WorkspaceScreenProps,
+      'title' | 'headerActions' | 'footer' | 'onBack'
+    > {
   /** The evidence that is being filed. */
   preview: ReactNode;
-  headerActions?: ReactNode;
-  footer: ReactNode;
 }
 
 /** The screen for filing evidence and for moving a filing. */
 export function FilingFormLayout({
-  title,
   preview,
-  headerActions,
-  footer,
-  ...fieldsProps
+  form,
+  classId,
+  onClassChange,
+  recentActivity,
+  singleStudent,
+  ...screenProps
 }: FilingFormLayoutProps): ReactElement {
-  const { form } = fieldsProps;
+  const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>(null);
 
   // A refusal, such as a class mismatch, describes the values that were submitted.
   const isRefused = form.formState.errors.root !== undefined;
@@ -32,12 +42,15 @@ export function FilingFormLayout({
   }, [form, isRefused]);
 
   return (
-    <WorkspaceScreen
-      title={title}
-      headerActions={headerActions}
-      footer={footer}>
-      <SideBySide aside={preview}>
-        <FilingFields {...fieldsProps} />
+    <WorkspaceScreen {...screenProps} scrollRef={scrollRef}>
+      <SideBySide aside={preview} scrollRef={scrollRef}>
+        <FilingFields
+          form={form}
+          classId={classId}
+          onClassChange={onClassChange}
+          recentActivity={recentActivity}
+          singleStudent={singleStudent}
+        />
       </SideBySide>
     </WorkspaceScreen>
   );

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/layouts';
 import { MatrixGrid } from '@/components/matrix';
 import { Body } from '@/components/texts';
+import { Button } from '@/components/ui';
+import { useStackNavigation } from '@/hooks/navigation';
 import { useMatrices } from '@/hooks/matrices';
 import { useRecord } from '@/hooks/workspace';
 import { OptionDialog } from '../editors/OptionDialog';
@@ -33,8 +35,22 @@ export function RatingPicker({
   children,
 }: RatingPickerProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const matrices = useMatrices();
   const matrix = useRecord('matrices', matrixId);
+  if (matrices.length === 0 && matrixId === null) {
+    return (
+      <Section title={t('filing.evaluate')}>
+        <Button
+          variant="secondary"
+          size="medium"
+          icon="grid-on"
+          label={t('filing.createMatrix')}
+          onPress={() => navigation.navigate('MatrixEditor')}
+        />
+      </Section>
+    );
+  }
   return (
     <Section title={t('filing.evaluate')}>
       {onChangeMatrix ? (
@@ -55,7 +71,7 @@ export function RatingPicker({
                 }),
               }))}
               noneLabel={t('filing.noMatrix')}
-              emptyMessage={t('filing.noMatrices')}
+
               value={matrix?.id}
               onChange={id => onChangeMatrix(id ?? null)}
               onClose={onClose}

@@ -13,6 +13,7 @@ import {
   Notice,
 } from '@/components/ui';
 import { useStudentGoalOptions } from '@/hooks/filingOptions';
+import { useStackNavigation } from '@/hooks/navigation';
 import type { Trial } from './filingFormValues';
 
 interface TrialCardProps {
@@ -31,6 +32,7 @@ export function TrialCard({
   showErrors,
 }: TrialCardProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const name = formatStudentName(student);
   // A goal that was closed after it was chosen stays on offer.
   const [initialGoalIds] = useState(trial?.goalIds ?? []);
@@ -51,6 +53,14 @@ export function TrialCard({
         tone={showErrors ? 'error' : 'warning'}
         title={t('filing.noOpenGoals', { name })}
         message={t('filing.noOpenGoalsHint')}
+        actions={[
+          {
+            label: t('goals.add'),
+            icon: 'add',
+            onPress: () =>
+              navigation.navigate('GoalEditor', { studentId: student.id }),
+          },
+        ]}
       />
     );
   }

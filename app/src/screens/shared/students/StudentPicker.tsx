@@ -42,6 +42,8 @@ interface StudentPickerProps {
   collapsible?: boolean;
   /** Called when the first character is typed into the search field. */
   onSearchStart?: () => void;
+  /** Adds a chip that creates a student in the listed class, or the first class if `classId` is undefined. */
+  onCreate?: (classId: string | undefined) => void;
   error?: string;
 }
 
@@ -59,6 +61,7 @@ export function StudentPicker({
   single = false,
   collapsible = false,
   onSearchStart,
+  onCreate,
   error,
 }: StudentPickerProps): ReactElement {
   const { t } = useTranslation();
@@ -178,19 +181,26 @@ export function StudentPicker({
         />
       ) : null}
       <FieldError message={error} />
+      {listedOptions.length === 0 && (
+        <Caption>
+          {isSearching ? t('students.noMatches') : t('students.noneToPick')}
+        </Caption>
+      )}
       <ChipRow label={t('students.title')}>
         {renderChips(visibleOptions)}
+        {onCreate && !isSearching && (
+          <Chip
+            icon="add"
+            label={classId ? t('students.new') : t('classes.create')}
+            onPress={() => onCreate(classId)}
+          />
+        )}
       </ChipRow>
       {visibleOptions.some(({ student }) => student.noPhotos) && (
         <Row aria-hidden gap="xs">
           <Icon name="no-photography" size={16} tone="secondary" />
           <Caption>{t('consent.noPhotos')}</Caption>
         </Row>
-      )}
-      {listedOptions.length === 0 && (
-        <Caption>
-          {isSearching ? t('students.noMatches') : t('students.noneToPick')}
-        </Caption>
       )}
       {isSearching && matches.length > MAX_MATCH_COUNT && (
         <Caption>{t('students.moreMatches')}</Caption>

@@ -1,13 +1,13 @@
 import type { Evidence } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row } from '@/components/layouts';
+import { CardGrid, Row } from '@/components/layouts';
 import { Body, useFormatters } from '@/components/texts';
 import { Badge, Card } from '@/components/ui';
 import { useWindowLayout } from '@/themes';
 import { EvidenceThumbnail } from '@/screens/shared/evidence/EvidenceThumbnail';
 
-const MAX_THUMBNAIL_COUNT = { narrow: 3, wide: 17 };
+const MAX_THUMBNAIL_COUNT = { narrow: 3, wide: 12 };
 
 export function BatchPreview({
   evidenceList,
@@ -19,15 +19,27 @@ export function BatchPreview({
   const { isWide } = useWindowLayout();
   const maxCount = MAX_THUMBNAIL_COUNT[isWide ? 'wide' : 'narrow'];
   const hiddenCount = evidenceList.length - maxCount;
+  const thumbnails = evidenceList
+    .slice(0, maxCount)
+    .map(evidence => (
+      <EvidenceThumbnail
+        key={evidence.id}
+        evidence={evidence}
+        size={isWide ? 'large' : 'small'}
+      />
+    ));
   return (
     <Card padding="md" gap="sm">
       <Body strong>
         {t('evidence.captureCount', { count: evidenceList.length })}
       </Body>
+      {isWide && (
+        <CardGrid gap="sm" columnCount={thumbnails.length > 4 ? 3 : 2}>
+          {thumbnails}
+        </CardGrid>
+      )}
       <Row wrap>
-        {evidenceList.slice(0, maxCount).map(evidence => (
-          <EvidenceThumbnail key={evidence.id} evidence={evidence} />
-        ))}
+        {!isWide && thumbnails}
         {hiddenCount > 0 && (
           <Row>
             <Badge label={`+${formatNumber(hiddenCount)}`} />

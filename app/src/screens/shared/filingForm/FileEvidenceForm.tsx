@@ -1,46 +1,57 @@
 import { formatStudentName, type Evidence } from '@noticebook/domain';
 import uniq from 'lodash/uniq';
-import { useState, type ReactElement } from 'react';
+import {
+  useImperativeHandle,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Caption, useFormatters } from '@/components/texts';
 import { useRecentTarget } from '@/hooks/capture/recentTarget';
-import { useStackNavigation } from '@/hooks/navigation';
 import type { RefusedCommand } from '@/hooks/sync';
 import { useRecord, useWorkspace } from '@/hooks/workspace';
-import { EvidencePreview } from '../../shared/filingForm/EvidencePreview';
-import { FilingFormLayout } from '../../shared/filingForm/FilingFormLayout';
+import { EvidencePreview } from './EvidencePreview';
 import {
-  buildFormValues,
-  filingFormSchema,
-} from '../../shared/filingForm/filingFormValues';
-import { buildTargetValues } from '../../shared/filingForm/targetValues';
-import { useSaveFilings } from '../../shared/filingForm/useSaveFilings';
+  FilingFormLayout,
+  type FilingFormLayoutProps,
+} from './FilingFormLayout';
+import { buildFormValues, filingFormSchema } from './filingFormValues';
+import { buildTargetValues } from './targetValues';
+import { useSaveFilings } from './useSaveFilings';
 import type { FilingTarget } from '@/screens/shared/capture/filingTarget';
-import { useDismissToastOnMount } from '@/screens/shared/actions/useDismissToastOnMount';
 import { useEditorForm } from '@/screens/shared/editors/useEditorForm';
 import { BatchPreview } from './BatchPreview';
 import { EvidenceMenu } from './EvidenceMenu';
 import { FilingFooter } from './FilingFooter';
 
-interface FileEvidenceFormProps {
+export interface FileEvidenceFormHandle {
+  confirmLeaving(): Promise<boolean>;
+}
+
+interface FileEvidenceFormProps extends Pick<FilingFormLayoutProps, 'onBack'> {
   evidenceList: Evidence[];
-  target: FilingTarget;
+  target?: FilingTarget;
   /** The refused outbox entry that this form corrects. */
-  refusedCommand: RefusedCommand<'createFilings'> | undefined;
+  refusedCommand?: RefusedCommand<'createFilings'>;
+  /** Called once the evidence is filed or deleted. */
+  onFinished(): void;
+  ref?: Ref<FileEvidenceFormHandle>;
 }
 
 export function FileEvidenceForm({
   evidenceList,
-  target,
+  target = {},
   refusedCommand,
+  onFinished,
+  ref,
+  ...layoutProps
 }: FileEvidenceFormProps): ReactElement {
   const { t } = useTranslation();
   const { formatList } = useFormatters();
-  const navigation = useStackNavigation();
   const { store } = useWorkspace();
   const saveFilings = useSaveFilings();
   const recentTarget = useRecentTarget();
-  useDismissToastOnMount();
 
   const evidenceIds = evidenceList.map(({ id }) => id);
   const refusedItems = refusedCommand?.input.items ?? [];
@@ -63,25 +74,27 @@ export function FileEvidenceForm({
     existingFilings[0]?.classId ??
     (hasPreselectedStudent ? undefined : recentTarget.classId);
 
-  const { form, submit, formError, allowLeaving } = useEditorForm({
-    schema: filingFormSchema,
-    defaultValues: refusedCommand
-      ? buildFormValues(store.records, refusedItems)
-      : buildTargetValues(store.records, target),
-    save: values =>
-      saveFilings({
-        evidenceIds,
-        values,
-        classId: captureClass?.id,
-        rosterClassId,
-        refusedCommand,
-      }),
-    onSaved: () => navigation.goBack(),
-  });
+  const { form, submit, formError, allowLeaving, confirmLeaving } =
+    useEditorForm({
+      schema: filingFormSchema,
+      defaultValues: refusedCommand
+        ? buildFormValues(store.records, refusedItems)
+        : buildTargetValues(store.records, target),
+      save: values =>
+        saveFilings({
+          evidenceIds,
+          values,
+          classId: captureClass?.id,
+          rosterClassId,
+          refusedCommand,
+        }),
+      onSaved: onFinished,
+    });
+  useImperativeHandle(ref, () => ({ confirmLeaving }));
 
   function closeAfterDelete(): void {
     allowLeaving();
-    navigation.goBack();
+    onFinished();
   }
 
   const singleEvidence =
@@ -91,6 +104,7 @@ export function FileEvidenceForm({
     .map(formatStudentName);
   return (
     <FilingFormLayout
+      {...layoutProps}
       title={t('filing.title')}
       form={form}
       preview={

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Caption } from '@/components/texts';
-import type { FilingForm } from '../../shared/filingForm/filingFormValues';
+import type { FilingForm } from './filingFormValues';
 import { SaveFooter } from '@/screens/shared/editors/SaveFooter';
 
 interface FilingFooterProps {
