@@ -1,9 +1,8 @@
-import type { ReactElement } from 'react';
-import type { FlexStyle, ViewProps } from 'react-native';
+import type { FlexStyle } from 'react-native';
 import { styled } from 'styled-components/native';
-import type { SpaceStep } from '@/themes';
+import type { SpaceStep, Theme } from '@/themes';
 
-interface FlexProps extends ViewProps {
+interface FlexProps {
   gap?: SpaceStep;
   align?: FlexStyle['alignItems'];
   justify?: FlexStyle['justifyContent'];
@@ -12,48 +11,35 @@ interface FlexProps extends ViewProps {
   grow?: boolean;
 }
 
-const FlexView = styled.View<{
-  $direction: string;
-  $gap: SpaceStep;
-  $align: string;
-  $justify: string;
-  $wrap: boolean;
-  $grow: boolean;
-}>`
-  flex-direction: ${({ $direction }) => $direction};
-  flex-wrap: ${({ $wrap }) => ($wrap ? 'wrap' : 'nowrap')};
-  align-items: ${({ $align }) => $align};
-  justify-content: ${({ $justify }) => $justify};
-  gap: ${({ theme, $gap }) => theme.space[$gap]}px;
-  ${({ $grow }) => $grow && 'flex: 1;'}
-`;
+const STYLE_PROPS = new Set(['gap', 'align', 'justify', 'wrap', 'grow']);
 
-function Flex({
-  direction,
-  gap = 'md',
-  align = 'stretch',
-  justify = 'flex-start',
-  wrap = false,
-  grow = false,
-  ...viewProps
-}: FlexProps & { direction: 'row' | 'column' }): ReactElement {
-  return (
-    <FlexView
-      $direction={direction}
-      $gap={gap}
-      $align={align}
-      $justify={justify}
-      $wrap={wrap}
-      $grow={grow}
-      {...viewProps}
-    />
-  );
+const DEFAULTS = {
+  row: { gap: 'sm', align: 'center' },
+  column: { gap: 'md', align: 'stretch' },
+} as const;
+
+// A screen has hundreds of these, so each is one component with one interpolation.
+const createFlex = styled.View.withConfig({
+  shouldForwardProp: name => !STYLE_PROPS.has(name),
+});
+
+function buildFlexCss(
+  direction: keyof typeof DEFAULTS,
+  { theme, gap, align, justify, wrap, grow }: FlexProps & { theme: Theme },
+): string {
+  const defaults = DEFAULTS[direction];
+  return `
+    flex-direction: ${direction};
+    align-items: ${align ?? defaults.align};
+    gap: ${theme.space[gap ?? defaults.gap]}px;
+    ${justify ? `justify-content: ${justify};` : ''}
+    ${wrap ? 'flex-wrap: wrap;' : ''}
+    ${grow ? 'flex: 1;' : ''}
+  `;
 }
 
-export function Row(props: FlexProps): ReactElement {
-  return <Flex direction="row" gap="sm" align="center" {...props} />;
-}
+export const Row = createFlex<FlexProps>(props => buildFlexCss('row', props));
 
-export function Column(props: FlexProps): ReactElement {
-  return <Flex direction="column" {...props} />;
-}
+export const Column = createFlex<FlexProps>(props =>
+  buildFlexCss('column', props),
+);

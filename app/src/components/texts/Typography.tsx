@@ -1,5 +1,3 @@
-import type { ReactElement } from 'react';
-import type { TextProps } from 'react-native';
 import { styled } from 'styled-components/native';
 import type { TextVariant, Theme, Tone } from '@/themes';
 
@@ -7,7 +5,7 @@ export type TextTone = Tone | 'heading' | 'body' | 'secondary' | 'onMedia';
 
 type TextAlign = 'auto' | 'left' | 'center' | 'right';
 
-interface PresetProps extends TextProps {
+interface PresetProps {
   tone?: TextTone;
   /** A theme color for text on a fill. Takes precedence over `tone`. */
   color?: string;
@@ -26,108 +24,81 @@ export function getTextColor(theme: Theme, tone: TextTone): string {
   }
 }
 
-const StyledText = styled.Text<{
-  $variant: TextVariant;
-  $tone: TextTone;
-  $color?: string;
-  $align: TextAlign;
-}>`
-  flex-shrink: 1;
-  font-family: '${({ theme, $variant }) => theme.typography[$variant].fontFamily}';
-  font-size: ${({ theme, $variant }) => theme.typography[$variant].fontSize}px;
-  line-height: ${({ theme, $variant }) => theme.typography[$variant].lineHeight}px;
-  color: ${({ theme, $tone, $color }) => $color ?? getTextColor(theme, $tone)};
-  text-align: ${({ $align }) => $align};
-`;
+const STYLE_PROPS = new Set([
+  'variant',
+  'tone',
+  'color',
+  'align',
+  'strong',
+  'size',
+]);
+
+// A screen has hundreds of texts, so each is one component with one interpolation.
+const createText = styled.Text.withConfig({
+  shouldForwardProp: name => !STYLE_PROPS.has(name),
+});
+
+function buildTextCss(
+  variant: TextVariant,
+  defaultTone: TextTone,
+  {
+    theme,
+    tone = defaultTone,
+    color,
+    align = 'auto',
+  }: PresetProps & { theme: Theme },
+): string {
+  const { fontFamily, fontSize, lineHeight } = theme.typography[variant];
+  return `
+    flex-shrink: 1;
+    font-family: '${fontFamily}';
+    font-size: ${fontSize}px;
+    line-height: ${lineHeight}px;
+    color: ${color ?? getTextColor(theme, tone)};
+    text-align: ${align};
+  `;
+}
 
 /** Text in any variant. Screens use the presets below. */
-export function Typography({
-  variant,
-  tone = 'body',
-  color,
-  align = 'auto',
-  ...textProps
-}: PresetProps & { variant: TextVariant }): ReactElement {
-  return (
-    <StyledText
-      $variant={variant}
-      $tone={tone}
-      $color={color}
-      $align={align}
-      {...textProps}
-    />
-  );
-}
+export const Typography = createText<PresetProps & { variant: TextVariant }>(
+  props => buildTextCss(props.variant, 'body', props),
+);
 
-export function Title(props: PresetProps): ReactElement {
-  return (
-    <Typography
-      variant="title"
-      tone="heading"
-      role="heading"
-      maxFontSizeMultiplier={1.6}
-      {...props}
-    />
-  );
-}
+export const Title = createText.attrs(props => ({
+  role: 'heading',
+  maxFontSizeMultiplier: 1.6,
+  ...props,
+}))<PresetProps>(props => buildTextCss('title', 'heading', props));
 
-export function Heading({
-  size = 'medium',
-  ...props
-}: PresetProps & { size?: 'medium' | 'small' }): ReactElement {
-  return (
-    <Typography
-      variant={size === 'small' ? 'subheading' : 'heading'}
-      tone="heading"
-      role="heading"
-      aria-level={2}
-      {...props}
-    />
-  );
-}
+export const Heading = createText.attrs(props => ({
+  role: 'heading',
+  'aria-level': 2,
+  ...props,
+}))<PresetProps & { size?: 'medium' | 'small' }>(props =>
+  buildTextCss(
+    props.size === 'small' ? 'subheading' : 'heading',
+    'heading',
+    props,
+  ),
+);
 
-export function Body({
-  strong,
-  ...props
-}: PresetProps & { strong?: boolean }): ReactElement {
-  return (
-    <Typography
-      variant={strong ? 'bodyStrong' : 'body'}
-      tone={strong ? 'heading' : 'body'}
-      {...props}
-    />
-  );
-}
+export const Body = createText<PresetProps & { strong?: boolean }>(props =>
+  props.strong
+    ? buildTextCss('bodyStrong', 'heading', props)
+    : buildTextCss('body', 'body', props),
+);
 
-export function Caption({
-  strong,
-  ...props
-}: PresetProps & { strong?: boolean }): ReactElement {
-  return (
-    <Typography
-      variant={strong ? 'captionStrong' : 'caption'}
-      tone="secondary"
-      {...props}
-    />
-  );
-}
+export const Caption = createText<PresetProps & { strong?: boolean }>(props =>
+  buildTextCss(props.strong ? 'captionStrong' : 'caption', 'secondary', props),
+);
 
-const UppercaseText = styled(Typography)`
+export const MonoLabel = createText<PresetProps>`
+  ${props => buildTextCss('mono', 'secondary', props)}
   letter-spacing: 1px;
   text-transform: uppercase;
 `;
 
-export function MonoLabel(props: PresetProps): ReactElement {
-  return <UppercaseText variant="mono" tone="secondary" {...props} />;
-}
-
-export function BigNumber(props: PresetProps): ReactElement {
-  return (
-    <Typography
-      variant="bigNumber"
-      tone="heading"
-      maxFontSizeMultiplier={1.6}
-      {...props}
-    />
-  );
-}
+export const BigNumber = createText.attrs(props => ({
+  maxFontSizeMultiplier: 1.6,
+  ...props,
+}))<PresetProps>(props => buildTextCss('bigNumber', 'heading', props));
