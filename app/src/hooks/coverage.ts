@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import {
   listOverdueStudents,
   measureClassCoverage,
@@ -19,7 +18,7 @@ function useCoverageQuery<Result>(
   return useRecords(
     [...key, today, isLoaded],
     records => (isLoaded ? select(records, today) : undefined),
-    { isPaused: !useIsFocused() },
+    { isExpensive: true },
   );
 }
 

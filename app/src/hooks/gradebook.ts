@@ -3,7 +3,6 @@ import {
   type Grade,
   type Gradebook,
 } from '@noticebook/domain';
-import { useIsFocused } from '@react-navigation/native';
 import type { WorkspaceRecords } from '@/services/store/workspaceRecords';
 import { listActivities } from './activities';
 import { useRecords } from './workspace';
@@ -37,8 +36,6 @@ export function useGradebook(classId: string): Gradebook {
   return useRecords(
     ['gradebook', classId],
     records => readGradebook(records, classId),
-    {
-      isPaused: !useIsFocused(),
-    },
+    { isExpensive: true },
   );
 }

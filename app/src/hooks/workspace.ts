@@ -5,13 +5,16 @@ import type {
   RecordOf,
   Resource,
 } from '@noticebook/domain';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { MutationObserver, useQuery } from '@tanstack/react-query';
 import {
   createContext,
+  useCallback,
   useContext,
   useEffect,
+  useRef,
   useSyncExternalStore,
 } from 'react';
+import { shareStructure } from '@/services/shareStructure';
 import {
   findEditConflict,
   resolveConflicts,
@@ -24,6 +27,10 @@ import type { Workspace } from '@/services/workspace';
 import { WorkspaceContext } from './session';
 
 const RECORDS_QUERY_KEY = 'records';
+const ROOT_SCOPE = 'root';
+
+/** The key of the enclosing screen's route. Each screen has its own `useRecords` queries. */
+export const RecordsScopeContext = createContext(ROOT_SCOPE);
 
 /** Asks which value of each conflicting field to keep. Resolves to undefined if the teacher cancels. */
 export type ConflictPrompt = (
@@ -39,43 +46,60 @@ export function useWorkspace(): Workspace {
   return workspace;
 }
 
-/** Reruns the mounted `useRecords` queries whenever the records change. */
-export function useRecordsInvalidation(): void {
+function useQueryInvalidation(
+  scope: string,
+  { isExpensive, isPaused }: { isExpensive: boolean; isPaused: boolean },
+): void {
   const { store, queryClient } = useWorkspace();
+  const seenRevisionRef = useRef(store.revision);
   useEffect(() => {
-    let seenRevision: number | undefined;
+    if (isPaused) return;
     function invalidateQueries(): void {
-      if (seenRevision === store.revision) return;
-      seenRevision = store.revision;
-      void queryClient.invalidateQueries({ queryKey: [RECORDS_QUERY_KEY] });
+      if (seenRevisionRef.current === store.revision) return;
+      seenRevisionRef.current = store.revision;
+      void queryClient.invalidateQueries({
+        queryKey: [RECORDS_QUERY_KEY, scope, isExpensive],
+      });
     }
     invalidateQueries();
     return store.subscribe(invalidateQueries);
-  }, [store, queryClient]);
+  }, [store, queryClient, scope, isExpensive, isPaused]);
+}
+
+/**
+ * Reruns the `useRecords` queries of `scope` when the records change. `depth` is the number
+ * of screens that cover it. At depth 1 a back swipe can reveal the screen, so it stays
+ * current. A deeper screen catches up when it rises.
+ */
+export function useRecordsInvalidation(scope = ROOT_SCOPE, depth = 0): void {
+  useQueryInvalidation(scope, { isExpensive: false, isPaused: depth > 1 });
+  useQueryInvalidation(scope, { isExpensive: true, isPaused: depth > 0 });
 }
 
 /**
  * Reads from the device's records. The first render already has the result, and the
  * component renders again only when the result differs. `select` reruns after every
  * change, so it should use indexes. `key` must cover everything that it depends on.
- * While `isPaused`, the last result stays and `select` does not rerun.
+ * If it `isExpensive`, it reruns only while its screen is on top.
  */
 export function useRecords<Result>(
   key: readonly unknown[],
   select: (records: WorkspaceRecords) => Result,
-  { isPaused = false }: { isPaused?: boolean } = {},
+  { isExpensive = false }: { isExpensive?: boolean } = {},
 ): Result {
   const { store } = useWorkspace();
+  const scope = useContext(RecordsScopeContext);
   // React Query rejects `undefined` as data, so the result is wrapped.
   const readResult = (): { result: Result } => ({
     result: select(store.records),
   });
   const query = useQuery({
-    queryKey: [RECORDS_QUERY_KEY, ...key],
+    queryKey: [RECORDS_QUERY_KEY, scope, isExpensive, ...key],
     queryFn: readResult,
     initialData: readResult,
     staleTime: Infinity,
-    enabled: !isPaused,
+    structuralSharing: shareStructure,
+    notifyOnChangeProps: ['data'],
   });
   return query.data.result;
 }
@@ -95,6 +119,22 @@ export function useCompleteness(): Completeness {
   return useSyncExternalStore(store.subscribe, () => store.completeness);
 }
 
+async function executeCall(
+  store: Workspace['store'],
+  call: CommandCall,
+  promptForChoices: ConflictPrompt | null,
+): Promise<void> {
+  try {
+    await store.execute(call);
+  } catch (error) {
+    const conflict = findEditConflict(store, call, error);
+    const choices = conflict && (await promptForChoices?.(conflict));
+    if (!choices) throw error;
+    const resolvedCall = resolveConflicts(call, conflict.conflicts, choices);
+    await executeCall(store, resolvedCall, promptForChoices);
+  }
+}
+
 /**
  * Returns a function that runs the command on the device and resolves once it is saved
  * in the outbox. The input must hold the ids and times of the records that it creates.
@@ -103,24 +143,18 @@ export function useCompleteness(): Completeness {
 export function useCommand<Name extends CommandName>(
   name: Name,
 ): (input: CommandInput<Name>) => Promise<void> {
-  const { store, sync } = useWorkspace();
+  const { store, sync, queryClient } = useWorkspace();
   const promptForChoices = useContext(ConflictPromptContext);
-
-  async function executeCall(call: CommandCall): Promise<void> {
-    try {
-      await store.execute(call);
-    } catch (error) {
-      const conflict = findEditConflict(store, call, error);
-      const choices = conflict && (await promptForChoices?.(conflict));
-      if (!choices) throw error;
-      await executeCall(resolveConflicts(call, conflict.conflicts, choices));
-    }
-  }
-
-  const mutation = useMutation({
-    mutationFn: (input: CommandInput<Name>) =>
-      executeCall({ name, input } as CommandCall),
-    onSuccess: () => void sync.requestSync(),
-  });
-  return mutation.mutateAsync;
+  return useCallback(
+    input => {
+      // `useMutation` would render the caller again as the command starts and as it ends.
+      const mutation = new MutationObserver(queryClient, {
+        mutationFn: () =>
+          executeCall(store, { name, input } as CommandCall, promptForChoices),
+        onSuccess: () => void sync.requestSync(),
+      });
+      return mutation.mutate().finally(() => mutation.reset());
+    },
+    [name, store, sync, queryClient, promptForChoices],
+  );
 }

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTheme } from 'styled-components/native';
 import { ScreenBoundary } from '@/screens/Crash/ScreenBoundary';
+import { ScreenDepthScope } from './components/ScreenDepthScope';
 import { ScreenFocusScope } from './components/ScreenFocusScope';
 import { assessmentRoutes } from './routes/assessment';
 import { captureRoutes } from './routes/capture';
@@ -23,9 +24,11 @@ export const WorkspaceStack = createNativeStackNavigator({
     fullScreenGestureEnabled: false,
   },
   screenLayout: ({ children }) => (
-    <ScreenFocusScope>
-      <ScreenBoundary>{children}</ScreenBoundary>
-    </ScreenFocusScope>
+    <ScreenDepthScope>
+      <ScreenFocusScope>
+        <ScreenBoundary>{children}</ScreenBoundary>
+      </ScreenFocusScope>
+    </ScreenDepthScope>
   ),
   screens: {
     ...classRoutes,

@@ -7,7 +7,7 @@ import {
   type NavigationContainerRef,
   type ParamListBase,
 } from '@react-navigation/native';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, type View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,30 +25,32 @@ interface MenuProps extends DrawerContentComponentProps {
   containerRef: NavigationContainerRef<ParamListBase>;
 }
 
-/** The content of the drawer, and of the rail on a wide window. */
-export function Menu({
-  state,
+interface MenuContentProps extends Pick<
+  MenuProps,
+  'navigation' | 'containerRef'
+> {
+  isOpen: boolean;
+  activeDestination: Destination;
+}
+
+/** Memoized, since the drawer renders again on every navigation. */
+const MenuContent = memo(function MenuContent({
   navigation,
   containerRef,
-}: MenuProps): ReactElement {
+  isOpen,
+  activeDestination,
+}: MenuContentProps): ReactElement {
   const { t } = useTranslation();
   const { space } = useTheme();
   const insets = useSafeAreaInsets();
   const { isWide: isRail } = useWindowLayout();
   const { teacher } = useSession();
   const inboxCount = useInboxCount();
-  const isOpen = getDrawerStatusFromState(state) === 'open';
   const isVisible = isRail || isOpen;
   const activeItemRef = useRef<View>(null);
   useEffect(() => {
     if (isOpen && activeItemRef.current) moveFocus(activeItemRef.current);
   }, [isOpen]);
-
-  // The stack always starts with the Dashboard, and another destination sits directly above it.
-  const secondRouteName = state.routes[0]?.state?.routes[1]?.name;
-  const activeDestination =
-    destinations.find(({ route }) => route === secondRouteName) ??
-    destinations[0];
 
   function openDestination({ route }: Destination): void {
     navigation.closeDrawer();
@@ -110,5 +112,26 @@ export function Menu({
         ))}
       </Column>
     </ScrollView>
+  );
+});
+
+/** The content of the drawer, and of the rail on a wide window. */
+export function Menu({
+  state,
+  navigation,
+  containerRef,
+}: MenuProps): ReactElement {
+  // The stack always starts with the Dashboard, and another destination sits directly above it.
+  const secondRouteName = state.routes[0]?.state?.routes[1]?.name;
+  return (
+    <MenuContent
+      navigation={navigation}
+      containerRef={containerRef}
+      isOpen={getDrawerStatusFromState(state) === 'open'}
+      activeDestination={
+        destinations.find(({ route }) => route === secondRouteName) ??
+        destinations[0]
+      }
+    />
   );
 }

@@ -1,16 +1,11 @@
 import {
   DrawerActions,
-  useIsFocused,
   useNavigationState,
   useRoute,
 } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Screen,
-  ScreenFocusContext,
-  type ScreenProps,
-} from '@/components/layouts';
+import { Screen, type ScreenProps } from '@/components/layouts';
 import { IconButton } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useRecordProblem } from '@/hooks/problems';
@@ -42,7 +37,6 @@ export function WorkspaceScreen({
   const navigation = useStackNavigation();
   const route = useRoute();
   const goBack = useGoBack();
-  const isFocused = useIsFocused();
   const { hasRail } = useWindowLayout();
   // A destination that another screen opened needs Back even beside the rail.
   const isOpenedFromMenu = useNavigationState(
@@ -83,7 +77,7 @@ export function WorkspaceScreen({
       }
       {...screenProps}>
       {!toolbarNotice && notice}
-      <ScreenFocusContext value={isFocused}>{children}</ScreenFocusContext>
+      {children}
     </Screen>
   );
 }
