@@ -5,6 +5,7 @@ import { useTheme } from 'styled-components/native';
  * The rules that React Native styles cannot express. The focus ring has a dark and a
  * light band, one of which has 3:1 on any background. `:where` lets a component override it.
  * The scroll padding keeps a focused control, and its label, clear of the edges and the floating button.
+ * A date input wraps, since it would clip enlarged text.
  */
 export function GlobalStyles(): ReactElement {
   const { colors, sizes, space } = useTheme();
@@ -25,6 +26,11 @@ export function GlobalStyles(): ReactElement {
       }
       main div:focus-within:not([role=grid]) {
         scroll-padding: ${space.xxxl}px ${space.lg}px ${floatingHeight}px;
+      }
+      input::-webkit-datetime-edit,
+      input::-webkit-datetime-edit-fields-wrapper {
+        white-space: pre-wrap;
+        overflow-wrap: anywhere;
       }
       @media (prefers-reduced-motion: reduce) {
         div {
