@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/layouts';
-import { Chip, ChipRow, DateTimeField } from '@/components/ui';
+import { ChipGroup, DateTimeField } from '@/components/ui';
 import {
   getRecentRange,
   isRangeReversed,
@@ -24,9 +24,9 @@ export function PeriodFields({
   );
   const [isCustom, setIsCustom] = useState(!matchingPreset);
 
-  function selectPreset(preset: PeriodPreset): void {
-    setIsCustom(false);
-    onChange(getRecentRange(preset));
+  function selectPeriod(period: PeriodPreset | 'custom'): void {
+    setIsCustom(period === 'custom');
+    if (period !== 'custom') onChange(getRecentRange(period));
   }
 
   function getError(bound: keyof DayRange): string | undefined {
@@ -38,23 +38,19 @@ export function PeriodFields({
 
   return (
     <Section title={t('reports.period')}>
-      <ChipRow role="radiogroup" label={t('reports.period')}>
-        {PERIOD_PRESETS.map(preset => (
-          <Chip
-            key={preset}
-            role="radio"
-            label={t(`reports.periods.${preset}`)}
-            selected={!isCustom && preset === matchingPreset}
-            onPress={() => selectPreset(preset)}
-          />
-        ))}
-        <Chip
-          role="radio"
-          label={t('reports.chooseDates')}
-          selected={isCustom}
-          onPress={() => setIsCustom(true)}
-        />
-      </ChipRow>
+      <ChipGroup<PeriodPreset | 'custom'>
+        hideLabel
+        label={t('reports.period')}
+        options={[
+          ...PERIOD_PRESETS.map(preset => ({
+            value: preset,
+            label: t(`reports.periods.${preset}`),
+          })),
+          { value: 'custom', label: t('reports.chooseDates') },
+        ]}
+        value={isCustom ? 'custom' : matchingPreset}
+        onChange={selectPeriod}
+      />
       {isCustom &&
         (['from', 'to'] as const).map(bound => (
           <DateTimeField
