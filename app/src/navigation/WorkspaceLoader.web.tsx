@@ -3,6 +3,7 @@ import noop from 'lodash/noop';
 import type { ReactElement } from 'react';
 import { addTranslations } from '@/locales/i18n';
 import type { WorkspaceServices } from '@/services/auth/sessionController';
+import { cacheCompleteFonts } from '@/themes/browser/fontFaces';
 import type { WorkspaceRootProps } from './WorkspaceRoot';
 
 type WorkspaceModule = typeof import('./workspaceModule');
@@ -29,6 +30,7 @@ export async function loadWorkspaceModule(
 export async function preloadWorkspace(): Promise<void> {
   await document.fonts.ready;
   await importWorkspaceModule().catch(noop);
+  await cacheCompleteFonts();
 }
 
 export function WorkspaceRoot(props: WorkspaceRootProps): ReactElement {
