@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { List } from '@/components/layouts';
 import {
@@ -17,7 +18,11 @@ import { MatrixRow } from './components/MatrixRow';
 
 const TABS = ['current', 'archived'] as const;
 
-export function MatricesScreen(): ReactElement {
+export function MatricesScreen({
+  route,
+}: StaticScreenProps<
+  { tab?: (typeof TABS)[number] } | undefined
+>): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { isWide } = useWindowLayout();
@@ -27,8 +32,13 @@ export function MatricesScreen(): ReactElement {
     archived: useMatrices({ archived: true }),
   };
   const hasArchived = matricesByTab.archived.length > 0;
-  const [tab, setTab] = useState<(typeof TABS)[number]>('current');
-  if (tab === 'archived' && !hasArchived) setTab('current');
+  const isArchiveRequested = route.params?.tab === 'archived';
+  const tab = isArchiveRequested && hasArchived ? 'archived' : 'current';
+  // Otherwise archiving a matrix later would switch tabs.
+  useEffect(() => {
+    if (isArchiveRequested && isLoaded && !hasArchived)
+      navigation.setParams({ tab: undefined });
+  }, [isArchiveRequested, isLoaded, hasArchived, navigation]);
   const matrices = matricesByTab[tab];
   const createAction: Action = {
     label: t('matrices.create'),
@@ -46,7 +56,7 @@ export function MatricesScreen(): ReactElement {
           <TabBar
             tabs={TABS.map(value => ({ value, label: t(`matrices.${value}`) }))}
             value={tab}
-            onChange={setTab}
+            onChange={value => navigation.setParams({ tab: value })}
           />
         )
       }
