@@ -1,13 +1,18 @@
-import {
-  compareStudents,
-  type Grade,
-  type Gradebook,
-} from '@noticebook/domain';
+import type { Grade, Gradebook } from '@noticebook/domain';
 import type { WorkspaceRecords } from '@/services/store/workspaceRecords';
 import { listActivities } from './activities';
+import {
+  studentComparators,
+  useStudentOrder,
+  type StudentOrder,
+} from './studentOrder';
 import { useRecords } from './workspace';
 
-function readGradebook(records: WorkspaceRecords, classId: string): Gradebook {
+function readGradebook(
+  records: WorkspaceRecords,
+  classId: string,
+  order: StudentOrder,
+): Gradebook {
   const columns = listActivities(records, classId).map(activity => ({
     activity,
     matrix: activity.matrixId
@@ -16,7 +21,7 @@ function readGradebook(records: WorkspaceRecords, classId: string): Gradebook {
   }));
   const rows = records
     .find('students', 'classIds', classId)
-    .sort(compareStudents)
+    .sort(studentComparators[order])
     .map(student => ({
       student,
       grades: columns.map((): Grade | null => null),
@@ -33,9 +38,10 @@ function readGradebook(records: WorkspaceRecords, classId: string): Gradebook {
 
 /** The enrolled students by name, and the activities latest first. An unchanged row keeps its identity. */
 export function useGradebook(classId: string): Gradebook {
+  const [order] = useStudentOrder();
   return useRecords(
-    ['gradebook', classId],
-    records => readGradebook(records, classId),
+    ['gradebook', classId, order],
+    records => readGradebook(records, classId, order),
     { isExpensive: true },
   );
 }

@@ -1,5 +1,4 @@
 import {
-  compareStudents,
   createBlankGrade,
   hasGradeHistory,
   isAwaitingGrading,
@@ -10,6 +9,11 @@ import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
 import type { WorkspaceRecords } from '@/services/store/workspaceRecords';
 import { joinFilings, type FilingDetails } from './filings';
+import {
+  studentComparators,
+  useStudentOrder,
+  type StudentOrder,
+} from './studentOrder';
 import { useRecords } from './workspace';
 
 /** One student of a grading queue. `grade` is blank where none is stored. */
@@ -44,6 +48,7 @@ export function filterQueue(
 function listQueueEntries(
   records: WorkspaceRecords,
   activityId: string,
+  order: StudentOrder,
 ): QueueEntry[] {
   const activity = records.get('activities', activityId);
   if (!activity) return [];
@@ -62,7 +67,7 @@ function listQueueEntries(
     .filter(student => !student.classIds.includes(classId));
 
   return [roster, formerStudents].flatMap(students =>
-    students.sort(compareStudents).map(student => ({
+    students.sort(studentComparators[order]).map(student => ({
       activity,
       matrix,
       student,
@@ -77,7 +82,8 @@ function listQueueEntries(
 
 /** The class by name, followed by former students who have a mark or a submission. */
 export function useGradingQueue(activityId: string): QueueEntry[] {
-  return useRecords(['gradingQueue', activityId], records =>
-    listQueueEntries(records, activityId),
+  const [order] = useStudentOrder();
+  return useRecords(['gradingQueue', activityId, order], records =>
+    listQueueEntries(records, activityId, order),
   );
 }

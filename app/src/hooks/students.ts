@@ -1,6 +1,5 @@
 import {
   buildSearchKeys,
-  compareStudents,
   isSearchableQuery,
   matchesSearchTerms,
   splitSearchTerms,
@@ -13,6 +12,7 @@ import sortBy from 'lodash/sortBy';
 import { useEffect } from 'react';
 import type { WorkspaceRecords } from '@/services/store/workspaceRecords';
 import { compareClasses } from './classes';
+import { studentComparators, useStudentOrder } from './studentOrder';
 import { useRecords, useWorkspace } from './workspace';
 
 const PRELOAD_BATCH_SIZE = 100;
@@ -53,11 +53,14 @@ function attachClasses(
   return { student, classes: getSortedClasses(records, student.classIds) };
 }
 
-/** The students of a class, by name. */
+/** The students of a class, in the teacher's chosen order. */
 export function useRoster(classId: string | undefined): Student[] {
-  return useRecords(['roster', classId], records =>
+  const [order] = useStudentOrder();
+  return useRecords(['roster', classId, order], records =>
     classId
-      ? records.find('students', 'classIds', classId).sort(compareStudents)
+      ? records
+          .find('students', 'classIds', classId)
+          .sort(studentComparators[order])
       : [],
   );
 }

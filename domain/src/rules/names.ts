@@ -25,3 +25,16 @@ export function compareStudents(
 ): number {
   return compareText(formatStudentName(first), formatStudentName(second));
 }
+
+/** A student with only one name sorts by that name. */
+export function compareStudentsByLastName(
+  first: StudentName,
+  second: StudentName,
+): number {
+  return (
+    compareText(
+      first.lastName || first.firstName,
+      second.lastName || second.firstName,
+    ) || compareStudents(first, second)
+  );
+}

@@ -7,11 +7,17 @@ import {
   expectFieldValue,
   expectText,
   fillField,
+  listTexts,
   pressButton,
   pressLabel,
   pressText,
 } from '../../support/app/steps';
-import { openQueue, openStudent, renderGradingClass } from './steps';
+import {
+  openActivities,
+  openQueue,
+  openStudent,
+  renderGradingClass,
+} from './steps';
 
 const getInstant = daysAgo => subDays(new Date(), daysAgo).toISOString();
 
@@ -20,6 +26,47 @@ async function listSyncedRecords({ api, sync }, path) {
   await sync();
   return (await api.get(path)).body.items;
 }
+
+test('the Activities tab lists work to grade, then the soonest due, then the latest past', async () => {
+  await renderGradingClass(
+    { title: 'Task to grade', dueAt: getInstant(30) },
+    async ({ api, ada, fileNote, schoolClass }) => {
+      await fileNote(ada, 'First leaf');
+      for (const daysAgo of [9, -9, 2, -2]) {
+        await api.create('/activities', {
+          classId: schoolClass.id,
+          title: `Task on day ${-daysAgo}`,
+          type: 'activity',
+          dueAt: getInstant(daysAgo),
+        });
+      }
+    },
+  );
+  await openActivities();
+  await screen.findByText('Task on day -9');
+
+  expect(listTexts(/^Task /)).toEqual([
+    'Task to grade',
+    'Task on day 2',
+    'Task on day 9',
+    'Task on day -2',
+    'Task on day -9',
+  ]);
+});
+
+test('sorting a class by last name orders its grading queue', async () => {
+  await renderGradingClass({}, ({ api, ada }) =>
+    api.patch(`/students/${ada.id}`, { lastName: 'Young' }),
+  );
+  await pressText('Year 3 Science');
+  await pressLabel('Class actions');
+  await pressLabel('Sort students by last name');
+  await pressText('Activities');
+  await pressText('Bean diary');
+  await pressText('Ada Young');
+
+  await expectText('3 of 3');
+});
 
 describe('copying an activity offline', () => {
   let context;

@@ -40,6 +40,34 @@ function expectStudents(api, items) {
   return expectRecord(api, '/students', { items });
 }
 
+describe('importing without a class', () => {
+  let api;
+  beforeEach(async () => {
+    ({ api } = await renderSignedInApp());
+    await pressLabel('Import classes');
+  });
+
+  test('creates the listed classes in the typed term', async () => {
+    await pasteLines('Name, Class', 'Maya Patel, 7A', 'Leo Jones, 8B');
+    await fillField('Term', 'Spring');
+    await pressLabel('Import 2 students');
+
+    await expectText('8B');
+    await expectRecord(api, '/classes', {
+      items: [{ term: 'Spring' }, { term: 'Spring' }],
+    });
+  });
+
+  test('asks for a name if the list has no classes', async () => {
+    await pasteLines('Eva Diaz');
+    await expectText('Name the class first');
+    await fillField('Class name', 'Art');
+    await pressLabel('Import 1 student');
+
+    await expectRecord(api, '/classes', { items: [{ name: 'Art' }] });
+  });
+});
+
 describe('a pasted list', () => {
   test('is imported offline and sent later', async () => {
     const { api, art } = await openImport();

@@ -93,7 +93,9 @@ export function LevelCell({
   const marker = <LevelMarker isSelected={isSelected} digit={digit} />;
   const pointsText = (
     <Caption strong tone={tone}>
-      {formatNumber(level.points)}
+      {variant === 'wideTile'
+        ? t('matrices.pointCount', { count: level.points })
+        : formatNumber(level.points)}
     </Caption>
   );
   const descriptorText =

@@ -12,6 +12,10 @@ export const classes = {
   removeStudent: 'Remove {{name}} from the class',
   removeRow: 'Remove new student {{number}}',
   actions: 'Class actions',
+  sortBy: {
+    firstName: 'Sort students by first name',
+    lastName: 'Sort students by last name',
+  },
   archive: 'Archive class',
   archived: 'Class archived',
   archivedNotice: 'This class is archived',

@@ -17,6 +17,7 @@ export const copies = {
   alsoRollOverHint: 'Each keeps its name, modules and activities.',
   noOtherClass: 'No other class',
   otherClassCount: '{{count, number}} other classes',
+  noneSelected: 'Choose at least one class',
   allClasses: 'All classes',
   copied_one: 'Copied to {{count, number}} class',
   copied_other: 'Copied to {{count, number}} classes',

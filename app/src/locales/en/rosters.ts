@@ -3,7 +3,7 @@ export const rosters = {
   importClasses: 'Import classes',
   importClassesHint:
     'A list of students with a Class column creates all your classes at once.',
-  classNameHint: 'For the students whose class the list does not name.',
+  classNameHint: 'For the students who have no class in the list.',
   nameClassFirst: 'Name the class first',
   open: 'Import a list',
   openShort: 'Import',
@@ -16,6 +16,7 @@ export const rosters = {
   chooseFile: 'Choose a file',
   pasteLabel: 'Or paste a list',
   pastePlaceholder: 'Maya Patel\nJones, Leo',
+  pasteClassesPlaceholder: 'Name, Class\nMaya Patel, 7A\nLeo Jones, 8B',
   pasteHint: 'One student on each line, or cells copied from a spreadsheet.',
   privacy:
     'You check the list before anything is saved. Only names, IDs, e-mail addresses and classes are kept.',
@@ -144,7 +145,7 @@ export const rosters = {
     unsupportedRoster:
       'Noticebook cannot read PDF, Word, Numbers, .ods, older Excel (.xls) or password-protected files. Save the list as .xlsx or CSV, or copy the names and paste them below.',
     damagedWorkbook: 'This workbook is damaged. Download or save it again.',
-    emptyRoster: 'There are no students in this list.',
+    emptyRoster: 'No students found. Choose a file or paste a list of names.',
     unbalancedQuote:
       'Row {{row}} has a quotation mark (") out of place. Remove it and try again.',
     secondHeader:

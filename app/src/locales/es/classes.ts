@@ -14,6 +14,10 @@ export const classes: typeof english = {
   removeStudent: 'Quitar a {{name}} de la clase',
   removeRow: 'Quitar estudiante nuevo {{number}}',
   actions: 'Acciones de la clase',
+  sortBy: {
+    firstName: 'Ordenar estudiantes por nombre',
+    lastName: 'Ordenar estudiantes por apellidos',
+  },
   archive: 'Archivar clase',
   archived: 'Clase archivada',
   archivedNotice: 'Esta clase está archivada',

@@ -21,6 +21,7 @@ export const copies: typeof english = {
     'Cada una conserva su nombre, sus módulos y sus actividades.',
   noOtherClass: 'Ninguna otra clase',
   otherClassCount: 'Otras {{count, number}} clases',
+  noneSelected: 'Elige al menos una clase',
   allClasses: 'Todas las clases',
   copied_one: 'Se ha copiado a {{count, number}} clase',
   copied_other: 'Se ha copiado a {{count, number}} clases',

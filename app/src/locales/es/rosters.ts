@@ -18,6 +18,8 @@ export const rosters: typeof english = {
   chooseFile: 'Elegir un archivo',
   pasteLabel: 'O pega una lista',
   pastePlaceholder: 'Lucía Vega\nMoreno, Leo',
+  pasteClassesPlaceholder:
+    'Estudiante, Clase\nLucía Vega, 1.º A\nLeo Moreno, 2.º B',
   pasteHint:
     'Un estudiante por línea, o celdas copiadas de una hoja de cálculo.',
   privacy:
@@ -148,7 +150,8 @@ export const rosters: typeof english = {
     unsupportedRoster:
       'Noticebook no lee archivos PDF, Word, Numbers, .ods, de Excel antiguo (.xls) ni protegidos con contraseña. Guarda la lista como .xlsx o CSV, o copia los nombres y pégalos abajo.',
     damagedWorkbook: 'Este libro está dañado. Descárgalo o guárdalo de nuevo.',
-    emptyRoster: 'No hay estudiantes en esta lista.',
+    emptyRoster:
+      'No hay estudiantes. Elige un archivo o pega una lista de nombres.',
     unbalancedQuote:
       'La fila {{row}} tiene unas comillas (") fuera de lugar. Quítalas y vuelve a intentarlo.',
     secondHeader:

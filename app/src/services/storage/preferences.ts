@@ -11,6 +11,7 @@ export interface PreferenceValues {
   captureMode?: EvidenceKind;
   isAppLockEnabled?: boolean;
   hasSingleKeyShortcuts?: boolean;
+  studentOrder?: 'firstName' | 'lastName';
 }
 
 export class Preferences extends Emitter {

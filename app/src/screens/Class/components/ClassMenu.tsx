@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu, type MenuAction } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
+import { useStudentOrder } from '@/hooks/studentOrder';
 import { useCompleteness } from '@/hooks/workspace';
 import { useSetClassArchived } from '@/screens/shared/classes/useSetClassArchived';
 import { useDeleteClass } from '../useDeleteClass';
@@ -17,7 +18,14 @@ export function ClassMenu({
   const setClassArchived = useSetClassArchived();
   const deleteClass = useDeleteClass();
   const isLoaded = useCompleteness() === 'all';
+  const [order, setOrder] = useStudentOrder();
+  const otherOrder = order === 'firstName' ? 'lastName' : 'firstName';
 
+  const sortAction: MenuAction = {
+    label: t(`classes.sortBy.${otherOrder}`),
+    icon: 'sort-by-alpha',
+    onPress: () => setOrder(otherOrder),
+  };
   const rolloverAction: MenuAction = {
     label: t('copies.rollOver'),
     icon: 'event-repeat',
@@ -48,8 +56,8 @@ export function ClassMenu({
       title={schoolClass.name}
       actions={
         schoolClass.archived
-          ? [rolloverAction, restoreAction, deleteAction]
-          : [rolloverAction, archiveAction]
+          ? [sortAction, rolloverAction, restoreAction, deleteAction]
+          : [sortAction, rolloverAction, archiveAction]
       }
     />
   );

@@ -83,7 +83,7 @@ export const ActivityCell = memo(function ActivityCell({
   return (
     <GridCell {...placement} label={compact(labelParts).join(', ')}>
       <ColumnContent>
-        <Row justify="space-between" gap="xs">
+        <Row justify="center">
           <CellText variant="tiny" tone="secondary">
             {date}
           </CellText>

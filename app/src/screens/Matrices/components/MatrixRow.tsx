@@ -2,7 +2,7 @@ import { buildEdit, type QualityMatrix } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/layouts';
-import { Caption, useFormatters } from '@/components/texts';
+import { Caption } from '@/components/texts';
 import {
   ActionMenu,
   Badge,
@@ -24,7 +24,6 @@ export function MatrixRow({ matrix }: { matrix: QualityMatrix }): ReactElement {
   const { id, name, archived } = matrix;
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { formatList } = useFormatters();
   const { isCramped } = useWindowLayout();
   const confirm = useConfirm();
   const showToast = useToast();
@@ -96,7 +95,7 @@ export function MatrixRow({ matrix }: { matrix: QualityMatrix }): ReactElement {
         />
       }>
       <Caption tone="body" numberOfLines={2}>
-        {formatList(matrix.criteria.map(({ label }) => label))}
+        {matrix.criteria.map(({ label }) => label).join(' · ')}
       </Caption>
       <Row wrap gap="xs">
         {activityCount > 0 && (

@@ -28,6 +28,7 @@ export function ClassesCard({
   const newClassNames = uniq(changes.flatMap(({ entry }) => entry.targets))
     .filter(({ id, name }) => !id && name !== '')
     .map(({ name }) => name);
+  const namesClasses = listedClasses.some(({ key }) => key !== '');
   const selectionLabel =
     listedClasses.length > 1 && selectedClasses.length === listedClasses.length
       ? t('rosters.allClasses', { count: listedClasses.length })
@@ -56,7 +57,7 @@ export function ClassesCard({
           onChange={setDestination}
         />
       )}
-      {listedClasses.some(({ key }) => key !== '') && (
+      {namesClasses && (
         <PickerField
           label={t('rosters.classes')}
           valueLabel={selectionLabel || undefined}
@@ -93,7 +94,7 @@ export function ClassesCard({
         <TextField
           label={t('classes.name')}
           placeholder={t('classes.namePlaceholder')}
-          hint={t('rosters.classNameHint')}
+          hint={namesClasses ? t('rosters.classNameHint') : undefined}
           maxLength={LIMITS.classNameLength}
           autoCapitalize="words"
           value={plan.choices.className}

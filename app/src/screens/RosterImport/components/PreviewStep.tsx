@@ -86,9 +86,11 @@ export function PreviewStep({
       }>
       <PreviewList plan={plan}>
         <CardGrid columnCount={isWide && hasClasses ? 2 : 1} gap="sm">
+          {/* Its text fields come first, so that the keyboard does not cover them. */}
+          {!schoolClass && <ClassesCard plan={plan} hasOpenClass={false} />}
           <MappingCard source={source} plan={plan} />
-          {hasClasses && (
-            <ClassesCard plan={plan} hasOpenClass={schoolClass !== undefined} />
+          {schoolClass && hasClasses && (
+            <ClassesCard plan={plan} hasOpenClass />
           )}
         </CardGrid>
       </PreviewList>

@@ -77,7 +77,11 @@ export function SourceStep({
         control={control}
         name="text"
         label={t('rosters.pasteLabel')}
-        placeholder={t('rosters.pastePlaceholder')}
+        placeholder={t(
+          schoolClass
+            ? 'rosters.pastePlaceholder'
+            : 'rosters.pasteClassesPlaceholder',
+        )}
         hint={t('rosters.pasteHint')}
         multiline
         minLines={6}

@@ -1,4 +1,4 @@
-import { idSchema, LIMITS } from '@noticebook/domain';
+import { idSchema } from '@noticebook/domain';
 import compact from 'lodash/compact';
 import xor from 'lodash/xor';
 import { useState, type ReactElement } from 'react';
@@ -17,7 +17,7 @@ import { WorkspaceScreen } from '../layout/WorkspaceScreen';
 import { useOtherClassOptions } from './useOtherClassOptions';
 
 const copyFormSchema = z.object({
-  classIds: z.array(idSchema).min(1).max(LIMITS.referenceCount),
+  classIds: z.array(idSchema).min(1),
 });
 
 interface CopyToClassesFormProps {
@@ -80,11 +80,24 @@ export function CopyToClassesForm({
         <SaveFooter
           label={t(`copies.${resource}.submit`)}
           onSave={submit}
-          error={formError ?? fieldState.error?.message}
+          error={
+            formError ??
+            (fieldState.invalid ? t('copies.noneSelected') : undefined)
+          }
         />
       }>
       <Caption>{t(`copies.${resource}.hint`)}</Caption>
       <CardGrid gap="sm">
+        {options.length > 2 && (
+          <CheckboxRow
+            variant="card"
+            label={t('copies.allClasses')}
+            checked={field.value.length === options.length}
+            onChange={isChecked =>
+              field.onChange(isChecked ? options.map(({ value }) => value) : [])
+            }
+          />
+        )}
         {options.map(({ value, label, description }) => (
           <CheckboxRow
             key={value}
