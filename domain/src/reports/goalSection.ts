@@ -66,7 +66,7 @@ function renderGoal(
     </article>`;
 }
 
-/** One block for each goal, followed by a key to the prompt levels if any is shown. */
+/** One block for each goal. The first also holds a key to the prompt levels, if any is shown. */
 export function renderGoals(
   goals: ReportGoal[],
   context: ReportContext,
@@ -74,9 +74,10 @@ export function renderGoals(
   const hasPromptLevels = goals.some(({ trials }) =>
     trials.some(trial => trial.promptLevel),
   );
-  return compact([
-    ...goals.map(goal => renderGoal(goal, context)),
+  const key =
     hasPromptLevels &&
-      markup`<p class="secondary">${reportWords[context.language].trialKey}</p>`,
-  ]);
+    markup`<p class="secondary key">${reportWords[context.language].trialKey}</p>`;
+  return goals.map(
+    (goal, index) => markup`${index === 0 && key}${renderGoal(goal, context)}`,
+  );
 }

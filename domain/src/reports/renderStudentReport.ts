@@ -54,7 +54,12 @@ export function renderStudentReport(
       ],
     ]),
     report.summary &&
-      renderSection(words.summary, [markup`${renderText(report.summary)}`]),
+      renderSection(
+        words.summary,
+        report.summary
+          .split('\n')
+          .map(line => markup`${renderText(line) || markup`<br>`}`),
+      ),
     renderSection(words.goals, renderGoals(goals, context)),
     renderSection(
       words.marks,

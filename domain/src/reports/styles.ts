@@ -66,6 +66,8 @@ ${toneRules.join('\n')}
 .progress, .progress > div { height: 7px; border-radius: 4px; background: var(--tint); }
 .progress > div { background: var(--fill); }
 .trials { padding-top: 0.6em; }
+.trials:empty { display: none; }
+.key { margin-bottom: 0.9em; }
 .class-heading { padding: 0.4em 0 0.7em; }
 .mark { padding: 0.8em 0; border-top: 1px solid ${colors.hairline}; }
 .score { min-width: 4.2em; text-align: end; white-space: nowrap; }

@@ -4,6 +4,7 @@ import { styled } from 'styled-components/native';
 import { useWindowLayout } from '@/themes';
 import { Typography } from '../texts';
 import { findTabStop } from './tabStop';
+import { scaleWithText } from './scaleWithText';
 import { Touchable } from './Touchable';
 
 /** Width of the preceding tab that stays visible after scrolling. */
@@ -40,7 +41,7 @@ const Tab = styled(Touchable)<{ $isWide: boolean }>`
   justify-content: center;
   min-width: ${({ theme }) => theme.sizes.touchTarget}px;
   min-height: 48px;
-  padding: 8px ${({ $isWide }) => ($isWide ? 20 : 5)}px;
+  padding: 8px ${({ $isWide }) => scaleWithText($isWide ? 20 : 5)}px;
   outline-offset: -2px;
 `;
 

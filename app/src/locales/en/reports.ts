@@ -13,7 +13,7 @@ export const reports = {
   reversedPeriod: 'The last day cannot be before the first',
   summary: 'Summary',
   addSummary: 'Write a summary',
-  summaryPurpose: 'Your own words, on the first page',
+  summaryPurpose: 'Printed on the first page',
   summaryPlaceholder: 'What is going well, and what comes next?',
   summaryHint: 'It goes into this report only. Noticebook does not keep it.',
   contents: 'Include',

@@ -15,7 +15,7 @@ export const reports: typeof english = {
   reversedPeriod: 'El último día no puede ser anterior al primero',
   summary: 'Resumen',
   addSummary: 'Escribir un resumen',
-  summaryPurpose: 'Con tus palabras, en la primera página',
+  summaryPurpose: 'Va en la primera página',
   summaryPlaceholder: '¿Qué va bien y cuál es el siguiente paso?',
   summaryHint: 'Solo va en este informe. Noticebook no lo guarda.',
   contents: 'Incluir',

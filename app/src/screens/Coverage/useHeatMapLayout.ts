@@ -18,16 +18,16 @@ interface HeatMapLayout {
 /** As many weeks as fit the window at the current text size. */
 export function useHeatMapLayout(): HeatMapLayout {
   const { sizes } = useTheme();
-  const { isWide } = useWindowLayout();
-  const { width, fontScale } = useWindowDimensions();
-  const pageWidth = width - (isWide ? sizes.rail : 0) - 2 * sizes.pageMargin;
+  const { isWide, isCramped, pageWidth } = useWindowLayout();
+  const { fontScale } = useWindowDimensions();
   const weeksWidth =
-    Math.min(pageWidth, sizes.contentWidth) * WEEKS_WIDTH_RATIO;
+    Math.min(pageWidth - 2 * sizes.pageMargin, sizes.contentWidth) *
+    WEEKS_WIDTH_RATIO;
   const columnWidth = COLUMN_WIDTHS[isWide ? 'wide' : 'narrow'] * fontScale;
   return {
     columnWidth,
     weekCount: clamp(
-      Math.floor(weeksWidth / columnWidth),
+      Math.floor(weeksWidth / columnWidth) - (isCramped ? 1 : 0),
       MIN_WEEK_COUNT,
       MAX_WEEK_COUNT,
     ),

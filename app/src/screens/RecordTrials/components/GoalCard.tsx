@@ -5,6 +5,7 @@ import { Column, Row } from '@/components/layouts';
 import { Caption, Heading } from '@/components/texts';
 import { Card, Chip } from '@/components/ui';
 import { usePromptLevel, type GoalTrials } from '@/hooks/trials';
+import { useWindowLayout } from '@/themes';
 import { OptionDialog } from '@/screens/shared/editors/OptionDialog';
 import { GoalRing } from '@/screens/shared/goals/GoalLabels';
 import { usePromptLevelOptions } from '@/screens/shared/goals/TrialLabels';
@@ -26,6 +27,7 @@ export function GoalCard({
   onRecord,
 }: GoalCardProps): ReactElement {
   const { t } = useTranslation();
+  const { isCramped } = useWindowLayout();
   const promptLevelOptions = usePromptLevelOptions();
   const [promptLevel, setPromptLevel] = usePromptLevel(goal.id);
   const [isChoosingLevel, setIsChoosingLevel] = useState(false);
@@ -43,7 +45,9 @@ export function GoalCard({
         </Column>
         <GoalRing goal={goal} size="small" />
       </Row>
-      <Row justify="space-between">
+      <Row
+        justify="space-between"
+        style={isCramped && { flexDirection: 'column' }}>
         <Chip
           label={level}
           aria-label={t('trials.promptLevelFor', { ...subject, level })}

@@ -21,6 +21,9 @@ export function LiveTally({ tally, variant }: LiveTallyProps): ReactElement {
       role="status"
       variant={variant}
       tone={hasTrials ? 'heading' : 'secondary'}
+      // A second line would move the buttons below it between taps.
+      numberOfLines={1}
+      maxFontSizeMultiplier={variant === 'title' ? 1.2 : 1.6}
       align="center">
       {hasTrials ? label : t('trials.ready')}
     </Typography>

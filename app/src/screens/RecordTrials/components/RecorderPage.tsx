@@ -2,10 +2,11 @@ import { usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/layouts';
-import { Button, Notice, useConfirm } from '@/components/ui';
+import { Button, IconButton, Notice, useConfirm } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useUnloadWarning } from '@/hooks/unloadWarning';
 import { useRecord } from '@/hooks/workspace';
+import { useWindowLayout } from '@/themes';
 import { useDismissToastOnMount } from '@/screens/shared/actions/useDismissToastOnMount';
 import {
   WorkspaceScreen,
@@ -27,11 +28,18 @@ export function RecorderPage({
   ...screenProps
 }: RecorderPageProps): ReactElement {
   const { t } = useTranslation();
+  const { isCramped } = useWindowLayout();
   const navigation = useStackNavigation();
   const confirm = useConfirm();
   const { evidenceId, failures } = recorder;
   const evidence = useRecord('evidence', evidenceId);
   const lastFailure = failures.at(-1);
+  const noteAction = {
+    icon: 'edit-note',
+    label: evidence?.text ? t('trials.editNote') : t('trials.addNote'),
+    disabled: !evidence,
+    onPress: () => navigation.navigate('EvidenceEditor', { evidenceId }),
+  } as const;
   const unsavedTitle = t('trials.unsaved', { count: failures.length });
 
   useDismissToastOnMount();
@@ -49,7 +57,7 @@ export function RecorderPage({
   return (
     <WorkspaceScreen
       {...screenProps}
-      title={t('trials.record')}
+      title={t(isCramped ? 'trials.title' : 'trials.record')}
       headerActions={
         <Button
           variant="tertiary"
@@ -86,18 +94,11 @@ export function RecorderPage({
               disabled={!evidence?.sitting}
               onPress={recorder.undoLastTrial}
             />
-            <Button
-              variant="tertiary"
-              size="medium"
-              icon="edit-note"
-              label={
-                evidence?.text ? t('trials.editNote') : t('trials.addNote')
-              }
-              disabled={!evidence}
-              onPress={() =>
-                navigation.navigate('EvidenceEditor', { evidenceId })
-              }
-            />
+            {isCramped ? (
+              <IconButton {...noteAction} tone="primary" />
+            ) : (
+              <Button {...noteAction} variant="tertiary" size="medium" />
+            )}
           </Row>
         </>
       }

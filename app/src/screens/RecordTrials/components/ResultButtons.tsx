@@ -4,6 +4,7 @@ import { styled, useTheme } from 'styled-components/native';
 import { Row } from '@/components/layouts';
 import { Typography } from '@/components/texts';
 import { Icon, Touchable } from '@/components/ui';
+import { useWindowLayout } from '@/themes';
 import { useIsOpening } from '../useIsOpening';
 
 const SIZES = {
@@ -40,6 +41,7 @@ export function ResultButtons({
   onPress,
 }: ResultButtonsProps): ReactElement {
   const { t } = useTranslation();
+  const { isCramped } = useWindowLayout();
   const { colors, tones } = useTheme();
   const isOpening = useIsOpening();
   const { iconSize, variant } = SIZES[size];
@@ -56,13 +58,19 @@ export function ResultButtons({
           subject ? t('trials.resultFor', { result, ...subject }) : result
         }
         onPress={() => onPress(isMet)}>
-        <Icon name={isMet ? 'check' : 'close'} size={iconSize} color={color} />
+        {!isCramped && (
+          <Icon
+            name={isMet ? 'check' : 'close'}
+            size={iconSize}
+            color={color}
+          />
+        )}
         <Typography
           variant={variant}
           color={color}
           align="center"
           selectable={false}
-          maxFontSizeMultiplier={1.5}>
+          maxFontSizeMultiplier={1.4}>
           {result}
         </Typography>
       </Surface>

@@ -5,6 +5,7 @@ import { Column, Row } from '@/components/layouts';
 import { Body, Heading, Typography, useFormatters } from '@/components/texts';
 import { Card, Notice, StatusDisc } from '@/components/ui';
 import type { DeletionPreview } from '@/hooks/studentDeletion';
+import { useWindowLayout } from '@/themes';
 import { EnrolmentDialog } from '@/screens/shared/students/EnrolmentDialog';
 
 const countRows = [
@@ -25,6 +26,7 @@ export function DeletionSummary({
   counts,
 }: DeletionSummaryProps): ReactElement {
   const { t } = useTranslation();
+  const { isCramped } = useWindowLayout();
   const { formatNumber } = useFormatters();
   const [isEditingClasses, setIsEditingClasses] = useState(false);
   return (
@@ -45,11 +47,13 @@ export function DeletionSummary({
               role="group"
               aria-label={t('profile.labelledCount', { label, value })}
               gap="md">
-              <StatusDisc
-                icon={icon}
-                size="small"
-                tone={value > 0 ? 'error' : 'neutral'}
-              />
+              {!isCramped && (
+                <StatusDisc
+                  icon={icon}
+                  size="small"
+                  tone={value > 0 ? 'error' : 'neutral'}
+                />
+              )}
               <Column grow>
                 <Body>{label}</Body>
               </Column>

@@ -5,15 +5,11 @@ import {
 } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { CardGrid, Column, Section } from '@/components/layouts';
 import { BigNumber, Caption, useFormatters } from '@/components/texts';
 import { Card, StatusDisc, type IconName } from '@/components/ui';
-import type { Tone } from '@/themes';
+import { useWindowLayout, type Tone } from '@/themes';
 import { evidenceKindStyles } from '@/screens/shared/evidence/evidenceKindStyles';
-
-/** Above this, the labels do not fit side by side on a phone. */
-const MAX_SINGLE_ROW_FONT_SCALE = 1.4;
 
 interface CountProps {
   label: string;
@@ -53,16 +49,14 @@ export function EvidenceCounts({
   trialCount: number;
 }): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const { isCramped } = useWindowLayout();
   return (
     <Section title={t('profile.recentEvidence', { days: OVERVIEW_DAY_COUNT })}>
       <Card padding="md">
         <CardGrid
           gap="xs"
           columnCount={
-            fontScale > MAX_SINGLE_ROW_FONT_SCALE
-              ? 2
-              : EVIDENCE_KINDS.length + (trialCount > 0 ? 1 : 0)
+            isCramped ? 2 : EVIDENCE_KINDS.length + (trialCount > 0 ? 1 : 0)
           }>
           {EVIDENCE_KINDS.map(kind => (
             <Count

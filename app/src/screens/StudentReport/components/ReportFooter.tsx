@@ -5,6 +5,7 @@ import { Caption } from '@/components/texts';
 import { Button, Notice } from '@/components/ui';
 import { useAbortableTask } from '@/hooks/abortableTask';
 import { MAX_PICTURE_COUNT } from '@/hooks/reports';
+import { useWindowLayout } from '@/themes';
 
 interface ReportFooterProps {
   selectedCount: number;
@@ -24,6 +25,7 @@ export function ReportFooter({
   onPrint,
 }: ReportFooterProps): ReactElement {
   const { t } = useTranslation();
+  const { isCramped } = useWindowLayout();
   const { isRunning, errorMessage, runTask } = useAbortableTask();
   const excessCount = pictureCount - MAX_PICTURE_COUNT;
   return (
@@ -47,7 +49,7 @@ export function ReportFooter({
           })}
         />
       )}
-      {evidenceCount > 0 && (
+      {evidenceCount > 0 && !isCramped && (
         <Caption align="center">
           {t('reports.selection', { selectedCount, evidenceCount })}
         </Caption>

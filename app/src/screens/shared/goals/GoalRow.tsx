@@ -29,7 +29,7 @@ export function GoalRow({
       title={goal.title}
       titleLines={3}
       onPress={() => navigation.navigate('Goal', { goalId: goal.id, classId })}>
-      <Row wrap>
+      <Row wrap gap="xs">
         <GoalStatusBadge status={goal.status} />
         <Caption>{progressLabel}</Caption>
         <SyncBadge recordId={goal.id} />
