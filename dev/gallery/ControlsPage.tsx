@@ -1,25 +1,29 @@
 import { useState, type ReactElement } from 'react';
-import { Row, Section } from '@/components/layouts';
+import { Section } from '@/components/layouts';
 import {
-  BigNumber,
-  Body,
-  Caption,
-  Heading,
-  MonoLabel,
-  Title,
-} from '@/components/texts';
-import {
-  BrandMark,
   Button,
+  CheckboxRow,
   Chip,
   ChipGroup,
   ChipRow,
+  FloatingButton,
   IconButton,
   MultiChipGroup,
+  RadioRow,
+  SwitchRow,
   TabBar,
   useToast,
 } from '@/components/ui';
 import { studentNames } from './sampleData';
+import { Specimen, SpecimenRow } from './Specimen';
+
+const buttons = [
+  { variant: 'primary', label: 'Continue' },
+  { variant: 'secondary', label: 'Retake', icon: 'refresh' },
+  { variant: 'tertiary', label: 'Undo' },
+  { variant: 'destructive', label: 'Delete' },
+  { variant: 'destructiveTertiary', label: 'Discard' },
+] as const;
 
 const classTabs = [
   'Students',
@@ -34,62 +38,90 @@ export function ControlsPage(): ReactElement {
   const [kind, setKind] = useState('photo');
   const [tab, setTab] = useState('Students');
   const [students, setStudents] = useState(studentNames.slice(0, 2));
+  const [isFirstChecked, setIsFirstChecked] = useState(false);
+  const swapChecked = () => setIsFirstChecked(!isFirstChecked);
+  const checkedStates = [isFirstChecked, !isFirstChecked];
   const onPress = () => showToast({ message: 'Pressed' });
   return (
     <>
-      <BrandMark withName />
-      <Section title="Text">
-        <Title>Welcome back</Title>
-        <Heading>Year 3 Science</Heading>
-        <Body>Amara sorted the leaves by edge, then explained her rule.</Body>
-        <Caption>Filed to two students</Caption>
-        <Row>
-          <BigNumber>24</BigNumber>
-          <MonoLabel>Students</MonoLabel>
-        </Row>
+      <Section title="Buttons" gap="xl">
+        <SpecimenRow>
+          {buttons.map(button => (
+            <Specimen key={button.variant} name={button.variant}>
+              <Button {...button} onPress={onPress} />
+            </Specimen>
+          ))}
+          <Specimen name="loading">
+            <Button label="Saving" loading onPress={onPress} />
+          </Specimen>
+          <Specimen name="disabled">
+            <Button label="Save" disabled onPress={onPress} />
+          </Specimen>
+        </SpecimenRow>
+        <SpecimenRow>
+          {(['large', 'medium', 'small'] as const).map(size => (
+            <Specimen key={size} name={size}>
+              <Button
+                label="Add goal"
+                icon="add"
+                size={size}
+                onPress={onPress}
+              />
+            </Specimen>
+          ))}
+          <Specimen name="floating">
+            <FloatingButton
+              label="Capture"
+              icon="photo-camera"
+              onPress={onPress}
+            />
+          </Specimen>
+          {(['plain', 'filled', 'tinted', 'overlay'] as const).map(variant => (
+            <Specimen key={variant} name={variant}>
+              <IconButton
+                icon="mic"
+                label="Record"
+                variant={variant}
+                onPress={onPress}
+              />
+            </Specimen>
+          ))}
+          <Specimen name="disabled">
+            <IconButton
+              icon="mic"
+              label="Record"
+              variant="filled"
+              disabled
+              onPress={onPress}
+            />
+          </Specimen>
+        </SpecimenRow>
       </Section>
-      <Section title="Buttons" gap="md">
-        <Row wrap>
-          <Button label="Continue" onPress={onPress} />
-          <Button label="Saving" loading onPress={onPress} />
-          <Button label="Disabled" disabled onPress={onPress} />
-          <Button
-            label="Retake"
-            icon="refresh"
-            variant="secondary"
-            onPress={onPress}
-          />
-          <Button label="Skip" variant="tertiary" onPress={onPress} />
-          <Button label="Delete" variant="destructive" onPress={onPress} />
-          <Button
-            label="Discard"
-            variant="destructiveTertiary"
-            onPress={onPress}
-          />
-        </Row>
-        <Row wrap>
-          <Button label="Medium" size="medium" onPress={onPress} />
-          <Button label="Small" size="small" onPress={onPress} />
-          <IconButton icon="add" label="Plain" onPress={onPress} />
-          <IconButton
-            icon="add"
-            label="Filled"
-            variant="filled"
-            onPress={onPress}
-          />
-          <IconButton
-            icon="mic"
-            label="Tinted"
-            variant="tinted"
-            onPress={onPress}
-          />
-          <IconButton
-            icon="flash-on"
-            label="Overlay"
-            variant="overlay"
-            onPress={onPress}
-          />
-        </Row>
+      <Section title="Selection">
+        <SpecimenRow>
+          {[CheckboxRow, SwitchRow].map(Toggle =>
+            checkedStates.map((checked, index) => (
+              <Specimen key={index} name={checked ? 'on' : 'off'}>
+                <Toggle
+                  hideLabel
+                  label="Published"
+                  checked={checked}
+                  onChange={swapChecked}
+                />
+              </Specimen>
+            )),
+          )}
+          {checkedStates.map((checked, index) => (
+            <Specimen key={index} name={checked ? 'on' : 'off'}>
+              <RadioRow
+                hideLabel
+                label="Artifact"
+                checked={checked}
+                onSelect={swapChecked}
+              />
+            </Specimen>
+          ))}
+        </SpecimenRow>
       </Section>
       <Section title="Chips" gap="lg">
         <ChipGroup

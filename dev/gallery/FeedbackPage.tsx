@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Row, Section } from '@/components/layouts';
+import { CardGrid, Row, Section } from '@/components/layouts';
 import {
   ActionMenu,
   Button,
@@ -110,13 +110,22 @@ export function FeedbackPage(): ReactElement {
         />
       </Section>
       <Section title="Empty and loading">
-        <EmptyState
-          icon="school"
-          title="No classes yet"
-          message="Create a class and add its students to start filing evidence."
-          action={{ label: 'Create class', icon: 'add', onPress }}
-        />
-        <LoadingState />
+        <CardGrid>
+          <EmptyState
+            icon="school"
+            title="No classes yet"
+            message="Create a class and add its students to start filing evidence."
+            action={{ label: 'Create class', icon: 'add', onPress }}
+          />
+          <LoadingState />
+          <EmptyState
+            tone="warning"
+            icon="cloud-off"
+            title="Waiting for a connection"
+            message="Your records will download when you are back online."
+            secondaryAction={retryAction}
+          />
+        </CardGrid>
       </Section>
     </>
   );

@@ -10,6 +10,7 @@ import {
   FormTextField,
 } from '@/components/forms';
 import { Column, Screen, type ScreenProps } from '@/components/layouts';
+import { SideBySide } from '@/components/layouts/SideBySide';
 import {
   Avatar,
   Button,
@@ -41,83 +42,97 @@ export function FormsPage(screenProps: ScreenProps): ReactElement {
   return (
     <Screen
       {...screenProps}
-      width="form"
       footer={<Button label="Save" onPress={submitForm} />}>
-      <SearchField
-        label="Search students"
-        value={query}
-        onChangeText={setQuery}
-      />
-      <FormTextField
-        control={control}
-        name="name"
-        label="Class name"
-        placeholder="Year 3 Science"
-        hint="Shown on the Dashboard"
-      />
-      <TextField
-        label="Score"
-        defaultValue="12"
-        error="Enter a score from 0 to 10"
-      />
-      <TextField label="E-mail" value="teacher@school.example" disabled />
-      <FormPasswordField control={control} name="password" label="Password" />
-      <FormTextField
-        control={control}
-        name="notes"
-        label="Notes"
-        optional
-        multiline
-      />
-      <FormDateTimeField control={control} name="dueAt" label="Due" clearable />
-      <FormDateTimeField
-        control={control}
-        name="startsOn"
-        label="Starts"
-        mode="date"
-        optional
-        clearable
-      />
-      <FormChipGroup
-        control={control}
-        name="type"
-        label="Type"
-        options={[
-          { value: 'assignment', label: 'Assignment' },
-          { value: 'activity', label: 'Activity' },
-        ]}
-      />
-      <FormColorPicker control={control} name="color" label="Colour" />
-      <FormSwitch
-        control={control}
-        name="published"
-        label="Published"
-        description="Ready to teach"
-      />
-      <FormCheckbox
-        control={control}
-        name="remember"
-        label="Keep me signed in"
-      />
-      <FormCheckbox
-        control={control}
-        name="student"
-        variant="card"
-        label="Amara Okafor"
-        description="Year 3 Science"
-        leading={<Avatar name="Amara Okafor" />}
-      />
-      <Column role="radiogroup" aria-label="Purpose" gap="sm">
-        {['Artifact', 'Goal trial'].map(label => (
-          <RadioRow
-            key={label}
-            variant="card"
-            label={label}
-            checked={label === purpose}
-            onSelect={() => setPurpose(label)}
-          />
-        ))}
-      </Column>
+      <SideBySide
+        aside={
+          <>
+            <SearchField
+              label="Search students"
+              value={query}
+              onChangeText={setQuery}
+            />
+            <FormTextField
+              control={control}
+              name="name"
+              label="Class name"
+              placeholder="Year 3 Science"
+              hint="Shown on the Dashboard"
+            />
+            <TextField
+              label="Score"
+              defaultValue="12"
+              error="Enter a score from 0 to 10"
+            />
+            <TextField label="E-mail" value="teacher@school.example" disabled />
+            <FormPasswordField
+              control={control}
+              name="password"
+              label="Password"
+            />
+            <FormTextField
+              control={control}
+              name="notes"
+              label="Notes"
+              optional
+              multiline
+            />
+          </>
+        }>
+        <FormDateTimeField
+          control={control}
+          name="dueAt"
+          label="Due"
+          clearable
+        />
+        <FormDateTimeField
+          control={control}
+          name="startsOn"
+          label="Starts"
+          mode="date"
+          optional
+          clearable
+        />
+        <FormChipGroup
+          control={control}
+          name="type"
+          label="Type"
+          options={[
+            { value: 'assignment', label: 'Assignment' },
+            { value: 'activity', label: 'Activity' },
+          ]}
+        />
+        <FormColorPicker control={control} name="color" label="Colour" />
+        <FormSwitch
+          control={control}
+          name="published"
+          label="Published"
+          description="Ready to teach"
+        />
+        <FormCheckbox
+          control={control}
+          name="remember"
+          label="Keep me signed in"
+        />
+        <FormCheckbox
+          control={control}
+          name="student"
+          variant="card"
+          label="Amara Okafor"
+          description="Year 3 Science"
+          leading={<Avatar name="Amara Okafor" />}
+        />
+        <Column role="radiogroup" aria-label="Purpose" gap="sm">
+          {['Artifact', 'Goal trial'].map(label => (
+            <RadioRow
+              key={label}
+              variant="card"
+              label={label}
+              checked={label === purpose}
+              onSelect={() => setPurpose(label)}
+            />
+          ))}
+        </Column>
+      </SideBySide>
     </Screen>
   );
 }

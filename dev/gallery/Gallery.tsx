@@ -1,4 +1,9 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import {
+  useMemo,
+  useState,
+  type ComponentType,
+  type ReactElement,
+} from 'react';
 import { useColorScheme } from 'react-native';
 import { Screen, type ScreenProps } from '@/components/layouts';
 import { IconButton, TabBar, UiProvider } from '@/components/ui';
@@ -9,19 +14,46 @@ import { ContentPage } from './ContentPage';
 import { ControlsPage } from './ControlsPage';
 import { FeedbackPage } from './FeedbackPage';
 import { FormsPage } from './FormsPage';
+import { GridPage } from './GridPage';
 import { ListPage } from './ListPage';
 import { MatrixPage } from './MatrixPage';
+import { SortingPage } from './SortingPage';
+import { TokensPage } from './TokensPage';
 
-const tabs = (
-  ['Controls', 'Forms', 'Content', 'Feedback', 'List', 'Matrix'] as const
-).map(label => ({ value: label, label }));
+function withScreen(Content: ComponentType): ComponentType<ScreenProps> {
+  return function ScrollingPage(screenProps) {
+    return (
+      <Screen {...screenProps}>
+        <Content />
+      </Screen>
+    );
+  };
+}
+
+const pages = {
+  Tokens: withScreen(TokensPage),
+  Controls: withScreen(ControlsPage),
+  Forms: FormsPage,
+  Content: withScreen(ContentPage),
+  Feedback: withScreen(FeedbackPage),
+  Matrix: withScreen(MatrixPage),
+  List: ListPage,
+  Sorting: SortingPage,
+  Grid: GridPage,
+};
+type PageName = keyof typeof pages;
+
+const tabs = (Object.keys(pages) as PageName[]).map(label => ({
+  value: label,
+  label,
+}));
 
 /** Every component and state, in either color scheme and language. */
 export function Gallery(): ReactElement | null {
   const areFontsReady = useFontsReady();
   const [isDark, setIsDark] = useState(useColorScheme() === 'dark');
   const [language, setLanguage] = useState(getDeviceLanguage);
-  const [page, setPage] = useState<(typeof tabs)[number]['value']>('Controls');
+  const [page, setPage] = useState<PageName>('Tokens');
   const i18n = useMemo(() => {
     const instance = createI18n(language);
     addTranslations(instance, getTranslations());
@@ -29,6 +61,7 @@ export function Gallery(): ReactElement | null {
   }, [language]);
   if (!areFontsReady) return null;
 
+  const Page = pages[page];
   const screenProps: ScreenProps = {
     title: 'Gallery',
     toolbar: (
@@ -52,28 +85,7 @@ export function Gallery(): ReactElement | null {
 
   return (
     <UiProvider i18n={i18n} scheme={isDark ? 'dark' : 'light'}>
-      {page === 'Controls' && (
-        <Screen {...screenProps}>
-          <ControlsPage />
-        </Screen>
-      )}
-      {page === 'Forms' && <FormsPage {...screenProps} />}
-      {page === 'Content' && (
-        <Screen {...screenProps}>
-          <ContentPage />
-        </Screen>
-      )}
-      {page === 'Feedback' && (
-        <Screen {...screenProps}>
-          <FeedbackPage />
-        </Screen>
-      )}
-      {page === 'List' && <ListPage {...screenProps} />}
-      {page === 'Matrix' && (
-        <Screen {...screenProps}>
-          <MatrixPage />
-        </Screen>
-      )}
+      <Page {...screenProps} />
     </UiProvider>
   );
 }

@@ -1,5 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { List, Screen, type ScreenProps } from '@/components/layouts';
+import {
+  List,
+  ListDetail,
+  Screen,
+  type ScreenProps,
+} from '@/components/layouts';
 import { MonoLabel } from '@/components/texts';
 import {
   Avatar,
@@ -21,9 +26,10 @@ export function ListPage({
 }: ScreenProps): ReactElement {
   const showToast = useToast();
   const [query, setQuery] = useState('');
+  const [openStudent, setOpenStudent] = useState<(typeof students)[number]>();
   const matches = students.filter(({ name }) => name.includes(query));
   const onPress = () => showToast({ message: 'Pressed' });
-  return (
+  const list = (
     <Screen
       {...screenProps}
       scroll={false}
@@ -52,10 +58,17 @@ export function ListPage({
             title={item.name}
             subtitle={item.id}
             leading={<Avatar name={item.name} seed={item.id} />}
-            onPress={onPress}
+            isCurrent={item === openStudent}
+            onPress={() => setOpenStudent(item)}
           />
         )}
       />
     </Screen>
   );
+  const detail = openStudent && (
+    <Screen title={openStudent.name} onBack={() => setOpenStudent(undefined)}>
+      <EmptyState icon="photo-library" title="No evidence yet" />
+    </Screen>
+  );
+  return <ListDetail list={list} detail={detail} />;
 }

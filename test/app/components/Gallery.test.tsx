@@ -7,12 +7,15 @@ import { Gallery } from '../../../dev/gallery/Gallery';
 
 // styled-components only warns about a declaration that React Native cannot parse.
 test.each([
+  ['Tokens', 'Tones'],
   ['Controls', 'Buttons'],
   ['Forms', 'Class name'],
   ['Content', 'Cards'],
   ['Feedback', 'No classes yet'],
   ['List', '500 students'],
   ['Matrix', 'Six levels'],
+  ['Sorting', 'Plants'],
+  ['Grid', 'Task 1'],
 ])('the %s page renders without warnings', async (page, expectedText) => {
   const warn = jest.spyOn(console, 'warn').mockClear();
   await renderAsync(<Gallery />);
