@@ -236,9 +236,7 @@ export class SessionController extends Emitter {
         );
       await services.sessionStore.clear().catch(reportError);
       if (removesData)
-        await clearSyncedData(services, getSessionScope(session)).catch(
-          reportError,
-        );
+        await this.clearScopes([getSessionScope(session)]).catch(reportError);
       this.setState({ status: 'signedOut', reason });
     });
   }
