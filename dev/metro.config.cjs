@@ -1,3 +1,4 @@
+/* global __dirname */
 const { createMetroConfig } = require('../app/scripts/createMetroConfig.cjs');
 
 module.exports = createMetroConfig(__dirname);

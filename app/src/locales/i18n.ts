@@ -3,7 +3,7 @@ import { getLocales } from 'expo-localization';
 import { createInstance, type i18n } from 'i18next';
 import mapValues from 'lodash/mapValues';
 import { getInitialTranslations } from './initialTranslations';
-import { getNumberFormats, getRegion } from './region';
+import { getNumberFormats } from './region';
 
 export const languages = [
   { code: 'en', name: 'English' },
