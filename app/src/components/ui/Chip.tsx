@@ -11,6 +11,8 @@ interface ChipProps extends Pick<
   'aria-label' | 'accessibilityHint' | 'isTabStop' | 'ref'
 > {
   label: string;
+  /** Uses `label` only as the accessible name. */
+  hideLabel?: boolean;
   onPress: () => void;
   selected?: boolean;
   icon?: IconName;
@@ -35,6 +37,7 @@ const Pill = styled(Touchable)<{ $background: string; $border: string }>`
 
 export function Chip({
   label,
+  hideLabel = false,
   selected = false,
   icon,
   trailingIcon,
@@ -56,9 +59,11 @@ export function Chip({
       disabled={disabled}
       {...touchableProps}>
       {icon && <Icon name={icon} size={scaleWithText(18)} color={color} />}
-      <Caption strong color={color}>
-        {label}
-      </Caption>
+      {!hideLabel && (
+        <Caption strong color={color}>
+          {label}
+        </Caption>
+      )}
       {trailingIcon && (
         <Icon name={trailingIcon} size={scaleWithText(18)} color={color} />
       )}

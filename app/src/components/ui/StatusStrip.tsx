@@ -7,6 +7,9 @@ import { scaleWithText } from './scaleWithText';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
 
+/** The strip never scrolls away, so larger text would leave little of the screen. */
+const MAX_FONT_SCALE = 1.5;
+
 interface StatusStripProps {
   message: string;
   tone?: 'warning' | 'error';
@@ -56,12 +59,18 @@ export function StatusStrip({
   return (
     <Strip $background={background}>
       <Icon name={icon} size={scaleWithText(18)} color={foreground} />
-      <Message variant="small" color={foreground}>
+      <Message
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        variant="small"
+        color={foreground}>
         {message}
       </Message>
       {action && (
         <ActionButton aria-label={action.label} onPress={action.onPress}>
-          <ActionLabel variant="small" color={foreground}>
+          <ActionLabel
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            variant="small"
+            color={foreground}>
             {action.label}
           </ActionLabel>
         </ActionButton>

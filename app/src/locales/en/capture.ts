@@ -87,7 +87,7 @@ export const capture = {
   saveAs: 'Save as {{result}}',
   burst: {
     label: 'Burst',
-    hint: 'Keep shooting. Each photo is saved at once.',
+    hint: 'Take as many as you like',
     count_one: '{{count, number}} saved',
     count_other: '{{count, number}} saved',
     file_one: 'File {{count, number}} photo',

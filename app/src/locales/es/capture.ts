@@ -93,7 +93,7 @@ export const capture: typeof english = {
   saveAs: 'Guardar como {{result}}',
   burst: {
     label: 'Ráfaga',
-    hint: 'Sigue disparando. Cada foto se guarda al momento.',
+    hint: 'Haz las que quieras',
     count_one: '{{count, number}} guardada',
     count_other: '{{count, number}} guardadas',
     file_one: 'Asignar {{count, number}} foto',

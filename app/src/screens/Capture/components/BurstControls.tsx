@@ -1,10 +1,10 @@
 import type { Evidence } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { styled } from 'styled-components/native';
-import { Column, Row } from '@/components/layouts';
-import { Body, Caption } from '@/components/texts';
-import { Button, Card, Chip, useAnnouncement } from '@/components/ui';
+import { styled, useTheme } from 'styled-components/native';
+import { Row } from '@/components/layouts';
+import { Caption } from '@/components/texts';
+import { Button, Chip, useAnnouncement } from '@/components/ui';
 import { EvidenceThumbnail } from '@/screens/shared/evidence/EvidenceThumbnail';
 
 interface BurstControlsProps {
@@ -14,42 +14,24 @@ interface BurstControlsProps {
   onFile(): Promise<void>;
 }
 
-const ToggleSlot = styled.View`
-  align-self: center;
+/** With large text the tray wraps upwards, so that the switch stays in position. */
+const Bar = styled.View`
+  flex-direction: row;
+  flex-wrap: wrap-reverse;
+  align-items: flex-start;
+  justify-content: space-between;
+  gap: ${({ theme }) => theme.space.sm}px;
 `;
 
-function BurstTray({
-  photos,
-  onFile,
-}: { photos: Evidence[] } & Pick<BurstControlsProps, 'onFile'>): ReactElement {
-  const { t } = useTranslation();
-  const count = photos.length;
-  const latestPhoto = photos.at(-1);
-  const countText = t('capture.burst.count', { count });
-  useAnnouncement(latestPhoto && countText);
-  return (
-    <Card padding="sm">
-      {latestPhoto ? (
-        <Row>
-          <EvidenceThumbnail evidence={latestPhoto} />
-          <Column grow role="status">
-            <Body strong>{countText}</Body>
-          </Column>
-          <Button
-            variant="secondary"
-            size="medium"
-            label={t('capture.burst.file', { count })}
-            onPress={onFile}
-          />
-        </Row>
-      ) : (
-        <Caption align="center" tone="body">
-          {t('capture.burst.hint')}
-        </Caption>
-      )}
-    </Card>
-  );
-}
+const Hint = styled.View`
+  flex: 1;
+  justify-content: center;
+  min-width: 160px;
+  min-height: ${({ theme }) => theme.sizes.touchTarget}px;
+  padding: 2px ${({ theme }) => theme.space.md}px;
+  border-radius: ${({ theme }) => theme.radii.media}px;
+  background-color: ${({ theme }) => theme.colors.mediaOverlay};
+`;
 
 /** The switch that keeps the camera open between photos, and the photos taken since. */
 export function BurstControls({
@@ -58,18 +40,35 @@ export function BurstControls({
   onFile,
 }: BurstControlsProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
+  const count = photos?.length ?? 0;
+  const latestPhoto = photos?.at(-1);
+  useAnnouncement(latestPhoto && t('capture.burst.count', { count }));
   return (
-    <>
-      {photos && <BurstTray photos={photos} onFile={onFile} />}
-      <ToggleSlot>
-        <Chip
-          role="checkbox"
-          icon="burst-mode"
-          label={t('capture.burst.label')}
-          selected={photos !== undefined}
-          onPress={onToggle}
-        />
-      </ToggleSlot>
-    </>
+    <Bar>
+      <Chip
+        role="checkbox"
+        icon="burst-mode"
+        label={t('capture.burst.label')}
+        selected={photos !== undefined}
+        onPress={onToggle}
+      />
+      {photos && !latestPhoto && (
+        <Hint>
+          <Caption color={colors.onMedia}>{t('capture.burst.hint')}</Caption>
+        </Hint>
+      )}
+      {latestPhoto && (
+        <Row role="status" gap="xs" style={{ flexShrink: 1 }}>
+          <EvidenceThumbnail evidence={latestPhoto} size="tiny" />
+          <Button
+            grow
+            size="medium"
+            label={t('capture.burst.file', { count })}
+            onPress={onFile}
+          />
+        </Row>
+      )}
+    </Bar>
   );
 }

@@ -1,13 +1,16 @@
 import { EVIDENCE_KINDS, type EvidenceKind } from '@noticebook/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { styled } from 'styled-components/native';
 import { Chip } from '@/components/ui';
 import { useWindowLayout } from '@/themes';
 import { evidenceKindStyles } from '@/screens/shared/evidence/evidenceKindStyles';
 import { useIsCompactLandscape } from '../useIsCompactLandscape';
 import { CapturePage } from './CapturePage';
+
+/** The width of one row of labelled chips with its margins, at the default text size. */
+const LABELLED_ROW_WIDTH = 320;
 
 interface ModeSwitcherProps {
   mode: EvidenceKind;
@@ -33,7 +36,10 @@ export function ModeSwitcher({
 }: ModeSwitcherProps): ReactElement {
   const { t } = useTranslation();
   const isLandscape = useIsCompactLandscape();
-  const hasIcons = useWindowLayout().columnCount > 1;
+  const { columnCount, pageWidth } = useWindowLayout();
+  const { fontScale } = useWindowDimensions();
+  const hasLabels = pageWidth >= LABELLED_ROW_WIDTH * fontScale;
+  const hasIcons = columnCount > 1 || !hasLabels;
   return (
     <CapturePage>
       {children}
@@ -51,6 +57,7 @@ export function ModeSwitcher({
               key={kind}
               role="radio"
               label={t(`evidence.kinds.${kind}`)}
+              hideLabel={!hasLabels}
               icon={hasIcons ? evidenceKindStyles[kind].icon : undefined}
               selected={kind === mode}
               isTabStop={kind === mode}

@@ -1,5 +1,6 @@
 import { useId, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 import { Column, Row } from '@/components/layouts';
 import { Caption, useFormatters } from '@/components/texts';
@@ -40,6 +41,7 @@ function NoteEditor({
   const showToast = useToast();
   const confirmDiscard = useConfirmDiscard();
   const isLandscape = useIsCompactLandscape();
+  const { fontScale } = useWindowDimensions();
   const errorId = useId();
   const [isFocused, setIsFocused] = useState(false);
   const { text, capturedAt, error, hasDraftWriteFailed, changeText, saveNote } =
@@ -70,7 +72,7 @@ function NoteEditor({
   const isTrial = quickFiling?.goal !== undefined;
   const buttonProps = {
     grow: !isLandscape,
-    size: isLandscape || isTrial ? 'medium' : 'large',
+    size: isLandscape || isTrial || fontScale > 1 ? 'medium' : 'large',
   } as const;
   const continueAction = {
     label: t('common.continue'),

@@ -8,13 +8,21 @@ import { useThumbnailUri } from '@/hooks/media';
 import type { Tone } from '@/themes';
 import { evidenceKindStyles } from './evidenceKindStyles';
 
-const Frame = styled.View<{ $tone: Tone; $isLarge: boolean }>`
+const SIZE_STYLES = {
+  tiny: 'width: 44px; height: 44px;',
+  small: 'width: 64px; height: 64px;',
+  large: 'aspect-ratio: 1.333;',
+};
+
+type ThumbnailSize = keyof typeof SIZE_STYLES;
+
+const Frame = styled.View<{ $tone: Tone; $size: ThumbnailSize }>`
   align-items: center;
   justify-content: center;
   overflow: hidden;
   border-radius: ${({ theme }) => theme.radii.media}px;
   background-color: ${({ theme, $tone }) => theme.tones[$tone].tint};
-  ${({ $isLarge }) => ($isLarge ? 'aspect-ratio: 1.333;' : 'width: 64px; height: 64px;')}
+  ${({ $size }) => SIZE_STYLES[$size]}
 `;
 
 /** The evidence's picture, or the icon of its kind. Decorative: the text beside it names the evidence. */
@@ -24,12 +32,12 @@ export function EvidenceThumbnail({
 }: {
   evidence: Evidence;
   /** `large` takes the parent's width. */
-  size?: 'small' | 'large';
+  size?: ThumbnailSize;
 }): ReactElement {
   const uri = useThumbnailUri(evidence);
   const { icon, tone } = evidenceKindStyles[evidence.kind];
   return (
-    <Frame $tone={tone} $isLarge={size === 'large'} aria-hidden>
+    <Frame $tone={tone} $size={size} aria-hidden>
       <Icon name={icon} tone={tone} size={size === 'large' ? 40 : 28} />
       {uri ? (
         <Image

@@ -10,6 +10,8 @@ import { filingPurposeIcons } from '../filings/filingPurposeIcons';
 
 /** At the default text size. With larger text, the tiles wrap onto more lines. */
 const MIN_TILE_WIDTH = 88;
+/** From this text size the icons are left out, since stacked tiles would fill a phone. */
+const STACKED_FONT_SCALE = 1.6;
 
 const Tile = styled(Touchable)<{ $selected: boolean }>`
   flex-grow: 1;
@@ -58,11 +60,13 @@ export function PurposePicker({
             isTabStop={isSelected}
             onPress={() => onChange(purpose)}
             style={{ flexBasis: MIN_TILE_WIDTH * fontScale }}>
-            <Icon
-              name={filingPurposeIcons[purpose]}
-              size={20}
-              tone={isSelected ? 'primary' : 'secondary'}
-            />
+            {fontScale < STACKED_FONT_SCALE && (
+              <Icon
+                name={filingPurposeIcons[purpose]}
+                size={20}
+                tone={isSelected ? 'primary' : 'secondary'}
+              />
+            )}
             <LabelSlot>
               <Typography
                 variant="small"
