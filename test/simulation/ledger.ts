@@ -9,7 +9,7 @@ import {
   RESOURCES,
 } from '@noticebook/domain';
 import mapValues from 'lodash/mapValues.js';
-import { redactCall } from '@/services/store/redactCall';
+import { redactCall } from '@/services/sync/redactCall';
 
 /** Identifies a call without relying on its idempotency key. Commands ignore `tag` as an unknown field. */
 function getCallKey({ method, path, body }) {

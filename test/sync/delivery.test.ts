@@ -121,6 +121,48 @@ describe('the outbox', () => {
   });
 });
 
+describe('send progress', () => {
+  async function createQueuedDevice() {
+    const { device } = await createClassroom();
+    for (let index = 0; index < 3; index += 1) await writeNote(device);
+    const { sync } = device.workspace;
+    const reports = new Set();
+    sync.subscribe(() => reports.add(sync.status.sendProgress));
+    return { device, sync, listReports: () => [...reports].filter(Boolean) };
+  }
+
+  test('counts the answered entries', async () => {
+    const { device, listReports } = await createQueuedDevice();
+    await device.sync();
+
+    expect(listReports()).toEqual([
+      { sentCount: 1, totalCount: 3 },
+      { sentCount: 2, totalCount: 3 },
+    ]);
+  });
+
+  test('is not reported while the server is unreachable', async () => {
+    const { device, listReports } = await createQueuedDevice();
+    device.proxy.setOnline(false);
+    await device.sync();
+
+    expect(listReports()).toEqual([]);
+  });
+
+  test('ends when the connection is lost partway', async () => {
+    const { device, sync } = await createQueuedDevice();
+    sync.subscribe(() => device.proxy.setOnline(false));
+    await device.sync();
+
+    expect(listEntryStates(device)).toEqual([
+      'acknowledged',
+      'pending',
+      'pending',
+    ]);
+    expect(sync.status.sendProgress).toBeNull();
+  });
+});
+
 describe('exactly once', () => {
   test.each(['stall', 'stallReply'])(
     'a filing in flight (%s) at a kill arrives once',

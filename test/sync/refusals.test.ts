@@ -79,7 +79,6 @@ describe('a refused entry', () => {
     await device.store.applyPull({
       changes,
       cursor: { version, stamp },
-      isFull: false,
     });
     expect(device.store.getRecordSyncState(evidenceId)).toBe('stale');
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import {
   EntryTooLargeError,
   StorageWriteError,
@@ -8,14 +8,17 @@ import { Outbox } from '@/services/store/outbox';
 import { scopeStorage } from '@/services/storage/keyValueStorage';
 import { getSessionScope } from '@/services/auth/session';
 import { Snapshot } from '@/services/store/snapshot';
+import { WorkspaceRecords } from '@/services/store/workspaceRecords';
 import { WorkspaceStore } from '@/services/store/workspaceStore';
 import { listServerRecords } from '../support/apiRecords';
 import { isPull } from '../support/device/faultProxy';
+import { createTestDevice } from '../support/device/testDevice';
 import {
   createClassroom,
   expectConverged,
   listEntryStates,
   registerTestServer,
+  server,
   writeNote,
 } from './classroom';
 
@@ -141,7 +144,6 @@ describe('the snapshot', () => {
         { resource: 'seatingPlans', id: 'plan', record: { id: 'plan' } },
       ],
       cursor: { version: 99, stamp: randomUUID() },
-      isFull: false,
     });
     await device.restart();
 
@@ -178,6 +180,59 @@ describe('the snapshot', () => {
     ]);
     expect(store.records.list('filings')).toHaveLength(200);
     expect(store.records.list('evidence')).toHaveLength(2);
+  });
+});
+
+describe('a first pull of several pages', () => {
+  const FILING_COUNT = 2400;
+
+  async function createUnsyncedDevice() {
+    const classroom = await createClassroom();
+    await createFilings(classroom, FILING_COUNT, null);
+    const device = await createTestDevice(server);
+    const { email, password } = classroom.account;
+    await device.controller.signIn({ email, password }, true);
+    return { ...classroom, device };
+  }
+
+  test('shows nothing if its last page does not arrive', async () => {
+    const { device } = await createUnsyncedDevice();
+    device.proxy.addFault({
+      type: 'dropReply',
+      match: request => isPull(request) && request.path !== '/changes?since=0',
+    });
+    await device.sync();
+
+    expect(device.store.completeness).toBe('none');
+    expect(device.store.records.list('filings')).toEqual([]);
+  });
+
+  test('keeps a note that is written between its pages', async () => {
+    const { device } = await createUnsyncedDevice();
+    const { sync } = device.workspace;
+    let noteWritten;
+    sync.subscribe(() => {
+      if (sync.status.pullProgress !== null) noteWritten ??= writeNote(device);
+    });
+    await device.sync();
+
+    const { records } = device.store;
+    expect(records.get('evidence', await noteWritten)).toBeDefined();
+    expect(records.list('filings')).toHaveLength(FILING_COUNT);
+  });
+
+  test('indexes each page as it arrives', async () => {
+    const { device } = await createUnsyncedDevice();
+    const { mock, mockRestore } = vi.spyOn(
+      WorkspaceRecords.prototype,
+      'applyChanges',
+    );
+    onTestFinished(mockRestore);
+    await device.sync();
+
+    const batchSizes = mock.calls.map(([changes]) => changes.length);
+    expect(Math.max(...batchSizes)).toBeLessThan(FILING_COUNT);
+    expect(device.store.records.list('filings')).toHaveLength(FILING_COUNT);
   });
 });
 

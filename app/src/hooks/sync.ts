@@ -27,10 +27,6 @@ export function useIsOnline(): boolean {
   return useSyncStatus('isOnline');
 }
 
-export function usePullProgress(): number | null {
-  return useSyncStatus('pullProgress');
-}
-
 export function useRecordSyncState(recordId: string): RecordSyncState {
   const { store } = useWorkspace();
   return useSyncExternalStore(store.subscribe, () =>

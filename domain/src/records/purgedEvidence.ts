@@ -6,10 +6,15 @@ export type MediaResource = (typeof MEDIA_RESOURCES)[number];
 
 /** The evidence that `changes`, applied in order, remove without leaving it in the other resource. */
 export function listPurgedEvidenceIds(changes: RecordChange[]): string[] {
+  const removedIds = new Set(
+    changes.filter(change => !change.record).map(change => change.id),
+  );
   const lastChanges = new Map(
     changes
-      .filter(change =>
-        MEDIA_RESOURCES.some(resource => resource === change.resource),
+      .filter(
+        change =>
+          removedIds.has(change.id) &&
+          MEDIA_RESOURCES.some(resource => resource === change.resource),
       )
       .map(change => [getRecordKey(change), change]),
   );

@@ -42,7 +42,6 @@ async function renderInWorkspace(useHook, language = 'en') {
       record: { id: ID, ...fields },
     })),
     cursor: { version: 1, stamp: null },
-    isFull: true,
   });
   const i18n = createI18n(language);
   function Providers({ children }) {

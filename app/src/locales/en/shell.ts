@@ -18,7 +18,10 @@ export const shell = {
     stale: 'Changed elsewhere',
     refused: 'Needs attention',
   },
-  downloading: 'Downloading your records… {{percent}}',
+  sentCount: '{{sentCount, number}} of {{totalCount, number}}',
+  downloadingTitle: 'Setting up this device',
+  downloadingMessage:
+    'Your records download once, and then work without a connection. You can already capture.',
   notDownloadedTitle: 'Waiting for a connection',
   notDownloadedMessage:
     'Your records will download when you are back online. You can already capture.',

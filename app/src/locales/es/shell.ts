@@ -20,7 +20,10 @@ export const shell: typeof english = {
     stale: 'Cambiado en otro lugar',
     refused: 'Requiere atención',
   },
-  downloading: 'Descargando tus datos… {{percent}}',
+  sentCount: '{{sentCount, number}} de {{totalCount, number}}',
+  downloadingTitle: 'Preparando este dispositivo',
+  downloadingMessage:
+    'Tus datos se descargan una vez y después funcionan sin conexión. Ya puedes capturar.',
   notDownloadedTitle: 'Esperando conexión',
   notDownloadedMessage:
     'Tus datos se descargarán cuando vuelvas a tener conexión. Ya puedes capturar.',

@@ -13,11 +13,14 @@ export const ADDED_FIELD_DEFAULTS: {
   filings: { promptLevel: null },
 };
 
-/** Completes a row that an older release saved, or that an older server sent. */
+/** Completes, in place, a newly parsed row that an older release saved or an older server sent. */
 export function addMissingFields(
   resource: Resource,
-  row: RecordOf<Resource>,
-): RecordOf<Resource> {
-  const defaults = ADDED_FIELD_DEFAULTS[resource];
-  return defaults ? { ...defaults, ...row } : row;
+  row: Record<string, unknown>,
+): void {
+  const defaults: Record<string, unknown> | undefined =
+    ADDED_FIELD_DEFAULTS[resource];
+  for (const field in defaults) {
+    if (!(field in row)) row[field] = defaults[field];
+  }
 }

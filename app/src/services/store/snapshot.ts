@@ -1,16 +1,16 @@
-import {
-  getRecordKey,
-  type RecordChange,
-  type RecordOf,
-  type Resource,
-  type SyncCursor,
+import type {
+  RecordChange,
+  RecordOf,
+  Resource,
+  SyncCursor,
 } from '@noticebook/domain';
 import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 import { FORMAT_VERSIONS } from '../storage/formats';
 import { clearStorage, type KeyValueStorage } from '../storage/keyValueStorage';
 import { addMissingFields } from './addedFields';
-import { PagedTable, type Page } from './pagedTable';
+import type { Page } from './pagedTable';
+import { SnapshotTables } from './snapshotTables';
 
 export const SNAPSHOT_SCOPE = 'snapshot';
 
@@ -37,7 +37,7 @@ export class Snapshot {
   cursor: SyncCursor | undefined;
   private readonly storage: KeyValueStorage;
   private readonly storageMutex = new Mutex();
-  private readonly tables = new Map<Resource, PagedTable>();
+  private tables = new SnapshotTables();
   private readonly pageIdsInStorage = new Set<number>();
   private savedManifest: Manifest | undefined;
   private nextPageId = 0;
@@ -90,33 +90,37 @@ export class Snapshot {
   }
 
   get<R extends Resource>(resource: R, id: string): RecordOf<R> | undefined {
-    return this.tables.get(resource)?.get(id) as RecordOf<R> | undefined;
+    return this.tables.get(resource, id);
   }
 
-  listRecords(): RecordChange[] {
-    return [...this.tables].flatMap(([resource, table]) =>
-      table
-        .listPages()
-        .flatMap(page =>
-          Array.from(page.rows, ([id, record]) => ({ resource, id, record })),
-        ),
-    );
-  }
-
-  /** Returns a removal for each row that `fullPullChanges` does not mention. */
-  listImpliedRemovals(fullPullChanges: RecordChange[]): RecordChange[] {
-    const pulledKeys = new Set(fullPullChanges.map(getRecordKey));
-    return this.listRecords()
-      .filter(change => !pulledKeys.has(getRecordKey(change)))
-      .map(change => ({ ...change, record: null }));
+  listRecords(
+    isSelected: (resource: Resource) => boolean = () => true,
+  ): RecordChange[] {
+    return this.tables
+      .listTables()
+      .filter(([resource]) => isSelected(resource))
+      .flatMap(([resource, table]) =>
+        table
+          .listPages()
+          .flatMap(page =>
+            Array.from(page.rows.values(), record => ({
+              resource,
+              id: record.id,
+              record,
+            })),
+          ),
+      );
   }
 
   /** Changes the rows in memory. `save` makes them durable. */
   applyChanges(changes: RecordChange[], cursor: SyncCursor): void {
-    for (const { resource, id, record } of changes) {
-      if (record) this.getTable(resource).put(record);
-      else this.getTable(resource).remove(id);
-    }
+    this.tables.applyChanges(changes);
+    this.cursor = cursor;
+  }
+
+  /** As `applyChanges`, for a full pull. */
+  replaceTables(tables: SnapshotTables, cursor: SyncCursor): void {
+    this.tables = tables;
     this.cursor = cursor;
   }
 
@@ -141,7 +145,7 @@ export class Snapshot {
   evict(): Promise<void> {
     return this.storageMutex.runExclusive(async () => {
       this.savedManifest = undefined;
-      for (const table of this.tables.values()) {
+      for (const [, table] of this.tables.listTables()) {
         for (const page of table.listPages()) page.storedId = undefined;
       }
       await clearStorage(this.storage);
@@ -156,9 +160,9 @@ export class Snapshot {
     const json = await this.storage.getItem(getPageKey(pageId));
     if (json === null || !this.pageIdsInStorage.has(pageId))
       throw new Error(`Snapshot page ${pageId} is missing`);
-    const storedRows: RecordOf<Resource>[] = JSON.parse(json);
-    const rows = storedRows.map(row => addMissingFields(resource, row));
-    this.getTable(resource).addStoredPage(pageId, rows, json.length);
+    const rows: RecordOf<Resource>[] = JSON.parse(json);
+    for (const row of rows) addMissingFields(resource, row);
+    this.tables.getTable(resource).addStoredPage(pageId, rows, json.length);
     return rows.map(record => ({ resource, id: record.id, record }));
   }
 
@@ -172,7 +176,7 @@ export class Snapshot {
     const pageIds: Manifest['pageIds'] = {};
     const writtenPages = new Map<number, Page>();
     try {
-      for (const [resource, table] of this.tables) {
+      for (const [resource, table] of this.tables.listTables()) {
         const tablePageIds: number[] = [];
         for (const page of table.listPages()) {
           const pageId = page.storedId ?? this.nextPageId++;
@@ -208,11 +212,5 @@ export class Snapshot {
     if (pageIds.length === 0) return;
     await this.storage.removeItems(pageIds.map(getPageKey));
     for (const pageId of pageIds) this.pageIdsInStorage.delete(pageId);
-  }
-
-  private getTable(resource: Resource): PagedTable {
-    const table = this.tables.get(resource) ?? new PagedTable();
-    this.tables.set(resource, table);
-    return table;
   }
 }

@@ -11,14 +11,8 @@ import { Mutex } from 'async-mutex';
 import isEqual from 'lodash/isEqual';
 import noop from 'lodash/noop';
 import { Emitter } from '../emitter';
-import { planErasure } from './erasurePlan';
 import type { Outbox } from './outbox';
-import {
-  isAcknowledged,
-  isCoveredBy,
-  type EntryState,
-  type OutboxEntry,
-} from './outboxEntry';
+import { isCoveredBy, type EntryState, type OutboxEntry } from './outboxEntry';
 import { evaluateEntry, Overlay } from './overlay';
 import {
   groupProblems,
@@ -26,6 +20,7 @@ import {
   type RecordSyncState,
   type SyncProblem,
 } from './problems';
+import type { Pull } from './pull';
 import { planRetry, type CallEditor } from './retryPlan';
 import { addUnansweredValues } from './seenValues';
 import type { Snapshot } from './snapshot';
@@ -41,22 +36,19 @@ const HISTORY_RESOURCES: Resource[] = [
   'erasures',
 ];
 
+function isRosterResource(resource: Resource): boolean {
+  return !HISTORY_RESOURCES.includes(resource);
+}
+
 /** How much of the server's data `records` holds: nothing before the first pull, or all but the history while that loads. */
 export type Completeness = 'none' | 'rosters' | 'all';
 
 export type EvidenceRemovalListener = (evidenceIds: string[]) => Promise<void>;
 
-export interface Pull {
-  changes: RecordChange[];
-  cursor: SyncCursor;
-  /** The pull started from version 0, so records that it does not mention no longer exist. */
-  isFull: boolean;
-}
-
-/** A record that a restored server lost, or lost an edit of, with the call that restores it. */
-export interface LostRecord {
-  id: string;
-  call: CommandCall;
+interface StoreParts {
+  snapshot: Snapshot;
+  outbox: Outbox;
+  overlay: Overlay;
 }
 
 /** A teacher's records on this device. Serialises every change to snapshot, outbox and overlay, and emits after each. */
@@ -134,9 +126,8 @@ export class WorkspaceStore extends Emitter {
   loadRosters(): Promise<void> {
     return this.update(async () => {
       await Promise.all([this.outbox.load(), this.snapshot.open()]);
-      await this.snapshot.loadPages(
-        resource => !HISTORY_RESOURCES.includes(resource),
-        changes => this.records.applyChanges(changes),
+      await this.snapshot.loadPages(isRosterResource, changes =>
+        this.records.applyChanges(changes),
       );
       await this.overlay.rebuild(this.entries);
       if (this.cursor) this.completeness = 'rosters';
@@ -146,11 +137,11 @@ export class WorkspaceStore extends Emitter {
   /** Must finish before the first `applyPull`. The history becomes visible all at once. */
   async loadHistory(): Promise<void> {
     const records = new WorkspaceRecords();
-    records.applyChanges(this.snapshot.listRecords());
     await this.snapshot.loadPages(
       resource => HISTORY_RESOURCES.includes(resource),
       changes => records.applyChanges(changes),
     );
+    records.applyChanges(this.snapshot.listRecords(isRosterResource));
     await this.update(async () => {
       await this.overlay.rebuild(this.entries, [], records);
       if (this.cursor) this.completeness = 'all';
@@ -184,8 +175,7 @@ export class WorkspaceStore extends Emitter {
 
   /** Queues the problem's entries again. Throws a `Refusal` if `editCall` leaves the first one inapplicable. */
   retryProblem(problem: SyncProblem, editCall?: CallEditor): Promise<void> {
-    return this.update(async () => {
-      const { outbox, overlay } = this;
+    return this.update(async ({ outbox, overlay }) => {
       for (const entry of await planRetry(outbox, overlay, problem, editCall))
         await outbox.put(entry);
       await overlay.rebuild(this.entries);
@@ -205,54 +195,11 @@ export class WorkspaceStore extends Emitter {
     });
   }
 
-  /** Queues the acknowledged entries again, with their keys, for a server that may have lost them. */
-  requeueAcknowledgedEntries(): Promise<void> {
-    return this.update(async () => {
-      for (const entry of this.entries.filter(isAcknowledged))
-        await this.outbox.put({ ...entry, state: { type: 'pending' } });
-    });
-  }
-
-  /** Adds set-aside entries ahead of the queue, since queued entries may depend on the records that they restore. */
-  addLostRecords(lostRecords: LostRecord[]): Promise<void> {
-    return this.update(async () => {
-      // Last first: after a kill, the remaining entries are added ahead of these, which keeps the dependency order.
-      for (const { id, call } of [...lostRecords].reverse()) {
-        await this.outbox.put({
-          ...this.outbox.createEntry(call),
-          sequence: this.outbox.firstSequence,
-          recordIds: [id],
-          // An erasure is repeated without asking, since declining would bring the student back.
-          state: { type: call.name === 'repeatErasure' ? 'pending' : 'lost' },
-        });
-      }
-    });
-  }
-
   /** Shows the pull and saves it. Must not overlap with another call, or with `saveSnapshot`. */
   async applyPull(pull: Pull): Promise<void> {
-    if (pull.isFull || pull.cursor.version !== this.cursor?.version)
+    if (pull.stagedSnapshot || pull.cursor.version !== this.cursor?.version)
       await this.showPull(pull);
     await this.saveSnapshot();
-  }
-
-  /** Takes erased students out of the outbox, and returns whether it changed. No entry may be in flight. */
-  async redactOutbox(): Promise<boolean> {
-    const createPlan = () =>
-      planErasure(this.outbox, this.snapshot, this.records);
-    if (!createPlan()) return false;
-    await this.update(async () => {
-      const plan = createPlan();
-      if (!plan) return;
-      try {
-        await this.notifyEvidenceRemoval(plan.unsentEvidenceIds);
-        for (const entry of plan.storedEntries) await this.outbox.put(entry);
-        await this.outbox.remove(plan.removedEntries);
-      } finally {
-        await this.overlay.rebuild(this.entries);
-      }
-    });
-    return true;
   }
 
   /** Saves what is unsaved of the snapshot, and then removes the entries that it covers. */
@@ -268,15 +215,44 @@ export class WorkspaceStore extends Emitter {
       await this.update(() => this.outbox.remove(obsoleteEntries));
   }
 
-  private async showPull({ changes, cursor, isFull }: Pull): Promise<void> {
+  /** Call it before saving the removal of these evidence records. */
+  async notifyEvidenceRemoval(evidenceIds: string[]): Promise<void> {
+    if (evidenceIds.length > 0)
+      await this.evidenceRemovalListener?.(evidenceIds);
+  }
+
+  /** Runs one `change` at a time, and then notifies the listeners. */
+  async update<Result>(
+    change: (parts: StoreParts) => Promise<Result>,
+  ): Promise<Result> {
+    const { snapshot, outbox, overlay } = this;
+    try {
+      return await this.mutex.runExclusive(() =>
+        change({ snapshot, outbox, overlay }),
+      );
+    } finally {
+      const problems = groupProblems(this.entries);
+      if (!isEqual(problems, this.problems)) this.problems = problems;
+      this.recordSyncStates = undefined;
+      this.emit();
+    }
+  }
+
+  private async showPull({
+    changes,
+    cursor,
+    stagedSnapshot,
+  }: Pull): Promise<void> {
     await this.notifyEvidenceRemoval(listPurgedEvidenceIds(changes));
-    if (isFull) await this.snapshot.evict();
-    const snapshotChanges = isFull
-      ? this.snapshot.listImpliedRemovals(changes).concat(changes)
-      : changes;
-    await this.update(async () => {
-      this.snapshot.applyChanges(snapshotChanges, cursor);
-      await this.overlay.rebuild(this.entries, snapshotChanges);
+    if (stagedSnapshot) await this.snapshot.evict();
+    await this.update(async ({ snapshot, overlay }) => {
+      if (stagedSnapshot) {
+        snapshot.replaceTables(stagedSnapshot.tables, cursor);
+        await overlay.rebuild(this.entries, [], stagedSnapshot.records);
+      } else {
+        snapshot.applyChanges(changes, cursor);
+        await overlay.rebuild(this.entries, changes);
+      }
       this.completeness = 'all';
     });
   }
@@ -285,22 +261,5 @@ export class WorkspaceStore extends Emitter {
     return (
       state.type === 'lost' && this.overlay.outcomes.get(id) === 'redundant'
     );
-  }
-
-  private async notifyEvidenceRemoval(evidenceIds: string[]): Promise<void> {
-    if (evidenceIds.length > 0)
-      await this.evidenceRemovalListener?.(evidenceIds);
-  }
-
-  /** Runs one change at a time, and then notifies the listeners. */
-  private async update(change: () => Promise<void>): Promise<void> {
-    try {
-      await this.mutex.runExclusive(change);
-    } finally {
-      const problems = groupProblems(this.entries);
-      if (!isEqual(problems, this.problems)) this.problems = problems;
-      this.recordSyncStates = undefined;
-      this.emit();
-    }
   }
 }

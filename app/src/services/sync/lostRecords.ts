@@ -19,7 +19,13 @@ import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import without from 'lodash/without';
 import { isKnownResource } from '../store/workspaceRecords';
-import type { LostRecord, WorkspaceStore } from '../store/workspaceStore';
+import type { WorkspaceStore } from '../store/workspaceStore';
+
+/** A record that a restored server lost, or lost an edit of, with the call that restores it. */
+export interface LostRecord {
+  id: string;
+  call: CommandCall;
+}
 
 type Row = RecordOf<Resource>;
 /** By record key. A record is absent if the server never had it, and null if the server has removed it. */

@@ -10,7 +10,7 @@ import type { ApiClient } from '../api/apiClient';
 import type { ApiFailure } from '../api/apiResult';
 import { addMissingFields } from '../store/addedFields';
 import type { OutboxEntry } from '../store/outboxEntry';
-import type { Pull } from '../store/workspaceStore';
+import { StagedSnapshot, type Pull } from '../store/pull';
 
 const PULL_TIMEOUT_MS = 120_000;
 
@@ -53,11 +53,6 @@ export async function sendEntry(
   };
 }
 
-function completeChange(change: RecordChange): RecordChange {
-  const { resource, record } = change;
-  return { ...change, record: record && addMissingFields(resource, record) };
-}
-
 interface PullOptions {
   /** Undefined for a full pull. */
   sinceVersion: number | undefined;
@@ -72,31 +67,30 @@ export async function fetchChanges(
   options: PullOptions,
 ): Promise<{ kind: 'ok'; pull: Pull } | ApiFailure> {
   const firstVersion = options.sinceVersion ?? 0;
-  const pages: RecordChange[][] = [];
-  let cursor: SyncCursor = { version: firstVersion, stamp: options.stamp };
+  const pull: Pull = {
+    changes: [],
+    cursor: { version: firstVersion, stamp: options.stamp },
+    stagedSnapshot:
+      options.sinceVersion === undefined ? new StagedSnapshot() : undefined,
+  };
   for (;;) {
     const result = await api.request({
       method: 'GET',
       path: '/changes',
-      query: { since: cursor.version },
-      headers: buildStampHeader(cursor.stamp),
+      query: { since: pull.cursor.version },
+      headers: buildStampHeader(pull.cursor.stamp),
       responseSchema: changesPageSchema,
       timeoutMs: PULL_TIMEOUT_MS,
     });
     if (result.kind !== 'ok') return result;
     const { changes, version, stamp, latestVersion } = result.data;
-    pages.push(changes.map(completeChange));
-    cursor = { version, stamp };
-    if (version >= latestVersion) {
-      return {
-        kind: 'ok',
-        pull: {
-          changes: pages.flat(),
-          cursor,
-          isFull: options.sinceVersion === undefined,
-        },
-      };
+    for (const change of changes) {
+      if (change.record) addMissingFields(change.resource, change.record);
+      pull.changes.push(change);
     }
+    pull.stagedSnapshot?.applyChanges(changes);
+    pull.cursor = { version, stamp };
+    if (version >= latestVersion) return { kind: 'ok', pull };
     options.onProgress(
       (version - firstVersion) / (latestVersion - firstVersion),
     );

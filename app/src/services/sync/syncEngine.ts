@@ -8,7 +8,9 @@ import { Emitter } from '../emitter';
 import { isPending, type OutboxEntry } from '../store/outboxEntry';
 import type { WorkspaceStore } from '../store/workspaceStore';
 import { findLostRecords } from './lostRecords';
+import { redactOutbox } from './redactOutbox';
 import { fetchChanges, sendEntry } from './requests';
+import { addLostRecords, requeueAcknowledgedEntries } from './restoreSteps';
 
 const MAX_FAILURE_COUNT = 3;
 
@@ -17,6 +19,8 @@ export interface SyncStatus {
   isOnline: boolean;
   /** The fraction of a multi-page pull that has arrived, or null. */
   pullProgress: number | null;
+  /** How many of this pass's entries have been answered, or null while none is being sent. */
+  sendProgress: { sentCount: number; totalCount: number } | null;
   /** When the last complete pass since launch ended, in epoch milliseconds. */
   lastSyncedAt: number | null;
   /** True, until dismissed, after a server restore that lost no record. Lost records are announced as a problem instead. */
@@ -47,6 +51,7 @@ export class SyncEngine extends Emitter {
   status: SyncStatus = {
     isOnline: true,
     pullProgress: null,
+    sendProgress: null,
     lastSyncedAt: null,
     wasServerRestored: false,
   };
@@ -107,24 +112,38 @@ export class SyncEngine extends Emitter {
   /** Each step is safe to repeat after a kill. */
   private async recoverFromRestore(): Promise<StepOutcome> {
     const { store } = this;
-    await store.requeueAcknowledgedEntries();
+    await requeueAcknowledgedEntries(store);
     // Requests now carry the snapshot's stamp. If the backup includes it, only those entries were lost.
     const outcome = await this.sendAndPull();
     if (outcome !== 'serverRestored') return outcome;
     const result = await this.fetchChangesWithProgress(undefined, null);
     if (result.kind !== 'ok') return 'interrupted';
-    await store.addLostRecords(findLostRecords(store, result.pull.changes));
+    await addLostRecords(store, findLostRecords(store, result.pull.changes));
     await store.applyPull(result.pull);
     return this.sendAndPull();
   }
 
-  private async sendAndPull(): Promise<StepOutcome> {
-    let entry = this.store.entries.find(isPending);
-    while (entry) {
-      const outcome = await this.deliverEntry(entry);
-      if (outcome !== 'completed') return outcome;
-      entry = this.store.entries.find(isPending);
+  private async sendPendingEntries(): Promise<StepOutcome> {
+    try {
+      for (let sentCount = 0; ; sentCount++) {
+        const pendingEntries = this.store.entries.filter(isPending);
+        const [entry] = pendingEntries;
+        if (!entry) return 'completed';
+        const totalCount = sentCount + pendingEntries.length;
+        // Until one entry is answered, the server may be unreachable.
+        if (sentCount > 0)
+          this.updateStatus({ sendProgress: { sentCount, totalCount } });
+        const outcome = await this.deliverEntry(entry);
+        if (outcome !== 'completed') return outcome;
+      }
+    } finally {
+      this.updateStatus({ sendProgress: null });
     }
+  }
+
+  private async sendAndPull(): Promise<StepOutcome> {
+    const outcome = await this.sendPendingEntries();
+    if (outcome !== 'completed') return outcome;
     const result = await this.fetchChangesWithProgress(
       this.store.cursor?.version,
       this.getNewestStamp(),
@@ -132,7 +151,7 @@ export class SyncEngine extends Emitter {
     if (result.kind !== 'ok')
       return isServerRestored(result) ? 'serverRestored' : 'interrupted';
     await this.store.applyPull(result.pull);
-    if (await this.store.redactOutbox()) return this.sendAndPull();
+    if (await redactOutbox(this.store)) return this.sendAndPull();
     this.updateStatus({ lastSyncedAt: Date.now() });
     return 'completed';
   }

@@ -3,13 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Row, Section } from '@/components/layouts';
 import { Body, Caption, useFormatters } from '@/components/texts';
-import { Button, Card, ProgressBar, StatusDisc } from '@/components/ui';
-import {
-  useIsOnline,
-  usePullProgress,
-  useSyncNow,
-  useSyncStatus,
-} from '@/hooks/sync';
+import { Button, Card, StatusDisc } from '@/components/ui';
+import { useIsOnline, useSyncNow, useSyncStatus } from '@/hooks/sync';
 import { useCompleteness } from '@/hooks/workspace';
 import {
   isFailedUpload,
@@ -43,7 +38,6 @@ export function SyncStatusSection({
   const { formatRelativeDateTime } = useFormatters();
   const status = useStatus(items);
   const lastSyncedAt = useSyncStatus('lastSyncedAt');
-  const pullProgress = usePullProgress();
   const syncMutation = useMutation({ mutationFn: useSyncNow() });
   return (
     <Section title={t('settings.sync')}>
@@ -68,12 +62,6 @@ export function SyncStatusSection({
             )}
           </Column>
         </Row>
-        {pullProgress !== null && (
-          <ProgressBar
-            label={t('settings.statuses.downloading')}
-            value={pullProgress}
-          />
-        )}
         <Button
           variant="secondary"
           size="medium"

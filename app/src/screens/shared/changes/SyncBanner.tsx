@@ -8,6 +8,7 @@ import {
   useSyncProblems,
   useSyncStatus,
 } from '@/hooks/sync';
+import { SyncProgressStrip } from './SyncProgressStrip';
 
 function AttentionStrip(): ReactElement | null {
   const { t } = useTranslation();
@@ -54,6 +55,7 @@ export function SyncBanner({ linksToProblems }: SyncBannerProps): ReactElement {
   return (
     <>
       {!isOnline && <StatusStrip message={t('shell.offline')} />}
+      <SyncProgressStrip />
       {linksToProblems && <AttentionStrip />}
     </>
   );

@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '@/components/texts';
 import { EmptyState, LoadingState } from '@/components/ui';
-import { useIsOnline, usePullProgress } from '@/hooks/sync';
+import { useIsOnline, useSyncStatus } from '@/hooks/sync';
 import { useWorkspace } from '@/hooks/workspace';
 
 /** Takes the place of an empty state while the device does not hold all records yet. */
 export function RecordsLoading(): ReactElement {
   const { t } = useTranslation();
-  const { formatPercent } = useFormatters();
   const { sync } = useWorkspace();
   const isOnline = useIsOnline();
-  const pullProgress = usePullProgress();
+  const isDownloading = useSyncStatus('pullProgress') !== null;
   if (!isOnline) {
     return (
       <EmptyState
@@ -23,13 +21,12 @@ export function RecordsLoading(): ReactElement {
       />
     );
   }
+  if (!isDownloading) return <LoadingState />;
   return (
-    <LoadingState
-      label={
-        pullProgress === null
-          ? undefined
-          : t('shell.downloading', { percent: formatPercent(pullProgress) })
-      }
+    <EmptyState
+      icon="cloud-download"
+      title={t('shell.downloadingTitle')}
+      message={t('shell.downloadingMessage')}
     />
   );
 }

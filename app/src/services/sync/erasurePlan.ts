@@ -2,11 +2,11 @@ import type { CommandCall } from '@noticebook/domain';
 import isEqual from 'lodash/isEqual';
 import partition from 'lodash/partition';
 import uniq from 'lodash/uniq';
-import type { Outbox } from './outbox';
-import { isAcknowledged, type OutboxEntry } from './outboxEntry';
+import type { Outbox } from '../store/outbox';
+import { isAcknowledged, type OutboxEntry } from '../store/outboxEntry';
+import type { Snapshot } from '../store/snapshot';
+import type { WorkspaceRecords } from '../store/workspaceRecords';
 import { redactCall, type IsErased } from './redactCall';
-import type { Snapshot } from './snapshot';
-import type { WorkspaceRecords } from './workspaceRecords';
 
 /** To be carried out in this order, so that planning again after a kill finds what is left. */
 export interface ErasurePlan {
