@@ -4,8 +4,8 @@ import { accountRoutes } from './auth/accountRoutes';
 import { registerAuthentication } from './auth/authentication';
 import { authRoutes } from './auth/authRoutes';
 import { magicLinkRoutes } from './auth/magicLinkRoutes';
+import type { DatabasePool } from './database/databasePool';
 import { openDatabase } from './database/openDatabase';
-import type { Database } from './database/tables';
 import { exportRoutes } from './exports/exportRoutes';
 import { registerBodyParsers } from './http/bodyParsers';
 import { browserAppRoutes } from './http/browserAppRoutes';
@@ -41,7 +41,7 @@ import type { Settings } from './settings';
 declare module 'fastify' {
   interface FastifyInstance {
     settings: Settings;
-    database: Database;
+    database: DatabasePool;
     workspaces: Workspaces;
   }
 }

@@ -1,5 +1,6 @@
 import { createServer, parseSettings } from '@noticebook/server';
-import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { sql } from 'kysely';
+import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { getSecret } from '../../server/src/database/secrets';
 import { holdTeacherLock, queryDatabase } from '../support/database';
 import { createTestStorage, startTestServer } from '../support/server';
@@ -85,4 +86,36 @@ test('servers that start together on an empty database migrate it once and share
   );
   expect(firstSecret).toHaveLength(32);
   expect(secondSecret).toEqual(firstSecret);
+});
+
+describe('runPipelinedTransaction', () => {
+  const { database } = server.app;
+
+  test.each([
+    ['a later write', sql`select 1 / 0`],
+    [
+      'a deferred constraint',
+      sql`insert into modules select id, id, id, 'Plants', false, 0 from teachers`,
+    ],
+  ])('stores nothing if %s fails', async (name, failingWrite) => {
+    await server.addTeacher();
+    const writes = [
+      sql`insert into secrets values (${name}, '')`,
+      failingWrite,
+    ];
+
+    await expect(
+      database.runPipelinedTransaction(async () => ({ writes })),
+    ).rejects.toThrow(/division by zero|foreign key/);
+    expect(
+      await database.readRows(sql`select from secrets where name = ${name}`),
+    ).toEqual([]);
+  });
+
+  test('rejects a read after the plan has been created', async () => {
+    const { readRows } = await database.runPipelinedTransaction(
+      async readRows => ({ readRows, writes: [] }),
+    );
+    await expect(readRows(sql`select`)).rejects.toThrow('has settled');
+  });
 });

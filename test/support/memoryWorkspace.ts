@@ -52,6 +52,9 @@ export class MemoryWorkspace {
 
   generateId = () => createSequentialId(++this.#idCount);
 
+  /** As on a device. */
+  wasRestoredSince = async () => true;
+
   /** Runs `command`, stores its changes and returns its result. */
   async execute(command, input) {
     const result = await executeCommand(this.#reader, command, input, this);

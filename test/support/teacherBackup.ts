@@ -53,10 +53,16 @@ export async function backUpTeacherRows(runQuery, teacherId) {
   };
 }
 
-/** As `backUpTeacherRows`, with a connection of its own for each statement. */
-export function backUpTeacher(databaseUrl, teacherId) {
-  return backUpTeacherRows(
-    (text, values) => queryDatabase(databaseUrl, text, values),
-    teacherId,
-  );
+/** As `backUpTeacherRows`, with a connection of its own for each statement. `restore` also logs itself. */
+export async function backUpTeacher(databaseUrl, teacherId) {
+  const runQuery = (text, values) => queryDatabase(databaseUrl, text, values);
+  const backup = await backUpTeacherRows(runQuery, teacherId);
+  return {
+    async restore() {
+      await backup.restore();
+      await runQuery(
+        "insert into audit_events (action) values ('backupRestored')",
+      );
+    },
+  };
 }

@@ -2,10 +2,12 @@ import type { z } from 'zod';
 import type { Records } from '../records/records';
 import type { RecordOf, Resource } from '../records/resources';
 
-/** Defaults for the ids and times that an API client may omit. The app always supplies its own. */
 export interface CommandContext {
+  /** With `generateId`, the default for what an API client may omit. The app always supplies its own times and ids. */
   now: string;
   generateId(): string;
+  /** Whether the server recently went back to a backup, and after `instant` if that is given. Defaults to false. */
+  wasRestoredSince?(instant: string | null): Promise<boolean>;
 }
 
 export interface Command<

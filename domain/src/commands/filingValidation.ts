@@ -2,6 +2,7 @@ import type { Filing } from '../models/filing';
 import type { RecordReader } from '../records/records';
 import { Refusal } from '../refusal';
 import { isKindAllowed } from '../rules/consent';
+import { hasRatings } from '../rules/ratings';
 import {
   requireOptionalRecord,
   requireRecord,
@@ -72,12 +73,16 @@ export async function resolveFiling(
       { field: 'goalIds', ids: foreignGoalIds },
     );
   }
+  // Without ratings, reading the activity's matrix would only cost the server a round trip.
+  const defaultMatrixId = hasRatings(filing.ratings)
+    ? activity?.matrixId
+    : null;
   return {
     ...filing,
     ...(await resolveRating(
       records,
       filing.ratings,
-      filing.matrixId ?? activity?.matrixId ?? null,
+      filing.matrixId ?? defaultMatrixId ?? null,
     )),
     classId: activity?.classId ?? filing.classId,
     trialMet: filing.purpose === 'goalTrial' ? filing.trialMet : null,

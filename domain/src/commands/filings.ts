@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual.js';
+import max from 'lodash/max.js';
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { createInsertSchema, idSchema } from '../models/fields';
@@ -25,7 +26,7 @@ import {
   requireRecord,
 } from './lookups';
 import { deleteFilings, removalOptionsSchema } from './removals';
-import { restoredFlagSchema } from './restoredFlag';
+import { isLostRecord, restoredFlagSchema } from './restoredFlag';
 
 export const newFilingSchema = createInsertSchema(
   filingSchema.omit({ ratingTotal: true }),
@@ -111,7 +112,8 @@ export const filingCommands = {
       const filings = await Promise.all(
         items.map(item => buildFiling(records, item, context)),
       );
-      if (!isRestored) {
+      const newestTime = max(filings.map(filing => filing.createdAt)) ?? null;
+      if (!(await isLostRecord(isRestored, newestTime, context))) {
         await assertMediaAllowed(records, filings);
         await assertStudentsEnrolled(records, filings);
       }

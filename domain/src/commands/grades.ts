@@ -18,7 +18,7 @@ import { createClassMismatchRefusal } from './filingValidation';
 import { findSubmissions } from './filingWrites';
 import { requireOptionalRecord, requireRecord } from './lookups';
 import { resolveRating } from './ratings';
-import { restoredFlagSchema } from './restoredFlag';
+import { isLostRecord, restoredFlagSchema } from './restoredFlag';
 
 /** Without `maxPoints`, the rating total is the score unless the teacher has set a different one. */
 function resolveScore(
@@ -104,11 +104,13 @@ export const gradeCommands = {
         requireRecord(records, 'students', studentId, 'studentId'),
         records.get('grades', blankGrade.id),
       ]);
+      // A lost grade's `gradedAt` is null if it holds only feedback.
+      const recordedAt = gradedAt === undefined ? context.now : gradedAt;
       // An unenrolled student's existing grade stays editable.
       if (
         !storedGrade &&
-        !isRestored &&
-        !student.classIds.includes(activity.classId)
+        !student.classIds.includes(activity.classId) &&
+        !(await isLostRecord(isRestored, recordedAt, context))
       )
         throw createClassMismatchRefusal([studentId]);
 

@@ -4,8 +4,8 @@ import { once } from 'node:events';
 import type { Readable, Writable } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import type { ProgressListener } from '../backup/backupFormat';
+import type { DatabasePool } from '../database/databasePool';
 import { openDatabase } from '../database/openDatabase';
-import type { Database } from '../database/tables';
 import type { MediaStore } from '../media/mediaStore';
 import {
   assertNoRestoreInProgress,
@@ -26,7 +26,7 @@ export interface AdminProcess {
 
 /** The settings, storage and standard streams of one command. */
 export class AdminContext {
-  private database: Database | undefined;
+  private database: DatabasePool | undefined;
   private progressLine = '';
   private progressTimer: NodeJS.Timeout | undefined;
 
@@ -37,7 +37,9 @@ export class AdminContext {
     return parseSettings(this.process.environment);
   }
 
-  async openDatabase(options?: { shouldMigrate: boolean }): Promise<Database> {
+  async openDatabase(options?: {
+    shouldMigrate: boolean;
+  }): Promise<DatabasePool> {
     this.database ??= await openDatabase(
       this.settings.databaseUrl,
       error =>

@@ -3,8 +3,10 @@ import { createBackup } from '../backup/createBackup';
 import { readReplayableEvents } from '../backup/replayAuditEvents';
 import { restoreBackup } from '../backup/restoreBackup';
 import { verifyBackup } from '../backup/verifyBackup';
+import { recordAuditEvent } from '../database/auditLog';
 import { openMediaStore } from '../media/openMediaStore';
 import { EXIT_CODES, OperatorError } from '../operatorError';
+import { RESTORE_GRACE_DAYS } from '../records/recentRestores';
 import type { AdminContext } from './adminContext';
 
 async function runBackup(context: AdminContext, path: string): Promise<void> {
@@ -62,6 +64,13 @@ async function runRestore(
   );
 }
 
+async function runMarkRestored(context: AdminContext): Promise<void> {
+  await recordAuditEvent(await context.openDatabase(), 'backupRestored');
+  await context.printLine(
+    `Logged a restore. For ${RESTORE_GRACE_DAYS} days, devices may send back lost records whatever a student's enrolment or consent is now.`,
+  );
+}
+
 export function addBackupCommands(
   program: Command,
   context: AdminContext,
@@ -87,4 +96,10 @@ export function addBackupCommands(
       'repeat the later erasures and account changes in this output of the log command',
     )
     .action(runRestore.bind(null, context));
+  program
+    .command('mark-restored')
+    .description(
+      'log a restore that was made with other tools, such as a disk snapshot',
+    )
+    .action(runMarkRestored.bind(null, context));
 }

@@ -13,7 +13,7 @@ import {
   type NewTeacher,
 } from '../auth/teachers';
 import { recordAuditEvent } from '../database/auditLog';
-import type { Database } from '../database/tables';
+import type { DatabasePool } from '../database/databasePool';
 import {
   addTeachers,
   deleteTeacher,
@@ -36,7 +36,7 @@ interface SignInOptions {
 async function openAccount(
   context: AdminContext,
   address: string,
-): Promise<{ database: Database; teacher: Teacher }> {
+): Promise<{ database: DatabasePool; teacher: Teacher }> {
   const { email } = parseInput(teacherSchema.pick({ email: true }), {
     email: address,
   });

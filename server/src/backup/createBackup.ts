@@ -6,6 +6,7 @@ import { listAppliedMigrations } from '../database/knownMigrations';
 import type { Database } from '../database/tables';
 import { findThumbnailKey, type MediaOwner } from '../media/mediaKeys';
 import type { MediaStore } from '../media/mediaStore';
+import type { StorageServices } from '../operations/openWorkspace';
 import { OperatorError } from '../operatorError';
 import {
   BACKUP_FORMAT_VERSION,
@@ -26,10 +27,8 @@ import {
 import { writeOutputDirectory } from './outputDirectory';
 import { runPostgresTool } from './postgresTools';
 
-export interface BackupServices {
-  database: Database;
+export interface BackupServices extends StorageServices {
   databaseUrl: string;
-  store: MediaStore;
   reportProgress: ProgressListener;
 }
 

@@ -1,5 +1,7 @@
 import { idSchema, instantSchema } from '@noticebook/domain';
+import { sql } from 'kysely';
 import { z } from 'zod';
+import type { Statement } from './databasePool';
 import type { Database } from './tables';
 
 const PAGE_ROW_COUNT = 1000;
@@ -32,20 +34,27 @@ export const auditEventSchema = z.object({
 });
 export type AuditEvent = z.output<typeof auditEventSchema>;
 
+interface AuditIds {
+  teacherId?: string;
+  subjectId?: string;
+}
+
+export function buildAuditInsert(
+  action: AuditEvent['action'],
+  { teacherId, subjectId }: AuditIds,
+): Statement {
+  return sql`
+    insert into audit_events (action, teacher_id, subject_id)
+    values (${action}, ${teacherId ?? null}, ${subjectId ?? null})`;
+}
+
 /** Given a transaction, the event exists if and only if that transaction commits. */
 export async function recordAuditEvent(
   database: Database,
   action: AuditEvent['action'],
-  { teacherId, subjectId }: { teacherId?: string; subjectId?: string } = {},
+  ids: AuditIds = {},
 ): Promise<void> {
-  await database
-    .insertInto('audit_events')
-    .values({
-      action,
-      teacher_id: teacherId ?? null,
-      subject_id: subjectId ?? null,
-    })
-    .execute();
+  await buildAuditInsert(action, ids).execute(database);
 }
 
 /** Oldest first. */

@@ -1,7 +1,8 @@
 import { runMigrations as migrateJobTables } from 'graphile-worker';
-import { Kysely, Migrator, PostgresDialect, sql } from 'kysely';
+import { Migrator, sql } from 'kysely';
 import { OperatorError } from '../operatorError';
 import { describeConnectionError } from './connectionError';
+import { DatabasePool } from './databasePool';
 import { assertKnownMigrations } from './knownMigrations';
 import { initialMigration } from './migrations/0001-initial';
 import { trialsMigration } from './migrations/0002-trials';
@@ -9,8 +10,8 @@ import { studentEmailMigration } from './migrations/0003-studentEmail';
 import { operationsMigration } from './migrations/0004-operations';
 import { consentMigration } from './migrations/0005-consent';
 import { disclosureLimitMigration } from './migrations/0006-disclosureLimit';
-import { createPool } from './pool';
-import type { Database, Tables } from './tables';
+import { indexesMigration } from './migrations/0007-indexes';
+import type { Database } from './tables';
 
 const MIN_POSTGRES_VERSION = 15;
 /** SQL_ASCII stores bytes unchanged. Every other encoding rejects some names. */
@@ -23,6 +24,7 @@ const migrations = {
   '0004-operations': operationsMigration,
   '0005-consent': consentMigration,
   '0006-disclosureLimit': disclosureLimitMigration,
+  '0007-indexes': indexesMigration,
 };
 
 export const MIGRATION_NAMES = Object.keys(migrations);
@@ -58,17 +60,13 @@ export async function migrateDatabase(
   await migrateJobTables({ connectionString: databaseUrl });
 }
 
-/** Connects and migrates. `onConnectionError` reports a lost connection, which the pool replaces. */
+/** Connects and migrates. */
 export async function openDatabase(
   databaseUrl: string,
   onConnectionError: (error: Error) => void,
   { shouldMigrate = true } = {},
-): Promise<Database> {
-  const database = new Kysely<Tables>({
-    dialect: new PostgresDialect({
-      pool: createPool(databaseUrl, onConnectionError),
-    }),
-  });
+): Promise<DatabasePool> {
+  const database = new DatabasePool(databaseUrl, onConnectionError);
   try {
     await assertSupported(database);
     await assertKnownMigrations(database, MIGRATION_NAMES);

@@ -1,5 +1,6 @@
 import type { MailLanguage } from '@noticebook/domain';
 import { sql } from 'kysely';
+import type { Statement } from '../database/databasePool';
 import type { Database } from '../database/tables';
 
 /** Payloads are stored in plain text, so they hold ids and never a secret or record content. */
@@ -27,19 +28,27 @@ interface JobOptions {
 /** With graphile-worker's exponential backoff, the last attempt is about 16 hours after the first. */
 const MAX_ATTEMPT_COUNT = 12;
 
-/** Given a transaction, the job exists if and only if that transaction commits. */
-export async function enqueueJob<Name extends JobName>(
-  database: Database,
+export function buildJobInsert<Name extends JobName>(
   name: Name,
   payload: JobPayloads[Name],
   { runAt, key }: JobOptions = {},
-): Promise<void> {
-  await sql`
+): Statement {
+  return sql`
     select from graphile_worker.add_job(
       ${name}::text,
       ${JSON.stringify(payload)}::json,
       run_at => ${runAt ?? new Date().toISOString()}::timestamptz,
       job_key => ${key ?? null}::text,
       max_attempts => ${MAX_ATTEMPT_COUNT}::integer
-    )`.execute(database);
+    )`;
+}
+
+/** Given a transaction, the job exists if and only if that transaction commits. */
+export async function enqueueJob<Name extends JobName>(
+  database: Database,
+  name: Name,
+  payload: JobPayloads[Name],
+  options?: JobOptions,
+): Promise<void> {
+  await buildJobInsert(name, payload, options).execute(database);
 }

@@ -7,7 +7,7 @@ import {
   type RunnerOptions,
   type TaskList,
 } from 'graphile-worker';
-import { createPgPool } from '../database/pool';
+import { createPgPool } from '../database/pgPool';
 import type { Mailer } from '../mail/mailer';
 import type { MediaStore } from '../media/mediaStore';
 import {
@@ -61,8 +61,8 @@ export async function startJobs(
 ): Promise<() => Promise<void>> {
   const pgPool = createPgPool(
     app.settings.databaseUrl,
-    MAX_CONNECTION_COUNT,
     error => app.log.warn({ err: error }, 'job connection lost'),
+    { max: MAX_CONNECTION_COUNT },
   );
   const stopFunctions: (() => Promise<void>)[] = [];
 

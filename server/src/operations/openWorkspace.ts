@@ -1,10 +1,10 @@
-import type { Database } from '../database/tables';
+import type { DatabasePool } from '../database/databasePool';
 import { removeDeletedMedia } from '../media/mediaCleanup';
 import type { MediaStore } from '../media/mediaStore';
 import { TeacherWorkspace } from '../records/teacherWorkspace';
 
 export interface StorageServices {
-  database: Database;
+  database: DatabasePool;
   store: MediaStore;
 }
 
@@ -13,7 +13,7 @@ export function openWorkspace(
   { database, store }: StorageServices,
   teacherId: string,
 ): TeacherWorkspace {
-  return new TeacherWorkspace({ database, teacherId }, event =>
+  return new TeacherWorkspace(database, teacherId, event =>
     removeDeletedMedia(store, event),
   );
 }

@@ -81,7 +81,7 @@ function buildCursorCondition(
 }
 
 export async function listRecords<R extends Resource>(
-  { database, teacherId }: TeacherScope,
+  { readRows, teacherId }: TeacherScope,
   resource: R,
   { filters, searchQuery, limit, after }: ListQuery,
 ): Promise<RecordPage<R>> {
@@ -94,7 +94,7 @@ export async function listRecords<R extends Resource>(
     ),
   ];
   if (searchQuery !== undefined)
-    conditions.push(buildSearchCondition(searchQuery));
+    conditions.push(buildSearchCondition(teacherId, searchQuery));
   if (after !== undefined)
     conditions.push(buildCursorCondition(resource, after));
   const ordering = sql.join(
@@ -109,7 +109,7 @@ export async function listRecords<R extends Resource>(
     Object.keys(filters).some(field => table.isArrayField(field));
 
   // `page` limits the rows before they are converted to JSON. The extra row shows whether a page follows.
-  const { rows } = await sql<{ record: RecordOf<R> }>`
+  const rows = await readRows(sql<{ record: RecordOf<R> }>`
     with matches as ${sql.raw(requiresSort ? 'materialized' : 'not materialized')} (
       select * from ${table.name} where ${sql.join(conditions, sql` and `)}
     )
@@ -119,7 +119,7 @@ export async function listRecords<R extends Resource>(
       order by ${ordering}
       limit ${limit + 1}
     ) page
-    order by ${ordering}`.execute(database);
+    order by ${ordering}`);
 
   const items = rows.slice(0, limit).map(row => row.record);
   const lastItem = rows.length > limit ? items.at(-1) : undefined;

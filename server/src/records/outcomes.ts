@@ -8,7 +8,8 @@ import {
   type Resource,
   type SyncCursor,
 } from '@noticebook/domain';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
+import type { Statement } from '../database/databasePool';
 import { hashText } from '../hashText';
 import { HttpError } from '../http/httpError';
 import type { TeacherScope } from './recordTables';
@@ -51,7 +52,7 @@ export function buildOutcomeInsert(
   teacherId: string,
   { key, route }: Idempotency,
   result: WriteResult | Refusal,
-): RawBuilder<unknown> {
+): Statement {
   return sql`
     insert into command_outcomes (teacher_id, idempotency_key, route_hash, outcome)
     values (${teacherId}, ${key}, ${hashText(route)}, ${JSON.stringify(convertToOutcome(result))})`;
@@ -59,20 +60,17 @@ export function buildOutcomeInsert(
 
 /** Throws if a guard fails. Returns the earlier outcome of the idempotency key, if it has one. */
 export async function checkGuards(
-  { database, teacherId }: TeacherScope,
+  { readRows, teacherId }: TeacherScope,
   { idempotency, stamp }: WriteGuards,
 ): Promise<Outcome | undefined> {
   if (idempotency === undefined && stamp === undefined) return undefined;
-  const { rows } = await sql<
+  const [row] = await readRows(sql<
     { outcome: Outcome; route_hash: Buffer } | { outcome: null }
   >`
     select outcome, route_hash
     from (select where ${buildStampCheck(teacherId, stamp)}) known_stamp
     left join command_outcomes
-      on teacher_id = ${teacherId} and idempotency_key = ${idempotency?.key ?? null}`.execute(
-    database,
-  );
-  const [row] = rows;
+      on teacher_id = ${teacherId} and idempotency_key = ${idempotency?.key ?? null}`);
   if (!row) throw createServerRestoredError();
   if (!idempotency || row.outcome === null) return undefined;
   if (!row.route_hash.equals(hashText(idempotency.route))) {

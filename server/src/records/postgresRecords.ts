@@ -53,8 +53,6 @@ export class PostgresRecords implements RecordReader {
     (lookups: readonly Lookup[]) => this.loadBatch(lookups),
     { cacheKeyFn: getLookupKey },
   );
-  private readonly batches: Promise<void>[] = [];
-  private isClosed = false;
 
   constructor(scope: TeacherScope) {
     this.scope = scope;
@@ -79,22 +77,8 @@ export class PostgresRecords implements RecordReader {
     return this.cache.find(resource, field, value);
   }
 
-  /** Waits for running reads and rejects later ones. A refusal leaves both behind, and neither may use a released connection. */
-  async close(): Promise<void> {
-    this.isClosed = true;
-    await Promise.all(this.batches);
-  }
-
   private async loadBatch(lookups: readonly Lookup[]): Promise<null[]> {
-    if (this.isClosed) throw new Error('PostgresRecords is closed');
-    const batch = this.fillCache(lookups);
-    this.batches.push(batch);
-    await batch;
-    return lookups.map(() => null);
-  }
-
-  private async fillCache(lookups: readonly Lookup[]): Promise<void> {
-    const { database, teacherId } = this.scope;
+    const { readRows, teacherId } = this.scope;
     const selects = groupLookups(lookups).map(
       ({ resource, field, values, limit }) => {
         const table = getRecordTable(resource);
@@ -106,10 +90,10 @@ export class PostgresRecords implements RecordReader {
       )`;
       },
     );
-    const { rows } =
-      await sql<RecordChange>`${sql.join(selects, sql` union all `)}`.execute(
-        database,
-      );
+    const rows = await readRows(
+      sql<RecordChange>`${sql.join(selects, sql` union all `)}`,
+    );
     for (const row of rows) this.cache.applyChange(row);
+    return lookups.map(() => null);
   }
 }

@@ -1,32 +1,33 @@
 import type { Announcement, RecordChange } from '@noticebook/domain';
 import { sql } from 'kysely';
+import type { Statement } from '../database/databasePool';
 import type { Database } from '../database/tables';
-import { enqueueJob } from '../jobs/jobQueue';
-import type { TeacherScope } from './recordTables';
+import { buildJobInsert } from '../jobs/jobQueue';
 
-function enqueuePublication(
-  { database, teacherId }: TeacherScope,
+function buildPublicationInsert(
+  teacherId: string,
   announcementId: string,
   runAt?: string | null,
-): Promise<void> {
-  return enqueueJob(
-    database,
+): Statement {
+  return buildJobInsert(
     'publishAnnouncements',
     { teacherId },
     { runAt, key: `announcement:${teacherId}:${announcementId}` },
   );
 }
 
-/** Runs in the transaction that stores `changes`, so a crash cannot separate an announcement from its job. */
-export async function enqueueScheduledPublications(
-  scope: TeacherScope,
+/** For the transaction that stores `changes`, so that a crash cannot separate a scheduled announcement from its job. */
+export function buildPublicationInserts(
+  teacherId: string,
   changes: RecordChange[],
-): Promise<void> {
-  for (const { resource, record } of changes) {
-    if (resource !== 'announcements' || record === null) continue;
+): Statement[] {
+  return changes.flatMap(({ resource, record }) => {
+    if (resource !== 'announcements' || record === null) return [];
     const { id, status, publishAt } = record as Announcement;
-    if (status === 'scheduled') await enqueuePublication(scope, id, publishAt);
-  }
+    return status === 'scheduled'
+      ? buildPublicationInsert(teacherId, id, publishAt)
+      : [];
+  });
 }
 
 /** Replaces the jobs that a killed process was running, which graphile-worker keeps locked for four hours. */
@@ -37,5 +38,5 @@ export async function enqueueOverduePublications(
     select teacher_id, id from announcements
     where status = 'scheduled' and publish_at <= now()`.execute(database);
   for (const row of rows)
-    await enqueuePublication({ database, teacherId: row.teacher_id }, row.id);
+    await buildPublicationInsert(row.teacher_id, row.id).execute(database);
 }

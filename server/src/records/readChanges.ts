@@ -1,4 +1,8 @@
-import { RESOURCES, type ChangesPage } from '@noticebook/domain';
+import {
+  RESOURCES,
+  type ChangesPage,
+  type SyncCursor,
+} from '@noticebook/domain';
 import { sql } from 'kysely';
 import { getRecordTable, type TeacherScope } from './recordTables';
 import { buildStampCheck, createServerRestoredError } from './stamps';
@@ -21,10 +25,10 @@ const changedRecord = sql`case page.resource ${sql.join(
 
 /** One statement, and therefore one snapshot. Requires a version after `since`. */
 async function readPage(
-  { database, teacherId }: TeacherScope,
+  { readRows, teacherId }: TeacherScope,
   since: number,
 ): Promise<ChangesPage | undefined> {
-  const { rows } = await sql<ChangesPage>`
+  const [page] = await readRows(sql<ChangesPage>`
     with page as (
       select * from record_versions
       where teacher_id = ${teacherId} and version > ${since}
@@ -41,10 +45,8 @@ async function readPage(
         order by version
       )) as changes
     from version_stamps
-    where teacher_id = ${teacherId} and version = (select max(version) from page)`.execute(
-    database,
-  );
-  return rows[0];
+    where teacher_id = ${teacherId} and version = (select max(version) from page)`);
+  return page;
 }
 
 export async function readChanges(
@@ -52,13 +54,10 @@ export async function readChanges(
   since: number,
   clientStamp: string | undefined,
 ): Promise<ChangesPage> {
-  const { database, teacherId } = scope;
-  const { rows } = await sql<{ version: number; stamp: string | null }>`
+  const { readRows, teacherId } = scope;
+  const [latest] = await readRows(sql<SyncCursor>`
     select version, stamp from teachers
-    where id = ${teacherId} and ${buildStampCheck(teacherId, clientStamp)}`.execute(
-    database,
-  );
-  const [latest] = rows;
+    where id = ${teacherId} and ${buildStampCheck(teacherId, clientStamp)}`);
   if (!latest || since > latest.version) throw createServerRestoredError();
   if (since === latest.version)
     return { ...latest, latestVersion: latest.version, changes: [] };

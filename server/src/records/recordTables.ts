@@ -8,12 +8,12 @@ import { sql, type RawBuilder } from 'kysely';
 import memoize from 'lodash/memoize.js';
 import snakeCase from 'lodash/snakeCase.js';
 import { z } from 'zod';
-import type { Database } from '../database/tables';
+import type { ReadRows, Statement } from '../database/databasePool';
 import { studentSearchColumns } from './studentSearch';
 
 /** The teacher to whom every statement on a record or sync table is restricted. */
 export interface TeacherScope {
-  database: Database;
+  readRows: ReadRows;
   teacherId: string;
 }
 
@@ -96,7 +96,7 @@ class RecordTable<R extends Resource> {
       : sql`${reference} = any(${values})`;
   }
 
-  buildUpsert(teacherId: string, records: RecordOf<R>[]): RawBuilder<unknown> {
+  buildUpsert(teacherId: string, records: RecordOf<R>[]): Statement {
     const rows = records.map(record => this.buildRow(teacherId, record));
     return sql`
       insert into ${this.name}
@@ -104,7 +104,7 @@ class RecordTable<R extends Resource> {
       on conflict (teacher_id, id) do update set ${this.assignments}`;
   }
 
-  buildDelete(teacherId: string, ids: string[]): RawBuilder<unknown> {
+  buildDelete(teacherId: string, ids: string[]): Statement {
     return sql`delete from ${this.name} where teacher_id = ${teacherId} and ${this.buildMatch('id', ids)}`;
   }
 

@@ -22,13 +22,27 @@ export const studentSearchColumns = {
     buildSearchKeys(student).joinedNames,
 };
 
+/** Narrows a search through `students_search_index` to the students who have every character pair of `term`. */
+function buildIndexCondition(
+  teacherId: string,
+  term: string,
+): RawBuilder<boolean> {
+  return sql`list_character_pairs(teacher_id, search_words || search_joined_names) collate "C"
+    @> list_character_pairs(${teacherId}, ${term})`;
+}
+
 /** The SQL equivalent of the domain's `matchesSearchTerms`. */
-export function buildSearchCondition(query: string): RawBuilder<boolean> {
-  const conditions = splitSearchTerms(query).map(
+export function buildSearchCondition(
+  teacherId: string,
+  query: string,
+): RawBuilder<boolean> {
+  const terms = splitSearchTerms(query);
+  if (terms.length === 0) return sql`false`;
+  const conditions = terms.map(
     term =>
       sql`(strpos(search_words, ${term}) > 0 or strpos(search_joined_names, ${` ${term}`}) > 0)`,
   );
-  return conditions.length > 0
-    ? sql`${sql.join(conditions, sql` and `)}`
-    : sql`false`;
+  const indexedTerm = terms.find(term => Array.from(term).length >= 2);
+  if (indexedTerm) conditions.push(buildIndexCondition(teacherId, indexedTerm));
+  return sql`${sql.join(conditions, sql` and `)}`;
 }

@@ -9,9 +9,10 @@ import {
   type Resource,
 } from '@noticebook/domain';
 import type { z } from 'zod';
-import { applyCommand } from './applyCommand';
+import type { DatabasePool } from '../database/databasePool';
 import { listRecords, type ListQuery, type RecordPage } from './listRecords';
 import type { WriteGuards, WriteResult } from './outcomes';
+import { planCommand } from './planCommand';
 import { PostgresRecords } from './postgresRecords';
 import { readChanges } from './readChanges';
 import type { TeacherScope } from './recordTables';
@@ -25,14 +26,14 @@ export type CommitListener = (event: CommitEvent) => Promise<void>;
 
 /** One teacher's records. The only way to the record tables, so no query can omit the teacher. */
 export class TeacherWorkspace {
-  readonly teacherId: string;
   private readonly scope: TeacherScope;
-  private readonly notifyCommit: CommitListener;
 
-  constructor(scope: TeacherScope, notifyCommit: CommitListener) {
-    this.teacherId = scope.teacherId;
-    this.scope = scope;
-    this.notifyCommit = notifyCommit;
+  constructor(
+    private readonly database: DatabasePool,
+    readonly teacherId: string,
+    private readonly notifyCommit: CommitListener,
+  ) {
+    this.scope = { readRows: database.readRows, teacherId };
   }
 
   /** A reader that batches concurrent reads and caches their results. */
@@ -72,17 +73,10 @@ export class TeacherWorkspace {
     input: unknown,
     guards: WriteGuards = {},
   ): Promise<WriteResult<R>> {
-    const { database, teacherId } = this.scope;
-    const { result, changes } = await database
-      .transaction()
-      .execute(transaction =>
-        applyCommand(
-          { database: transaction, teacherId },
-          command,
-          input,
-          guards,
-        ),
-      );
+    const { database, teacherId } = this;
+    const { result, changes } = await database.runPipelinedTransaction(
+      readRows => planCommand({ readRows, teacherId }, command, input, guards),
+    );
     if (result instanceof Refusal) throw result;
     if (changes.length > 0) await this.notifyCommit({ teacherId, changes });
     return result as WriteResult<R>;

@@ -1,5 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
-import type { Database } from '../database/tables';
+import type { DatabasePool } from '../database/databasePool';
 import {
   TeacherWorkspace,
   type CommitEvent,
@@ -7,18 +7,18 @@ import {
 } from './teacherWorkspace';
 
 export class Workspaces {
-  private readonly database: Database;
+  private readonly database: DatabasePool;
   private readonly log: FastifyBaseLogger;
   private readonly commitListeners: CommitListener[] = [];
 
-  constructor(database: Database, log: FastifyBaseLogger) {
+  constructor(database: DatabasePool, log: FastifyBaseLogger) {
     this.database = database;
     this.log = log;
   }
 
   /** The caller must have established that it acts for `teacherId`. */
   open(teacherId: string): TeacherWorkspace {
-    return new TeacherWorkspace({ database: this.database, teacherId }, event =>
+    return new TeacherWorkspace(this.database, teacherId, event =>
       this.notifyCommit(event),
     );
   }

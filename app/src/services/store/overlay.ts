@@ -27,6 +27,8 @@ async function executeCall(
     call.input,
     {
       now: createdAt,
+      // The device sets `isRestored` only after it has seen the loss.
+      wasRestoredSince: async () => true,
       generateId() {
         throw new Error(
           `${call.name}: the input must include the id of every new record`,
