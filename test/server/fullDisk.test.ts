@@ -45,7 +45,12 @@ const store = createDirectoryMediaStore(mediaDirectory);
 const server = await startTestServer({
   mediaStore: SMALL_DISK_DIR
     ? store
-    : { ...store, stage: source => store.stage(limitToFreeSpace(source)) },
+    : {
+        ...store,
+        stage: source => store.stage(limitToFreeSpace(source)),
+        stageAppended: (start, lockedKey, source) =>
+          store.stageAppended(start, lockedKey, limitToFreeSpace(source)),
+      },
 });
 afterAll(() =>
   server.stop().finally(() => rm(mediaDirectory, { recursive: true })),
@@ -77,6 +82,15 @@ async function sendParts(evidenceId, offset = 0) {
     : response;
 }
 
+/** Starts from a part that release 0.1.0 stored, to which nothing is appended. */
+async function sendSeparateParts(evidenceId, offset = MEGABYTE) {
+  const firstPart = await store.stage([video.subarray(0, MEGABYTE)]);
+  await firstPart.commit(
+    `${client.teacher.id}/${evidenceId}/parts/${uploadId}.0`,
+  );
+  return sendParts(evidenceId, offset);
+}
+
 describe.each([
   {
     step: 'a whole upload',
@@ -91,8 +105,14 @@ describe.each([
     receivedBytes: MEGABYTE,
   },
   {
-    step: 'the joining of parts',
+    step: 'the last part',
     sendFile: sendParts,
+    freeBytes: 2.5 * MEGABYTE,
+    receivedBytes: 2 * MEGABYTE,
+  },
+  {
+    step: 'the joining of separate parts',
+    sendFile: sendSeparateParts,
     freeBytes: 4.5 * MEGABYTE,
     receivedBytes: 2 * MEGABYTE,
   },

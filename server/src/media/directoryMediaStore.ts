@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { createWriteStream, type Dirent } from 'node:fs';
-import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
+import type { Dirent } from 'node:fs';
+import { mkdir, readdir, rename, rm, stat, truncate } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
-import type { Readable } from 'node:stream';
-import { finished, pipeline } from 'node:stream/promises';
+import chunk from 'lodash/chunk.js';
+import { flushPath, openReadStream, writeFileContent } from './fileOperations';
 import {
+  ObjectRemovedError,
   StorageFullError,
-  type ByteRange,
+  type LeadingBytes,
   type MediaStore,
   type StagedObject,
   type StoredObject,
@@ -14,8 +15,10 @@ import {
 
 export const STAGING_PREFIX = 'staging';
 const DIRECTORY_OPTIONS = { recursive: true, mode: 0o700 };
-const FILE_MODE = 0o600;
-const STREAM_BUFFER_BYTES = 1024 * 1024;
+/** A concurrent commit can add a file during a removal, hence the retries. */
+const REMOVAL_OPTIONS = { recursive: true, force: true, maxRetries: 3 };
+/** `rm` visits all entries of a directory at once, which takes memory for each. */
+const REMOVAL_BATCH_SIZE = 16;
 
 function hasErrorCode(error: unknown, codes: string[]): boolean {
   return codes.includes((error as NodeJS.ErrnoException).code ?? '');
@@ -26,53 +29,19 @@ function ignoreMissing(error: unknown): undefined {
   throw error;
 }
 
-function translateWriteError(error: unknown): unknown {
-  return hasErrorCode(error, ['ENOSPC', 'EDQUOT'])
-    ? new StorageFullError('MEDIA_DIR has no free space', { cause: error })
-    : error;
+function throwStoreError(error: unknown): never {
+  if (hasErrorCode(error, ['ENOSPC', 'EDQUOT']))
+    throw new StorageFullError('MEDIA_DIR has no free space', { cause: error });
+  if (hasErrorCode(error, ['ENOENT']))
+    throw new ObjectRemovedError((error as Error).message, { cause: error });
+  throw error;
 }
 
-/** Runs fsync on a file or a directory. */
-async function flushPath(path: string): Promise<void> {
-  const handle = await open(path, 'r');
-  try {
-    await handle.sync();
-  } finally {
-    await handle.close();
-  }
-}
-
-async function openReadStream(
-  path: string,
-  range?: ByteRange,
-): Promise<Readable> {
-  return (await open(path, 'r')).createReadStream({
-    ...range,
-    highWaterMark: STREAM_BUFFER_BYTES,
-  });
-}
-
-async function writeNewFile(
-  path: string,
-  source: AsyncIterable<Uint8Array>,
-): Promise<void> {
-  await mkdir(dirname(path), DIRECTORY_OPTIONS);
-  const output = createWriteStream(path, {
-    flags: 'wx',
-    mode: FILE_MODE,
-    highWaterMark: STREAM_BUFFER_BYTES,
-  });
-  // A failed pipeline may settle before the stream has created its file.
-  const closed = finished(output).catch(() => undefined);
-  try {
-    await pipeline(source, output);
-  } finally {
-    await closed;
-  }
-}
-
-/** Keeps each object as a file under `rootDirectory`, which several processes may share. */
-export function createDirectoryMediaStore(rootDirectory: string): MediaStore {
+/** Keeps each object as a file under `rootDirectory`, which several processes may share. Only a store that never commits may turn off `shouldFlush`. */
+export function createDirectoryMediaStore(
+  rootDirectory: string,
+  { shouldFlush = true } = {},
+): MediaStore {
   const root = resolve(rootDirectory);
   const getPath = (key: string): string => join(root, key);
 
@@ -102,10 +71,12 @@ export function createDirectoryMediaStore(rootDirectory: string): MediaStore {
   }
 
   async function publishFile(stagedPath: string, key: string): Promise<void> {
-    await Promise.all([
-      flushPath(stagedPath),
-      mkdir(dirname(getPath(key)), DIRECTORY_OPTIONS),
-    ]);
+    const directory = dirname(getPath(key));
+    if (directory === dirname(stagedPath)) {
+      await rename(stagedPath, getPath(key));
+      return flushPath(directory);
+    }
+    await mkdir(directory, DIRECTORY_OPTIONS);
     await rename(stagedPath, getPath(key));
     // Any ancestor directory may be new, and a directory entry is durable only after its parent's fsync.
     const segments = key.split('/');
@@ -116,36 +87,83 @@ export function createDirectoryMediaStore(rootDirectory: string): MediaStore {
     );
   }
 
-  async function stageObject(
+  /** Runs `write`, and calls `release` if that fails or the staged file is discarded. */
+  async function stagePath(
+    path: string,
+    write: () => Promise<void>,
+    release: () => Promise<void>,
+  ): Promise<StagedObject> {
+    let isStaged = true;
+    async function discard(): Promise<void> {
+      if (!isStaged) return;
+      isStaged = false;
+      await release().catch(ignoreMissing);
+    }
+    try {
+      await write();
+    } catch (error) {
+      await discard();
+      throwStoreError(error);
+    }
+    return {
+      read: () => openReadStream(path).catch(throwStoreError),
+      async commit(key) {
+        await publishFile(path, key).catch(throwStoreError);
+        isStaged = false;
+      },
+      discard,
+    };
+  }
+
+  function stageObject(
     source: AsyncIterable<Uint8Array>,
   ): Promise<StagedObject> {
-    const stagedKey = `${STAGING_PREFIX}/${randomUUID()}`;
-    const stagedPath = getPath(stagedKey);
-    try {
-      await writeNewFile(stagedPath, source);
-    } catch (error) {
-      await removeObject(stagedKey);
-      throw translateWriteError(error);
+    const path = getPath(`${STAGING_PREFIX}/${randomUUID()}`);
+    async function writeStagedFile(): Promise<void> {
+      await mkdir(dirname(path), DIRECTORY_OPTIONS);
+      await writeFileContent(path, source, { shouldFlush });
     }
-    let isCommitted = false;
-    return {
-      read: () => openReadStream(stagedPath),
-      async commit(key) {
-        try {
-          await publishFile(stagedPath, key);
-        } catch (error) {
-          throw translateWriteError(error);
-        }
-        isCommitted = true;
-      },
-      async discard() {
-        if (!isCommitted) await removeObject(stagedKey);
-      },
-    };
+    return stagePath(path, writeStagedFile, () => rm(path));
+  }
+
+  async function stageAppended(
+    { key, sizeBytes }: LeadingBytes,
+    lockedKey: string,
+    source: AsyncIterable<Uint8Array>,
+  ): Promise<StagedObject | undefined> {
+    const lockedPath = getPath(lockedKey);
+    try {
+      // Succeeds for one caller only, whatever its process.
+      await rename(getPath(key), lockedPath);
+    } catch (error) {
+      if (hasErrorCode(error, ['ENOENT'])) return undefined;
+      throwStoreError(error);
+    }
+    async function restoreObject(): Promise<void> {
+      await truncate(lockedPath, sizeBytes);
+      await rename(lockedPath, getPath(key));
+    }
+    return stagePath(
+      lockedPath,
+      () =>
+        writeFileContent(lockedPath, source, { start: sizeBytes, shouldFlush }),
+      restoreObject,
+    );
+  }
+
+  async function removePrefix(prefix: string): Promise<void> {
+    const path = getPath(prefix);
+    for (const entries of chunk(await listEntries(prefix), REMOVAL_BATCH_SIZE))
+      await Promise.all(
+        entries.map(({ name }) => rm(join(path, name), REMOVAL_OPTIONS)),
+      );
+    await rm(path, REMOVAL_OPTIONS);
   }
 
   return {
     stage: stageObject,
+    stageAppended,
+    removePrefix,
     listObjects,
     remove: removeObject,
     getSize: async key => (await getObject(key))?.sizeBytes,
@@ -155,9 +173,6 @@ export function createDirectoryMediaStore(rootDirectory: string): MediaStore {
       (await listEntries(prefix))
         .filter(entry => entry.isDirectory())
         .map(entry => entry.name),
-    // A concurrent commit can add a file during the removal, hence the retries.
-    removePrefix: prefix =>
-      rm(getPath(prefix), { recursive: true, force: true, maxRetries: 3 }),
     async purgeStaged(cutoff) {
       for (const object of await listObjects(STAGING_PREFIX)) {
         if (object.modifiedAt < cutoff) await removeObject(object.key);

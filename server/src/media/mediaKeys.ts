@@ -38,16 +38,3 @@ export async function findThumbnailKey(
 export function getPartsPrefix(owner: MediaOwner): string {
   return `${getEvidencePrefix(owner)}/parts`;
 }
-
-export function getPartKey(
-  owner: MediaOwner,
-  uploadId: string,
-  offset: number,
-): string {
-  return `${getPartsPrefix(owner)}/${uploadId}.${offset}`;
-}
-
-/** An empty object that records that every part of `uploadId` was received and attached. */
-export function getCompletionKey(owner: MediaOwner, uploadId: string): string {
-  return `${getPartsPrefix(owner)}/${uploadId}.complete`;
-}

@@ -12,6 +12,9 @@ export interface StoredObject {
   modifiedAt: Date;
 }
 
+/** The first `sizeBytes` of the object `key`, which may hold more. */
+export type LeadingBytes = Pick<StoredObject, 'key' | 'sizeBytes'>;
+
 /** Bytes that were received but have no key yet. Only the process that staged them can use them. */
 export interface StagedObject {
   read(): Promise<Readable>;
@@ -28,6 +31,17 @@ export interface StagedObject {
 export interface MediaStore {
   /** Consumes `source`. If that throws, nothing remains. */
   stage(source: AsyncIterable<Uint8Array>): Promise<StagedObject>;
+  /**
+   * Stages `start` followed by `source`, without copying `start`. Until the result is committed or
+   * discarded, and after a kill, the object is named `lockedKey` and may have grown. A commit consumes
+   * it, and a failure or discard restores it. If no object has `start.key`, because another caller
+   * was first, returns undefined and leaves `source` unread. An object store lacks this method.
+   */
+  stageAppended?(
+    start: LeadingBytes,
+    lockedKey: string,
+    source: AsyncIterable<Uint8Array>,
+  ): Promise<StagedObject | undefined>;
   getSize(key: string): Promise<number | undefined>;
   /** Returns undefined if no object has `key`. */
   read(key: string, range?: ByteRange): Promise<Readable | undefined>;
@@ -45,4 +59,9 @@ export interface MediaStore {
 /** Thrown by a store that has no space for a write. */
 export class StorageFullError extends Error {
   override readonly name = 'StorageFullError';
+}
+
+/** Thrown for staged or listed bytes that were removed before their use. */
+export class ObjectRemovedError extends Error {
+  override readonly name = 'ObjectRemovedError';
 }

@@ -5,15 +5,19 @@ import {
   type BusboyHeaders,
   type BusboyInstance,
 } from '@fastify/busboy';
-import { createInvalidUploadError } from './stageFile';
+import { createInvalidUploadError } from './uploadErrors';
 
 const FORM_LIMITS = { parts: 20, fieldSize: 1024 };
+/** With the default, which is less than a chunk, the socket is paused after every read. */
+const PARSER_BUFFER_BYTES = 256 * 1024;
 
 function createParser(request: IncomingMessage): BusboyInstance {
   try {
     return new Busboy({
       headers: request.headers as BusboyHeaders,
       limits: FORM_LIMITS,
+      highWaterMark: PARSER_BUFFER_BYTES,
+      fileHwm: PARSER_BUFFER_BYTES,
     });
   } catch {
     throw createInvalidUploadError(

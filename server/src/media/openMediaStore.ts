@@ -37,10 +37,12 @@ async function connectStore({
   mediaDirectory,
   s3,
 }: Settings): Promise<MediaStore> {
-  const directoryStore = createDirectoryMediaStore(mediaDirectory);
-  if (!s3) return directoryStore;
+  if (!s3) return createDirectoryMediaStore(mediaDirectory);
+  const stagingStore = createDirectoryMediaStore(mediaDirectory, {
+    shouldFlush: false,
+  });
   try {
-    return await openS3MediaStore(s3, directoryStore);
+    return await openS3MediaStore(s3, stagingStore);
   } catch (error) {
     throw new OperatorError(describeS3Error(error));
   }

@@ -1,33 +1,24 @@
-import { createHash } from 'node:crypto';
 import { MEDIA_ERROR_CODES } from '@noticebook/domain';
 import { fileTypeFromBuffer } from 'file-type';
 import { HttpError } from '../http/httpError';
+import { DeferredHash } from './deferredHash';
 import { CONTENT_TYPES, MAX_FILE_BYTES, type FileKind } from './mediaFormats';
 import type { MediaStore, StagedObject } from './mediaStore';
+import { createInvalidUploadError } from './uploadErrors';
 
 /** The sample size that file-type recommends. */
 const HEADER_BYTES = 4100;
 
-export interface StagedFile extends StagedObject {
+interface FileSummary {
   extension: string;
   sha256: string;
   sizeBytes: number;
 }
 
+export type StagedFile = StagedObject & FileSummary;
+
 function getFieldName(kind: FileKind): string {
   return kind === 'thumbnail' ? 'thumbnail' : 'file';
-}
-
-export function createInvalidUploadError(
-  field: string,
-  problem: string,
-): HttpError {
-  return new HttpError(
-    400,
-    MEDIA_ERROR_CODES.invalidUpload,
-    `${field}: ${problem}`,
-    { field },
-  );
 }
 
 export function assertFileSize(kind: FileKind, sizeBytes: number): void {
@@ -60,36 +51,59 @@ async function detectExtension(
   );
 }
 
-/** Stages and hashes `source`, and fails as soon as its size or its content's type is wrong for `kind`. */
+/** Hashes a file as it streams, and fails as soon as its size or its content's type is wrong for `kind`. */
+export class FileInspector {
+  private hash = new DeferredHash();
+  private sizeBytes = 0;
+  private extension = '';
+
+  constructor(private readonly kind: FileKind) {}
+
+  /** Passes `source` through, as the bytes that follow those of earlier calls. */
+  async *inspectChunks(
+    source: AsyncIterable<Uint8Array>,
+  ): AsyncIterable<Uint8Array> {
+    const headerChunks: Uint8Array[] = [];
+    const inspectHeader = (): Promise<string> =>
+      detectExtension(
+        this.kind,
+        Buffer.concat(headerChunks, Math.min(this.sizeBytes, HEADER_BYTES)),
+      );
+    for await (const chunk of source) {
+      this.sizeBytes += chunk.length;
+      assertFileSize(this.kind, this.sizeBytes);
+      if (!this.extension) {
+        headerChunks.push(chunk);
+        if (this.sizeBytes >= HEADER_BYTES)
+          this.extension = await inspectHeader();
+      }
+      this.hash.update(chunk);
+      yield chunk;
+    }
+    this.extension ||= await inspectHeader();
+  }
+
+  createCopy(): FileInspector {
+    const copy = new FileInspector(this.kind);
+    copy.hash = this.hash.copy();
+    copy.sizeBytes = this.sizeBytes;
+    copy.extension = this.extension;
+    return copy;
+  }
+
+  /** Ends the inspection. */
+  summarizeFile(): FileSummary {
+    const { extension, sizeBytes } = this;
+    return { extension, sizeBytes, sha256: this.hash.digest() };
+  }
+}
+
 export async function stageFile(
   store: MediaStore,
   kind: FileKind,
   source: AsyncIterable<Uint8Array>,
 ): Promise<StagedFile> {
-  const hash = createHash('sha256');
-  let sizeBytes = 0;
-  let extension = '';
-
-  async function* validateChunks(): AsyncIterable<Uint8Array> {
-    const headerChunks: Uint8Array[] = [];
-    const inspectHeader = (): Promise<string> =>
-      detectExtension(
-        kind,
-        Buffer.concat(headerChunks, Math.min(sizeBytes, HEADER_BYTES)),
-      );
-    for await (const chunk of source) {
-      sizeBytes += chunk.length;
-      assertFileSize(kind, sizeBytes);
-      if (!extension) {
-        headerChunks.push(chunk);
-        if (sizeBytes >= HEADER_BYTES) extension = await inspectHeader();
-      }
-      hash.update(chunk);
-      yield chunk;
-    }
-    extension ||= await inspectHeader();
-  }
-
-  const staged = await store.stage(validateChunks());
-  return { ...staged, extension, sizeBytes, sha256: hash.digest('hex') };
+  const inspector = new FileInspector(kind);
+  const staged = await store.stage(inspector.inspectChunks(source));
+  return { ...staged, ...inspector.summarizeFile() };
 }

@@ -1,7 +1,6 @@
 import type { IncomingMessage } from 'node:http';
 import {
   attachMediaCommand,
-  MEDIA_ERROR_CODES,
   Refusal,
   type Evidence,
   type MediaKind,
@@ -9,38 +8,33 @@ import {
   type UploadPart,
   type UploadResponse,
 } from '@noticebook/domain';
-import { HttpError } from '../http/httpError';
 import type { TeacherWorkspace } from '../records/teacherWorkspace';
 import { findMediaRecord } from './findMediaRecord';
 import {
   findThumbnailKey,
   getEvidencePrefix,
   getMediaKey,
-  getPartKey,
   getPartsPrefix,
   getThumbnailKey,
   type MediaOwner,
 } from './mediaKeys';
 import {
+  ObjectRemovedError,
   StorageFullError,
   type MediaStore,
   type StagedObject,
 } from './mediaStore';
 import { readMultipartFiles } from './multipartFiles';
+import type { PartWriter } from './partWriter';
+import { assertFileSize, stageFile, type StagedFile } from './stageFile';
+import { StoredParts } from './storedParts';
 import {
-  assertFileSize,
   createInvalidUploadError,
-  stageFile,
-  type StagedFile,
-} from './stageFile';
-import {
-  completeUpload,
-  concatenateParts,
+  createMediaExistsError,
   createOffsetMismatchError,
-  getUploadProgress,
-  measurePart,
-  removeOtherUploads,
-} from './uploadParts';
+  createStorageFullError,
+  isMediaExistsError,
+} from './uploadErrors';
 
 export interface UploadResult extends UploadResponse {
   /** Set when the request attached the file to its evidence. */
@@ -48,19 +42,8 @@ export interface UploadResult extends UploadResponse {
 }
 
 function assertSameMedia(evidence: Evidence | undefined, key: string): void {
-  if (!evidence?.remotePath || evidence.remotePath === key) return;
-  throw new HttpError(
-    409,
-    MEDIA_ERROR_CODES.mediaExists,
-    'file: the evidence already has a different file',
-    { field: 'file' },
-  );
-}
-
-function isMediaConflict(error: unknown): boolean {
-  return (
-    error instanceof HttpError && error.code === MEDIA_ERROR_CODES.mediaExists
-  );
+  if (evidence?.remotePath && evidence.remotePath !== key)
+    throw createMediaExistsError();
 }
 
 /** Handles one request to the upload route of one evidence record. */
@@ -72,6 +55,7 @@ export class UploadReceiver {
 
   constructor(
     private readonly store: MediaStore,
+    private readonly partWriter: PartWriter,
     private readonly workspace: TeacherWorkspace,
     private readonly evidence: Evidence,
   ) {
@@ -89,8 +73,9 @@ export class UploadReceiver {
       return { remotePath, receivedBytes };
     }
     if (uploadId === undefined) return { remotePath, receivedBytes: 0 };
-    const progress = await getUploadProgress(this.store, this.owner, uploadId);
-    return { remotePath, receivedBytes: progress.receivedBytes };
+    const storedParts = new StoredParts(this.store, this.owner, uploadId);
+    const { receivedBytes } = await storedParts.readProgress(remotePath);
+    return { remotePath, receivedBytes };
   }
 
   async receiveBody(
@@ -99,27 +84,30 @@ export class UploadReceiver {
   ): Promise<UploadResult> {
     try {
       return await (part
-        ? this.receivePart(body, part)
+        ? this.receivePart(body, part).catch((error: unknown) =>
+            this.explainRemovedParts(error),
+          )
         : this.receiveWhole(body));
     } catch (error) {
       // The evidence was deleted during the request, possibly before these objects were committed.
       if (error instanceof Refusal && error.code === 'notFound') {
         await this.removeUnattachedObjects();
       }
-      if (isMediaConflict(error)) {
+      if (isMediaExistsError(error)) {
         await this.store.removePrefix(getPartsPrefix(this.owner));
       }
-      if (error instanceof StorageFullError) {
-        throw new HttpError(
-          507,
-          MEDIA_ERROR_CODES.storageFull,
-          "The server's media storage is full",
-        );
-      }
+      if (error instanceof StorageFullError) throw createStorageFullError();
       throw error;
     } finally {
       await Promise.all(this.stagedObjects.map(staged => staged.discard()));
     }
+  }
+
+  /** Parts vanish when their evidence is purged, or when a concurrent request completes or restarts the upload. */
+  private async explainRemovedParts(error: unknown): Promise<never> {
+    if (!(error instanceof ObjectRemovedError)) throw error;
+    await this.workspace.requireRecord('evidence', this.evidence.id);
+    throw createOffsetMismatchError(0);
   }
 
   /** Evidence in Recently deleted keeps a file that an earlier request attached. */
@@ -147,39 +135,44 @@ export class UploadReceiver {
     body: IncomingMessage,
     part: UploadPart,
   ): Promise<UploadResult> {
-    const { store, owner, kind } = this;
+    const { partWriter, owner, kind, evidence } = this;
     const { uploadId, offset, size } = part;
     assertFileSize(kind, size);
-    const { partKeys, receivedBytes, isComplete } = await getUploadProgress(
-      store,
-      owner,
-      uploadId,
+    const storedParts = new StoredParts(this.store, owner, uploadId);
+    const { parts, receivedBytes, isAttached } = await storedParts.readProgress(
+      evidence.remotePath,
     );
-    if (isComplete && this.evidence.remotePath) return this.getStatus();
+    if (isAttached) return this.getStatus();
     if (offset < receivedBytes) return { remotePath: null, receivedBytes };
     if (offset > receivedBytes) throw createOffsetMismatchError(receivedBytes);
 
-    const stagedPart = await this.readForm(body, async content => {
-      const { chunks, getEndOffset } = measurePart(content, part);
-      const staged = await (offset === 0
-        ? stageFile(store, kind, chunks)
-        : store.stage(chunks));
-      return { ...staged, endOffset: getEndOffset() };
-    });
+    const stagedPart = await this.readForm(body, content =>
+      partWriter.stagePart(kind, parts, part, content),
+    );
     if (!stagedPart) throw createInvalidUploadError('file', 'required');
+    const { endOffset } = stagedPart;
 
-    if (stagedPart.endOffset < size) {
-      if (offset === 0) await removeOtherUploads(store, owner, uploadId);
-      await stagedPart.commit(getPartKey(owner, uploadId, offset));
+    if (endOffset < size) {
+      if (offset === 0) await storedParts.removeOtherUploads();
+      const key = storedParts.createPartKey(stagedPart.offset, endOffset);
+      await partWriter.commitPart(stagedPart, key);
       await this.commitThumbnail();
-      await this.workspace.requireRecord('evidence', this.evidence.id);
-      return { remotePath: null, receivedBytes: stagedPart.endOffset };
+      // A new object may have been committed after the evidence's purge. An append fails in that case.
+      const isAppended = stagedPart.offset < offset;
+      if (!isAppended || this.thumbnail)
+        await this.workspace.requireRecord('evidence', evidence.id);
+      return { remotePath: null, receivedBytes: endOffset };
     }
 
-    const content = concatenateParts(store, partKeys, stagedPart);
-    const file = this.trackStaged(await stageFile(store, kind, content));
+    const file = this.trackStaged(
+      await partWriter.joinParts(kind, parts, stagedPart),
+    );
+    await storedParts.writeCompletion({
+      key: getMediaKey(owner, file),
+      sizeBytes: offset,
+    });
     const result = await this.attachFile(file);
-    await completeUpload(store, owner, uploadId, partKeys);
+    await storedParts.removeParts();
     return result;
   }
 
@@ -247,7 +240,7 @@ export class UploadReceiver {
       });
       return { remotePath, receivedBytes: file.sizeBytes, cursor };
     } catch (error) {
-      if (isMediaConflict(error)) await store.remove(remotePath);
+      if (isMediaExistsError(error)) await store.remove(remotePath);
       throw error;
     }
   }

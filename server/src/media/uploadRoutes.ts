@@ -9,6 +9,7 @@ import isEmpty from 'lodash/isEmpty.js';
 import { z } from 'zod';
 import { setSyncHeaders } from '../records/syncHeaders';
 import type { MediaStore } from './mediaStore';
+import { PartWriter } from './partWriter';
 import { UploadReceiver } from './uploadReceiver';
 
 const paramsSchema = z.object({ id: idSchema });
@@ -22,6 +23,7 @@ const formSchema = z
 export const uploadRoutes: FastifyPluginAsyncZod<{
   store: MediaStore;
 }> = async (app, { store }) => {
+  const partWriter = new PartWriter(store);
   app.removeContentTypeParser('application/json');
   app.addContentTypeParser('multipart/form-data', async () => undefined);
 
@@ -45,7 +47,12 @@ export const uploadRoutes: FastifyPluginAsyncZod<{
       const part = isEmpty(query)
         ? undefined
         : parseInput(uploadPartSchema, query);
-      const receiver = new UploadReceiver(store, workspace, evidence);
+      const receiver = new UploadReceiver(
+        store,
+        partWriter,
+        workspace,
+        evidence,
+      );
       const { cursor, ...response } = await receiver.receiveBody(raw, part);
       if (cursor) setSyncHeaders(reply, cursor);
       return response;
@@ -66,9 +73,12 @@ export const uploadRoutes: FastifyPluginAsyncZod<{
     },
     async ({ params, query, workspace }) => {
       const evidence = await workspace.requireRecord('evidence', params.id);
-      return new UploadReceiver(store, workspace, evidence).getStatus(
-        query.uploadId,
-      );
+      return new UploadReceiver(
+        store,
+        partWriter,
+        workspace,
+        evidence,
+      ).getStatus(query.uploadId);
     },
   );
 };

@@ -9,7 +9,7 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { HttpError } from '../http/httpError';
 import { readMultipartFiles } from '../media/multipartFiles';
-import { createInvalidUploadError } from '../media/stageFile';
+import { createInvalidUploadError } from '../media/uploadErrors';
 import { readRosterFile } from './readRosterFile';
 import { buildRosterPreview, rosterPreviewSchema } from './rosterPreview';
 
