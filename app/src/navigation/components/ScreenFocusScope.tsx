@@ -1,8 +1,15 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import {
+  useContext,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import type { Text } from 'react-native';
 import { FocusScopeContext } from '@/components/layouts/FocusScopeContext';
+import { ScreenFocusContext } from '@/components/layouts/ScreenFocusContext';
 import { useWindowLayout } from '@/themes';
 import { FocusRestorer } from './FocusRestorer';
 
@@ -13,7 +20,8 @@ export function ScreenFocusScope({
   children: ReactNode;
 }): ReactElement {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
+  // Lists are hidden until this turns true, which is later than `useIsFocused` does.
+  const isFocused = useContext(ScreenFocusContext);
   const { hasRail } = useWindowLayout();
   const isUnderDrawer = useDrawerStatus() === 'open' && !hasRail;
   const headingRef = useRef<Text>(null);
