@@ -48,6 +48,7 @@ export * from './rules/overview';
 export * from './rules/points';
 export * from './rules/period';
 export * from './rules/ratings';
+export * from './rules/redactableTexts';
 export * from './rules/reminders';
 export * from './rules/search';
 export * from './rules/trials';

@@ -1,4 +1,9 @@
-import { createMentionMatcher, findMentions } from '@noticebook/domain';
+import {
+  createMentionMatcher,
+  findMentions,
+  redactMentions,
+} from '@noticebook/domain';
+import countBy from 'lodash/countBy.js';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { Classroom } from '../support/memoryWorkspace';
 
@@ -65,5 +70,66 @@ describe('findMentions', () => {
     const note = await classroom.addNote({ text: 'Ada helped.' });
     await classroom.addFiling({ evidenceId: note.id, caption: 'Ada at work' });
     expect(findStudentMentions()).toEqual({ evidence: [], filings: [] });
+  });
+});
+
+describe('redactMentions', () => {
+  it.each([
+    ['Ada', 'Okafor', 'With ADA Okafor, today', 'With …, today'],
+    ['Ada', 'Okafor', 'Adapt Ada’s plan', 'Adapt …’s plan'],
+    ['Łukasz', "O'Neil", 'lukasz and O’Neil and Oneil', '… and … and …'],
+    ['Anne-Marie', 'de la Cruz', 'Marie de la Cruz de Lima', '… de Lima'],
+    ['Don', '', "Don't tell Don", "Don't tell …"],
+    ['Zoë', '', '🌱 Zo\u00ADe\u0308\nZoe', '🌱 …\n…'],
+    ['小明', '李', '今天李小明和小红', '今天…和小红'],
+  ])('replaces %s %s in %j', (firstName, lastName, text, expectedText) => {
+    expect(redactMentions({ firstName, lastName }, text)).toBe(expectedText);
+  });
+});
+
+describe("deleteStudent's redactRecordIds", () => {
+  const text = 'With Ada';
+  let mentioningRecords;
+
+  beforeEach(async () => {
+    const classmate = await classroom.addStudent({
+      firstName: 'Ben',
+      notes: text,
+    });
+    const studentId = classmate.id;
+    const texts = { title: text, description: text };
+    const activity = await classroom.addActivity(texts);
+    mentioningRecords = [
+      classmate,
+      activity,
+      await classroom.saveGrade(activity, { studentId, feedback: text }),
+      await classroom.addGoal({ studentId, ...texts }),
+      await classroom.addAnnouncement({ title: text, body: text }),
+      await classroom.addModule({ title: text }),
+      await classroom.addClass({ name: text }),
+    ];
+  });
+
+  async function countTextsAfterDeletion(redactedRecords) {
+    await classroom.run('deleteStudent', {
+      id: classroom.student.id,
+      redactRecordIds: redactedRecords.map(({ id }) => id),
+    });
+    return countBy(
+      JSON.stringify(classroom.getSnapshot()).match(/With [^"]+/g),
+    );
+  }
+
+  it('removes the name from every kind of text', async () => {
+    expect(await countTextsAfterDeletion(mentioningRecords)).toEqual({
+      'With …': 10,
+    });
+  });
+
+  it('leaves unlisted records unchanged', async () => {
+    expect(await countTextsAfterDeletion([mentioningRecords[0]])).toEqual({
+      'With …': 1,
+      'With Ada': 9,
+    });
   });
 });

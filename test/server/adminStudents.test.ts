@@ -130,6 +130,31 @@ describe('student erase', () => {
     );
   });
 
+  describe("with a classmate's goal that mentions the name", () => {
+    let goal;
+    beforeEach(async () => {
+      const { client } = records[0];
+      goal = await client.create('/goals', {
+        studentId: (await client.create('/students', { firstName: 'Ben' })).id,
+        title: 'Takes turns with Zuleika',
+        targetTrials: 3,
+      });
+    });
+
+    test('lists the goal', async () => {
+      const { stdout } = await runCommand('erase', externalId, '--yes');
+      expect(stdout.match(/^\t.*/gm)).toEqual([
+        `\t${goal.id}\t\tgoals\tthe name is in its title`,
+      ]);
+    });
+
+    test('replaces the name given --remove-name', async () => {
+      await runCommand('erase', externalId, '--yes', '--remove-name');
+      const { body } = await records[0].client.get(`/goals/${goal.id}`);
+      expect(body.title).toBe('Takes turns with …');
+    });
+  });
+
   test('changes nothing without --yes', async () => {
     const expectedStates = await readStates(records);
     expect((await runCommand('erase', externalId)).exitCode).toBe(2);

@@ -1,4 +1,9 @@
-import { buildEdit, createBlankGrade, getGradeId } from '@noticebook/domain';
+import {
+  buildEdit,
+  createBlankGrade,
+  getGradeId,
+  REDACTABLE_RESOURCES,
+} from '@noticebook/domain';
 import fc from 'fast-check';
 
 const TEXTS = [
@@ -298,6 +303,9 @@ function createInputBuilders(random, records) {
     ...buildDelete('students'),
     deleteEvidenceIds: pickSome(listIds(records.list('evidence')), 0.1),
     clearCaptionFilingIds: pickSome(listIds(records.list('filings')), 0.2),
+    redactRecordIds: listIds(
+      REDACTABLE_RESOURCES.flatMap(resource => records.list(resource)),
+    ),
   });
 
   return {

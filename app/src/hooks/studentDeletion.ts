@@ -1,14 +1,17 @@
 import {
   compareStudents,
+  createMentioningTextFinder,
   findMentions,
+  formatStudentName,
   hasTeacherInput,
   selectStudentDeletions,
   type Evidence,
   type Filing,
+  type RedactableRecord,
+  type RedactableResource,
   type Student,
 } from '@noticebook/domain';
-import { useQuery } from '@tanstack/react-query';
-import chunk from 'lodash/chunk';
+import compact from 'lodash/compact';
 import difference from 'lodash/difference';
 import partition from 'lodash/partition';
 import uniq from 'lodash/uniq';
@@ -17,12 +20,10 @@ import {
   type WorkspaceRecords,
 } from '@/services/store/workspaceRecords';
 import { joinFilings } from './filings';
-import { useRecords, useWorkspace } from './workspace';
+import { NO_MENTIONS, useMentionScan, type MentionIds } from './mentionScan';
+import { useRecords } from './workspace';
 
-const SCAN_BATCH_SIZE = 1000;
-
-/** Evidence or a caption that outlives the student unless the teacher selects it. */
-export interface RetainedItem {
+export interface RetainedEvidence {
   type: 'groupEvidence' | 'formerEvidence' | 'note' | 'caption';
   /** The filing's id for a caption, and otherwise the evidence's. */
   id: string;
@@ -32,6 +33,20 @@ export interface RetainedItem {
   otherFilings: Filing[];
   otherStudents: Student[];
 }
+
+export interface RetainedText {
+  type: 'text';
+  id: string;
+  resource: RedactableResource;
+  record: RedactableRecord;
+  /** The record's texts that mention the student, one per line. */
+  text: string;
+  /** The student, activity or class that the record belongs to. */
+  ownerNames: string[];
+}
+
+/** What outlives the student unless the teacher selects it. */
+export type RetainedItem = RetainedEvidence | RetainedText;
 
 export interface DeletionPreview {
   /** What is always deleted. `evidence` counts what is filed to nobody else. */
@@ -44,64 +59,51 @@ export interface DeletionPreview {
   retainedItems: RetainedItem[];
 }
 
-interface MentionIds {
-  evidenceIds: string[];
-  filingIds: string[];
+/** A sitting without a note holds nothing about a student whose trials are deleted. */
+function hasContent({ evidence }: RetainedEvidence): boolean {
+  return !evidence.sitting || evidence.text !== null;
 }
 
-const NO_MENTIONS: MentionIds = { evidenceIds: [], filingIds: [] };
-
-/** Yields to the event loop before each batch, and stops once `signal` is aborted. */
-async function filterInBatches<Item>(
-  items: Item[],
-  filterBatch: (batch: Item[]) => Item[],
-  signal: AbortSignal,
-): Promise<Item[]> {
-  const matches: Item[] = [];
-  for (const batch of chunk(items, SCAN_BATCH_SIZE)) {
-    await new Promise(resolve => setTimeout(resolve));
-    if (signal.aborted) break;
-    matches.push(...filterBatch(batch));
-  }
-  return matches;
+function listOwnerNames(
+  records: WorkspaceRecords,
+  record: RedactableRecord,
+): string[] {
+  const student =
+    'studentId' in record && records.get('students', record.studentId);
+  return compact([
+    student && formatStudentName(student),
+    'activityId' in record &&
+      records.get('activities', record.activityId)?.title,
+    'classId' in record && records.get('classes', record.classId)?.name,
+  ]);
 }
 
-/** Reads every note and caption in the workspace. */
-async function scanMentions(
+function buildTextItems(
   records: WorkspaceRecords,
   student: Student,
-  signal: AbortSignal,
-): Promise<MentionIds> {
-  const evidence = await filterInBatches(
-    records.list('evidence').filter(({ text }) => text !== null),
-    batch => findMentions(student, { evidence: batch, filings: [] }).evidence,
-    signal,
-  );
-  const filings = await filterInBatches(
-    records.list('filings').filter(({ caption }) => caption !== null),
-    batch => findMentions(student, { evidence: [], filings: batch }).filings,
-    signal,
-  );
-  return {
-    evidenceIds: evidence.map(({ id }) => id),
-    filingIds: filings.map(({ id }) => id),
-  };
-}
-
-/** A sitting without a note holds nothing about a student whose trials are deleted. */
-function hasContent({ evidence }: RetainedItem): boolean {
-  return !evidence.sitting || evidence.text !== null;
+  references: MentionIds['otherRecords'],
+): RetainedText[] {
+  const findTexts = createMentioningTextFinder(student);
+  return references.flatMap(({ resource, id }) => {
+    const record = records.get(resource, id);
+    if (!record) return [];
+    const text = findTexts(resource, record)
+      .map(mention => mention.text)
+      .join('\n');
+    const ownerNames = listOwnerNames(records, record);
+    return text ? { type: 'text', id, resource, record, text, ownerNames } : [];
+  });
 }
 
 function buildPreview(
   records: WorkspaceRecords,
   student: Student,
-  { evidenceIds, filingIds }: MentionIds,
+  { evidenceIds, filingIds, otherRecords }: MentionIds,
 ): DeletionPreview {
   function buildEvidenceItem(
-    type: RetainedItem['type'],
+    type: RetainedEvidence['type'],
     evidence: Evidence,
-  ): RetainedItem {
+  ): RetainedEvidence {
     const { id, text } = evidence;
     const otherFilings = records
       .find('filings', 'evidenceId', id)
@@ -150,7 +152,7 @@ function buildPreview(
     .sort(compareNewestFirst)
     .map(evidence => buildEvidenceItem('note', evidence));
   const captionItems = joinFilings(records, mentions.filings).map(
-    (details): RetainedItem => ({
+    (details): RetainedEvidence => ({
       type: 'caption',
       id: details.filing.id,
       text: details.filing.caption,
@@ -176,6 +178,7 @@ function buildPreview(
       ...formerItems.filter(hasContent),
       ...noteItems,
       ...captionItems,
+      ...buildTextItems(records, student, otherRecords),
     ],
   };
 }
@@ -187,12 +190,7 @@ function buildPreview(
 export function useDeletionPreview(
   student: Student,
 ): DeletionPreview & { isScanning: boolean } {
-  const { store } = useWorkspace();
-  const { data: mentionIds } = useQuery({
-    queryKey: ['mentionScan', student.id, student.firstName, student.lastName],
-    queryFn: ({ signal }) => scanMentions(store.records, student, signal),
-    staleTime: Infinity,
-  });
+  const mentionIds = useMentionScan(student);
   const preview = useRecords(
     ['deletionPreview', student, mentionIds],
     records => buildPreview(records, student, mentionIds ?? NO_MENTIONS),

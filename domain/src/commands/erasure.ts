@@ -11,6 +11,7 @@ import type { Records } from '../records/records';
 import { isKindAllowed } from '../rules/consent';
 import { hasTeacherInput } from '../rules/grades';
 import { selectStudentDeletions } from '../rules/recentlyDeleted';
+import { REDACTABLE_RESOURCES, redactRecord } from '../rules/redactableTexts';
 import { defineCommand } from './command';
 import { assertConfirmed, cascadingDeleteSchema } from './deletion';
 import { purgeDeletedFilings, raiseDisclosureLimit } from './disclosureLimits';
@@ -104,6 +105,17 @@ async function eraseStudent(
   return [...filings, ...grades.filter(hasTeacherInput)];
 }
 
+async function redactRecords(
+  records: Records,
+  student: Student,
+  ids: string[],
+): Promise<void> {
+  for (const resource of REDACTABLE_RESOURCES) {
+    for (const record of await getExistingRecords(records, resource, ids))
+      records.put(resource, redactRecord(student, resource, record));
+  }
+}
+
 export const erasureCommands = {
   deleteStudent: defineCommand({
     resource: 'students',
@@ -112,10 +124,18 @@ export const erasureCommands = {
       deleteEvidenceIds: idListSchema,
       /** Other students' filings whose captions mention the student and are to be cleared. */
       clearCaptionFilingIds: idListSchema,
+      /** Records of `REDACTABLE_RESOURCES` in whose texts the student's name is to be replaced. */
+      redactRecordIds: idListSchema,
     }),
     async apply(
       records,
-      { id, confirmedIds, deleteEvidenceIds, clearCaptionFilingIds },
+      {
+        id,
+        confirmedIds,
+        deleteEvidenceIds,
+        clearCaptionFilingIds,
+        redactRecordIds,
+      },
     ) {
       const student = await requireRecord(records, 'students', id);
       const ownRecords = await eraseStudent(records, student);
@@ -129,6 +149,7 @@ export const erasureCommands = {
         clearCaptionFilingIds ?? [],
       ))
         records.put('filings', { ...filing, caption: null });
+      await redactRecords(records, student, redactRecordIds ?? []);
       assertConfirmed([...ownRecords, ...otherFilings], confirmedIds);
       return student;
     },

@@ -129,7 +129,7 @@ async function runExport(
 async function runErase(
   context: AdminContext,
   studentId: string,
-  options: MatchOptions & { yes?: boolean },
+  options: MatchOptions & { yes?: boolean; removeName: boolean },
 ): Promise<void> {
   const store = await context.openExistingStore();
   const database = await context.openDatabase();
@@ -143,20 +143,29 @@ async function runErase(
     { teacherId, teacherEmail, student },
   ] of matches.entries()) {
     context.reportProgress('Erasing', index + 1, matches.length);
-    const retainedItems = await eraseStudent(
+    const { items, textMentions } = await eraseStudent(
       openWorkspace({ database, store }, teacherId),
       student,
+      { shouldRedactTexts: options.removeName },
     );
     await context.printLine(
-      `Erased student ${student.id} of ${teacherEmail}. Shared items that remain: ${retainedItems.length}`,
+      `Erased student ${student.id} of ${teacherEmail}. Shared items that remain: ${items.length + textMentions.length}`,
     );
-    for (const { type, evidence } of retainedItems)
+    for (const { type, evidence } of items)
       await context.printLine(
         '',
         evidence.id,
         evidence.capturedAt,
         evidence.kind,
         RETAINED_ITEM_LABELS[type],
+      );
+    for (const { id, resource, field } of textMentions)
+      await context.printLine(
+        '',
+        id,
+        '',
+        resource,
+        `the name is in its ${field}`,
       );
   }
 }
@@ -206,6 +215,11 @@ export function addStudentCommands(
       "erase the student's records and media, and list the shared items that remain",
     )
     .addArgument(idArgument)
+    .option(
+      '--remove-name',
+      'replace the name in feedback, goals, profile notes and class texts, even where it means a namesake',
+      false,
+    )
     .addOption(yesOption)
     .addOption(namesOption)
     .action(runErase.bind(null, context));

@@ -1,7 +1,10 @@
 import {
   commands,
+  createMentioningTextFinder,
   createMentionMatcher,
+  REDACTABLE_RESOURCES,
   type Evidence,
+  type RedactableResource,
   type Student,
 } from '@noticebook/domain';
 import { sql } from 'kysely';
@@ -20,6 +23,13 @@ export interface StudentMatch {
 export interface RetainedItem {
   type: 'groupEvidence' | 'formerEvidence' | 'note' | 'caption';
   evidence: Evidence;
+}
+
+/** A text that names the student, other than a note or caption. */
+interface TextMention {
+  resource: RedactableResource;
+  id: string;
+  field: string;
 }
 
 /** Every teacher's students whose external ID, ignoring case, or record id is `studentId`. */
@@ -63,11 +73,27 @@ async function findRetainedItems(
   return items;
 }
 
-/** Erases `student` as their teacher would without selecting a shared item, and returns those items. */
+async function findTextMentions(
+  workspace: TeacherWorkspace,
+  student: Student,
+): Promise<TextMention[]> {
+  const findTexts = createMentioningTextFinder(student);
+  const mentions: TextMention[] = [];
+  for (const resource of REDACTABLE_RESOURCES) {
+    for await (const record of iterateRecords(workspace, resource)) {
+      for (const { field } of findTexts(resource, record))
+        mentions.push({ resource, id: record.id, field });
+    }
+  }
+  return mentions;
+}
+
+/** Erases `student` as their teacher would without selecting shared evidence or a caption, and returns what remains. */
 export async function eraseStudent(
   workspace: TeacherWorkspace,
   student: Student,
-): Promise<RetainedItem[]> {
+  { shouldRedactTexts }: { shouldRedactTexts: boolean },
+): Promise<{ items: RetainedItem[]; textMentions: TextMention[] }> {
   const filings = await workspace
     .createReader()
     .find('filings', 'studentId', student.id);
@@ -78,6 +104,15 @@ export async function eraseStudent(
   }
   for (const { evidenceId } of filings)
     typesByEvidenceId.set(evidenceId, 'groupEvidence');
-  await workspace.runCommand(commands.deleteStudent, { id: student.id });
-  return findRetainedItems(workspace, student, typesByEvidenceId);
+  const redactedMentions = shouldRedactTexts
+    ? await findTextMentions(workspace, student)
+    : [];
+  await workspace.runCommand(commands.deleteStudent, {
+    id: student.id,
+    redactRecordIds: redactedMentions.map(({ id }) => id),
+  });
+  return {
+    items: await findRetainedItems(workspace, student, typesByEvidenceId),
+    textMentions: await findTextMentions(workspace, student),
+  };
 }

@@ -172,6 +172,11 @@ describe('deletion', () => {
       });
       await api.create('/evidence', { kind: 'text', text: 'Call Ada’s mum' });
       await api.create('/evidence', { kind: 'text', text: 'Adapt the quiz' });
+      await api.create('/announcements', {
+        classId: beanDiary.classId,
+        title: 'Goodbye, Ada',
+        body: 'Bring a card.',
+      });
     });
     await openProfile('Ada Okafor');
     await runMenuAction('Delete student');
@@ -221,6 +226,16 @@ describe('deletion', () => {
 
     await expectEvidenceTexts(['Adapt the quiz', 'Read a poem']);
     await expectFilings(records.api, [{ caption: null }]);
+  });
+
+  test('the name is removed from a selected announcement', async () => {
+    await pressLabel('Remove the name: Goodbye, Ada');
+    await deleteStudent();
+
+    await waitFor(async () => {
+      const { body } = await records.api.get('/announcements');
+      expect(body.items).toMatchObject([{ title: 'Goodbye, …' }]);
+    });
   });
 
   test('a selected note is kept once the name is edited out', async () => {

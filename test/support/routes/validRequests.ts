@@ -28,6 +28,7 @@ const ID_KINDS = {
   goal: 'goals',
   matrix: 'matrices',
   module: 'modules',
+  record: 'activities',
   replaces: 'matrices',
   student: 'students',
   upload: 'uploads',

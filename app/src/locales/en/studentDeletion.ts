@@ -10,7 +10,7 @@ export const studentDeletion = {
   },
   unenrolHint:
     'Only leaving a class? Take them out of it instead, and all of this is kept.',
-  scanning: 'Checking notes and captions for this name…',
+  scanning: 'Checking what you have written for this name…',
   sections: {
     groupEvidence: {
       title: 'Group evidence',
@@ -32,6 +32,20 @@ export const studentDeletion = {
       hint: 'Each stays as it is unless you edit or select it.',
       option: 'Clear this caption',
     },
+    text: {
+      title: 'Other texts that mention the name',
+      hint: 'Each stays as it is unless you edit it, or select it to replace the name with “…”.',
+      option: 'Remove the name',
+    },
+  },
+  textKinds: {
+    students: 'Profile notes',
+    grades: 'Feedback',
+    goals: 'Goal',
+    activities: 'Activity',
+    announcements: 'Announcement',
+    modules: 'Module',
+    classes: 'Class name',
   },
   filedTo: 'Filed to {{names}}',
   unfiled: 'In your Inbox',
@@ -43,6 +57,8 @@ export const studentDeletion = {
   otherFilingsLost_other: 'Other students lose {{count, number}} filings.',
   captionsCleared_one: '{{count, number}} caption is cleared.',
   captionsCleared_other: '{{count, number}} captions are cleared.',
+  namesRemoved_one: 'The name is removed from {{count, number}} text.',
+  namesRemoved_other: 'The name is removed from {{count, number}} texts.',
   warning:
     'Their data is erased at once, and does not go to Recently deleted. This cannot be undone.',
   deleted: '{{name}} deleted',

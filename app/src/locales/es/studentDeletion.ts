@@ -11,7 +11,7 @@ export const studentDeletion: typeof english = {
     deletedItems: 'En la Papelera',
   },
   unenrolHint: '¿Solo deja una clase? Dale de baja y se conservará todo esto.',
-  scanning: 'Buscando este nombre en observaciones y descripciones…',
+  scanning: 'Buscando este nombre en lo que has escrito…',
   sections: {
     groupEvidence: {
       title: 'Evidencias de grupo',
@@ -33,6 +33,20 @@ export const studentDeletion: typeof english = {
       hint: 'Se quedan como están salvo que las edites o las marques.',
       option: 'Borrar esta descripción',
     },
+    text: {
+      title: 'Otros textos que mencionan el nombre',
+      hint: 'Se quedan como están salvo que los edites o los marques para sustituir el nombre por «…».',
+      option: 'Quitar el nombre',
+    },
+  },
+  textKinds: {
+    students: 'Observaciones del perfil',
+    grades: 'Comentarios',
+    goals: 'Objetivo',
+    activities: 'Actividad',
+    announcements: 'Aviso',
+    modules: 'Módulo',
+    classes: 'Nombre de la clase',
   },
   filedTo: 'Asignada a {{names}}',
   unfiled: 'En tu Bandeja',
@@ -47,6 +61,8 @@ export const studentDeletion: typeof english = {
     'Otros estudiantes pierden {{count, number}} asignaciones.',
   captionsCleared_one: 'Se borra {{count, number}} descripción.',
   captionsCleared_other: 'Se borran {{count, number}} descripciones.',
+  namesRemoved_one: 'Se quita el nombre de {{count, number}} texto.',
+  namesRemoved_other: 'Se quita el nombre de {{count, number}} textos.',
   warning:
     'Sus datos se borran al instante, sin pasar por la Papelera. No se puede deshacer.',
   deleted: 'Se ha eliminado a {{name}}',

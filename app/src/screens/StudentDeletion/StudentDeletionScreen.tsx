@@ -6,13 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/layouts';
 import { Caption } from '@/components/texts';
 import { Button } from '@/components/ui';
-import { useDeletionPreview } from '@/hooks/studentDeletion';
+import { useDeletionPreview, type RetainedItem } from '@/hooks/studentDeletion';
 import { useCompleteness, useRecord } from '@/hooks/workspace';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
 import { SectionedList } from '@/components/layouts/SectionedList';
 import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 import { DeletionSummary } from './components/DeletionSummary';
-import { RetainedItemCard } from './components/RetainedItemCard';
+import { RetainedEvidenceCard } from './components/RetainedEvidenceCard';
+import { RetainedTextCard } from './components/RetainedTextCard';
 import { useDeleteStudent } from './useDeleteStudent';
 
 const SECTION_TYPES = [
@@ -20,6 +21,7 @@ const SECTION_TYPES = [
   'formerEvidence',
   'note',
   'caption',
+  'text',
 ] as const;
 
 function StudentDeletion({ student }: { student: Student }): ReactElement {
@@ -40,6 +42,18 @@ function StudentDeletion({ student }: { student: Student }): ReactElement {
     ),
     items: retainedItems.filter(item => item.type === type),
   }));
+
+  function renderItem(item: RetainedItem): ReactElement {
+    const selection = {
+      isSelected: selectedIds.includes(item.id),
+      onToggle: () => setSelectedIds(ids => xor(ids, [item.id])),
+    };
+    return item.type === 'text' ? (
+      <RetainedTextCard item={item} {...selection} />
+    ) : (
+      <RetainedEvidenceCard item={item} {...selection} />
+    );
+  }
 
   return (
     <WorkspaceScreen
@@ -64,13 +78,7 @@ function StudentDeletion({ student }: { student: Student }): ReactElement {
         header={<DeletionSummary student={student} counts={counts} />}
         sections={sections}
         keyExtractor={item => item.id}
-        renderItem={item => (
-          <RetainedItemCard
-            item={item}
-            isSelected={selectedIds.includes(item.id)}
-            onToggle={() => setSelectedIds(ids => xor(ids, [item.id]))}
-          />
-        )}
+        renderItem={renderItem}
       />
     </WorkspaceScreen>
   );

@@ -38,8 +38,9 @@ export function useDeleteStudent(
 
   return (countedIds, selectedItems) =>
     runAction(async () => {
+      const textItems = selectedItems.filter(item => item.type === 'text');
       const [captionItems, evidenceItems] = partition(
-        selectedItems,
+        selectedItems.filter(item => item.type !== 'text'),
         item => item.type === 'caption',
       );
       const otherFilings = evidenceItems.flatMap(item => item.otherFilings);
@@ -50,6 +51,8 @@ export function useDeleteStudent(
           t('studentDeletion.otherFilingsLost', { count: otherFilings.length }),
         captionItems.length > 0 &&
           t('studentDeletion.captionsCleared', { count: captionItems.length }),
+        textItems.length > 0 &&
+          t('studentDeletion.namesRemoved', { count: textItems.length }),
         t('studentDeletion.warning'),
       ];
       const isConfirmed = await confirm({
@@ -64,6 +67,7 @@ export function useDeleteStudent(
         confirmedIds: [...countedIds, ...otherFilings.map(({ id }) => id)],
         deleteEvidenceIds: evidenceItems.map(({ id }) => id),
         clearCaptionFilingIds: captionItems.map(({ id }) => id),
+        redactRecordIds: textItems.map(({ id }) => id),
       });
       showToast({ message: t('studentDeletion.deleted', { name }) });
       closeStudentScreens();

@@ -30,9 +30,13 @@ export function redactCall(
     case 'repeatErasure':
       return call;
     case 'deleteStudent': {
-      const { deleteEvidenceIds, clearCaptionFilingIds } = call.input;
-      const affectsOthers =
-        !isEmpty(deleteEvidenceIds) || !isEmpty(clearCaptionFilingIds);
+      const { deleteEvidenceIds, clearCaptionFilingIds, redactRecordIds } =
+        call.input;
+      const affectsOthers = ![
+        deleteEvidenceIds,
+        clearCaptionFilingIds,
+        redactRecordIds,
+      ].every(isEmpty);
       return affectsOthers || isRetained(call.input) ? call : undefined;
     }
     case 'createFilings': {

@@ -1,39 +1,37 @@
-import { formatStudentName } from '@noticebook/domain';
 import truncate from 'lodash/truncate';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Row, Separator } from '@/components/layouts';
-import { useFormatters } from '@/components/texts';
 import { Button, Card, CheckboxRow, ListRow } from '@/components/ui';
-import { useStackNavigation } from '@/hooks/navigation';
 import type { RetainedItem } from '@/hooks/studentDeletion';
-import { EvidenceThumbnail } from '@/screens/shared/evidence/EvidenceThumbnail';
 
 const ACCESSIBLE_EXCERPT_LENGTH = 80;
 
-interface RetainedItemCardProps {
-  item: RetainedItem;
+export interface SelectionProps {
   isSelected: boolean;
   onToggle(): void;
 }
 
+interface RetainedItemCardProps extends SelectionProps {
+  type: RetainedItem['type'];
+  leading?: ReactElement;
+  title: string;
+  subtitle: string;
+  onPress?(): void;
+  onEdit?(): void;
+}
+
 export function RetainedItemCard({
-  item,
+  type,
+  leading,
+  title,
+  subtitle,
   isSelected,
   onToggle,
+  onPress,
+  onEdit,
 }: RetainedItemCardProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
-  const { formatList, formatRelativeDate } = useFormatters();
-  const { type, evidence, otherStudents } = item;
-  const [filing] = item.otherFilings;
-  const title =
-    item.text ?? filing?.caption ?? t(`evidence.kinds.${evidence.kind}`);
-  const location = filing
-    ? t('studentDeletion.filedTo', {
-        names: formatList(otherStudents.map(formatStudentName)),
-      })
-    : t('studentDeletion.unfiled');
   const optionLabel = t(`studentDeletion.sections.${type}.option`);
 
   function formatAccessibleName(action: string): string {
@@ -41,25 +39,15 @@ export function RetainedItemCard({
     return t('studentDeletion.itemAction', { action, item: excerpt });
   }
 
-  function openEditor(): void {
-    navigation.navigate('EvidenceEditor', {
-      evidenceId: evidence.id,
-      filingId: type === 'caption' ? item.id : undefined,
-    });
-  }
-
   return (
     <Card gap="xs" padding="md">
       <ListRow
         variant="plain"
-        leading={<EvidenceThumbnail evidence={evidence} />}
+        leading={leading}
         title={title}
         titleLines={4}
-        subtitle={`${formatRelativeDate(evidence.capturedAt)} · ${location}`}
-        onPress={
-          filing &&
-          (() => navigation.navigate('Filing', { filingId: filing.id }))
-        }
+        subtitle={subtitle}
+        onPress={onPress}
       />
       <Separator />
       <Row>
@@ -71,13 +59,13 @@ export function RetainedItemCard({
             onChange={onToggle}
           />
         </Column>
-        {item.text !== null && (
+        {onEdit && (
           <Button
             variant="tertiary"
             size="medium"
             label={t('common.edit')}
             aria-label={formatAccessibleName(t('common.edit'))}
-            onPress={openEditor}
+            onPress={onEdit}
           />
         )}
       </Row>

@@ -27,7 +27,8 @@ type HiddenField =
   | 'replacesId'
   | 'confirmedIds'
   | 'deleteEvidenceIds'
-  | 'clearCaptionFilingIds';
+  | 'clearCaptionFilingIds'
+  | 'redactRecordIds';
 
 export type ChangeField = Exclude<
   KeysOfUnion<
