@@ -19,6 +19,7 @@ export const commandRoutes: Record<CommandName, CommandRoute> = {
   updateClass: { method: 'PATCH', path: '/classes/:id' },
   deleteClass: { method: 'DELETE', path: '/classes/:id' },
   rollOverClass: { method: 'POST', path: '/classes/:classId/rollover' },
+  deleteRollover: { method: 'DELETE', path: '/rollovers/:id' },
   enrolStudent: { method: 'PUT', path: '/classes/:id/students/:studentId' },
   unenrolStudent: {
     method: 'DELETE',
@@ -65,6 +66,11 @@ export const commandRoutes: Record<CommandName, CommandRoute> = {
   createActivity: { method: 'POST', path: '/activities' },
   updateActivity: { method: 'PATCH', path: '/activities/:id' },
   deleteActivity: { method: 'DELETE', path: '/activities/:id' },
+  deleteActivities: {
+    method: 'DELETE',
+    path: '/activities',
+    returnsList: true,
+  },
   copyActivity: {
     method: 'POST',
     path: '/activities/:id/copies',
@@ -77,6 +83,7 @@ export const commandRoutes: Record<CommandName, CommandRoute> = {
   createGoal: { method: 'POST', path: '/goals' },
   updateGoal: { method: 'PATCH', path: '/goals/:id' },
   deleteGoal: { method: 'DELETE', path: '/goals/:id' },
+  deleteGoals: { method: 'DELETE', path: '/goals', returnsList: true },
   recordTrial: { method: 'POST', path: '/trials' },
   createModule: { method: 'POST', path: '/modules' },
   updateModule: { method: 'PATCH', path: '/modules/:id' },

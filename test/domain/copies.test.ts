@@ -170,3 +170,58 @@ describe('rollOverClass', () => {
     expect(await previewRollover()).toEqual(await previewRollover());
   });
 });
+
+describe.each([
+  {
+    name: 'deleteRollover',
+    async createCopies({ classId }) {
+      const { id } = await classroom.run('rollOverClass', {
+        classId,
+        keepStudents: true,
+        archivePrevious: true,
+      });
+      return { id, unarchiveClassId: classId };
+    },
+    fileToCopy: ({ id }) =>
+      classroom.addSubmission(
+        classroom.records.find('activities', 'classId', id)[0],
+      ),
+  },
+  {
+    name: 'deleteActivities',
+    async createCopies() {
+      const copies = [
+        await classroom.addActivity(),
+        await classroom.addActivity(),
+      ];
+      return { activityIds: copies.map(({ id }) => id), confirmedIds: [] };
+    },
+    fileToCopy: ({ activityIds }) =>
+      classroom.addSubmission({ id: activityIds[1] }),
+  },
+  {
+    name: 'deleteGoals',
+    async createCopies() {
+      const copies = [await classroom.addGoal(), await classroom.addGoal()];
+      return { goalIds: copies.map(({ id }) => id), confirmedIds: [] };
+    },
+    fileToCopy: ({ goalIds }) =>
+      classroom.addTrial(classroom.records.get('goals', goalIds[1])),
+  },
+])('$name', ({ name, createCopies, fileToCopy }) => {
+  it('restores the records from before the copies', async () => {
+    const activity = await classroom.addActivity();
+    const expectedSnapshot = classroom.getSnapshot();
+    await classroom.run(name, await createCopies(activity));
+    expect(classroom.getSnapshot()).toEqual(expectedSnapshot);
+  });
+
+  it('is refused as a whole once evidence is filed to one copy', async () => {
+    const input = await createCopies(await classroom.addActivity());
+    const filing = await fileToCopy(input);
+    expect(await classroom.getRefusal(name, input)).toMatchObject({
+      code: 'conflict',
+      ids: [filing.id],
+    });
+  });
+});

@@ -98,6 +98,10 @@ function createInputBuilders(random, records) {
     id: pickId(resource),
     ...(nextBoolean(0.2) && { confirmedIds: [] }),
   });
+  const buildBatchDelete = (resource, field) => ({
+    [field]: [pickId(resource), pickId(resource)],
+    confirmedIds: nextBoolean(0.5) ? [] : undefined,
+  });
   const buildRemoval = () => ({
     deletedAt: DELETED_AT,
     permanent: nextBoolean(0.2),
@@ -339,8 +343,7 @@ function createInputBuilders(random, records) {
     deleteEvidenceBatch: [
       1,
       () => ({
-        evidenceIds: [pickId('evidence'), pickId('evidence')],
-        confirmedIds: nextBoolean(0.5) ? [] : undefined,
+        ...buildBatchDelete('evidence', 'evidenceIds'),
         ...buildRemoval(),
       }),
     ],
@@ -367,6 +370,15 @@ function createInputBuilders(random, records) {
     deleteActivity: [1, () => buildDelete('activities')],
     copyActivity: [1, buildActivityCopy],
     rollOverClass: [1, buildRollover],
+    deleteRollover: [
+      1,
+      () => ({
+        id: pickId('classes'),
+        unarchiveClassId: pickOptionalId(records.list('classes')),
+      }),
+    ],
+    deleteActivities: [1, () => buildBatchDelete('activities', 'activityIds')],
+    deleteGoals: [1, () => buildBatchDelete('goals', 'goalIds')],
     saveGrade: [6, buildGrade],
     createMatrix: [
       2,

@@ -32,7 +32,7 @@ export function useClassIdsWithTitle(
 export function useCopyActivity(): CopyToClasses {
   const { generateId } = useServices();
   const copyActivity = useCommand('copyActivity');
-  const deleteActivity = useCommand('deleteActivity');
+  const deleteActivities = useCommand('deleteActivities');
   return async (source, classIds) => {
     const createdAt = new Date().toISOString();
     const items = classIds.map(classId => ({
@@ -41,10 +41,8 @@ export function useCopyActivity(): CopyToClasses {
       createdAt,
     }));
     await copyActivity({ id: source.id, items });
-    return async () => {
-      for (const { id } of items)
-        await deleteActivity({ id, confirmedIds: [] });
-    };
+    const activityIds = items.map(({ id }) => id);
+    return () => deleteActivities({ activityIds, confirmedIds: [] });
   };
 }
 

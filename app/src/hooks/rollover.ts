@@ -30,17 +30,11 @@ export function useRollOverClass(): (
 ) => Promise<() => Promise<void>> {
   const { generateId } = useServices();
   const rollOverClass = useCommand('rollOverClass');
-  const updateClass = useCommand('updateClass');
-  const deleteClass = useCommand('deleteClass');
+  const deleteRollover = useCommand('deleteRollover');
   return async fields => {
     const id = generateId();
     await rollOverClass({ ...fields, id, createdAt: new Date().toISOString() });
-    return async () => {
-      if (fields.archivePrevious)
-        await updateClass({ id: fields.classId, archived: false });
-      // Only an archived class can be deleted.
-      await updateClass({ id, archived: true });
-      await deleteClass({ id, confirmedIds: [] });
-    };
+    const unarchiveClassId = fields.archivePrevious ? fields.classId : null;
+    return () => deleteRollover({ id, unarchiveClassId });
   };
 }

@@ -1,15 +1,23 @@
+import uniqBy from 'lodash/uniqBy.js';
+import { LIMITS } from '../limits';
+import { createIdListSchema } from '../models/fields';
+import type { Filing } from '../models/filing';
+import { removeActivity } from './activities';
 import { defineCommand } from './command';
 import {
   assertConfirmed,
   batchIdsSchema,
   cascadingDeleteSchema,
 } from './deletion';
+import { removeGoal } from './goals';
 import { requireAnyRecords } from './lookups';
 import {
   deleteEvidence,
   deleteFilings,
   removalOptionsSchema,
 } from './removals';
+
+const confirmationSchema = cascadingDeleteSchema.omit({ id: true });
 
 export const bulkDeleteCommands = {
   deleteFilings: defineCommand({
@@ -29,9 +37,10 @@ export const bulkDeleteCommands = {
 
   deleteEvidenceBatch: defineCommand({
     resource: 'evidence',
-    inputSchema: cascadingDeleteSchema
-      .omit({ id: true })
-      .extend({ evidenceIds: batchIdsSchema, ...removalOptionsSchema.shape }),
+    inputSchema: confirmationSchema.extend({
+      evidenceIds: batchIdsSchema,
+      ...removalOptionsSchema.shape,
+    }),
     async apply(records, { evidenceIds, confirmedIds, ...options }, context) {
       const evidenceList = await requireAnyRecords(
         records,
@@ -44,6 +53,44 @@ export const bulkDeleteCommands = {
         confirmedIds,
       );
       return evidenceList;
+    },
+  }),
+
+  deleteActivities: defineCommand({
+    resource: 'activities',
+    inputSchema: confirmationSchema.extend({ activityIds: batchIdsSchema }),
+    async apply(records, { activityIds, confirmedIds }) {
+      const activities = await requireAnyRecords(
+        records,
+        'activities',
+        activityIds,
+        'activityIds',
+      );
+      const affectedRecords = await Promise.all(
+        activities.map(({ id }) => removeActivity(records, id)),
+      );
+      assertConfirmed(affectedRecords.flat(), confirmedIds);
+      return activities;
+    },
+  }),
+
+  deleteGoals: defineCommand({
+    resource: 'goals',
+    inputSchema: confirmationSchema.extend({
+      goalIds: createIdListSchema(LIMITS.rosterRowCount).min(1),
+    }),
+    async apply(records, { goalIds, confirmedIds }) {
+      const goals = await requireAnyRecords(
+        records,
+        'goals',
+        goalIds,
+        'goalIds',
+      );
+      const trials: Filing[][] = [];
+      // In turn, because one trial may count for several of the goals.
+      for (const { id } of goals) trials.push(await removeGoal(records, id));
+      assertConfirmed(uniqBy(trials.flat(), 'id'), confirmedIds);
+      return goals;
     },
   }),
 };

@@ -55,6 +55,32 @@ async function changeRoster(
   }
 }
 
+/** Removes the class with its activities, modules and announcements. Its students and evidence stay. */
+export async function removeClass(
+  records: Records,
+  id: string,
+  confirmedIds: string[] | null | undefined,
+): Promise<void> {
+  const [activities, modules, announcements, students] = await Promise.all([
+    records.find('activities', 'classId', id),
+    records.find('modules', 'classId', id),
+    records.find('announcements', 'classId', id),
+    records.find('students', 'classIds', id),
+  ]);
+  const affectedRecords = await Promise.all(
+    activities.map(activity => removeActivity(records, activity.id)),
+  );
+  assertConfirmed(affectedRecords.flat(), confirmedIds);
+  for (const classModule of modules) records.remove('modules', classModule.id);
+  for (const announcement of announcements)
+    records.remove('announcements', announcement.id);
+  for (const student of students) removeEnrolment(records, student, id);
+  for (const filing of await records.find('filings', 'classId', id)) {
+    records.put('filings', { ...filing, classId: null });
+  }
+  records.remove('classes', id);
+}
+
 export const classCommands = {
   createClass: defineCommand({
     resource: 'classes',
@@ -108,25 +134,7 @@ export const classCommands = {
           { ids: [id] },
         );
       }
-      const [activities, modules, announcements, students] = await Promise.all([
-        records.find('activities', 'classId', id),
-        records.find('modules', 'classId', id),
-        records.find('announcements', 'classId', id),
-        records.find('students', 'classIds', id),
-      ]);
-      const affectedRecords = await Promise.all(
-        activities.map(activity => removeActivity(records, activity.id)),
-      );
-      assertConfirmed(affectedRecords.flat(), confirmedIds);
-      for (const classModule of modules)
-        records.remove('modules', classModule.id);
-      for (const announcement of announcements)
-        records.remove('announcements', announcement.id);
-      for (const student of students) removeEnrolment(records, student, id);
-      for (const filing of await records.find('filings', 'classId', id)) {
-        records.put('filings', { ...filing, classId: null });
-      }
-      records.remove('classes', id);
+      await removeClass(records, id, confirmedIds);
       return schoolClass;
     },
   }),

@@ -7,7 +7,9 @@ import { createInsertSchema, idSchema } from '../models/fields';
 import { classSchema, type SchoolClass } from '../models/schoolClass';
 import type { Records } from '../records/records';
 import { compareModules } from '../rules/modules';
+import { removeClass } from './classes';
 import { defineCommand } from './command';
+import { cascadingDeleteSchema } from './deletion';
 import {
   allocateId,
   assertDistinctIds,
@@ -144,6 +146,29 @@ export const copyCommands = {
       }
       if (input.archivePrevious)
         records.put('classes', { ...source, archived: true });
+      return newClass;
+    },
+  }),
+
+  /** Undoes `rollOverClass`. Unlike `deleteClass`, it takes an active class, so it loses only what `confirmedIds` lists. */
+  deleteRollover: defineCommand({
+    resource: 'classes',
+    inputSchema: cascadingDeleteSchema.extend({
+      id: idSchema.describe('The class that the rollover created'),
+      unarchiveClassId: idSchema.nullish(),
+    }),
+    async apply(records, { id, unarchiveClassId, confirmedIds }) {
+      const [newClass, source] = await Promise.all([
+        requireRecord(records, 'classes', id),
+        requireOptionalRecord(
+          records,
+          'classes',
+          unarchiveClassId ?? null,
+          'unarchiveClassId',
+        ),
+      ]);
+      if (source) records.put('classes', { ...source, archived: false });
+      await removeClass(records, id, confirmedIds ?? []);
       return newClass;
     },
   }),

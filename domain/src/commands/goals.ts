@@ -62,6 +62,26 @@ async function findDisposableTrials(
   return new Set(trials.filter(isDisposable));
 }
 
+/** Removes the goal, and returns the trials that it had. */
+export async function removeGoal(
+  records: Records,
+  id: string,
+): Promise<Filing[]> {
+  const trials = await records.find('filings', 'goalIds', id);
+  records.remove('goals', id);
+  const disposableTrials = await findDisposableTrials(records, trials);
+  await writeFilings(
+    records,
+    trials.map(previous => ({
+      previous,
+      next: disposableTrials.has(previous)
+        ? undefined
+        : detachGoal(previous, id),
+    })),
+  );
+  return trials;
+}
+
 /** Trials move a goal between `active` and `met`, so an edit that has seen or sets one conflicts with neither. */
 function expandOpenStatuses({
   status,
@@ -119,22 +139,8 @@ export const goalCommands = {
     resource: 'goals',
     inputSchema: cascadingDeleteSchema,
     async apply(records, { id, confirmedIds }) {
-      const [goal, trials] = await Promise.all([
-        requireRecord(records, 'goals', id),
-        records.find('filings', 'goalIds', id),
-      ]);
-      assertConfirmed(trials, confirmedIds);
-      records.remove('goals', id);
-      const disposableTrials = await findDisposableTrials(records, trials);
-      await writeFilings(
-        records,
-        trials.map(previous => ({
-          previous,
-          next: disposableTrials.has(previous)
-            ? undefined
-            : detachGoal(previous, id),
-        })),
-      );
+      const goal = await requireRecord(records, 'goals', id);
+      assertConfirmed(await removeGoal(records, id), confirmedIds);
       return goal;
     },
   }),

@@ -38,6 +38,7 @@ const ID_KINDS = {
 const PATH_ID_KINDS = {
   recordTrial: 'filings',
   rollOverClass: 'classes',
+  deleteRollover: 'classes',
   getMedia: 'photos',
   getThumbnail: 'photos',
   getMediaUrl: 'photos',
@@ -62,6 +63,8 @@ const REQUEST_OVERRIDES = {
     },
   updateFiling: (_workspace, path) =>
     path.includes('goalIds') && { body: TRIAL_FIELDS },
+  deleteRollover: ({ ids }, path) =>
+    !path.includes('confirmedIds') && { body: { confirmedIds: [ids.filings] } },
   previewRoster: () => ({ file: new Blob([`Name\n${LOG_MARKER}`]) }),
   uploadMedia: ({ ids }, [location]) => ({
     file: new Blob([VIDEO_BYTES]),

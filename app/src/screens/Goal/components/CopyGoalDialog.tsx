@@ -29,7 +29,7 @@ export function CopyGoalDialog({
   const describeError = useDescribeError();
   const showUndoToast = useUndoToast();
   const createGoal = useCommand('createGoal');
-  const deleteGoal = useCommand('deleteGoal');
+  const deleteGoals = useCommand('deleteGoals');
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const [isCopying, setIsCopying] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -46,11 +46,6 @@ export function CopyGoalDialog({
             .some(goal => goal.title === title && goal.status !== 'closed'),
       ),
   );
-
-  async function deleteCopies(): Promise<void> {
-    for (const id of copyIdsRef.current)
-      await deleteGoal({ id, confirmedIds: [] });
-  }
 
   async function createCopies(): Promise<void> {
     setIsCopying(true);
@@ -74,7 +69,8 @@ export function CopyGoalDialog({
     onClose();
     showUndoToast({
       message: t('goals.copied', { count: copyIdsRef.current.length }),
-      undo: deleteCopies,
+      undo: () =>
+        deleteGoals({ goalIds: copyIdsRef.current, confirmedIds: [] }),
     });
   }
 

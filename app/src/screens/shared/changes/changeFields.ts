@@ -24,6 +24,8 @@ type HiddenField =
   | 'evidenceId'
   | 'evidenceIds'
   | 'filingIds'
+  | 'activityIds'
+  | 'unarchiveClassId'
   | 'replacesId'
   | 'confirmedIds'
   | 'deleteEvidenceIds'

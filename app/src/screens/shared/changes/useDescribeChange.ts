@@ -101,6 +101,7 @@ function createDescriptions(
       t('changes.actions.rollOverClass', {
         subject: formatRecord('classes', classId),
       }),
+    deleteRollover: describeDelete('classes'),
     importStudents: ({ id, newStudents, matchedStudents }) =>
       t('changes.actions.importStudents', {
         subject: formatRecord('classes', id),
@@ -182,6 +183,8 @@ function createDescriptions(
     createActivity: ({ title }) => describeCreate('activities', title),
     updateActivity: describeUpdate('activities'),
     deleteActivity: describeDelete('activities'),
+    deleteActivities: ({ activityIds }) =>
+      t('changes.actions.deleteActivities', { count: activityIds.length }),
     copyActivity: ({ id, items }) =>
       t('changes.actions.copyActivity', {
         subject: formatRecord('activities', id),
@@ -202,6 +205,8 @@ function createDescriptions(
       }),
     updateGoal: describeUpdate('goals'),
     deleteGoal: describeDelete('goals'),
+    deleteGoals: ({ goalIds }) =>
+      t('changes.actions.deleteGoals', { count: goalIds.length }),
     recordTrial: ({ studentId }) =>
       t('changes.actions.recordTrial', {
         student: formatRecord('students', studentId),
