@@ -40,8 +40,8 @@ test('Sign out lists an unsent photo, which is uploaded after the next sign-in',
   await expectAccessible(page);
 
   await getButton(page, 'Sign out').click();
-  const dialog = page.getByRole('dialog', { name: '2 items are not sent yet' });
-  await expect(dialog.getByText('Took a photo')).toBeVisible();
+  const dialog = page.getByRole('dialog', { name: '1 item is not sent yet' });
+  await expect(dialog.getByText('Photo', { exact: true })).toBeVisible();
   await expect(dialog.getByRole('progressbar')).toBeVisible();
   await getButton(page, 'Sign out anyway').click();
   await expect(getButton(page, 'Sign in')).toBeVisible();

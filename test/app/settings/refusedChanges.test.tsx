@@ -117,7 +117,7 @@ describe('a mark in an activity that was deleted elsewhere', () => {
   test('still lets its feedback be copied', async () => {
     await renderRefusedGrade(deleteActivity);
     expect(
-      screen.getByText('Something this needs has been deleted.'),
+      screen.getByText('This change is for something that has been deleted.'),
     ).toBeOnTheScreen();
     await pressRole('button', /^Edit:/);
     await pressRole('button', 'Copy Feedback');
@@ -131,7 +131,7 @@ describe('a mark in an activity that was deleted elsewhere', () => {
     await pressRole('button', /^Discard:/);
     await pressRole('button', 'Cancel');
 
-    await screen.findByText('Some work is not on the server');
+    await screen.findByText('Some work could not be sent');
     expect(workspace.store.problems).toHaveLength(1);
   });
 

@@ -105,6 +105,17 @@ describe('pending uploads', () => {
     );
   });
 
+  test('that failed can be retried together', async () => {
+    const { workspace } = await renderOfflineSettings();
+    await recordAudio(workspace, Buffer.from('This is not an audio file'));
+    await recordAudio(workspace, Buffer.from('Nor is this an audio file'));
+    const retryUpload = jest.spyOn(workspace.media, 'retryUpload');
+    await setOnline(true);
+    await pressRole('button', 'Retry all');
+
+    await waitFor(() => expect(retryUpload).toHaveBeenCalledTimes(2));
+  });
+
   test('that failed are announced on other screens', async () => {
     const { workspace } = await renderOfflineSettings();
     await recordAudio(workspace, Buffer.from('This is not an audio file'));
@@ -128,14 +139,12 @@ describe('Sign out', () => {
     return context;
   }
 
-  test('warns about unsent changes and uploads, and can be cancelled', async () => {
+  test('counts an unsent recording once, and can be cancelled', async () => {
     const { workspace } = await renderOfflineSettings();
     await recordAudio(workspace, createAudioBytes());
     await pressRole('button', 'Sign out');
 
-    expect(
-      await screen.findByText('2 items are not sent yet'),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText('1 item is not sent yet')).toBeOnTheScreen();
     expect(
       screen.getByText(/^Unsent work stays on this device/),
     ).toBeOnTheScreen();

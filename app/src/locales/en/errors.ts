@@ -30,7 +30,7 @@ export const errors = {
     invalid: 'Something in this change is not valid.',
     required: 'Something that is needed is missing.',
     immutableField: 'This cannot be changed once it is saved.',
-    notFound: 'Something this needs has been deleted.',
+    notFound: 'This change is for something that has been deleted.',
     alreadyExists: 'This has already been saved.',
     conflict: 'This was changed on another device in the meantime.',
     erased: 'This belongs to a student who has been deleted.',

@@ -32,7 +32,7 @@ export const errors: typeof english = {
     invalid: 'Hay algo en este cambio que no es válido.',
     required: 'Falta un dato necesario.',
     immutableField: 'Esto no se puede cambiar una vez guardado.',
-    notFound: 'Se ha eliminado algo que este cambio necesita.',
+    notFound: 'Este cambio es de algo que se ha eliminado.',
     alreadyExists: 'Esto ya se ha guardado.',
     conflict: 'Esto se ha cambiado mientras tanto en otro dispositivo.',
     erased: 'Esto pertenece a un estudiante que se ha eliminado.',

@@ -10,7 +10,7 @@ export const settings: typeof english = {
     sending: 'Enviando tu trabajo…',
     downloading: 'Descargando tus datos…',
     offline: 'Sin conexión con el servidor del centro',
-    attention: 'Falta trabajo en el servidor',
+    attention: 'Hay trabajo que no se ha podido enviar',
   },
   unsentCount_one: '{{count, number}} elemento solo está en este dispositivo',
   unsentCount_other:
@@ -24,6 +24,7 @@ export const settings: typeof english = {
   groupWithCount: '{{title}} · {{count, number}}',
   megabytes: '{{size}} MB',
   uploadWaiting: 'Esperando para subir',
+  retryAll: 'Reintentar todo',
   retryUpload: 'Reintentar la subida: {{name}}',
   signOut: 'Cerrar sesión',
   signOutTitle: '¿Cerrar sesión?',

@@ -2,11 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/layouts';
 import { Button, Notice } from '@/components/ui';
+import { useRetryUpload } from '@/hooks/media';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useSyncStatus } from '@/hooks/sync';
 import { useWorkspace } from '@/hooks/workspace';
+import { useRunAction } from '../../shared/actions/useRunAction';
 import { UnsyncedItemRow } from '../../shared/changes/UnsyncedItemRow';
 import {
+  isFailedUpload,
   UNSYNCED_GROUPS,
   useUnsyncedItems,
   type UnsyncedGroup,
@@ -46,12 +49,24 @@ function UnsyncedSection({
 }: UnsyncedSectionProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const retryUpload = useRetryUpload();
+  const runAction = useRunAction();
   if (items.length === 0) return null;
+
+  const failedUploads = items.filter(isFailedUpload);
+  const retryAllAction = {
+    label: t('settings.retryAll'),
+    onPress: () =>
+      runAction(async () => {
+        for (const { key } of failedUploads) await retryUpload(key);
+      }),
+  };
   const title = t(`settings.groups.${group}`);
   const showAllLabel = t('changes.showAll', { count: items.length });
   return (
     <Section
-      title={t('settings.groupWithCount', { title, count: items.length })}>
+      title={t('settings.groupWithCount', { title, count: items.length })}
+      action={failedUploads.length > 1 ? retryAllAction : undefined}>
       {items.slice(0, PREVIEW_COUNT).map(item => (
         <UnsyncedItemRow key={item.key} item={item} />
       ))}

@@ -43,10 +43,16 @@ export function useUnsyncedItems(): UnsyncedItems {
       pendingUploads.map(createUploadItem),
       isFailedUpload,
     ).flat();
-    const changes = entries
+    // A capture has both an upload and an entry, but is listed once.
+    const uploadIds = new Set(pendingUploads.map(upload => upload.evidenceId));
+    const listedEntries = entries.filter(
+      ({ call }) =>
+        !(call.name === 'createEvidence' && uploadIds.has(call.input.id ?? '')),
+    );
+    const changes = listedEntries
       .filter(({ state }) => state.type === 'pending')
       .map(createChangeItem);
-    const unsentEntries = entries.filter(
+    const unsentEntries = listedEntries.filter(
       ({ state }) => state.type !== 'acknowledged',
     );
     return {
