@@ -41,6 +41,12 @@ const ALERT_IMPORT = {
   message: 'Alert.alert does nothing in a browser. Use useConfirm or Dialog.',
 };
 
+const TRANSLATION_HOOK_IMPORT = {
+  regex: '^react-i18next$',
+  importNames: ['useTranslation'],
+  message: 'It is slow to mount. Import it from @/locales/useTranslation.',
+};
+
 const DOMAIN_PACKAGE_IMPORTS = {
   regex: '^(?!\\.|zod$|uuid$|papaparse$|lodash/)',
   message:
@@ -66,6 +72,7 @@ function restrictAppImports(files, ...patterns) {
       forbidWorkspaces('server', 'dev', 'test'),
       NODE_IMPORTS,
       ALERT_IMPORT,
+      TRANSLATION_HOOK_IMPORT,
       PACKAGE_ROOT_IMPORTS,
       ...patterns,
     ),

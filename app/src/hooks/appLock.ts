@@ -6,9 +6,9 @@ import {
   useRef,
   useState,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState, Keyboard } from 'react-native';
 import { useToast } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import { deviceLock } from '@/services/lock/deviceLock';
 import type { AuthenticationResult } from '@/services/lock/types';
 import { watchForeground } from '@/services/lock/watchForeground';

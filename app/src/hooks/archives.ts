@@ -4,8 +4,8 @@ import {
 } from '@noticebook/domain';
 import { getCalendars } from 'expo-localization';
 import mapValues from 'lodash/mapValues';
-import { useTranslation } from 'react-i18next';
 import { getRegion } from '@/locales/region';
+import { useTranslation } from '@/locales/useTranslation';
 import { unwrapResult } from '@/services/api/apiResult';
 import { fetchArchive } from '@/services/archives/fetchArchive';
 import type { TransferControls } from '@/services/media/deviceTypes';

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/locales/useTranslation';
 
 /** Keeps the page's `lang` equal to the app's language. Screen readers select their voice by it. */
 export function useDocumentLanguage(): void {

@@ -6,8 +6,8 @@ import {
   type RefusalDetails,
 } from '@noticebook/domain/signIn';
 import { useContext } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/components/texts';
+import { useTranslation } from '@/locales/useTranslation';
 import { ApiError, type ApiFailure } from '@/services/api/apiResult';
 import {
   EntryTooLargeError,

@@ -8,9 +8,9 @@ import {
   type Path,
   type UseFormReturn,
 } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { useRef } from 'react';
+import { useTranslation } from '@/locales/useTranslation';
 import { ApiError } from '@/services/api/apiResult';
 import { useDescribeError } from './errors';
 import { translateIssue } from './issueMessages';

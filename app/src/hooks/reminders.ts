@@ -2,7 +2,7 @@ import { listReminders, type Reminder, type Student } from '@noticebook/domain';
 import type { TFunction } from 'i18next';
 import throttle from 'lodash/throttle';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/locales/useTranslation';
 import type { ReminderNotification } from '@/services/reminders/reminderScheduler';
 import type { WorkspaceRecords } from '@/services/store/workspaceRecords';
 import type { WorkspaceStore } from '@/services/store/workspaceStore';

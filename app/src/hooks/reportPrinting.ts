@@ -7,7 +7,6 @@ import {
   type ReportContext,
   type StudentReport,
 } from '@noticebook/domain';
-import { useTranslation } from 'react-i18next';
 import { renderChartSvg } from '@/components/charts/renderChartSvg';
 import { useTrialChartLabels } from '@/components/charts/useTrialChartText';
 import { useFormatters } from '@/components/texts';
@@ -16,6 +15,7 @@ import { exportFile } from '@/hooks/exports';
 import { useServices, useSession } from '@/hooks/session';
 import { useWorkspace } from '@/hooks/workspace';
 import { isLanguage } from '@/locales/i18n';
+import { useTranslation } from '@/locales/useTranslation';
 import { loadFontRules } from '@/services/reports/fonts';
 import { embedPictures } from '@/services/reports/pictures';
 import { printer } from '@/services/reports/printer';

@@ -9,7 +9,7 @@ import {
 } from '@noticebook/domain';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/locales/useTranslation';
 import {
   pickRosterFile,
   type RosterSource,

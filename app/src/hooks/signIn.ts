@@ -9,9 +9,9 @@ import { useQuery } from '@tanstack/react-query';
 import Constants from 'expo-constants';
 import * as Linking from 'expo-linking';
 import { useEffect, useState, useSyncExternalStore } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { z } from 'zod';
+import { useTranslation } from '@/locales/useTranslation';
 import { ApiClient } from '@/services/api/apiClient';
 import {
   ApiError,

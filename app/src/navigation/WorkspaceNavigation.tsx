@@ -8,7 +8,6 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { useCallback, useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 import { ConfirmProvider } from '@/components/ui/ConfirmProvider';
@@ -17,6 +16,7 @@ import { usePublicationSync } from '@/hooks/announcements';
 import { usePendingLink } from '@/hooks/signIn';
 import { useSyncTriggers } from '@/hooks/sync';
 import { useRecordsInvalidation } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { ConflictPromptProvider } from '@/screens/shared/changes/ConflictPromptProvider';
 import { useWindowLayout } from '@/themes';
 import { DrawerPanel } from './components/DrawerPanel';

@@ -1,6 +1,6 @@
 import { calculateAccuracy, type DailyTally } from '@noticebook/domain';
 import compact from 'lodash/compact';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/locales/useTranslation';
 import { useFormatters } from '../texts';
 import type { TrialChartLabels } from './trialChartLayout';
 

@@ -6,11 +6,11 @@ import {
   type ReactNode,
   type RefObject,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled, useTheme } from 'styled-components/native';
+import { useTranslation } from '@/locales/useTranslation';
 import { PaneContext } from '@/themes';
 import {
   KeyboardAvoidingView,

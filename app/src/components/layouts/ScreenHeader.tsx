@@ -1,6 +1,6 @@
 import { useContext, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { styled, useTheme } from 'styled-components/native';
+import { useTranslation } from '@/locales/useTranslation';
 import { PaneContext, useWindowLayout } from '@/themes';
 import { Caption, Heading } from '../texts';
 import { IconButton } from '../ui/IconButton';

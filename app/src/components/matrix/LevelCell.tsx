@@ -1,9 +1,9 @@
 import type { Criterion, Level, Ratings } from '@noticebook/domain';
 import omit from 'lodash/omit';
 import { useEffect, useId, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import { styled } from 'styled-components/native';
+import { useTranslation } from '@/locales/useTranslation';
 import { Column, Row } from '../layouts';
 import { Caption, Typography, useFormatters } from '../texts';
 import { Touchable } from '../ui';

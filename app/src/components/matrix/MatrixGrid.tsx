@@ -1,8 +1,8 @@
 import { pickKnownRatings, type Ratings } from '@noticebook/domain';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { Row, Separator } from '../layouts';
 import { Button, Card } from '../ui';

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/locales/useTranslation';
 import { Column, Row } from '../layouts';
 import { Caption, Typography } from '../texts';
 import { LevelCell, type RatingProps } from './LevelCell';

@@ -4,7 +4,7 @@ import {
   hasRatings,
 } from '@noticebook/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/locales/useTranslation';
 import { Row } from '../layouts';
 import { Caption, Typography } from '../texts';
 import { Badge, useAnnouncement } from '../ui';

@@ -3,8 +3,8 @@ import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getDateFormats, getNumberFormats } from '@/locales/region';
+import { useTranslation } from '@/locales/useTranslation';
 
 /** An ISO 8601 timestamp, epoch milliseconds or a Date. */
 type Timestamp = string | number | Date;

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { styled } from 'styled-components/native';
+import { useTranslation } from '@/locales/useTranslation';
 import { Body, type TextTone } from '../texts';
 import type { Action } from './Button';
 import { Dialog } from './Dialog';

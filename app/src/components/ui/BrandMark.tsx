@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Circle, Path, Svg } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
+import { useTranslation } from '@/locales/useTranslation';
 import { Row } from '../layouts/Flex';
 import { Typography } from '../texts';
 

@@ -1,7 +1,7 @@
 import type { ReactElement, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
+import { useTranslation } from '@/locales/useTranslation';
 import { classColors } from '@/themes';
 import { Row } from '../layouts/Flex';
 import { Disc } from './Disc';

@@ -8,8 +8,8 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { useTranslation } from '@/locales/useTranslation';
 import { Body } from '../texts';
 import { Button } from './Button';
 import { Dialog } from './Dialog';

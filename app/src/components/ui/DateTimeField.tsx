@@ -3,10 +3,10 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import { set } from 'date-fns/set';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 import { getLocale } from '@/locales/region';
+import { useTranslation } from '@/locales/useTranslation';
 import { Body, useFormatters } from '../texts';
 import { Button } from './Button';
 import { serializeDate, type DateTimeFieldProps } from './dateTimeValue';

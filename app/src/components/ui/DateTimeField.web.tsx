@@ -1,8 +1,8 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type CSSProperties, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useTheme } from 'styled-components/native';
+import { useTranslation } from '@/locales/useTranslation';
 import type { Theme } from '@/themes';
 import { serializeDate, type DateTimeFieldProps } from './dateTimeValue';
 import { Field, useFieldDescription } from './Field';

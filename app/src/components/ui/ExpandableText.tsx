@@ -1,6 +1,6 @@
 import truncate from 'lodash/truncate';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/locales/useTranslation';
 import { Column } from '../layouts/Flex';
 import { Caption } from '../texts';
 import { Button } from './Button';

@@ -1,5 +1,5 @@
 import { useId, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/locales/useTranslation';
 import { Column, Row } from '../layouts/Flex';
 import { Caption } from '../texts';
 import { Icon } from './Icon';

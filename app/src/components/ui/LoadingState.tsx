@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
+import { useTranslation } from '@/locales/useTranslation';
 import { Caption } from '../texts';
 
 const Container = styled.View`

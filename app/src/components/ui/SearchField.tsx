@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { styled } from 'styled-components/native';
+import { useTranslation } from '@/locales/useTranslation';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { FramedTextInput, InputFrame } from './InputFrame';

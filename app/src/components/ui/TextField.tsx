@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput, TextInputProps, TextStyle } from 'react-native';
 import { useTheme } from 'styled-components/native';
+import { useTranslation } from '@/locales/useTranslation';
 import { Field, useFieldDescription, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
 import { FramedTextInput, InputFrame } from './InputFrame';

@@ -5,6 +5,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import { TranslationProvider } from '@/locales/useTranslation';
 import { SystemThemeProvider, type ColorScheme } from '@/themes';
 import { ConfirmProvider } from './ConfirmProvider';
 import { GlobalStyles } from './GlobalStyles';
@@ -28,12 +29,14 @@ export function UiProvider({
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <KeyboardProvider>
         <I18nextProvider i18n={i18n}>
-          <SystemThemeProvider scheme={scheme}>
-            <GlobalStyles />
-            <ToastProvider>
-              <ConfirmProvider>{children}</ConfirmProvider>
-            </ToastProvider>
-          </SystemThemeProvider>
+          <TranslationProvider>
+            <SystemThemeProvider scheme={scheme}>
+              <GlobalStyles />
+              <ToastProvider>
+                <ConfirmProvider>{children}</ConfirmProvider>
+              </ToastProvider>
+            </SystemThemeProvider>
+          </TranslationProvider>
         </I18nextProvider>
       </KeyboardProvider>
     </SafeAreaProvider>

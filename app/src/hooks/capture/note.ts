@@ -1,7 +1,7 @@
 import { evidenceFieldsSchema } from '@noticebook/domain';
 import { useEffect, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/locales/useTranslation';
 import {
   loadNoteDraft,
   storeNoteDraft,

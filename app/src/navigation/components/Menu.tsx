@@ -8,7 +8,6 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { memo, useEffect, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, type View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
@@ -17,6 +16,7 @@ import { Avatar, BrandMark, ListRow } from '@/components/ui';
 import { moveFocus } from '@/components/ui/focus';
 import { useInboxCount } from '@/hooks/evidence';
 import { useSession } from '@/hooks/session';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { destinations, type Destination } from '../destinations';
 import { MenuItem } from './MenuItem';

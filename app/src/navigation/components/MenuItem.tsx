@@ -1,10 +1,10 @@
 import type { ReactElement, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 import { Column } from '@/components/layouts';
 import { Body, Caption } from '@/components/texts';
 import { Icon, Touchable, type IconName } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 
 const MAX_DISPLAYED_COUNT = 99;
 

@@ -1,8 +1,8 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useCopyActivity } from '@/hooks/copies';
 import { useRecord } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { CopyToClassesForm } from '@/screens/shared/classes/CopyToClassesForm';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
 

@@ -8,7 +8,6 @@ import {
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import {
   FormChipGroup,
   FormDateTimeField,
@@ -20,6 +19,7 @@ import { useCopyActivity } from '@/hooks/copies';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useServices } from '@/hooks/session';
 import { useCommand, useRecord } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 import { OtherClassesField } from '@/screens/shared/classes/OtherClassesField';

@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform } from 'react-native';
 import { Column, Screen } from '@/components/layouts';
 import {
@@ -12,6 +11,7 @@ import {
 } from '@/components/ui';
 import { ModalLayer } from '@/components/ui/ModalLayer';
 import { AppLockedContext, useAppLock } from '@/hooks/appLock';
+import { useTranslation } from '@/locales/useTranslation';
 
 interface AppLockGateProps {
   /** False right after signing in, which has already identified the teacher. */

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { List } from '@/components/layouts';
 import { Caption } from '@/components/texts';
 import { Button, EmptyState, ListRow } from '@/components/ui';
 import { useArchivedClasses } from '@/hooks/classes';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCompleteness } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { RecordsLoading } from '@/screens/shared/layout/RecordsLoading';
 import { SyncBadge } from '@/screens/shared/changes/SyncBadge';
 import { useSetClassArchived } from '@/screens/shared/classes/useSetClassArchived';

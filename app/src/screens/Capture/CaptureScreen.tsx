@@ -6,7 +6,6 @@ import {
 } from '@noticebook/domain';
 import { useIsFocused, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState, useConfirm, useToast } from '@/components/ui';
 import {
   hasUnsavedCapture,
@@ -16,6 +15,7 @@ import {
 import { useStackNavigation } from '@/hooks/navigation';
 import { usePreferences } from '@/hooks/session';
 import { useRecord } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import type { CameraOptions } from '@/services/capture/types';
 import type { FilingTarget } from '@/screens/shared/capture/filingTarget';
 import { playHaptic } from '@/screens/shared/actions/haptics';

@@ -1,11 +1,11 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column, List } from '@/components/layouts';
 import { Button, Notice } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useProblemDetails } from '@/hooks/problems';
 import { useSyncProblem } from '@/hooks/sync';
+import { useTranslation } from '@/locales/useTranslation';
 import type { SyncProblem } from '@/services/store/problems';
 import { ChangeRow } from '../shared/changes/ChangeRow';
 import { SettledChangeScreen } from '../shared/changes/SettledChangeScreen';

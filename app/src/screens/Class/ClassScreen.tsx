@@ -1,11 +1,11 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListDetail } from '@/components/layouts';
 import { IconButton, TabBar } from '@/components/ui';
 import { useActiveClasses, useClassRecordIds } from '@/hooks/classes';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useRecord } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { CaptureButton } from '@/screens/shared/capture/CaptureButton';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';

@@ -1,6 +1,5 @@
 import type { SchoolClass } from '@noticebook/domain';
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/components/texts';
 import { useConfirm, useToast } from '@/components/ui';
 import {
@@ -9,6 +8,7 @@ import {
 } from '@/hooks/classDependents';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCommand } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 
 function describeDeletion(

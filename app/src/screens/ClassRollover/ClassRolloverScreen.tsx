@@ -1,7 +1,6 @@
 import { classFieldsSchema, type SchoolClass } from '@noticebook/domain';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormSwitch, FormTextField } from '@/components/forms';
 import { Column } from '@/components/layouts';
@@ -9,6 +8,7 @@ import { Notice } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useRollOverClass, useRolloverCounts } from '@/hooks/rollover';
 import { useRecord } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
 import { SaveFooter } from '@/screens/shared/editors/SaveFooter';
 import { useEditorForm } from '@/screens/shared/editors/useEditorForm';

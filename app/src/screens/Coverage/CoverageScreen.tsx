@@ -1,10 +1,10 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TabBar } from '@/components/ui';
 import { useClassCoverage } from '@/hooks/coverage';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useRecord } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
 import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 import { GoalGaps } from './components/GoalGaps';

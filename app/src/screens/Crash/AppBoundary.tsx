@@ -1,10 +1,10 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layouts/Screen';
 import { EmptyState } from '@/components/ui';
 import { useServices, useSessionState } from '@/hooks/session';
+import { useTranslation } from '@/locales/useTranslation';
 import { useFontsReady } from '@/themes';
 
 function CrashedApp({ resetErrorBoundary }: FallbackProps): ReactElement {

@@ -1,12 +1,12 @@
 import { usePreventRemove, useRoute } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layouts';
 import { EmptyState, type Action } from '@/components/ui';
 import { FormRecovery, FormRecoveryContext } from '@/hooks/formRecovery';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useServices } from '@/hooks/session';
+import { useTranslation } from '@/locales/useTranslation';
 import { useConfirmDiscard } from '@/screens/shared/editors/useConfirmDiscard';
 
 interface CrashedScreenProps {

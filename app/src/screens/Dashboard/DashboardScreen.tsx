@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CardGrid, Row, Section } from '@/components/layouts';
 import { Button, EmptyState, IconButton, type Action } from '@/components/ui';
 import { useArchivedClassCount, useClassSummaries } from '@/hooks/classes';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCompleteness } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { CaptureButton } from '@/screens/shared/capture/CaptureButton';
 import { RecordsLoading } from '@/screens/shared/layout/RecordsLoading';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column, List } from '@/components/layouts';
 import { Body } from '@/components/texts';
 import { useDevices } from '@/hooks/account';
+import { useTranslation } from '@/locales/useTranslation';
 import { ConnectionNotice } from '@/screens/shared/account/ConnectionNotice';
 import { ServerQueryState } from '@/screens/shared/account/ServerQueryState';
 import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';

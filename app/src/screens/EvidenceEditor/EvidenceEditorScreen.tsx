@@ -8,13 +8,13 @@ import {
 import type { StaticScreenProps } from '@react-navigation/native';
 import isEmpty from 'lodash/isEmpty';
 import { useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormDateTimeField, FormTextField } from '@/components/forms';
 import { Notice, useToast } from '@/components/ui';
 import { useFilings } from '@/hooks/filings';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCommand, useRecord } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
 import { SaveFooter } from '@/screens/shared/editors/SaveFooter';
 import { useEditorForm } from '@/screens/shared/editors/useEditorForm';

@@ -5,9 +5,9 @@ import {
 } from '@noticebook/domain';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStudentReport } from '@/hooks/reports';
 import { useCompleteness, useRecord } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { DisclosureFields } from '@/screens/shared/students/DisclosureFields';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
 import { ExportLayout } from './components/ExportLayout';

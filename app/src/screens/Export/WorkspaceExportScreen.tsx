@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import { ExportLayout } from './components/ExportLayout';
 
 export function WorkspaceExportScreen(): ReactElement {

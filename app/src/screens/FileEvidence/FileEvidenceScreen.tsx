@@ -1,10 +1,10 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import uniq from 'lodash/uniq';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useRefusedCommand } from '@/hooks/sync';
 import { useRecords } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { useDismissToastOnMount } from '@/screens/shared/actions/useDismissToastOnMount';
 import type { FilingTarget } from '@/screens/shared/capture/filingTarget';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';

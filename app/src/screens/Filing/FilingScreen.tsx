@@ -1,6 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { Row } from '@/components/layouts';
 import { useFormatters } from '@/components/texts';
@@ -8,6 +7,7 @@ import { ActionMenu, Button } from '@/components/ui';
 import { useFiling } from '@/hooks/filings';
 import { useStackNavigation } from '@/hooks/navigation';
 import { SideBySide } from '@/components/layouts/SideBySide';
+import { useTranslation } from '@/locales/useTranslation';
 import { EvidenceViewer } from '@/screens/shared/viewer/EvidenceViewer';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
 import { useDeleteEvidence } from '@/screens/shared/evidence/useDeleteEvidence';

@@ -1,8 +1,8 @@
 import { formatStudentName } from '@noticebook/domain';
-import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@/components/ui';
 import type { FilingDetails } from '@/hooks/filings';
 import { useCommand, useWorkspace } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 import { useUndoToast } from '@/screens/shared/actions/useUndoToast';
 

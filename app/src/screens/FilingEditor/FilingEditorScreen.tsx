@@ -1,11 +1,11 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui';
 import { useFiling, type FilingDetails } from '@/hooks/filings';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useWorkspace } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { EvidencePreview } from '../shared/filingForm/EvidencePreview';
 import { FilingFormLayout } from '../shared/filingForm/FilingFormLayout';
 import {

@@ -5,8 +5,8 @@ import {
   type Filing,
 } from '@noticebook/domain';
 import isEmpty from 'lodash/isEmpty';
-import { useTranslation } from 'react-i18next';
 import { useCommand, useWorkspace } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { useUndoToast } from '@/screens/shared/actions/useUndoToast';
 
 /** Returns a function that edits a filing as the teacher saw it, and then offers Undo. */

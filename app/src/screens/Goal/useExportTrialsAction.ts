@@ -4,10 +4,10 @@ import {
   type Goal,
 } from '@noticebook/domain';
 import { lightFormat } from 'date-fns/lightFormat';
-import { useTranslation } from 'react-i18next';
 import type { MenuAction } from '@/components/ui';
 import { exportFile, getDecimalSeparator } from '@/hooks/exports';
 import { useCompleteness, useRecord, useWorkspace } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 
 export function useExportTrialsAction(goal: Goal): MenuAction {

@@ -1,8 +1,8 @@
 import { buildEdit, type Goal, type GoalStatus } from '@noticebook/domain';
-import { useTranslation } from 'react-i18next';
 import { useConfirm, useToast, type MenuAction } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCommand, useCompleteness, useWorkspace } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 
 interface GoalActions {

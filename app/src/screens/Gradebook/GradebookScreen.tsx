@@ -1,7 +1,6 @@
 import type { Gradebook, SchoolClass } from '@noticebook/domain';
 import { useIsFocused, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 import { Column } from '@/components/layouts';
@@ -17,6 +16,7 @@ import { cardSurface } from '@/components/ui/Card';
 import { useGradebook } from '@/hooks/gradebook';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCompleteness, useRecord } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
 import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';

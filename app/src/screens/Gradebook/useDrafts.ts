@@ -11,10 +11,10 @@ import {
 } from '@noticebook/domain';
 import type { TFunction } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToast } from '@/components/ui';
 import { useDescribeError } from '@/hooks/errors';
 import { translateIssue } from '@/hooks/issueMessages';
+import { useTranslation } from '@/locales/useTranslation';
 import type { Mark } from './useMarkWriter';
 import { getCellKey } from './useSelection';
 

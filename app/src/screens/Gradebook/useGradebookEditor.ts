@@ -7,11 +7,11 @@ import {
 } from '@noticebook/domain';
 import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { GridPosition } from '@/components/grid';
 import { useDismissToast, useToast } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useUnloadWarning } from '@/hooks/unloadWarning';
+import { useTranslation } from '@/locales/useTranslation';
 import { useConfirmDiscard } from '@/screens/shared/editors/useConfirmDiscard';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 import { useDrafts, type Drafts } from './useDrafts';

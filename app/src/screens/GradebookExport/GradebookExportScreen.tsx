@@ -6,11 +6,11 @@ import {
 } from '@noticebook/domain';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, ChipGroup } from '@/components/ui';
 import { exportFile } from '@/hooks/exports';
 import { useGradebook } from '@/hooks/gradebook';
 import { useCompleteness, useRecord } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';

@@ -1,11 +1,11 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListDetail } from '@/components/layouts';
 import { DescriptorVisibilityProvider } from '@/components/matrix';
 import { useGradingQueue, type QueueFilter } from '@/hooks/grades';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCompleteness } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { QueueFilterChips } from '@/screens/shared/assessment/QueueFilterChips';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
 import { QueuePane } from './components/QueuePane';

@@ -5,9 +5,9 @@ import {
   type GradeContext,
 } from '@noticebook/domain';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToast } from '@/components/ui';
 import { useCommand, useWorkspace } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 import { useUndoToast } from '@/screens/shared/actions/useUndoToast';
 

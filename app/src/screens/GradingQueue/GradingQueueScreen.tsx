@@ -1,12 +1,12 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column, List } from '@/components/layouts';
 import { ActionMenu, EmptyState, IconButton } from '@/components/ui';
 import { useActivitySummary } from '@/hooks/activities';
 import { filterQueue, useGradingQueue, type QueueFilter } from '@/hooks/grades';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCompleteness, useRecord } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { QueueFilterChips } from '@/screens/shared/assessment/QueueFilterChips';
 import { CaptureButton } from '@/screens/shared/capture/CaptureButton';

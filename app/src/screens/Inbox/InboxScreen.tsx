@@ -1,10 +1,10 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListDetail } from '@/components/layouts';
 import { EmptyState } from '@/components/ui';
 import { useInbox } from '@/hooks/evidence';
 import { useStackNavigation } from '@/hooks/navigation';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import {
   FileEvidenceForm,

@@ -2,8 +2,8 @@ import { LIMITS, type Evidence } from '@noticebook/domain';
 import intersection from 'lodash/intersection';
 import xor from 'lodash/xor';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToast } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 
 /** As many as one command can file or delete. */
 export const MAX_SELECTION_COUNT = Math.min(

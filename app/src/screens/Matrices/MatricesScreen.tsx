@@ -1,6 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { List } from '@/components/layouts';
 import {
   EmptyState,
@@ -11,6 +10,7 @@ import {
 import { useMatrices } from '@/hooks/matrices';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCompleteness } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { RecordsLoading } from '@/screens/shared/layout/RecordsLoading';
 import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';

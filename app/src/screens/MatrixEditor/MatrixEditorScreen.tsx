@@ -1,11 +1,11 @@
 import type { QualityMatrix } from '@noticebook/domain';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/forms';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useServices } from '@/hooks/session';
 import { useCompleteness, useRecord } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { SideBySide } from '@/components/layouts/SideBySide';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';

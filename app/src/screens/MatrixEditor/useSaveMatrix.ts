@@ -1,8 +1,8 @@
 import { buildEdit, Refusal, type QualityMatrix } from '@noticebook/domain';
-import { useTranslation } from 'react-i18next';
 import { useConfirm, useToast } from '@/components/ui';
 import { useServices } from '@/hooks/session';
 import { useCommand, useRecord } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import type { MatrixFields } from './matrixForm';
 
 /**

@@ -1,11 +1,11 @@
 import { accountEditSchema } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/forms';
 import { useToast } from '@/components/ui';
 import { useAccountActions } from '@/hooks/account';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useSession } from '@/hooks/session';
+import { useTranslation } from '@/locales/useTranslation';
 import { ConnectionNotice } from '@/screens/shared/account/ConnectionNotice';
 import { SaveFooter } from '@/screens/shared/editors/SaveFooter';
 import { useEditorForm } from '@/screens/shared/editors/useEditorForm';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
+import { useTranslation } from '@/locales/useTranslation';
 import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 
 /** Shown for an address that matches no route. */

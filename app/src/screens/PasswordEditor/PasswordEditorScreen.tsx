@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/hooks/account';
+import { useTranslation } from '@/locales/useTranslation';
 import { ServerQueryState } from '@/screens/shared/account/ServerQueryState';
 import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 import { NewPasswordForm } from './components/NewPasswordForm';

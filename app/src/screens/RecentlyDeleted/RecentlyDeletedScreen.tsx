@@ -1,6 +1,5 @@
 import type { Evidence } from '@noticebook/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column, List, Section } from '@/components/layouts';
 import { Caption } from '@/components/texts';
 import { EmptyState, useConfirm, useToast } from '@/components/ui';
@@ -12,6 +11,7 @@ import {
   type DeletedItem,
 } from '@/hooks/recentlyDeleted';
 import { useCompleteness } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { RecordsLoading } from '@/screens/shared/layout/RecordsLoading';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';

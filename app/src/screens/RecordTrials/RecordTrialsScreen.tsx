@@ -1,11 +1,11 @@
 import { formatStudentName } from '@noticebook/domain';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CardGrid } from '@/components/layouts';
 import { useWakeLock } from '@/hooks/capture/capture';
 import { useSittingGoals } from '@/hooks/trials';
 import { useRecord } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
 import { GoalCard } from './components/GoalCard';

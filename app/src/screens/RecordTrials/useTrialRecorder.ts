@@ -3,7 +3,6 @@ import { Mutex } from 'async-mutex';
 import { isToday } from 'date-fns/isToday';
 import difference from 'lodash/difference';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToast } from '@/components/ui';
 import { useAppActivation } from '@/hooks/appState';
 import { useDescribeError } from '@/hooks/errors';
@@ -11,6 +10,7 @@ import { useStackNavigation } from '@/hooks/navigation';
 import { useServices } from '@/hooks/session';
 import { listSittingTrials } from '@/hooks/trials';
 import { useCommand, useWorkspace } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { playHaptic } from '@/screens/shared/actions/haptics';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 

@@ -1,7 +1,6 @@
 import { isSearchableQuery, splitSearchTerms } from '@noticebook/domain';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useDeferredValue, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { List } from '@/components/layouts';
 import { EmptyState, LoadingState, SearchField } from '@/components/ui';
@@ -12,6 +11,7 @@ import {
   type ReviewFilter,
 } from '@/hooks/review';
 import { useCompleteness } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { CaptureButton } from '@/screens/shared/capture/CaptureButton';
 import { RecordsLoading } from '@/screens/shared/layout/RecordsLoading';

@@ -5,12 +5,12 @@ import {
 } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useFormRecovery } from '@/hooks/formRecovery';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useDescribeRosterError } from '@/hooks/rosters';
 import { useUnloadWarning } from '@/hooks/unloadWarning';
 import { useRecord } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import type { RosterSource } from '@/services/rosters/rosterFile';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
 import { useConfirmDiscard } from '@/screens/shared/editors/useConfirmDiscard';

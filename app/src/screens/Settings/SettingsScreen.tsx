@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/layouts';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 import { AccountSection } from './components/AccountSection';

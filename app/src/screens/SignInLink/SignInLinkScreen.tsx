@@ -1,10 +1,10 @@
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/layouts';
 import { Body } from '@/components/texts';
 import { Avatar, Button, ListRow } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useSession, useSessionController } from '@/hooks/session';
+import { useTranslation } from '@/locales/useTranslation';
 import { SignOutButton } from '../Settings/components/SignOutButton';
 import { OpenAppButton } from '@/screens/shared/account/OpenAppButton';
 import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';

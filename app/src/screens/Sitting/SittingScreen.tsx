@@ -7,12 +7,12 @@ import {
 import type { StaticScreenProps } from '@react-navigation/native';
 import uniqBy from 'lodash/uniqBy';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/components/texts';
 import { ActionMenu, Button } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useStudentSitting, type GoalTrials } from '@/hooks/trials';
 import { useRecord } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { EvidenceViewer } from '@/screens/shared/viewer/EvidenceViewer';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';

@@ -1,8 +1,8 @@
 import { LIMITS, type Evidence, type Filing } from '@noticebook/domain';
 import chunk from 'lodash/chunk';
-import { useTranslation } from 'react-i18next';
 import { useConfirm, useToast } from '@/components/ui';
 import { useCommand, useWorkspace } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 
 /** Returns a function that deletes some of the trials of `sitting`, after a confirmation. */

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layouts/Screen';
 import { EmptyState } from '@/components/ui';
 import { useSessionController } from '@/hooks/session';
+import { useTranslation } from '@/locales/useTranslation';
 import { UpdateNotice } from '@/screens/shared/layout/UpdateNotice';
 
 interface StartupScreenProps {

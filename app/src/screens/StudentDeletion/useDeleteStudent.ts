@@ -1,11 +1,11 @@
 import { formatStudentName, type Student } from '@noticebook/domain';
 import partition from 'lodash/partition';
 import takeRightWhile from 'lodash/takeRightWhile';
-import { useTranslation } from 'react-i18next';
 import { useConfirm, useToast } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import type { RetainedItem } from '@/hooks/studentDeletion';
 import { useCommand } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 
 /** Screens that can lead to the deletion, and that have nothing to show after it. */

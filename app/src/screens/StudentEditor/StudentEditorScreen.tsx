@@ -8,7 +8,6 @@ import {
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormSwitch, FormTextField } from '@/components/forms';
 import { useToast } from '@/components/ui';
 import { listFiledMedia } from '@/hooks/consent';
@@ -16,6 +15,7 @@ import { useStackNavigation } from '@/hooks/navigation';
 import { useServices } from '@/hooks/session';
 import { useRoster } from '@/hooks/students';
 import { useCommand, useRecord, useWorkspace } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { ExistingStudentMatches } from '@/screens/shared/students/ExistingStudentMatches';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
 import { SaveFooter } from '@/screens/shared/editors/SaveFooter';

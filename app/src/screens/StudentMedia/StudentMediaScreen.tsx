@@ -1,13 +1,13 @@
 import { formatStudentName } from '@noticebook/domain';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { List } from '@/components/layouts';
 import { useFormatters } from '@/components/texts';
 import { Badge, Button, EmptyState, IconButton, Notice } from '@/components/ui';
 import { useFiledMedia } from '@/hooks/consent';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCompleteness, useRecord } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { EvidenceRow } from '@/screens/shared/evidence/EvidenceRow';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';

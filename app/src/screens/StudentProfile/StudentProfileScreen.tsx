@@ -1,10 +1,10 @@
 import { formatStudentName } from '@noticebook/domain';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionMenu, IconButton, TabBar } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useStudentsWithClasses } from '@/hooks/students';
+import { useTranslation } from '@/locales/useTranslation';
 import { EnrolmentDialog } from '@/screens/shared/students/EnrolmentDialog';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
 import { StudentCaptureButton } from '@/screens/shared/capture/StudentCaptureButton';

@@ -9,7 +9,6 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import sumBy from 'lodash/sumBy';
 import xor from 'lodash/xor';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/layouts';
 import { AsideList } from '@/components/layouts/AsideList';
 import { Caption } from '@/components/texts';
@@ -21,6 +20,7 @@ import {
   useUnavailablePictureIds,
 } from '@/hooks/reports';
 import { useCompleteness, useRecord } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { DisclosureFields } from '@/screens/shared/students/DisclosureFields';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
 import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';

@@ -1,8 +1,8 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Caption } from '@/components/texts';
 import { EmptyState } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import {
   UNSYNCED_GROUPS,
   useUnsyncedItems,

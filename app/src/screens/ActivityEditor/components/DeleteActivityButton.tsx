@@ -1,9 +1,9 @@
 import type { Activity } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, useConfirm, useToast } from '@/components/ui';
 import { useActivityDependents } from '@/hooks/activities';
 import { useCommand, useCompleteness } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 
 interface DeleteActivityButtonProps {

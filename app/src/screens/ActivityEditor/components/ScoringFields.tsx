@@ -1,7 +1,6 @@
 import { calculateMatrixMaximum, LIMITS } from '@noticebook/domain';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/forms';
 import { Column, Row } from '@/components/layouts';
 import { Button } from '@/components/ui';
@@ -9,6 +8,7 @@ import { useMatrices } from '@/hooks/matrices';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useServices } from '@/hooks/session';
 import { useRecord } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { PickerField } from '@/screens/shared/editors/PickerField';
 import { OptionDialog } from '@/screens/shared/editors/OptionDialog';
 import { useDescribeMatrix } from '@/screens/shared/assessment/useDescribeMatrix';

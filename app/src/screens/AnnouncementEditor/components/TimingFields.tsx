@@ -1,8 +1,8 @@
 import { isPast } from 'date-fns/isPast';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormChipGroup, FormDateTimeField } from '@/components/forms';
+import { useTranslation } from '@/locales/useTranslation';
 import type { AnnouncementForm } from '../announcementForm';
 
 const STATUSES = ['published', 'scheduled', 'draft'] as const;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { IconButton } from '@/components/ui';
 import { isRecordingState, type Capture } from '@/hooks/capture/capture';
 import { useDeviceAccess } from '@/hooks/capture/deviceAccess';
+import { useTranslation } from '@/locales/useTranslation';
 import { playHaptic } from '@/screens/shared/actions/haptics';
 import { DeviceProblem } from './DeviceProblem';
 import { LevelMeter } from './LevelMeter';

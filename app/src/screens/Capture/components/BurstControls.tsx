@@ -1,10 +1,10 @@
 import type { Evidence } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { styled, useTheme } from 'styled-components/native';
 import { Row } from '@/components/layouts';
 import { Caption } from '@/components/texts';
 import { Button, Chip, useAnnouncement } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import { EvidenceThumbnail } from '@/screens/shared/evidence/EvidenceThumbnail';
 
 interface BurstControlsProps {

@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui';
 import type { Capture } from '@/hooks/capture/capture';
+import { useTranslation } from '@/locales/useTranslation';
 import type {
   CameraOptions,
   DeviceAccess,

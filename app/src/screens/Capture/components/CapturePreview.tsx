@@ -1,6 +1,5 @@
 import type { Evidence } from '@noticebook/domain';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { Column } from '@/components/layouts';
 import { Heading, useFormatters } from '@/components/texts';
@@ -12,6 +11,7 @@ import {
   useConfirm,
 } from '@/components/ui';
 import { useRecord, useWorkspace } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import type { StopReason } from '@/services/capture/types';
 import { evidenceKindStyles } from '@/screens/shared/evidence/evidenceKindStyles';
 import { EvidenceViewer } from '@/screens/shared/viewer/EvidenceViewer';

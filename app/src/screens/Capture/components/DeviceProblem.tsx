@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { Column, Row } from '@/components/layouts';
 import { Body, Heading } from '@/components/texts';
 import { Button, StatusDisc, useAnnouncement } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import type { CaptureDevice, DeviceAccess } from '@/services/capture/types';
 import { useIsCompactLandscape } from '../useIsCompactLandscape';
 import { OpenSettingsButton } from './OpenSettingsButton';

@@ -1,8 +1,8 @@
 import clamp from 'lodash/clamp';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Path, Svg } from 'react-native-svg';
 import { styled, useTheme } from 'styled-components/native';
+import { useTranslation } from '@/locales/useTranslation';
 
 const SAMPLE_INTERVAL_MS = 80;
 const REDUCED_MOTION_INTERVAL_MS = 500;

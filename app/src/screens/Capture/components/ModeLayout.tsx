@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { Notice } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import type { CaptureState } from '@/services/capture/captureState';
 import { useIsCompactLandscape } from '../useIsCompactLandscape';
 import { OrientedStack } from './CapturePage';

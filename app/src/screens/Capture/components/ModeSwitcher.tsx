@@ -1,9 +1,9 @@
 import { EVIDENCE_KINDS, type EvidenceKind } from '@noticebook/domain';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { styled } from 'styled-components/native';
 import { Chip } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { evidenceKindStyles } from '@/screens/shared/evidence/evidenceKindStyles';
 import { useIsCompactLandscape } from '../useIsCompactLandscape';

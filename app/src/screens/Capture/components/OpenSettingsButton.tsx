@@ -1,9 +1,9 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column, Row } from '@/components/layouts';
 import { Body } from '@/components/texts';
 import { Button, Dialog } from '@/components/ui';
 import { openSettings } from '@/hooks/capture/deviceAccess';
+import { useTranslation } from '@/locales/useTranslation';
 import type { CaptureDevice } from '@/services/capture/types';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 

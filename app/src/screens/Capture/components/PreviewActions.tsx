@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { Column, Row } from '@/components/layouts';
 import { Button } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import { useIsCompactLandscape } from '../useIsCompactLandscape';
 import type { QuickFiling } from '../useQuickFiling';
 import { ActionGroup } from './CapturePage';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 
 interface QuickSaveButtonsProps {
   isTrial: boolean;

@@ -1,12 +1,12 @@
 import { LIMITS } from '@noticebook/domain';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextStyle } from 'react-native';
 import { styled } from 'styled-components/native';
 import { Column, Row } from '@/components/layouts';
 import { BigNumber, Caption, useFormatters } from '@/components/texts';
 import { Badge, Icon, useAnnouncement } from '@/components/ui';
 import { isRecordingState } from '@/hooks/capture/capture';
+import { useTranslation } from '@/locales/useTranslation';
 import type { CaptureState } from '@/services/capture/captureState';
 import type { RecordingKind } from '@/services/capture/types';
 import { playHaptic } from '@/screens/shared/actions/haptics';

@@ -1,6 +1,5 @@
 import type { MediaKind } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 import { Icon, Touchable } from '@/components/ui';
@@ -9,6 +8,7 @@ import {
   isRecordingState,
   type Capture,
 } from '@/hooks/capture/capture';
+import { useTranslation } from '@/locales/useTranslation';
 import type { CaptureState } from '@/services/capture/captureState';
 import { evidenceKindStyles } from '@/screens/shared/evidence/evidenceKindStyles';
 import { playHaptic } from '@/screens/shared/actions/haptics';

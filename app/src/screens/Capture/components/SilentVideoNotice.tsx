@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/layouts';
 import { Badge, Notice } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import type { DeviceAccess } from '@/services/capture/types';
 import { OpenSettingsButton } from './OpenSettingsButton';
 

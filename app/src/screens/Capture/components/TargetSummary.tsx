@@ -1,9 +1,9 @@
 import { formatStudentName } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column, Row } from '@/components/layouts';
 import { Body, Caption } from '@/components/texts';
 import { Avatar, Card } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import { getDefaultPurpose } from '../../shared/filingForm/targetValues';
 import type { QuickFiling } from '../useQuickFiling';
 

@@ -1,5 +1,4 @@
 import { useId, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 import { Column, Row } from '@/components/layouts';
@@ -7,6 +6,7 @@ import { Caption, useFormatters } from '@/components/texts';
 import { Button, FieldError, useToast } from '@/components/ui';
 import { FramedTextInput, InputFrame } from '@/components/ui/InputFrame';
 import { useNoteForm, useStoredNoteDraft } from '@/hooks/capture/note';
+import { useTranslation } from '@/locales/useTranslation';
 import type { NoteDraft } from '@/services/capture/noteDraft';
 import { useConfirmDiscard } from '@/screens/shared/editors/useConfirmDiscard';
 import { useIsCompactLandscape } from '../useIsCompactLandscape';

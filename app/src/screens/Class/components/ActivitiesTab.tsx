@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column, Section } from '@/components/layouts';
 import { SectionedList } from '@/components/layouts/SectionedList';
 import { Caption } from '@/components/texts';
@@ -8,6 +7,7 @@ import { useActivitySummaries } from '@/hooks/activities';
 import { useStartOfToday } from '@/hooks/clock';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCompleteness } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { groupActivities } from '../activityGroups';
 import { ActivityRow } from './ActivityRow';

@@ -2,12 +2,12 @@ import { isToday } from 'date-fns/isToday';
 import { isTomorrow } from 'date-fns/isTomorrow';
 import { isYesterday } from 'date-fns/isYesterday';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/layouts';
 import { useFormatters } from '@/components/texts';
 import { Badge, ListRow, StatusDisc } from '@/components/ui';
 import type { ActivitySummary } from '@/hooks/activities';
 import { useStackNavigation } from '@/hooks/navigation';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { SyncBadge } from '@/screens/shared/changes/SyncBadge';
 

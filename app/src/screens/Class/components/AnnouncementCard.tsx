@@ -1,6 +1,5 @@
 import { buildEdit, type Announcement } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { Row } from '@/components/layouts';
 import { Body, Caption, useFormatters } from '@/components/texts';
@@ -16,6 +15,7 @@ import {
 import { useStackNavigation } from '@/hooks/navigation';
 import { shareText } from '@/hooks/share';
 import { useCommand } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { CopyButton } from '@/screens/shared/actions/CopyButton';
 import { SyncBadge } from '@/screens/shared/changes/SyncBadge';
 import { useDeleteAnnouncement } from '@/screens/shared/classes/useDeleteAnnouncement';

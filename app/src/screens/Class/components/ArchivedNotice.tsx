@@ -1,10 +1,10 @@
 import type { SchoolClass } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { Column, Row } from '@/components/layouts';
 import { Caption } from '@/components/texts';
 import { Button, Icon } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import { useSetClassArchived } from '@/screens/shared/classes/useSetClassArchived';
 
 const Strip = styled(Row)`

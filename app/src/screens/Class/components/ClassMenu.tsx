@@ -1,10 +1,10 @@
 import type { SchoolClass } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionMenu, type MenuAction } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useStudentOrder } from '@/hooks/studentOrder';
 import { useCompleteness } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { useSetClassArchived } from '@/screens/shared/classes/useSetClassArchived';
 import { useDeleteClass } from '../useDeleteClass';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PaneList } from '@/components/layouts/PaneList';
 import { Badge, ListRow } from '@/components/ui';
 import { useClassSummaries } from '@/hooks/classes';
 import { useStackNavigation } from '@/hooks/navigation';
+import { useTranslation } from '@/locales/useTranslation';
 import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 
 /** Switches the Class screen to another class, on the same tab. */

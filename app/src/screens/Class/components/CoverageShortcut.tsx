@@ -1,10 +1,10 @@
 import compact from 'lodash/compact';
 import filter from 'lodash/filter';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListRow, StatusDisc } from '@/components/ui';
 import { useClassCoverage } from '@/hooks/coverage';
 import { useStackNavigation } from '@/hooks/navigation';
+import { useTranslation } from '@/locales/useTranslation';
 
 export function CoverageShortcut({
   classId,

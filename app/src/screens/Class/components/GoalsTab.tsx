@@ -1,11 +1,11 @@
 import type { Goal } from '@noticebook/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { List, Section } from '@/components/layouts';
 import { EmptyState, type Action } from '@/components/ui';
 import { useClassGoals } from '@/hooks/goals';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useRoster } from '@/hooks/students';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { RecordTrialsButton } from '@/screens/shared/goals/RecordTrialsButton';
 import { StudentGoalsCard } from './StudentGoalsCard';

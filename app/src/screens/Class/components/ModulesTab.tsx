@@ -1,11 +1,11 @@
 import type { ClassModule } from '@noticebook/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/layouts';
 import { SortableList } from '@/components/layouts/SortableList';
 import { EmptyState, useToast, type Action } from '@/components/ui';
 import { useModules } from '@/hooks/modules';
 import { useCommand, useCompleteness } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { RecordsLoading } from '@/screens/shared/layout/RecordsLoading';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 import { ModuleCard } from './modules/ModuleCard';

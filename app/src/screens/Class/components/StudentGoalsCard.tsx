@@ -1,10 +1,10 @@
 import { formatStudentName } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Separator } from '@/components/layouts';
 import { Avatar, Card, IconButton, ListRow } from '@/components/ui';
 import type { StudentGoals } from '@/hooks/goals';
 import { useStackNavigation } from '@/hooks/navigation';
+import { useTranslation } from '@/locales/useTranslation';
 import { GoalRow } from '@/screens/shared/goals/GoalRow';
 
 export function StudentGoalsCard({

@@ -1,10 +1,10 @@
 import { formatStudentName } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column, List, Section } from '@/components/layouts';
 import { Avatar, EmptyState, ListRow, type Action } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useRoster } from '@/hooks/students';
+import { useTranslation } from '@/locales/useTranslation';
 import { NoPhotosBadge } from '@/screens/shared/students/NoPhotosBadge';
 import { StudentCaptureButton } from '@/screens/shared/capture/StudentCaptureButton';
 import { SyncBadge } from '@/screens/shared/changes/SyncBadge';

@@ -1,11 +1,11 @@
 import { formatStudentName, type Goal } from '@noticebook/domain';
 import xor from 'lodash/xor';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { List, Row } from '@/components/layouts';
 import { Caption } from '@/components/texts';
 import { Button, CheckboxRow, Dialog } from '@/components/ui';
 import { useRecord } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 
 interface GoalOptionProps {
   goal: Goal;

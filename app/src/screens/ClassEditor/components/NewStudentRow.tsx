@@ -1,10 +1,10 @@
 import type { Student } from '@noticebook/domain';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/forms';
 import { Column, Row } from '@/components/layouts';
 import { IconButton } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import { ExistingStudentMatches } from '@/screens/shared/students/ExistingStudentMatches';
 import {
   externalIdInputProps,

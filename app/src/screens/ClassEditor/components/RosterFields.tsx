@@ -2,10 +2,10 @@ import { formatStudentName } from '@noticebook/domain';
 import without from 'lodash/without';
 import type { ReactElement } from 'react';
 import { useController, useFieldArray } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/layouts';
 import { Avatar, Button, Card, IconButton, ListRow } from '@/components/ui';
 import { useStudentsWithClasses } from '@/hooks/students';
+import { useTranslation } from '@/locales/useTranslation';
 import { BLANK_STUDENT_DRAFT, type ClassForm } from '../classForm';
 import { NewStudentRow } from './NewStudentRow';
 

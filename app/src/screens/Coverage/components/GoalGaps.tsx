@@ -1,10 +1,10 @@
 import { formatStudentName, OVERDUE_DAY_COUNT } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { List, Row } from '@/components/layouts';
 import { Caption } from '@/components/texts';
 import { EmptyState, IconButton, ListRow } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
+import { useTranslation } from '@/locales/useTranslation';
 import type { GoalCoverage } from '@/services/store/coverage';
 import { useWindowLayout } from '@/themes';
 import { RecencyLabel } from '@/screens/shared/students/RecencyLabel';

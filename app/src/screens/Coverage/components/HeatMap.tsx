@@ -1,11 +1,11 @@
 import { OVERDUE_DAY_COUNT } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { Column, List, Row } from '@/components/layouts';
 import { Caption, Typography, useFormatters } from '@/components/texts';
 import { EmptyState } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
+import { useTranslation } from '@/locales/useTranslation';
 import type { StudentCoverage } from '@/services/store/coverage';
 import { useHeatMapLayout } from '../useHeatMapLayout';
 import { HeatMapRow } from './HeatMapRow';

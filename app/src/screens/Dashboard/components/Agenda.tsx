@@ -3,12 +3,12 @@ import { isTomorrow } from 'date-fns/isTomorrow';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CardGrid } from '@/components/layouts';
 import { useFormatters } from '@/components/texts';
 import type { ClassSummary } from '@/hooks/classes';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useUpcomingReminders } from '@/hooks/reminders';
+import { useTranslation } from '@/locales/useTranslation';
 import { AgendaSection, type AgendaItem } from './AgendaSection';
 
 /** What awaits grading, what is due and what is scheduled. An empty section is left out. */

@@ -1,8 +1,8 @@
 import { Fragment, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { Section, Separator } from '@/components/layouts';
 import { Badge, Button, Card, ListRow } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import type { Tone } from '@/themes';
 
 const INITIAL_ROW_COUNT = 3;

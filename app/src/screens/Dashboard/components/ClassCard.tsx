@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { Column, Row } from '@/components/layouts';
 import { Heading, MonoLabel } from '@/components/texts';
 import { Badge, Card } from '@/components/ui';
 import type { ClassSummary } from '@/hooks/classes';
 import { useStackNavigation } from '@/hooks/navigation';
+import { useTranslation } from '@/locales/useTranslation';
 import { SyncBadge } from '@/screens/shared/changes/SyncBadge';
 
 const ColorBar = styled.View<{ $color: string | null }>`

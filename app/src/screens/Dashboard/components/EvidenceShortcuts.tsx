@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CardGrid } from '@/components/layouts';
 import { ListRow, StatusDisc } from '@/components/ui';
 import { useInboxCount, useTodayFiledCount } from '@/hooks/evidence';
 import { useStackNavigation } from '@/hooks/navigation';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 
 export function EvidenceShortcuts(): ReactElement | null {

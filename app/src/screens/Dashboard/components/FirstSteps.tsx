@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { Column, Row } from '@/components/layouts';
 import { Body, Heading, MonoLabel } from '@/components/texts';
 import { Button, Card } from '@/components/ui';
 import { FIRST_STEPS, useNextStep, type NextStep } from '@/hooks/firstSteps';
 import { useStackNavigation } from '@/hooks/navigation';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 
 const STEP_ICONS = {

@@ -1,10 +1,10 @@
 import { formatStudentName, LOOKBACK_WEEK_COUNT } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CardGrid, Section } from '@/components/layouts';
 import { ListRow } from '@/components/ui';
 import { useMostOverdueStudents } from '@/hooks/coverage';
 import { useStackNavigation } from '@/hooks/navigation';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { RecencyLabel } from '@/screens/shared/students/RecencyLabel';
 import { StudentCaptureButton } from '@/screens/shared/capture/StudentCaptureButton';

@@ -2,7 +2,6 @@ import type { SignedInDevice } from '@noticebook/domain';
 import { useMutation } from '@tanstack/react-query';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/layouts';
 import { useFormatters } from '@/components/texts';
 import {
@@ -14,6 +13,7 @@ import {
   useToast,
 } from '@/components/ui';
 import { useAccountActions } from '@/hooks/account';
+import { useTranslation } from '@/locales/useTranslation';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 
 function formatDeviceName(

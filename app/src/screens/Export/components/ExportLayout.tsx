@@ -1,6 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Section } from '@/components/layouts';
 import { Caption, useFormatters } from '@/components/texts';
@@ -17,6 +16,7 @@ import { useAbortableTask } from '@/hooks/abortableTask';
 import { useExportArchive, type ArchiveRequest } from '@/hooks/archives';
 import { usePendingUploads } from '@/hooks/media';
 import { useIsOnline, useOutboxEntries } from '@/hooks/sync';
+import { useTranslation } from '@/locales/useTranslation';
 import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 
 const ARCHIVE_PARTS = [

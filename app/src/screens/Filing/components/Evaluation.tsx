@@ -6,10 +6,10 @@ import {
 } from '@noticebook/domain';
 import isEqual from 'lodash/isEqual';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, useConfirm } from '@/components/ui';
 import type { FilingDetails } from '@/hooks/filings';
 import { useCommand } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { RatingPicker } from '../../shared/filingForm/RatingPicker';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 

@@ -1,6 +1,5 @@
 import { formatStudentName } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { Column, Separator } from '@/components/layouts';
 import { Body } from '@/components/texts';
@@ -8,6 +7,7 @@ import { Avatar, Card, ListRow, StatusDisc } from '@/components/ui';
 import type { FilingDetails } from '@/hooks/filings';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useRecord } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { TrialBadge } from '@/screens/shared/filings/FilingLabels';
 import { filingPurposeIcons } from '@/screens/shared/filings/filingPurposeIcons';
 import { SyncBadge } from '@/screens/shared/changes/SyncBadge';

@@ -1,9 +1,9 @@
 import { formatStudentName, type Filing } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Row, Section } from '@/components/layouts';
 import { Avatar, ListRow } from '@/components/ui';
 import { useFilings } from '@/hooks/filings';
+import { useTranslation } from '@/locales/useTranslation';
 import {
   FilingPurposeLabel,
   FilingResultBadges,

@@ -1,12 +1,12 @@
 import { formatStudentName, type Goal } from '@noticebook/domain';
 import partition from 'lodash/partition';
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Caption, useFormatters } from '@/components/texts';
 import { Button, Dialog, Notice } from '@/components/ui';
 import { useDescribeError } from '@/hooks/errors';
 import { useServices } from '@/hooks/session';
 import { useCommand, useRecords } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { StudentPicker } from '@/screens/shared/students/StudentPicker';
 import { useUndoToast } from '@/screens/shared/actions/useUndoToast';
 

@@ -1,11 +1,11 @@
 import type { Goal } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Column, Row } from '@/components/layouts';
 import { Body, Caption, Heading, useFormatters } from '@/components/texts';
 import { Card } from '@/components/ui';
 import { ExpandableText } from '@/components/ui/ExpandableText';
+import { useTranslation } from '@/locales/useTranslation';
 import {
   GoalRing,
   GoalStatusBadge,

@@ -1,10 +1,10 @@
 import { formatStudentName } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FocusTarget } from '@/components/forms';
 import { useRoster } from '@/hooks/students';
 import { useRecord } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { PickerField } from '@/screens/shared/editors/PickerField';
 import { OptionDialog } from '@/screens/shared/editors/OptionDialog';
 import type { GoalFormControl } from '../goalForm';

@@ -4,8 +4,8 @@ import {
   type KeyboardEvent,
   type ReactElement,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useTheme } from 'styled-components/native';
+import { useTranslation } from '@/locales/useTranslation';
 import { formatInputLabel } from '../markLabels';
 import type { Direction } from '../useGradebookEditor';
 import type { CellInputProps } from './CellInput';

@@ -4,10 +4,10 @@ import {
   type Gradebook,
 } from '@noticebook/domain';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DataGrid, type CellPlacement } from '@/components/grid';
 import { useFormatters } from '@/components/texts';
 import { useCurrentMinute } from '@/hooks/clock';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { createCellWords } from '../markLabels';
 import type { GradebookEditor } from '../useGradebookEditor';

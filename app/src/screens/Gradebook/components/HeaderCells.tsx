@@ -7,12 +7,12 @@ import {
 } from '@noticebook/domain';
 import compact from 'lodash/compact';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { styled, useTheme } from 'styled-components/native';
 import { GridCell, type CellPlacement } from '@/components/grid';
 import { Column, Row } from '@/components/layouts';
 import { useFormatters } from '@/components/texts';
 import { Avatar } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import { formatPossiblePoints } from '../markLabels';
 import { CellText } from './CellText';
 

@@ -1,5 +1,4 @@
 import { useLayoutEffect, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { styled } from 'styled-components/native';
 import { Row } from '@/components/layouts';
@@ -9,6 +8,7 @@ import {
   TextField,
   useAnnouncement,
 } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import { formatInputLabel } from '../markLabels';
 import type { GradebookEditor } from '../useGradebookEditor';
 import type { Mark } from '../useMarkWriter';

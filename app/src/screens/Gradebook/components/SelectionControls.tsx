@@ -1,10 +1,10 @@
 import { formatStudentName } from '@noticebook/domain';
 import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/layouts';
 import { Body, Caption } from '@/components/texts';
 import { Chip, FieldError } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import { formatPossiblePoints } from '../markLabels';
 import type { Mark } from '../useMarkWriter';
 import type { Selection } from '../useSelection';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { Row } from '@/components/layouts';
 import { Button, IconButton } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import { GradeBadges } from '@/screens/shared/assessment/GradeLabels';
 import type { GradebookEditor } from '../useGradebookEditor';
 import { ExcusedChip, SelectionTitle } from './SelectionControls';

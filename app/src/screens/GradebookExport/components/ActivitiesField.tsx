@@ -1,8 +1,8 @@
 import type { Activity } from '@noticebook/domain';
 import difference from 'lodash/difference';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/components/texts';
+import { useTranslation } from '@/locales/useTranslation';
 import { ChecklistDialog } from '@/screens/shared/editors/ChecklistDialog';
 import { PickerField } from '@/screens/shared/editors/PickerField';
 

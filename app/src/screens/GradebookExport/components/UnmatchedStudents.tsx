@@ -4,10 +4,10 @@ import {
   type UnmatchedStudent,
 } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/layouts';
 import { Avatar, Badge, ListRow, Notice } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
+import { useTranslation } from '@/locales/useTranslation';
 
 interface UnmatchedStudentsProps {
   formatName: 'canvas' | 'moodle';

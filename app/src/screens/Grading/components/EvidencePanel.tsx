@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column, Row, Section } from '@/components/layouts';
 import { Body, Caption, useFormatters } from '@/components/texts';
 import { ChipGroup, IconButton } from '@/components/ui';
 import type { FilingDetails } from '@/hooks/filings';
 import type { QueueEntry } from '@/hooks/grades';
 import { useStackNavigation } from '@/hooks/navigation';
+import { useTranslation } from '@/locales/useTranslation';
 import { evidenceKindStyles } from '@/screens/shared/evidence/evidenceKindStyles';
 import { EvidenceViewer } from '@/screens/shared/viewer/EvidenceViewer';
 

@@ -2,12 +2,12 @@ import { suggestFeedback } from '@noticebook/domain';
 import truncate from 'lodash/truncate';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/forms';
 import { Column } from '@/components/layouts';
 import { Caption } from '@/components/texts';
 import { Chip, ChipRow } from '@/components/ui';
 import { useFeedbackPhrases } from '@/hooks/feedback';
+import { useTranslation } from '@/locales/useTranslation';
 import type { GradeForm } from '../useGradeForm';
 
 const SUGGESTION_COUNT = 3;

@@ -8,12 +8,12 @@ import {
 } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/forms';
 import { Column, Section } from '@/components/layouts';
 import { FormMatrixGrid } from '@/components/matrix';
 import { Notice } from '@/components/ui';
 import type { QueueEntry } from '@/hooks/grades';
+import { useTranslation } from '@/locales/useTranslation';
 import { setScore, type GradeForm } from '../useGradeForm';
 import { useSingleKeyShortcuts } from '../useSingleKeyShortcuts';
 import { ScoreSuggestion } from './ScoreSuggestion';

@@ -1,6 +1,5 @@
 import { formatStudentName, hasMark, type Activity } from '@noticebook/domain';
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/layouts';
 import { PaneList } from '@/components/layouts/PaneList';
 import { ListRow } from '@/components/ui';
@@ -8,6 +7,7 @@ import { useStableCallback } from '@/components/ui/useStableCallback';
 import { useActivitySummary } from '@/hooks/activities';
 import type { QueueEntry } from '@/hooks/grades';
 import { useRecord } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import {
   GradeBadges,
   GradeScore,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/layouts';
 import { Button, IconButton } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import type { GradingActions } from '../useGradingActions';
 

@@ -1,10 +1,10 @@
 import { parseDecimal, suggestScore } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Caption } from '@/components/texts';
 import { Button } from '@/components/ui';
 import type { QueueEntry } from '@/hooks/grades';
+import { useTranslation } from '@/locales/useTranslation';
 import { setScore, type GradeForm } from '../useGradeForm';
 
 interface ScoreSuggestionProps {

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column, Row } from '@/components/layouts';
 import { Body, Caption } from '@/components/texts';
 import {
@@ -10,6 +9,7 @@ import {
   SwitchRow,
   useKeyboardShortcuts,
 } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import { useSingleKeyShortcuts } from '../useSingleKeyShortcuts';
 
 /** The main keys in one line, and a dialog with all of them. `levelCount` is undefined without a matrix. */

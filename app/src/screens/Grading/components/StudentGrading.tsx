@@ -7,7 +7,6 @@ import {
   type Ref,
 } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAnimatedRef } from 'react-native-reanimated';
 import { FormSwitch } from '@/components/forms';
@@ -20,6 +19,7 @@ import {
   useDismissToast,
 } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { SideBySide } from '@/components/layouts/SideBySide';
 import { StudentCaptureButton } from '@/screens/shared/capture/StudentCaptureButton';

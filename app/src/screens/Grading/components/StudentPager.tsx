@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/layouts';
 import { Caption } from '@/components/texts';
 import { IconButton } from '@/components/ui';
 import type { QueueEntry } from '@/hooks/grades';
+import { useTranslation } from '@/locales/useTranslation';
 import { GradeBadges } from '@/screens/shared/assessment/GradeLabels';
 
 export interface StudentPagerProps {

@@ -1,6 +1,5 @@
 import { getPossiblePoints } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column, Row } from '@/components/layouts';
 import { Body, Caption, useFormatters } from '@/components/texts';
 import {
@@ -13,6 +12,7 @@ import {
 import type { ActivitySummary } from '@/hooks/activities';
 import { useRecord } from '@/hooks/workspace';
 import { ExpandableText } from '@/components/ui/ExpandableText';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { SyncBadge } from '@/screens/shared/changes/SyncBadge';
 

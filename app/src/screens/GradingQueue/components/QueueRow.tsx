@@ -1,11 +1,11 @@
 import { formatStudentName, hasMark } from '@noticebook/domain';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/layouts';
 import { Caption } from '@/components/texts';
 import { Badge, Icon, ListRow } from '@/components/ui';
 import type { QueueEntry, QueueFilter } from '@/hooks/grades';
 import { useStackNavigation } from '@/hooks/navigation';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { evidenceKindStyles } from '@/screens/shared/evidence/evidenceKindStyles';
 import { EvidenceThumbnail } from '@/screens/shared/evidence/EvidenceThumbnail';

@@ -1,9 +1,9 @@
 import type { Evidence } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { List } from '@/components/layouts';
 import { EmptyState } from '@/components/ui';
 import { useCompleteness } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { CaptureButton } from '@/screens/shared/capture/CaptureButton';
 import { RecordsLoading } from '@/screens/shared/layout/RecordsLoading';

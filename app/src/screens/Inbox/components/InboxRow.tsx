@@ -1,8 +1,8 @@
 import type { Evidence } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/components/texts';
 import { IconButton } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import { EvidenceRow } from '@/screens/shared/evidence/EvidenceRow';
 import type { InboxSelection } from '../useInboxSelection';
 

@@ -1,8 +1,8 @@
 import type { Evidence } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/layouts';
 import { Button, type Action } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import { ImportButton } from '@/screens/shared/capture/ImportButton';
 import { MAX_SELECTION_COUNT, type InboxSelection } from '../useInboxSelection';
 

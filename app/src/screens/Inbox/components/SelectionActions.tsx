@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/layouts';
 import { Button, useConfirm } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCommand } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 import { useUndoToast } from '@/screens/shared/actions/useUndoToast';
 

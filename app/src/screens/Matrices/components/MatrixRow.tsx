@@ -1,6 +1,5 @@
 import { buildEdit, type QualityMatrix } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/layouts';
 import { Caption } from '@/components/texts';
 import {
@@ -15,6 +14,7 @@ import {
 import { useMatrixUsage } from '@/hooks/matrices';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCommand, useCompleteness } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { SyncBadge } from '@/screens/shared/changes/SyncBadge';
 import { useDescribeMatrix } from '@/screens/shared/assessment/useDescribeMatrix';

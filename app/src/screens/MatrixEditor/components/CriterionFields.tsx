@@ -1,12 +1,12 @@
 import { LIMITS } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/forms';
 import { Column, Row, Section } from '@/components/layouts';
 import { Caption } from '@/components/texts';
 import { Button, Card } from '@/components/ui';
 import { useServices } from '@/hooks/session';
+import { useTranslation } from '@/locales/useTranslation';
 import type { MatrixForm } from '../matrixForm';
 import { DescriptorFields } from './DescriptorFields';
 import { RowMenu } from './RowMenu';

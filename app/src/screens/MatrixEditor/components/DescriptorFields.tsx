@@ -3,9 +3,9 @@ import isEmpty from 'lodash/isEmpty';
 import pickBy from 'lodash/pickBy';
 import { useState, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/layouts';
 import { Button, TextField } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import type { MatrixForm } from '../matrixForm';
 
 interface DescriptorFieldsProps {

@@ -2,13 +2,13 @@ import { LIMITS, parseDecimal } from '@noticebook/domain';
 import omit from 'lodash/omit';
 import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useTheme } from 'styled-components/native';
 import { FormTextField } from '@/components/forms';
 import { Column, Row, Section } from '@/components/layouts';
 import { Caption } from '@/components/texts';
 import { Button } from '@/components/ui';
 import { useServices } from '@/hooks/session';
+import { useTranslation } from '@/locales/useTranslation';
 import type { MatrixForm } from '../matrixForm';
 import { RowMenu } from './RowMenu';
 

@@ -1,9 +1,9 @@
 import type { QualityMatrix } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice, useToast } from '@/components/ui';
 import { useMatrixUsage } from '@/hooks/matrices';
 import { useStackNavigation } from '@/hooks/navigation';
+import { useTranslation } from '@/locales/useTranslation';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 import { useRefusedRestructure } from '../useRefusedRestructure';
 

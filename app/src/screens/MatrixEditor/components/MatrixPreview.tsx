@@ -1,9 +1,9 @@
 import { parseDecimal, type Ratings } from '@noticebook/domain';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/layouts';
 import { MatrixGrid } from '@/components/matrix';
+import { useTranslation } from '@/locales/useTranslation';
 import type { MatrixForm } from '../matrixForm';
 
 /** The grid for the unsaved values. Ratings that are tried on it are not stored. */

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useTheme } from 'styled-components/native';
 import { Column } from '@/components/layouts';
 import { ActionMenu } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 
 interface RowMenuProps {
   /** Such as "Level 2". */

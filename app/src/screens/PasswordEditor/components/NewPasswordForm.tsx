@@ -8,7 +8,6 @@ import {
   type Account,
 } from '@noticebook/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormPasswordField, FormTextField } from '@/components/forms';
 import { Body } from '@/components/texts';
@@ -16,6 +15,7 @@ import { Button, Notice, useToast } from '@/components/ui';
 import { useAccountActions } from '@/hooks/account';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useOffersLinks, useRequestLink } from '@/hooks/signIn';
+import { useTranslation } from '@/locales/useTranslation';
 import { ConnectionNotice } from '@/screens/shared/account/ConnectionNotice';
 import { codeInputProps } from '@/screens/shared/account/credentialInputProps';
 import { SaveFooter } from '@/screens/shared/editors/SaveFooter';

@@ -6,11 +6,11 @@ import {
 } from '@noticebook/domain';
 import clamp from 'lodash/clamp';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/layouts';
 import { Caption, useFormatters } from '@/components/texts';
 import { Badge, Button, Card, ListRow, StatusDisc } from '@/components/ui';
 import type { DeletedItem } from '@/hooks/recentlyDeleted';
+import { useTranslation } from '@/locales/useTranslation';
 import { EvidenceThumbnail } from '@/screens/shared/evidence/EvidenceThumbnail';
 import { SyncBadge } from '@/screens/shared/changes/SyncBadge';
 

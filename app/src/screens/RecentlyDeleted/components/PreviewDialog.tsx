@@ -1,9 +1,9 @@
 import { isVisualKind, type Evidence } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Body } from '@/components/texts';
 import { Dialog } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import { EvidenceViewer } from '@/screens/shared/viewer/EvidenceViewer';
 
 const VISUAL_HEIGHT = 320;

@@ -1,10 +1,10 @@
 import { formatStudentName, tallyTrials } from '@noticebook/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column, Row } from '@/components/layouts';
 import { Caption, Heading } from '@/components/texts';
 import { Card, Chip } from '@/components/ui';
 import { usePromptLevel, type GoalTrials } from '@/hooks/trials';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { OptionDialog } from '@/screens/shared/editors/OptionDialog';
 import { GoalRing } from '@/screens/shared/goals/GoalLabels';

@@ -1,11 +1,11 @@
 import { formatStudentName, tallyTrials } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Column } from '@/components/layouts';
 import { Caption, Heading } from '@/components/texts';
 import { Card, ChipGroup } from '@/components/ui';
 import { usePromptLevel, type GoalTrials } from '@/hooks/trials';
+import { useTranslation } from '@/locales/useTranslation';
 import {
   AccuracyRing,
   usePromptLevelOptions,

@@ -1,8 +1,8 @@
 import type { TrialTally } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Typography } from '@/components/texts';
 import { useAnnouncement } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import { useTallyLabel } from '@/screens/shared/goals/TrialLabels';
 
 interface LiveTallyProps {

@@ -1,11 +1,11 @@
 import { usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/layouts';
 import { Button, IconButton, Notice, useConfirm } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useUnloadWarning } from '@/hooks/unloadWarning';
 import { useRecord } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { useDismissToastOnMount } from '@/screens/shared/actions/useDismissToastOnMount';
 import {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { styled, useTheme } from 'styled-components/native';
 import { Row } from '@/components/layouts';
 import { Typography } from '@/components/texts';
 import { Icon, Touchable } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { useIsOpening } from '../useIsOpening';
 

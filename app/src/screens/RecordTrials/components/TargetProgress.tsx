@@ -1,9 +1,9 @@
 import type { Goal } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/layouts';
 import { Caption } from '@/components/texts';
 import { ProgressBar } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import { useGoalProgressLabel } from '@/screens/shared/goals/GoalLabels';
 
 /** A goal's progress over all sittings. Its height is constant, so that no button moves between taps. */

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/layouts';
 import { Button } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
+import { useTranslation } from '@/locales/useTranslation';
 import type { SyncProblem } from '@/services/store/problems';
 import { ChangeRow } from '../../shared/changes/ChangeRow';
 import { useOpenChangeEditor } from '../../shared/changes/useOpenChangeEditor';

@@ -1,10 +1,10 @@
 import uniq from 'lodash/uniq';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { CommandCall } from '@noticebook/domain';
 import { Column, Row } from '@/components/layouts';
 import { Body, Caption } from '@/components/texts';
 import { Card } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import {
   listFieldSources,
   type ChangeField,

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/forms';
 import { Column, Row } from '@/components/layouts';
+import { useTranslation } from '@/locales/useTranslation';
 import {
   fieldTypes,
   type FieldValues,

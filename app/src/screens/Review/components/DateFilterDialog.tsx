@@ -1,11 +1,11 @@
 import { instantSchema } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormDateTimeField } from '@/components/forms';
 import { Section } from '@/components/layouts';
 import { Button, Chip, ChipRow, Dialog } from '@/components/ui';
 import { useValidatedForm } from '@/hooks/forms';
+import { useTranslation } from '@/locales/useTranslation';
 import { DATE_PRESETS, type DateFilter, type DateRange } from '../dateFilter';
 import type { FilterDialogProps } from './filterDialogProps';
 

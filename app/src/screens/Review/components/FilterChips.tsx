@@ -2,10 +2,10 @@ import { formatStudentName } from '@noticebook/domain';
 import partition from 'lodash/partition';
 import truncate from 'lodash/truncate';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/components/texts';
 import { Chip, ChipRow, IconButton } from '@/components/ui';
 import { useRecord } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import type { DateFilter } from '../dateFilter';
 import {

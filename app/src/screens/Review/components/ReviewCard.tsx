@@ -1,6 +1,5 @@
 import { formatStudentName, type TrialTally } from '@noticebook/domain';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { Row } from '@/components/layouts';
@@ -9,6 +8,7 @@ import { Card, Icon } from '@/components/ui';
 import type { FilingDetails } from '@/hooks/filings';
 import { useStackNavigation } from '@/hooks/navigation';
 import type { ReviewItem } from '@/hooks/review';
+import { useTranslation } from '@/locales/useTranslation';
 import { EvidenceBadge } from '@/screens/shared/evidence/EvidenceBadge';
 import { evidenceKindStyles } from '@/screens/shared/evidence/evidenceKindStyles';
 import { EvidenceThumbnail } from '@/screens/shared/evidence/EvidenceThumbnail';

@@ -1,10 +1,10 @@
 import { EVIDENCE_KINDS, formatStudentName } from '@noticebook/domain';
 import type { ComponentType, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Dialog } from '@/components/ui';
 import { useActiveClasses } from '@/hooks/classes';
 import { useClassOptions, useGoalOptions } from '@/hooks/filingOptions';
 import { useRecord } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { ActivityDialog } from '@/screens/shared/assessment/ActivityDialog';
 import { OptionDialog } from '@/screens/shared/editors/OptionDialog';
 import { StudentPicker } from '@/screens/shared/students/StudentPicker';

@@ -8,9 +8,9 @@ import mapValues from 'lodash/mapValues';
 import pick from 'lodash/pick';
 import truncate from 'lodash/truncate';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Caption } from '@/components/texts';
 import { Button, ChipGroup, Dialog } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import { PickerField } from '@/screens/shared/editors/PickerField';
 import { OptionDialog } from '@/screens/shared/editors/OptionDialog';
 

@@ -1,8 +1,8 @@
 import type { RosterEntry } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { Body, Caption, MonoLabel } from '@/components/texts';
+import { useTranslation } from '@/locales/useTranslation';
 
 const IDENTIFIER_FIELDS = ['externalId', 'email'] as const;
 

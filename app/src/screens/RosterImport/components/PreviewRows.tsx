@@ -10,7 +10,6 @@ import {
 } from '@noticebook/domain';
 import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column, Row } from '@/components/layouts';
 import { Body, Caption } from '@/components/texts';
 import {
@@ -22,6 +21,7 @@ import {
   StatusDisc,
 } from '@/components/ui';
 import { useStudentsWithClasses } from '@/hooks/students';
+import { useTranslation } from '@/locales/useTranslation';
 import { useClassLabel } from '@/screens/shared/classes/useClassLabel';
 import type { Question } from '../useRosterPlan';
 

@@ -1,6 +1,5 @@
 import type { SchoolClass } from '@noticebook/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CardGrid } from '@/components/layouts';
 import { Button, Notice, useToast } from '@/components/ui';
 import { useDescribeError } from '@/hooks/errors';
@@ -9,6 +8,7 @@ import {
   useRosterRecords,
   type RosterRecords,
 } from '@/hooks/rosters';
+import { useTranslation } from '@/locales/useTranslation';
 import type { RosterSource } from '@/services/rosters/rosterFile';
 import { useWindowLayout } from '@/themes';
 import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';

@@ -1,13 +1,13 @@
 import type { SchoolClass } from '@noticebook/domain';
 import { useState, type ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/forms';
 import { Column, Row } from '@/components/layouts';
 import { Body, Caption } from '@/components/texts';
 import { Button, Card, Icon, Notice, StatusDisc } from '@/components/ui';
 import { useDescribeRosterError, useRosterFile } from '@/hooks/rosters';
 import { useIsOnline } from '@/hooks/sync';
+import { useTranslation } from '@/locales/useTranslation';
 import type { RosterSource } from '@/services/rosters/rosterFile';
 import { SaveFooter } from '@/screens/shared/editors/SaveFooter';
 import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/layouts';
 import { Avatar, IconButton, ListRow, StatusDisc } from '@/components/ui';
 import { useAccount } from '@/hooks/account';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useSession } from '@/hooks/session';
+import { useTranslation } from '@/locales/useTranslation';
 
 export function AccountSection(): ReactElement {
   const { t } = useTranslation();

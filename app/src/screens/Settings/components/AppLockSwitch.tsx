@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice, StatusDisc, SwitchRow } from '@/components/ui';
 import { useAuthenticate, useIsAppLockEnabled } from '@/hooks/appLock';
 import { usePreferences } from '@/hooks/session';
+import { useTranslation } from '@/locales/useTranslation';
 import type { AuthenticationResult } from '@/services/lock/types';
 
 export function AppLockSwitch(): ReactElement {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/layouts';
+import { useTranslation } from '@/locales/useTranslation';
 import { LanguageChips } from '@/screens/shared/account/LanguageChips';
 
 export function LanguageSection(): ReactElement {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/layouts';
 import { ListRow, StatusDisc } from '@/components/ui';
 import { isAppLockSupported } from '@/hooks/appLock';
 import { useStackNavigation } from '@/hooks/navigation';
+import { useTranslation } from '@/locales/useTranslation';
 import { AppLockSwitch } from './AppLockSwitch';
 
 export function PrivacySection(): ReactElement {

@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/layouts';
 import { Body } from '@/components/texts';
 import { Button, Dialog } from '@/components/ui';
 import { useStoredNoteDraft } from '@/hooks/capture/note';
 import { useDeletedUploads } from '@/hooks/media';
 import { useSessionController } from '@/hooks/session';
+import { useTranslation } from '@/locales/useTranslation';
 import { UnsyncedItemRow } from '../../shared/changes/UnsyncedItemRow';
 import {
   createUploadItem,

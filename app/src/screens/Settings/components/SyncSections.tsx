@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/layouts';
 import { Button, Notice } from '@/components/ui';
 import { useRetryUpload } from '@/hooks/media';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useSyncStatus } from '@/hooks/sync';
 import { useWorkspace } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { useRunAction } from '../../shared/actions/useRunAction';
 import { UnsyncedItemRow } from '../../shared/changes/UnsyncedItemRow';
 import {

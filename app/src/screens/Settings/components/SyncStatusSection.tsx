@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column, Row, Section } from '@/components/layouts';
 import { Body, Caption, useFormatters } from '@/components/texts';
 import { Button, Card, StatusDisc } from '@/components/ui';
 import { useIsOnline, useSyncNow, useSyncStatus } from '@/hooks/sync';
 import { useCompleteness } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import {
   isFailedUpload,
   type UnsyncedItems,

@@ -1,7 +1,7 @@
 import { SIGN_IN_LINK_MINUTES } from '@noticebook/domain/signIn';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Notice, useAnnouncement } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import { SignInStep } from './SignInStep';
 
 interface ExpiredLinkProps {

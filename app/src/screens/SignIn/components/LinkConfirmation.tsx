@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '@/components/ui';
 import { useDescribeError } from '@/hooks/errors';
 import {
@@ -9,6 +8,7 @@ import {
   useServerUrl,
   useSignInActions,
 } from '@/hooks/signIn';
+import { useTranslation } from '@/locales/useTranslation';
 import type { SignInLink } from '@/services/auth/signInLink';
 import { OpenAppButton } from '@/screens/shared/account/OpenAppButton';
 import { formatServerUrl } from '../formatServerUrl';

@@ -1,10 +1,10 @@
 import { linkRequestSchema } from '@noticebook/domain/signIn';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/forms';
 import { Button, Notice } from '@/components/ui';
 import { useValidatedForm } from '@/hooks/forms';
 import { useRequestLink } from '@/hooks/signIn';
+import { useTranslation } from '@/locales/useTranslation';
 import { emailInputProps } from '@/screens/shared/account/credentialInputProps';
 import { SignInStep } from './SignInStep';
 

@@ -1,6 +1,5 @@
 import { credentialsSchema } from '@noticebook/domain/signIn';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormPasswordField, FormTextField } from '@/components/forms';
 import { Column } from '@/components/layouts/Flex';
 import { Caption } from '@/components/texts';
@@ -8,6 +7,7 @@ import { Button, Notice } from '@/components/ui';
 import { useValidatedForm } from '@/hooks/forms';
 import { useSessionState } from '@/hooks/session';
 import { useSignInActions } from '@/hooks/signIn';
+import { useTranslation } from '@/locales/useTranslation';
 import { emailInputProps } from '@/screens/shared/account/credentialInputProps';
 import { PersistenceCheckbox, type Persistence } from './PersistenceCheckbox';
 import { SignInStep } from './SignInStep';

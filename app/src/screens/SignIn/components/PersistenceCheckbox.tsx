@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CheckboxRow } from '@/components/ui';
 import { IS_BROWSER } from '@/hooks/signIn';
+import { useTranslation } from '@/locales/useTranslation';
 
 export interface Persistence {
   isPersistent: boolean;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormTextField } from '@/components/forms';
 import { Button } from '@/components/ui';
 import { useValidatedForm } from '@/hooks/forms';
 import { useServerChoice, useServerUrl } from '@/hooks/signIn';
+import { useTranslation } from '@/locales/useTranslation';
 import { formatServerUrl } from '../formatServerUrl';
 import { SignInStep } from './SignInStep';
 

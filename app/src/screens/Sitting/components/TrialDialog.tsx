@@ -1,10 +1,10 @@
 import { buildEdit, filingFieldsSchema, type Filing } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormChipGroup } from '@/components/forms';
 import { Button, Dialog } from '@/components/ui';
 import { useValidatedForm } from '@/hooks/forms';
 import { useCommand } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { SaveFooter } from '@/screens/shared/editors/SaveFooter';
 import { usePromptLevelOptions } from '@/screens/shared/goals/TrialLabels';
 

@@ -1,9 +1,9 @@
 import type { Filing } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/layouts';
 import { useFormatters } from '@/components/texts';
 import { ListRow, StatusDisc } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import { SyncBadge } from '@/screens/shared/changes/SyncBadge';
 import { PromptLevelBadge } from '@/screens/shared/goals/TrialLabels';
 

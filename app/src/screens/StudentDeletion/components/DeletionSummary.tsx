@@ -1,10 +1,10 @@
 import { formatStudentName, type Student } from '@noticebook/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column, Row } from '@/components/layouts';
 import { Body, Heading, Typography, useFormatters } from '@/components/texts';
 import { Card, Notice, StatusDisc } from '@/components/ui';
 import type { DeletionPreview } from '@/hooks/studentDeletion';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { EnrolmentDialog } from '@/screens/shared/students/EnrolmentDialog';
 

@@ -1,9 +1,9 @@
 import { formatStudentName } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/components/texts';
 import { useStackNavigation } from '@/hooks/navigation';
 import type { RetainedEvidence } from '@/hooks/studentDeletion';
+import { useTranslation } from '@/locales/useTranslation';
 import { EvidenceThumbnail } from '@/screens/shared/evidence/EvidenceThumbnail';
 import { RetainedItemCard, type SelectionProps } from './RetainedItemCard';
 

@@ -1,9 +1,9 @@
 import truncate from 'lodash/truncate';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column, Row, Separator } from '@/components/layouts';
 import { Button, Card, CheckboxRow, ListRow } from '@/components/ui';
 import type { RetainedItem } from '@/hooks/studentDeletion';
+import { useTranslation } from '@/locales/useTranslation';
 
 const ACCESSIBLE_EXCERPT_LENGTH = 80;
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStackNavigation } from '@/hooks/navigation';
 import type { RetainedText } from '@/hooks/studentDeletion';
+import { useTranslation } from '@/locales/useTranslation';
 import { RetainedItemCard, type SelectionProps } from './RetainedItemCard';
 
 export function RetainedTextCard({

@@ -4,10 +4,10 @@ import {
   type EvidenceKind,
 } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CardGrid, Column, Section } from '@/components/layouts';
 import { BigNumber, Caption, useFormatters } from '@/components/texts';
 import { Card, StatusDisc, type IconName } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout, type Tone } from '@/themes';
 import { evidenceKindStyles } from '@/screens/shared/evidence/evidenceKindStyles';
 

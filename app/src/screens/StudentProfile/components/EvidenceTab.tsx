@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { List, Section } from '@/components/layouts';
 import { EmptyState, type Action } from '@/components/ui';
 import { useFilings } from '@/hooks/filings';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCompleteness } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { FilingRow } from '@/screens/shared/filings/FilingRow';
 import { RecordsLoading } from '@/screens/shared/layout/RecordsLoading';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { List, Section } from '@/components/layouts';
 import { EmptyState, type Action } from '@/components/ui';
 import { useStudentGoals } from '@/hooks/goals';
 import { useStackNavigation } from '@/hooks/navigation';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { GoalRow } from '@/screens/shared/goals/GoalRow';
 import { RecordTrialsButton } from '@/screens/shared/goals/RecordTrialsButton';

@@ -4,13 +4,13 @@ import {
   type GradeContext,
 } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/layouts';
 import { Caption, MonoLabel, useFormatters } from '@/components/texts';
 import { Badge, EmptyState, ListRow } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useStudentGrades, type ClassGrades } from '@/hooks/profile';
 import { useCompleteness } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import {
   GradeBadges,

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/layouts';
 import { Button, ListRow, StatusDisc } from '@/components/ui';
 import type { StudentOverview } from '@/hooks/profile';
+import { useTranslation } from '@/locales/useTranslation';
 import { FilingRow } from '@/screens/shared/filings/FilingRow';
 
 interface LatestFilingsProps {

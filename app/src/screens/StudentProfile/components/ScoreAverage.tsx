@@ -1,9 +1,9 @@
 import type { AverageScore } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/layouts';
 import { useFormatters } from '@/components/texts';
 import { ListRow, ProgressRing, StatusDisc } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 
 export function ScoreAverage({
   average,

@@ -1,12 +1,12 @@
 import { formatStudentName } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { Column, Row, Separator } from '@/components/layouts';
 import { Caption, MonoLabel, Typography } from '@/components/texts';
 import { Avatar, Button, Card } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import type { StudentWithClasses } from '@/hooks/students';
+import { useTranslation } from '@/locales/useTranslation';
 import { ClassBadges } from '@/screens/shared/classes/ClassBadges';
 import { ExpandableText } from '@/components/ui/ExpandableText';
 import { SyncBadge } from '@/screens/shared/changes/SyncBadge';

@@ -5,11 +5,11 @@ import {
 } from '@noticebook/domain';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/layouts';
 import { Caption, useFormatters } from '@/components/texts';
 import { Badge, ListRow } from '@/components/ui';
 import { useThumbnailUri } from '@/hooks/media';
+import { useTranslation } from '@/locales/useTranslation';
 import { EvidenceThumbnail } from '@/screens/shared/evidence/EvidenceThumbnail';
 
 interface EvidenceChoiceProps {

@@ -1,8 +1,8 @@
 import isEqual from 'lodash/isEqual';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/layouts';
 import { ChipGroup, DateTimeField } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import {
   getRecentRange,
   isRangeReversed,

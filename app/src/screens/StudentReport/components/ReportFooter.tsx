@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Caption } from '@/components/texts';
 import { Button, Notice } from '@/components/ui';
 import { useAbortableTask } from '@/hooks/abortableTask';
 import { MAX_PICTURE_COUNT } from '@/hooks/reports';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 
 interface ReportFooterProps {

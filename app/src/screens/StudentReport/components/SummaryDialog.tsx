@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Dialog, TextField } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 
 interface SummaryDialogProps {
   summary: string;

@@ -1,11 +1,11 @@
 import { formatStudentName } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Row } from '@/components/layouts';
 import { Avatar, ListRow } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import type { StudentWithClasses } from '@/hooks/students';
+import { useTranslation } from '@/locales/useTranslation';
 import { ClassBadges } from '@/screens/shared/classes/ClassBadges';
 import { NoPhotosBadge } from '@/screens/shared/students/NoPhotosBadge';
 import { SyncBadge } from '@/screens/shared/changes/SyncBadge';

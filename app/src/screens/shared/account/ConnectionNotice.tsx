@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui';
 import { useIsOnline } from '@/hooks/sync';
+import { useTranslation } from '@/locales/useTranslation';
 
 /** While offline, says that this screen's changes cannot be queued. */
 export function ConnectionNotice(): ReactElement | null {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
 import { IS_BROWSER, useOpenInApp, usePendingLink } from '@/hooks/signIn';
+import { useTranslation } from '@/locales/useTranslation';
 
 /** In a browser, hands the pending sign-in link to the phone app. */
 export function OpenAppButton(): ReactElement | null {

@@ -1,9 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState, LoadingState } from '@/components/ui';
 import { useDescribeError } from '@/hooks/errors';
 import { useIsOnline } from '@/hooks/sync';
+import { useTranslation } from '@/locales/useTranslation';
 
 /** Shown in place of data that only the server has, while `query` has none. */
 export function ServerQueryState({

@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, useToast } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import { useRunAction } from './useRunAction';
 
 interface CopyButtonProps {

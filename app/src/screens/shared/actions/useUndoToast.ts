@@ -1,6 +1,6 @@
 import once from 'lodash/once';
-import { useTranslation } from 'react-i18next';
 import { useToast } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import { useRunAction } from './useRunAction';
 
 interface UndoToastOptions {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/components/texts';
 import { useActivityOptions } from '@/hooks/filingOptions';
+import { useTranslation } from '@/locales/useTranslation';
 import { OptionDialog, type OptionDialogProps } from '../editors/OptionDialog';
 import { useClassLabel } from '../classes/useClassLabel';
 

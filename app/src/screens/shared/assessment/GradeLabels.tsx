@@ -7,9 +7,9 @@ import {
   type GradeContext,
 } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Typography, useFormatters } from '@/components/texts';
 import { Badge, StatusDisc } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import { SyncBadge } from '../changes/SyncBadge';
 
 const statusStyles = {

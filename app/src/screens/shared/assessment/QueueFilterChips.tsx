@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '@/components/ui';
 import {
   filterQueue,
@@ -8,6 +7,7 @@ import {
   type QueueFilter,
 } from '@/hooks/grades';
 import { useStackNavigation } from '@/hooks/navigation';
+import { useTranslation } from '@/locales/useTranslation';
 
 interface QueueFilterChipsProps {
   queue: QueueEntry[];

@@ -1,5 +1,5 @@
 import { calculateMatrixMaximum, type QualityMatrix } from '@noticebook/domain';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/locales/useTranslation';
 
 /** Returns a function that words a matrix's size, such as "2 criteria · 3 levels · 6 points". */
 export function useDescribeMatrix(): (matrix: QualityMatrix) => string {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FloatingButton } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
+import { useTranslation } from '@/locales/useTranslation';
 import type { FilingTarget } from './filingTarget';
 
 export function CaptureButton(target: FilingTarget): ReactElement {

@@ -1,6 +1,5 @@
 import { LIMITS } from '@noticebook/domain';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { Column } from '@/components/layouts';
@@ -14,6 +13,7 @@ import {
   useToast,
 } from '@/components/ui';
 import { useMediaImport, type ImportReport } from '@/hooks/capture/mediaImport';
+import { useTranslation } from '@/locales/useTranslation';
 import { useRunAction } from '../actions/useRunAction';
 
 const VIDEO_LIMITS = {

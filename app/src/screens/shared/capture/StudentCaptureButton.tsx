@@ -1,10 +1,10 @@
 import { formatStudentName } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { FloatingButton, IconButton } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useRecord } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import type { FilingTarget } from './filingTarget';
 
 interface StudentCaptureButtonProps extends FilingTarget {

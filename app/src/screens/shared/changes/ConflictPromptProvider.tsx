@@ -7,11 +7,11 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Body } from '@/components/texts';
 import { Button, Dialog, Notice } from '@/components/ui';
 import { ConflictPromptContext, type ConflictPrompt } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import type { ConflictChoices, EditConflict } from '@/services/store/conflicts';
 import { ConflictQuestion } from './ConflictQuestion';
 import { useDescribeConflicts } from './useConflicts';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column, Row } from '@/components/layouts';
 import { Heading } from '@/components/texts';
 import { FieldError, RadioRow } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import type { ConflictChoice } from '@/services/store/conflicts';
 import { CopyButton } from '../actions/CopyButton';
 import { fieldTypes } from './changeFields';

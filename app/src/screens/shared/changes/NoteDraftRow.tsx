@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Caption } from '@/components/texts';
 import { ListRow, StatusDisc } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import { evidenceKindStyles } from '../evidence/evidenceKindStyles';
 
 export function NoteDraftRow({ text }: { text: string }): ReactElement {

@@ -1,8 +1,8 @@
 import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/layouts';
 import { Button } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import type { SyncProblem } from '@/services/store/problems';
 import { useProblemActions } from './useProblemActions';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui';
 import { useRecordSyncState } from '@/hooks/sync';
+import { useTranslation } from '@/locales/useTranslation';
 
 export const syncStateStyles = {
   pending: { tone: 'neutral', icon: 'schedule' },

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StatusStrip } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import {
@@ -8,6 +7,7 @@ import {
   useSyncProblems,
   useSyncStatus,
 } from '@/hooks/sync';
+import { useTranslation } from '@/locales/useTranslation';
 import { SyncProgressStrip } from './SyncProgressStrip';
 
 function AttentionStrip(): ReactElement | null {

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ProgressStrip } from '@/components/ui/ProgressStrip';
 import { useSyncStatus } from '@/hooks/sync';
+import { useTranslation } from '@/locales/useTranslation';
 
 /** A shorter queue is sent before the strip could be read. */
 const MIN_ENTRY_COUNT = 20;

@@ -1,11 +1,11 @@
 import ceil from 'lodash/ceil';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/layouts';
 import { Caption, useFormatters } from '@/components/texts';
 import { Button, ListRow, ProgressBar, StatusDisc } from '@/components/ui';
 import { useRetryUpload } from '@/hooks/media';
 import { useRecord } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import type { PendingUpload } from '@/services/media/types';
 import { evidenceKindStyles } from '../evidence/evidenceKindStyles';
 import { EvidenceThumbnail } from '../evidence/EvidenceThumbnail';

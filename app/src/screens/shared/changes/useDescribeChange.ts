@@ -6,7 +6,7 @@ import {
 } from '@noticebook/domain';
 import type { TFunction } from 'i18next';
 import uniq from 'lodash/uniq';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/locales/useTranslation';
 import {
   getRecordName,
   useFindRecord,

@@ -1,7 +1,7 @@
 import compact from 'lodash/compact';
-import { useTranslation } from 'react-i18next';
 import { useConfirm, useToast } from '@/components/ui';
 import { useProblemCommands, useProblemDetails } from '@/hooks/problems';
+import { useTranslation } from '@/locales/useTranslation';
 import type { SyncProblem } from '@/services/store/problems';
 import { useRunAction } from '../actions/useRunAction';
 import { useDescribeChange } from './useDescribeChange';

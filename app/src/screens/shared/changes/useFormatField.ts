@@ -10,8 +10,8 @@ import {
 } from '@noticebook/domain';
 import castArray from 'lodash/castArray';
 import compact from 'lodash/compact';
-import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/components/texts';
+import { useTranslation } from '@/locales/useTranslation';
 import { classColors } from '@/themes';
 import {
   fieldTypes,

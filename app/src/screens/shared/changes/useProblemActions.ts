@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { useConfirm, useToast, type Action } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useProblemCommands, useProblemDetails } from '@/hooks/problems';
+import { useTranslation } from '@/locales/useTranslation';
 import type { SyncProblem } from '@/services/store/problems';
 import { useRunAction } from '../actions/useRunAction';
 import { useDiscardProblem } from './useDiscardProblem';

@@ -1,7 +1,7 @@
 import truncate from 'lodash/truncate';
-import { useTranslation } from 'react-i18next';
 import { useDescribeRefusal } from '@/hooks/errors';
 import { useSyncProblems } from '@/hooks/sync';
+import { useTranslation } from '@/locales/useTranslation';
 import type { SyncProblem } from '@/services/store/problems';
 import { useConflicts } from './useConflicts';
 import { useDescribeChange } from './useDescribeChange';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/components/texts';
+import { useTranslation } from '@/locales/useTranslation';
 import { ChecklistDialog } from '../editors/ChecklistDialog';
 import { PickerField } from '../editors/PickerField';
 import { useOtherClassOptions } from './useOtherClassOptions';

@@ -1,5 +1,5 @@
 import type { SchoolClass } from '@noticebook/domain';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/locales/useTranslation';
 
 /** Returns a function that names a student's classes in one line, marking the archived ones. */
 export function useClassLabel(): (classes: SchoolClass[]) => string {

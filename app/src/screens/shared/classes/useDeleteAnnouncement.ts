@@ -1,7 +1,7 @@
 import type { Announcement } from '@noticebook/domain';
-import { useTranslation } from 'react-i18next';
 import { useConfirm, useToast } from '@/components/ui';
 import { useCommand } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { useRunAction } from '../actions/useRunAction';
 
 /** Returns a function that deletes an announcement after a confirmation. */

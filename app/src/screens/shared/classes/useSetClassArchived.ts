@@ -1,7 +1,7 @@
 import { buildEdit, type SchoolClass } from '@noticebook/domain';
-import { useTranslation } from 'react-i18next';
 import { useToast } from '@/components/ui';
 import { useCommand } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { useRunAction } from '../actions/useRunAction';
 
 /** Returns a function that archives or restores a class. */

@@ -1,8 +1,8 @@
 import xor from 'lodash/xor';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { List } from '@/components/layouts';
 import { Button, CheckboxRow, Dialog } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import type { Option } from './OptionDialog';
 
 interface ChecklistDialogProps {

@@ -1,10 +1,10 @@
 import { foldSearchText, splitSearchTerms } from '@noticebook/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { Column, List } from '@/components/layouts';
 import { Caption } from '@/components/texts';
 import { Dialog, RadioRow, SearchField } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 
 /** A longer list is virtualized and gets a search field. */
 const MAX_SHORT_LIST_LENGTH = 8;

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { styled } from 'styled-components/native';
 import { Body } from '@/components/texts';
 import { Field, Icon, Touchable, useFieldDescription } from '@/components/ui';
 import type { FieldProps } from '@/components/ui/Field';
 import { InputFrame } from '@/components/ui/InputFrame';
+import { useTranslation } from '@/locales/useTranslation';
 
 const Trigger = styled(Touchable)`
   flex: 1;

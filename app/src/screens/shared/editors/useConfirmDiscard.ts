@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 
 /** Returns a function that resolves to true if the teacher agrees to lose unsaved input. */
 export function useConfirmDiscard(): () => Promise<boolean> {

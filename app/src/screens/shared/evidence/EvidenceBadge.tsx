@@ -1,10 +1,10 @@
 import type { Evidence } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/components/texts';
 import { Badge } from '@/components/ui';
 import { useUploadStatus } from '@/hooks/media';
 import { useRecordSyncState } from '@/hooks/sync';
+import { useTranslation } from '@/locales/useTranslation';
 import { SyncBadge } from '../changes/SyncBadge';
 
 interface EvidenceBadgeProps {

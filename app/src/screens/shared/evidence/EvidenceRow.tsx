@@ -1,9 +1,9 @@
 import type { Evidence, Filing } from '@noticebook/domain';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/layouts';
 import { Caption, useFormatters } from '@/components/texts';
 import { ListRow } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import { EvidenceBadge } from './EvidenceBadge';
 import { EvidenceThumbnail } from './EvidenceThumbnail';
 

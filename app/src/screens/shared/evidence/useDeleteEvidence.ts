@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@/components/ui';
 import { useCommand, useWorkspace } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { useRunAction } from '../actions/useRunAction';
 import { useUndoToast } from '@/screens/shared/actions/useUndoToast';
 

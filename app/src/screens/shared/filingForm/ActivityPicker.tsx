@@ -1,9 +1,9 @@
 import type { Activity } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Caption } from '@/components/texts';
 import { useActiveClasses } from '@/hooks/classes';
 import { useRecords, useWorkspace } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { ActivityDialog } from '../assessment/ActivityDialog';
 import { PickerField } from '../editors/PickerField';
 

@@ -1,9 +1,9 @@
 import type { Evidence } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CardGrid, Row } from '@/components/layouts';
 import { Body, useFormatters } from '@/components/texts';
 import { Badge, Card } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { EvidenceThumbnail } from '@/screens/shared/evidence/EvidenceThumbnail';
 

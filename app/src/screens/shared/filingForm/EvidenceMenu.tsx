@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionMenu } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
+import { useTranslation } from '@/locales/useTranslation';
 import { useDeleteEvidence } from '@/screens/shared/evidence/useDeleteEvidence';
 
 interface EvidenceMenuProps {

@@ -1,7 +1,7 @@
 import type { Evidence } from '@noticebook/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Caption } from '@/components/texts';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { EvidenceRow } from '../evidence/EvidenceRow';
 import { EvidenceViewer } from '../viewer/EvidenceViewer';

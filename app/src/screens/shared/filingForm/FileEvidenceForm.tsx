@@ -6,11 +6,11 @@ import {
   type ReactElement,
   type Ref,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Caption, useFormatters } from '@/components/texts';
 import { useRecentTarget } from '@/hooks/capture/recentTarget';
 import type { RefusedCommand } from '@/hooks/sync';
 import { useRecord, useWorkspace } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { EvidencePreview } from './EvidencePreview';
 import {
   FilingFormLayout,

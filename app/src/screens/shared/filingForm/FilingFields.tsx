@@ -5,13 +5,13 @@ import {
 } from '@noticebook/domain';
 import { useState, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FocusTarget, FormSwitch, FormTextField } from '@/components/forms';
 import { Column, Row, Section } from '@/components/layouts';
 import { Chip } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useStudentsWithClasses } from '@/hooks/students';
 import { useRecord } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { StudentPicker } from '../students/StudentPicker';
 import { ActivityPicker } from './ActivityPicker';
 import { buildFilingDrafts, type FilingForm } from './filingFormValues';

@@ -1,8 +1,8 @@
 import { LIMITS } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Caption } from '@/components/texts';
+import { useTranslation } from '@/locales/useTranslation';
 import type { FilingForm } from './filingFormValues';
 import { SaveFooter } from '@/screens/shared/editors/SaveFooter';
 

@@ -1,11 +1,11 @@
 import { FILING_PURPOSES, type FilingPurpose } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { styled } from 'styled-components/native';
 import { Row } from '@/components/layouts';
 import { Typography } from '@/components/texts';
 import { Icon, Touchable } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import { filingPurposeIcons } from '../filings/filingPurposeIcons';
 
 /** At the default text size. With larger text, the tiles wrap onto more lines. */

@@ -1,6 +1,5 @@
 import type { Ratings } from '@noticebook/domain';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/layouts';
 import { MatrixGrid } from '@/components/matrix';
 import { Body } from '@/components/texts';
@@ -8,6 +7,7 @@ import { Button } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useMatrices } from '@/hooks/matrices';
 import { useRecord } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { OptionDialog } from '../editors/OptionDialog';
 import { PickerField } from '../editors/PickerField';
 

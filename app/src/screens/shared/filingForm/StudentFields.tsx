@@ -5,13 +5,13 @@ import {
 } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/forms';
 import { Column, Row } from '@/components/layouts';
 import { MatrixGrid } from '@/components/matrix';
 import { Body } from '@/components/texts';
 import { Avatar } from '@/components/ui';
 import { useRecord } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import type { FilingForm } from './filingFormValues';
 
 interface StudentFieldsProps {

@@ -1,7 +1,6 @@
 import { formatStudentName, type Student } from '@noticebook/domain';
 import xor from 'lodash/xor';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column, Row } from '@/components/layouts';
 import { Body } from '@/components/texts';
 import {
@@ -14,6 +13,7 @@ import {
 } from '@/components/ui';
 import { useStudentGoalOptions } from '@/hooks/filingOptions';
 import { useStackNavigation } from '@/hooks/navigation';
+import { useTranslation } from '@/locales/useTranslation';
 import type { Trial } from './filingFormValues';
 
 interface TrialCardProps {

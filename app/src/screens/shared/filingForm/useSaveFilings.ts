@@ -1,10 +1,10 @@
 import { formatStudentName } from '@noticebook/domain';
 import intersection from 'lodash/intersection';
-import { useTranslation } from 'react-i18next';
 import { useUpdateRecentTarget } from '@/hooks/capture/recentTarget';
 import { useServices } from '@/hooks/session';
 import type { RefusedCommand } from '@/hooks/sync';
 import { useCommand, useWorkspace } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import type { RecentTarget } from '@/services/capture/recentTarget';
 import type { WorkspaceRecords } from '@/services/store/workspaceRecords';
 import { useUndoToast } from '../actions/useUndoToast';

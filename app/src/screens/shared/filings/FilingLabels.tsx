@@ -1,10 +1,10 @@
 import { calculateMatrixMaximum } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/layouts';
 import { Caption, useFormatters } from '@/components/texts';
 import { Badge, Icon, scaleWithText } from '@/components/ui';
 import type { FilingDetails } from '@/hooks/filings';
+import { useTranslation } from '@/locales/useTranslation';
 import { filingPurposeIcons } from './filingPurposeIcons';
 
 /** One line that names the filing's activity or goals, or else its purpose. */

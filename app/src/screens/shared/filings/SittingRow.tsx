@@ -1,12 +1,12 @@
 import { formatStudentName, type TrialTally } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { Row } from '@/components/layouts';
 import { Caption, useFormatters } from '@/components/texts';
 import { ListRow } from '@/components/ui';
 import type { FilingDetails } from '@/hooks/filings';
 import { useStackNavigation } from '@/hooks/navigation';
+import { useTranslation } from '@/locales/useTranslation';
 import { FilingPurposeLabel } from './FilingLabels';
 import { SyncBadge } from '../changes/SyncBadge';
 import {

@@ -1,8 +1,8 @@
 import type { Goal, GoalStatus } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, ProgressRing } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 
 const statusStyles = {
   active: { tone: 'primary', icon: 'flag' },

@@ -1,9 +1,9 @@
 import type { Goal } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/layouts';
 import { Button } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 
 interface RecordTrialsButtonProps {

@@ -5,10 +5,10 @@ import {
   type TrialTally,
 } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatters } from '@/components/texts';
 import { Badge, ProgressRing, type ChipOption } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 
 /** "7 of 10 met" */
 export function useTallyLabel({ metCount, trialCount }: TrialTally): string {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState, LoadingState } from '@/components/ui';
 import { useIsOnline, useSyncStatus } from '@/hooks/sync';
 import { useWorkspace } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 
 /** Takes the place of an empty state while the device does not hold all records yet. */
 export function RecordsLoading(): ReactElement {

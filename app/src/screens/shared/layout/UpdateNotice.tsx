@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { useApplyUpdate } from '@/hooks/updates';
+import { useTranslation } from '@/locales/useTranslation';
 
 /** Offers a downloaded version. Updating restarts the app, so this is for screens without unsaved work. */
 export function UpdateNotice(): ReactElement | null {

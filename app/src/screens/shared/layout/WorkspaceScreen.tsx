@@ -4,11 +4,11 @@ import {
   useRoute,
 } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Screen, type ScreenProps } from '@/components/layouts';
 import { IconButton } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useRecordProblem } from '@/hooks/problems';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { ProblemNotice } from '../changes/ProblemNotice';
 import { SyncBanner } from '../changes/SyncBanner';

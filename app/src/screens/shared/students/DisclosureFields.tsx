@@ -1,9 +1,9 @@
 import type { DisclosureOptions, SensitiveContent } from '@noticebook/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Row, Section } from '@/components/layouts';
 import { Body, Caption } from '@/components/texts';
 import { Button, Card, CheckboxRow, Dialog } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 
 interface DisclosureFieldsProps {
   sensitiveContent: SensitiveContent;

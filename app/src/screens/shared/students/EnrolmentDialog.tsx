@@ -1,12 +1,12 @@
 import { formatStudentName, type Student } from '@noticebook/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/layouts';
 import { Caption } from '@/components/texts';
 import { Button, Dialog, Notice, SwitchRow } from '@/components/ui';
 import { useDescribeError } from '@/hooks/errors';
 import { useClassOptions } from '@/hooks/filingOptions';
 import { useCommand } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { useClassLabel } from '../classes/useClassLabel';
 
 interface EnrolmentDialogProps {

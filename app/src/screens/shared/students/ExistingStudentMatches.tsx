@@ -1,10 +1,10 @@
 import { formatStudentName, type Student } from '@noticebook/domain';
 import uniqBy from 'lodash/uniqBy';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/layouts';
 import { Avatar, Button, ListRow } from '@/components/ui';
 import { useStudentSearch } from '@/hooks/students';
+import { useTranslation } from '@/locales/useTranslation';
 import { useClassLabel } from '../classes/useClassLabel';
 
 const MAX_MATCH_COUNT = 3;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 
 export function NoPhotosBadge(): ReactElement {
   const { t } = useTranslation();

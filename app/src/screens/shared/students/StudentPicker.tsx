@@ -7,7 +7,6 @@ import countBy from 'lodash/countBy';
 import unionBy from 'lodash/unionBy';
 import xor from 'lodash/xor';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column, Row } from '@/components/layouts';
 import { Caption } from '@/components/texts';
 import {
@@ -26,6 +25,7 @@ import {
   type StudentWithClasses,
 } from '@/hooks/students';
 import { useRecord } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { useClassLabel } from '../classes/useClassLabel';
 
 const MAX_MATCH_COUNT = 24;

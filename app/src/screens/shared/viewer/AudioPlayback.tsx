@@ -6,10 +6,10 @@ import {
 } from 'expo-audio';
 import clamp from 'lodash/clamp';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column, Row } from '@/components/layouts';
 import { Caption, useFormatters } from '@/components/texts';
 import { Card, IconButton } from '@/components/ui';
+import { useTranslation } from '@/locales/useTranslation';
 import type { MediaViewProps } from './mediaViewProps';
 import { SeekBar } from './SeekBar';
 import { usePauseOnBlur } from './usePauseOnBlur';

@@ -2,7 +2,6 @@ import { Image } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
 import clamp from 'lodash/clamp';
 import { useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +14,7 @@ import {
 import { styled, useTheme } from 'styled-components/native';
 import { IconButton, useKeyboardShortcuts } from '@/components/ui';
 import { ModalLayer } from '@/components/ui/ModalLayer';
+import { useTranslation } from '@/locales/useTranslation';
 import { useWheelZoom } from './wheelZoom';
 
 const MAX_SCALE = 4;

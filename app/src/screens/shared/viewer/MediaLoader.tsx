@@ -1,11 +1,11 @@
 import type { Evidence, MediaKind } from '@noticebook/domain';
 import { Image } from 'expo-image';
 import { useState, type ComponentType, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { Card, LoadingState, Notice } from '@/components/ui';
 import { useMediaSource, useThumbnailUri } from '@/hooks/media';
+import { useTranslation } from '@/locales/useTranslation';
 import { AudioPlayback } from './AudioPlayback';
 import { MediaFrame } from './MediaFrame';
 import type { MediaViewProps } from './mediaViewProps';

@@ -1,10 +1,10 @@
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 import { Icon, Touchable } from '@/components/ui';
 import { useThumbnailUri } from '@/hooks/media';
+import { useTranslation } from '@/locales/useTranslation';
 import { FullScreenPhoto } from './FullScreenPhoto';
 import { MediaFrame } from './MediaFrame';
 import type { MediaViewProps } from './mediaViewProps';

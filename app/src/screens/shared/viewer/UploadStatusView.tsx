@@ -1,10 +1,10 @@
 import type { Evidence } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column, Row } from '@/components/layouts';
 import { Caption, useFormatters } from '@/components/texts';
 import { Icon, Notice, ProgressBar } from '@/components/ui';
 import { usePendingUploads, useRetryUpload } from '@/hooks/media';
+import { useTranslation } from '@/locales/useTranslation';
 import { useRunAction } from '../actions/useRunAction';
 
 /** The progress or failure of an upload from this device. */

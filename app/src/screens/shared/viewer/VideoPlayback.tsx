@@ -1,9 +1,9 @@
 import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useIsAppLockEnabled } from '@/hooks/appLock';
+import { useTranslation } from '@/locales/useTranslation';
 import { MediaFrame } from './MediaFrame';
 import type { MediaViewProps } from './mediaViewProps';
 import { usePauseOnBlur } from './usePauseOnBlur';

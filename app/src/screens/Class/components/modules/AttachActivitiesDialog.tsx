@@ -1,11 +1,11 @@
 import type { Activity, ClassModule } from '@noticebook/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/layouts';
 import { Body } from '@/components/texts';
 import { Button, CheckboxRow, Dialog, Notice } from '@/components/ui';
 import { useDescribeError } from '@/hooks/errors';
 import { useAttachableActivities } from '@/hooks/modules';
+import { useTranslation } from '@/locales/useTranslation';
 import { useSetActivityModule } from './useSetActivityModule';
 
 interface AttachActivitiesDialogProps {

@@ -1,11 +1,11 @@
 import type { Activity } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { Row, Separator } from '@/components/layouts';
 import { Button, IconButton } from '@/components/ui';
 import { useModuleActivities } from '@/hooks/modules';
 import { useStackNavigation } from '@/hooks/navigation';
+import { useTranslation } from '@/locales/useTranslation';
 import { ActivityRow } from '../ActivityRow';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 import { useUndoToast } from '@/screens/shared/actions/useUndoToast';

@@ -1,6 +1,5 @@
 import { buildEdit } from '@noticebook/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { Row } from '@/components/layouts';
 import { DragHandle } from '@/components/layouts/SortableList';
@@ -8,6 +7,7 @@ import { Caption, Heading } from '@/components/texts';
 import { Card, Icon, SwitchRow, Touchable } from '@/components/ui';
 import { useModuleActivityCount } from '@/hooks/modules';
 import { useCommand } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { SyncBadge } from '@/screens/shared/changes/SyncBadge';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 import { AttachActivitiesDialog } from './AttachActivitiesDialog';

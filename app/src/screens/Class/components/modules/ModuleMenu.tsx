@@ -1,10 +1,10 @@
 import type { ClassModule } from '@noticebook/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionMenu, useConfirm, useToast } from '@/components/ui';
 import { useModuleActivityCount } from '@/hooks/modules';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCommand } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 import { ModuleTitleDialog } from './ModuleTitleDialog';
 

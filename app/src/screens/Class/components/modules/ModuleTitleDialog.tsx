@@ -4,12 +4,12 @@ import {
   type ClassModule,
 } from '@noticebook/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/forms';
 import { Dialog, useToast } from '@/components/ui';
 import { useValidatedForm } from '@/hooks/forms';
 import { useServices } from '@/hooks/session';
 import { useCommand } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { SaveFooter } from '@/screens/shared/editors/SaveFooter';
 import { useConfirmDiscard } from '@/screens/shared/editors/useConfirmDiscard';
 
