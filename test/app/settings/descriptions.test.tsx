@@ -3,6 +3,7 @@ import { renderHook } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { WorkspaceContext } from '@/hooks/session';
 import { createI18n } from '@/locales/i18n';
+import { TranslationProvider } from '@/locales/useTranslation';
 import { useDescribeChange } from '@/screens/shared/changes/useDescribeChange';
 import { useFormatField } from '@/screens/shared/changes/useFormatField';
 import { createDeviceServices } from '@/services/deviceServices';
@@ -47,7 +48,9 @@ async function renderInWorkspace(useHook, language = 'en') {
   function Providers({ children }) {
     return (
       <I18nextProvider i18n={i18n}>
-        <WorkspaceContext value={{ store }}>{children}</WorkspaceContext>
+        <TranslationProvider>
+          <WorkspaceContext value={{ store }}>{children}</WorkspaceContext>
+        </TranslationProvider>
       </I18nextProvider>
     );
   }
