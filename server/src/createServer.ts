@@ -26,15 +26,15 @@ import { registerSchemaCompilers } from './http/validation';
 import { startJobs } from './jobs/startJobs';
 import { createSmtpMailer } from './mail/smtpMailer';
 import { mediaRoutes } from './media/mediaRoutes';
-import type { MediaStore } from './media/mediaStore';
+import type { MediaStore } from './media/store/mediaStore';
 import {
   assertNoRestoreInProgress,
   openMediaStore,
-} from './media/openMediaStore';
-import { changesRoutes } from './records/changesRoutes';
-import { readRoutes } from './records/readRoutes';
+} from './media/store/openMediaStore';
+import { changesRoutes } from './records/routes/changesRoutes';
+import { readRoutes } from './records/routes/readRoutes';
 import { Workspaces } from './records/workspaces';
-import { writeRoutes } from './records/writeRoutes';
+import { writeRoutes } from './records/routes/writeRoutes';
 import { rosterRoutes } from './rosters/rosterRoutes';
 import type { Settings } from './settings';
 

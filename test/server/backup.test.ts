@@ -14,7 +14,7 @@ import noop from 'lodash/noop.js';
 import pg from 'pg';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { createBackup } from '../../server/src/backup/createBackup';
-import { openMediaStore } from '../../server/src/media/openMediaStore';
+import { openMediaStore } from '../../server/src/media/store/openMediaStore';
 import {
   createEmptyStorage,
   createTemporaryPath,

@@ -8,7 +8,7 @@ import {
   test,
   vi,
 } from 'vitest';
-import { createDirectoryMediaStore } from '../../server/src/media/directoryMediaStore';
+import { createDirectoryMediaStore } from '../../server/src/media/store/directoryMediaStore';
 import { purgeMedia } from '../../server/src/media/mediaCleanup';
 import { createApiClient } from '../support/apiClient';
 import { pullPages } from '../support/apiRecords';

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { Readable } from 'node:stream';
 import { afterAll, beforeEach, expect, test, vi } from 'vitest';
-import { createDirectoryMediaStore } from '../../server/src/media/directoryMediaStore';
+import { createDirectoryMediaStore } from '../../server/src/media/store/directoryMediaStore';
 import { createUploadedEvidence } from '../support/mediaApi';
 import { createVideoBytes, MEGABYTE } from '../support/mediaSamples';
 import { startTestServer } from '../support/server';

@@ -3,7 +3,7 @@ import { mkdtemp, rm, stat, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
-import { createDirectoryMediaStore } from '../../server/src/media/directoryMediaStore';
+import { createDirectoryMediaStore } from '../../server/src/media/store/directoryMediaStore';
 import {
   createUploadedEvidence,
   downloadBytes,

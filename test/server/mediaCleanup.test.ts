@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
 import { beforeEach, expect, test } from 'vitest';
 import { purgeMedia } from '../../server/src/media/mediaCleanup';
-import { openMediaStore } from '../../server/src/media/openMediaStore';
+import { openMediaStore } from '../../server/src/media/store/openMediaStore';
 import { createUploadedEvidence, uploadFiles } from '../support/mediaApi';
 import {
   createPhotoBytes,

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { PassThrough } from 'node:stream';
 import { LIMITS } from '@noticebook/domain';
 import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
-import { openMediaStore } from '../../server/src/media/openMediaStore';
+import { openMediaStore } from '../../server/src/media/store/openMediaStore';
 import { createApiClient } from '../support/apiClient';
 import { holdTeacherLock, queryDatabase } from '../support/database';
 import {

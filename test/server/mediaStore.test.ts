@@ -3,7 +3,7 @@ import { Readable } from 'node:stream';
 import { buffer, text } from 'node:stream/consumers';
 import { parseSettings } from '@noticebook/server';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
-import { openMediaStore } from '../../server/src/media/openMediaStore';
+import { openMediaStore } from '../../server/src/media/store/openMediaStore';
 import { hashBytes, MEGABYTE } from '../support/mediaSamples';
 import { IS_OBJECT_STORE } from '../support/objectStore';
 import { createTestStorage } from '../support/server';

@@ -1,6 +1,6 @@
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { enqueueJob } from '../../server/src/jobs/jobQueue';
-import { createDirectoryMediaStore } from '../../server/src/media/directoryMediaStore';
+import { createDirectoryMediaStore } from '../../server/src/media/store/directoryMediaStore';
 import { purgeMedia } from '../../server/src/media/mediaCleanup';
 import { queryDatabase } from '../support/database';
 import { createUploadedEvidence, downloadBytes } from '../support/mediaApi';

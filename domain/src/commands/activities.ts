@@ -11,11 +11,17 @@ import { Refusal } from '../refusal';
 import { getScoreLimit, hasTeacherInput } from '../rules/grades';
 import { hasRatings } from '../rules/ratings';
 import { defineCommand } from './command';
-import { assertConfirmed, cascadingDeleteSchema } from './deletion';
-import { applyEdit, createEditSchema } from './edits';
-import { writeFilings } from './filingWrites';
-import { allocateId, requireOptionalRecord, requireRecord } from './lookups';
+import { assertConfirmed, cascadingDeleteSchema } from './steps/confirmations';
+import { applyEdit, createEditSchema } from './steps/edits';
+import { writeFilings } from './steps/filingWrites';
+import {
+  allocateId,
+  requireOptionalRecord,
+  requireRecord,
+} from './steps/lookups';
 import { assertModuleInClass } from './modules';
+
+const GRADING_FIELDS = ['type', 'matrixId', 'maxPoints'] as const;
 
 async function putActivity(
   records: Records,
@@ -37,6 +43,7 @@ async function assertGradesStayValid(
   previous: Activity,
   next: Activity,
 ): Promise<void> {
+  if (GRADING_FIELDS.every(field => next[field] === previous[field])) return;
   const [grades, filings, matrix] = await Promise.all([
     records.find('grades', 'activityId', next.id),
     records.find('filings', 'activityId', next.id),

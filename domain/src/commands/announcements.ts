@@ -8,9 +8,9 @@ import { createInsertSchema, idSchema } from '../models/fields';
 import type { Records } from '../records/records';
 import { derivePublication } from '../rules/announcements';
 import { defineCommand } from './command';
-import { deleteSchema } from './deletion';
-import { applyEdit, createEditSchema } from './edits';
-import { allocateId, requireRecord } from './lookups';
+import { deleteSchema } from './steps/confirmations';
+import { applyEdit, createEditSchema } from './steps/edits';
+import { allocateId, requireRecord } from './steps/lookups';
 
 function putAnnouncement(
   records: Records,

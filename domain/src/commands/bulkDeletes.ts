@@ -8,14 +8,14 @@ import {
   assertConfirmed,
   batchIdsSchema,
   cascadingDeleteSchema,
-} from './deletion';
+} from './steps/confirmations';
 import { removeGoal } from './goals';
-import { requireAnyRecords } from './lookups';
+import { requireAnyRecords } from './steps/lookups';
 import {
   deleteEvidence,
   deleteFilings,
   removalOptionsSchema,
-} from './removals';
+} from './steps/removals';
 
 const confirmationSchema = cascadingDeleteSchema.omit({ id: true });
 

@@ -7,14 +7,14 @@ import type { Records } from '../records/records';
 import { Refusal } from '../refusal';
 import { removeActivity } from './activities';
 import { defineCommand, type CommandContext } from './command';
-import { assertConfirmed, cascadingDeleteSchema } from './deletion';
-import { applyEdit, createEditSchema } from './edits';
+import { assertConfirmed, cascadingDeleteSchema } from './steps/confirmations';
+import { applyEdit, createEditSchema } from './steps/edits';
 import {
   allocateId,
   assertDistinctIds,
   requireRecord,
   requireRecords,
-} from './lookups';
+} from './steps/lookups';
 import { addEnrolment, insertStudent, removeEnrolment } from './students';
 
 /** Roster changes that are saved with a class, all or none. */

@@ -9,13 +9,13 @@ import type { Records } from '../records/records';
 import { compareModules } from '../rules/modules';
 import { removeClass } from './classes';
 import { defineCommand } from './command';
-import { cascadingDeleteSchema } from './deletion';
+import { cascadingDeleteSchema } from './steps/confirmations';
 import {
   allocateId,
   assertDistinctIds,
   requireOptionalRecord,
   requireRecord,
-} from './lookups';
+} from './steps/lookups';
 import { addEnrolment } from './students';
 
 const COPY_ID_NAMESPACE = 'b3d1f6a2-8c47-4e0b-a5d9-71e2c4f08a36';

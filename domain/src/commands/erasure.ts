@@ -13,15 +13,18 @@ import { hasTeacherInput } from '../rules/grades';
 import { selectStudentDeletions } from '../rules/recentlyDeleted';
 import { REDACTABLE_RESOURCES, redactRecord } from '../rules/redactableTexts';
 import { defineCommand } from './command';
-import { assertConfirmed, cascadingDeleteSchema } from './deletion';
-import { purgeDeletedFilings, raiseDisclosureLimit } from './disclosureLimits';
-import { removeFilings } from './filingWrites';
-import { getExistingRecords, requireRecord } from './lookups';
+import { assertConfirmed, cascadingDeleteSchema } from './steps/confirmations';
+import {
+  purgeDeletedFilings,
+  raiseDisclosureLimit,
+} from './steps/disclosureLimits';
+import { removeFilings } from './steps/filingWrites';
+import { getExistingRecords, requireRecord } from './steps/lookups';
 import {
   loadDeletedRecords,
   purgeDeletedEvidence,
   removeEvidence,
-} from './removals';
+} from './steps/removals';
 
 const idListSchema = createIdListSchema(LIMITS.rosterRowCount).nullish();
 

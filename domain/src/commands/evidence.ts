@@ -9,10 +9,10 @@ import { createInsertSchema, idSchema } from '../models/fields';
 import type { Records } from '../records/records';
 import { Refusal } from '../refusal';
 import { defineCommand } from './command';
-import { assertConfirmed, cascadingDeleteSchema } from './deletion';
-import { applyEdit, createEditSchema } from './edits';
-import { allocateId, requireRecord } from './lookups';
-import { deleteEvidence, removalOptionsSchema } from './removals';
+import { assertConfirmed, cascadingDeleteSchema } from './steps/confirmations';
+import { applyEdit, createEditSchema } from './steps/edits';
+import { allocateId, requireRecord } from './steps/lookups';
+import { deleteEvidence, removalOptionsSchema } from './steps/removals';
 
 function putEvidence(records: Records, evidence: Evidence): Evidence {
   const { kind, text, durationSec, sitting } = evidence;

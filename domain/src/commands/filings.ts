@@ -10,23 +10,23 @@ import {
 } from '../models/filing';
 import type { RecordReader } from '../records/records';
 import { defineCommand, type CommandContext } from './command';
-import { deleteSchema } from './deletion';
-import { applyEdit, createEditSchema, type Edit } from './edits';
-import { prefetchFilingReferences } from './filingPrefetch';
+import { deleteSchema } from './steps/confirmations';
+import { applyEdit, createEditSchema, type Edit } from './steps/edits';
+import { prefetchFilingReferences } from './steps/filingPrefetch';
 import {
   assertMediaAllowed,
   assertStudentsEnrolled,
   resolveFiling,
-} from './filingValidation';
-import { writeFilings } from './filingWrites';
+} from './steps/filingValidation';
+import { writeFilings } from './steps/filingWrites';
 import {
   allocateId,
   assertDistinctIds,
   requireOptionalRecord,
   requireRecord,
-} from './lookups';
-import { deleteFilings, removalOptionsSchema } from './removals';
-import { isLostRecord, restoredFlagSchema } from './restoredFlag';
+} from './steps/lookups';
+import { deleteFilings, removalOptionsSchema } from './steps/removals';
+import { isLostRecord, restoredFlagSchema } from './steps/restoredFlag';
 
 export const newFilingSchema = createInsertSchema(
   filingSchema.omit({ ratingTotal: true }),

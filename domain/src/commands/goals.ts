@@ -6,15 +6,15 @@ import type { Records } from '../records/records';
 import { deriveGoalStatus } from '../rules/goals';
 import { sortTrials } from '../rules/trials';
 import { defineCommand } from './command';
-import { assertConfirmed, cascadingDeleteSchema } from './deletion';
+import { assertConfirmed, cascadingDeleteSchema } from './steps/confirmations';
 import {
   applyEdit,
   createEditSchema,
   type Edit,
   type SeenValues,
-} from './edits';
-import { writeFilings } from './filingWrites';
-import { allocateId, getExistingRecords, requireRecord } from './lookups';
+} from './steps/edits';
+import { writeFilings } from './steps/filingWrites';
+import { allocateId, getExistingRecords, requireRecord } from './steps/lookups';
 
 function putGoal(records: Records, goal: Goal): Goal {
   return records.put('goals', { ...goal, status: deriveGoalStatus(goal) });

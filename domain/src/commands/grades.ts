@@ -13,12 +13,12 @@ import {
   hasMark,
 } from '../rules/grades';
 import { defineCommand } from './command';
-import { applyEdit, createEditSchema, type Edit } from './edits';
-import { createClassMismatchRefusal } from './filingValidation';
-import { findSubmissions } from './filingWrites';
-import { requireOptionalRecord, requireRecord } from './lookups';
-import { resolveRating } from './ratings';
-import { isLostRecord, restoredFlagSchema } from './restoredFlag';
+import { applyEdit, createEditSchema, type Edit } from './steps/edits';
+import { createClassMismatchRefusal } from './steps/filingValidation';
+import { findSubmissions } from './steps/filingWrites';
+import { requireOptionalRecord, requireRecord } from './steps/lookups';
+import { resolveRating } from './steps/ratings';
+import { isLostRecord, restoredFlagSchema } from './steps/restoredFlag';
 
 /** Without `maxPoints`, the rating total is the score unless the teacher has set a different one. */
 function resolveScore(

@@ -7,10 +7,10 @@ import { Refusal } from '../refusal';
 import { getScoreLimit } from '../rules/grades';
 import { hasRatings, hasSameStructure } from '../rules/ratings';
 import { defineCommand, type CommandContext } from './command';
-import { deleteSchema } from './deletion';
-import { applyEdit, createEditSchema } from './edits';
-import { allocateId, assertDistinctIds, requireRecord } from './lookups';
-import { loadDeletedRecords } from './removals';
+import { deleteSchema } from './steps/confirmations';
+import { applyEdit, createEditSchema } from './steps/edits';
+import { allocateId, assertDistinctIds, requireRecord } from './steps/lookups';
+import { loadDeletedRecords } from './steps/removals';
 
 type MatrixInput = z.output<typeof matrixInputSchema>;
 

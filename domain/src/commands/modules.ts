@@ -11,9 +11,9 @@ import type { RecordReader } from '../records/records';
 import { Refusal } from '../refusal';
 import { compareModules } from '../rules/modules';
 import { defineCommand } from './command';
-import { deleteSchema } from './deletion';
-import { applyEdit, createEditSchema } from './edits';
-import { allocateId, getExistingRecords, requireRecord } from './lookups';
+import { deleteSchema } from './steps/confirmations';
+import { applyEdit, createEditSchema } from './steps/edits';
+import { allocateId, getExistingRecords, requireRecord } from './steps/lookups';
 
 export function assertModuleInClass(
   classModule: ClassModule,

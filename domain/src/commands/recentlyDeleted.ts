@@ -3,16 +3,16 @@ import { z } from 'zod';
 import { idSchema } from '../models/fields';
 import { countRemainingDays } from '../rules/recentlyDeleted';
 import { defineCommand } from './command';
-import { batchIdsSchema } from './deletion';
-import { purgeDeletedFilings } from './disclosureLimits';
-import { assertMediaAllowed } from './filingValidation';
+import { batchIdsSchema } from './steps/confirmations';
+import { purgeDeletedFilings } from './steps/disclosureLimits';
+import { assertMediaAllowed } from './steps/filingValidation';
 import {
   getExistingRecords,
   requireAnyRecords,
   requireRecord,
-} from './lookups';
-import { loadDeletedRecords, purgeDeletedEvidence } from './removals';
-import { restoreEvidence, restoreFilings } from './restoration';
+} from './steps/lookups';
+import { loadDeletedRecords, purgeDeletedEvidence } from './steps/removals';
+import { restoreEvidence, restoreFilings } from './steps/restoration';
 
 const filingBatchSchema = z.object({ filingIds: batchIdsSchema });
 

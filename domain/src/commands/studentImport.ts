@@ -7,7 +7,7 @@ import {
   assertDistinctIds,
   getExistingRecords,
   requireRecord,
-} from './lookups';
+} from './steps/lookups';
 import { addEnrolment, insertStudent } from './students';
 
 const matchedStudentSchema = studentFieldsSchema

@@ -11,8 +11,8 @@ import type { Records } from '../records/records';
 import { Refusal } from '../refusal';
 import { parseInput } from '../validation';
 import { defineCommand, type CommandContext } from './command';
-import { applyEdit, createEditSchema } from './edits';
-import { allocateId, requireRecord, requireRecords } from './lookups';
+import { applyEdit, createEditSchema } from './steps/edits';
+import { allocateId, requireRecord, requireRecords } from './steps/lookups';
 
 export async function insertStudent(
   records: Records,

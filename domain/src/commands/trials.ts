@@ -4,9 +4,9 @@ import { createIdListSchema, instantSchema } from '../models/fields';
 import type { Records } from '../records/records';
 import { Refusal } from '../refusal';
 import { defineCommand } from './command';
-import { prefetchFilingReferences } from './filingPrefetch';
+import { prefetchFilingReferences } from './steps/filingPrefetch';
 import { buildFiling, newFilingSchema } from './filings';
-import { writeFilings } from './filingWrites';
+import { writeFilings } from './steps/filingWrites';
 
 /** Creates the sitting `id`, or turns the note with that id into one. */
 export async function ensureSitting(

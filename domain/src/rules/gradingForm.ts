@@ -1,5 +1,5 @@
 import maxBy from 'lodash/maxBy.js';
-import { buildEdit, type Edit } from '../commands/edits';
+import { buildEdit, type Edit } from '../commands/steps/edits';
 import type { CommandInput } from '../commands/registry';
 import type { Filing } from '../models/filing';
 import type { Grade } from '../models/grade';

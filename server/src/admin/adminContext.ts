@@ -6,11 +6,11 @@ import { text } from 'node:stream/consumers';
 import type { ProgressListener } from '../backup/backupFormat';
 import type { DatabasePool } from '../database/databasePool';
 import { openDatabase } from '../database/openDatabase';
-import type { MediaStore } from '../media/mediaStore';
+import type { MediaStore } from '../media/store/mediaStore';
 import {
   assertNoRestoreInProgress,
   openMediaStore,
-} from '../media/openMediaStore';
+} from '../media/store/openMediaStore';
 import { OperatorError } from '../operatorError';
 import { parseSettings, type Environment, type Settings } from '../settings';
 

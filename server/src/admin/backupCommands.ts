@@ -4,9 +4,9 @@ import { readReplayableEvents } from '../backup/replayAuditEvents';
 import { restoreBackup } from '../backup/restoreBackup';
 import { verifyBackup } from '../backup/verifyBackup';
 import { recordAuditEvent } from '../database/auditLog';
-import { openMediaStore } from '../media/openMediaStore';
+import { openMediaStore } from '../media/store/openMediaStore';
 import { EXIT_CODES, OperatorError } from '../operatorError';
-import { RESTORE_GRACE_DAYS } from '../records/recentRestores';
+import { RESTORE_GRACE_DAYS } from '../records/writes/recentRestores';
 import type { AdminContext } from './adminContext';
 
 async function runBackup(context: AdminContext, path: string): Promise<void> {

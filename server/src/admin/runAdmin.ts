@@ -1,12 +1,13 @@
 import { Refusal } from '@noticebook/domain';
 import { Command, CommanderError } from 'commander';
-import { StorageFullError } from '../media/mediaStore';
-import { describeS3Error } from '../media/openMediaStore';
-import { getS3StatusCode } from '../media/s3MediaStore';
+import { StorageFullError } from '../media/store/mediaStore';
+import { describeS3Error } from '../media/store/openMediaStore';
+import { getS3StatusCode } from '../media/store/s3MediaStore';
 import { EXIT_CODES, OperatorError } from '../operatorError';
 import { AdminContext, type AdminProcess } from './adminContext';
 import { addBackupCommands } from './backupCommands';
-import { addLogCommand, addMailCommands } from './serverCommands';
+import { addLogCommand } from './logCommand';
+import { addMailCommands } from './mailCommands';
 import { addStudentCommands } from './studentCommands';
 import { addTeacherCommands } from './teacherCommands';
 

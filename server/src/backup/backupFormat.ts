@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { idSchema, instantSchema } from '@noticebook/domain';
 import { z } from 'zod';
-import type { MediaStore } from '../media/mediaStore';
+import type { MediaStore } from '../media/store/mediaStore';
 
 export const BACKUP_FORMAT_VERSION = 1;
 export const DUMP_PATH = 'database.dump';

@@ -5,7 +5,7 @@ import { recordAuditEvent } from '../database/auditLog';
 import { listAppliedMigrations } from '../database/knownMigrations';
 import type { Database } from '../database/tables';
 import { findThumbnailKey, type MediaOwner } from '../media/mediaKeys';
-import type { MediaStore } from '../media/mediaStore';
+import type { MediaStore } from '../media/store/mediaStore';
 import type { StorageServices } from '../operations/openWorkspace';
 import { OperatorError } from '../operatorError';
 import {

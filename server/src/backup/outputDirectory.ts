@@ -3,8 +3,8 @@ import { join } from 'node:path';
 import {
   createDirectoryMediaStore,
   STAGING_PREFIX,
-} from '../media/directoryMediaStore';
-import type { MediaStore } from '../media/mediaStore';
+} from '../media/store/directoryMediaStore';
+import type { MediaStore } from '../media/store/mediaStore';
 import { OperatorError } from '../operatorError';
 
 const DIRECTORY_MODE = 0o700;

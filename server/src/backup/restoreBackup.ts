@@ -7,8 +7,8 @@ import { recordAuditEvent, type AuditEvent } from '../database/auditLog';
 import { migrateDatabase } from '../database/openDatabase';
 import type { Database } from '../database/tables';
 import type { MediaOwner } from '../media/mediaKeys';
-import type { MediaStore } from '../media/mediaStore';
-import { RESTORE_MARKER_KEY } from '../media/openMediaStore';
+import type { MediaStore } from '../media/store/mediaStore';
+import { RESTORE_MARKER_KEY } from '../media/store/openMediaStore';
 import { openWorkspace } from '../operations/openWorkspace';
 import { OperatorError } from '../operatorError';
 import {

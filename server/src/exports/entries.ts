@@ -1,7 +1,7 @@
 import { extname } from 'node:path';
 import { Readable } from 'node:stream';
 import type { Evidence, Resource } from '@noticebook/domain';
-import type { MediaStore } from '../media/mediaStore';
+import type { MediaStore } from '../media/store/mediaStore';
 import type { ZipEntry } from './zipStream';
 
 const CONCURRENT_SIZE_REQUEST_COUNT = 32;

@@ -8,25 +8,6 @@ import compact from 'lodash/compact.js';
 import uniq from 'lodash/uniq.js';
 import type { TeacherWorkspace } from '../records/teacherWorkspace';
 
-const PAGE_RECORD_COUNT = 1000;
-
-/** Reads a page at a time, and holds no database connection between pages. */
-export async function* iterateRecords<R extends Resource>(
-  workspace: TeacherWorkspace,
-  resource: R,
-): AsyncGenerator<RecordOf<R>> {
-  let after: string | undefined;
-  do {
-    const page = await workspace.listRecords(resource, {
-      filters: {},
-      limit: PAGE_RECORD_COUNT,
-      after,
-    });
-    yield* page.items;
-    after = page.next ?? undefined;
-  } while (after);
-}
-
 function addRecords<R extends Resource>(
   target: MemoryRecords,
   resource: R,
@@ -42,7 +23,7 @@ export async function loadResource(
   resource: Resource,
   target: MemoryRecords,
 ): Promise<void> {
-  for await (const record of iterateRecords(workspace, resource))
+  for await (const record of workspace.iterateRecords(resource))
     addRecords(target, resource, [record]);
 }
 

@@ -5,7 +5,7 @@ import {
   RESOURCES,
   type DisclosureOptions,
 } from '@noticebook/domain';
-import type { MediaStore } from '../media/mediaStore';
+import type { MediaStore } from '../media/store/mediaStore';
 import type { TeacherWorkspace } from '../records/teacherWorkspace';
 import {
   createPageEntry,

@@ -4,7 +4,7 @@ import {
   renderStudentReport,
   RESOURCES,
 } from '@noticebook/domain';
-import type { MediaStore } from '../media/mediaStore';
+import type { MediaStore } from '../media/store/mediaStore';
 import type { TeacherWorkspace } from '../records/teacherWorkspace';
 import {
   createPageEntry,
@@ -14,11 +14,7 @@ import {
   type Archive,
 } from './entries';
 import { createPageContext, type ArchiveLocale } from './pageContext';
-import {
-  iterateRecords,
-  loadResource,
-  loadStudentRecords,
-} from './readRecords';
+import { loadResource, loadStudentRecords } from './readRecords';
 import {
   getStudentPageName,
   renderInboxPage,
@@ -78,10 +74,10 @@ export function openWorkspaceArchive(
     async *listEntries() {
       yield* listPageEntries(workspace, locale);
       for (const resource of RESOURCES)
-        yield createRecordsEntry(resource, iterateRecords(workspace, resource));
-      yield* listMediaEntries(store, iterateRecords(workspace, 'evidence'));
+        yield createRecordsEntry(resource, workspace.iterateRecords(resource));
+      yield* listMediaEntries(store, workspace.iterateRecords('evidence'));
     },
     measureMediaBytes: () =>
-      sumMediaBytes(store, iterateRecords(workspace, 'evidence')),
+      sumMediaBytes(store, workspace.iterateRecords('evidence')),
   };
 }

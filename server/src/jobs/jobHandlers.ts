@@ -9,9 +9,9 @@ import { sendSignInMail } from '../auth/signInMail';
 import { purgeAttempts } from '../auth/signInThrottle';
 import type { Mailer } from '../mail/mailer';
 import { purgeMedia } from '../media/mediaCleanup';
-import type { MediaStore } from '../media/mediaStore';
-import { enqueueDeletionPurges } from '../records/deletionJobs';
-import { enqueueOverduePublications } from '../records/publicationJobs';
+import type { MediaStore } from '../media/store/mediaStore';
+import { enqueueDeletionPurges } from './deletionJobs';
+import { enqueueOverduePublications } from './publicationJobs';
 import type { JobName, JobPayloads } from './jobQueue';
 
 /** A handler that throws is retried, and one job may run twice. */

@@ -9,7 +9,7 @@ import {
 } from 'graphile-worker';
 import { createPgPool } from '../database/pgPool';
 import type { Mailer } from '../mail/mailer';
-import type { MediaStore } from '../media/mediaStore';
+import type { MediaStore } from '../media/store/mediaStore';
 import {
   createMailHandlers,
   createStorageHandlers,

@@ -17,7 +17,7 @@ import {
   isThumbnailKey,
   type MediaOwner,
 } from './mediaKeys';
-import type { MediaStore, StoredObject } from './mediaStore';
+import type { MediaStore, StoredObject } from './store/mediaStore';
 
 /** A device that is offline for longer restarts its upload from the first part. */
 const RETENTION_MS = 7 * 24 * 60 * 60 * 1000;

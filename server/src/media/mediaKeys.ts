@@ -1,4 +1,4 @@
-import type { MediaStore } from './mediaStore';
+import type { MediaStore } from './store/mediaStore';
 
 /** Identifies the evidence that objects belong to. Both ids are validated UUIDs. */
 export interface MediaOwner {

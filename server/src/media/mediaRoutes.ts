@@ -1,9 +1,9 @@
 import { MEDIA_RESOURCES } from '@noticebook/domain';
 import type { FastifyPluginAsync } from 'fastify';
-import { downloadRoutes } from './downloadRoutes';
+import { downloadRoutes } from './downloads/downloadRoutes';
 import { removeDeletedMedia } from './mediaCleanup';
-import type { MediaStore } from './mediaStore';
-import { uploadRoutes } from './uploadRoutes';
+import type { MediaStore } from './store/mediaStore';
+import { uploadRoutes } from './uploads/uploadRoutes';
 
 export const mediaRoutes: FastifyPluginAsync<{ store: MediaStore }> = async (
   app,

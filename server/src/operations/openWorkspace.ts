@@ -1,6 +1,6 @@
 import type { DatabasePool } from '../database/databasePool';
 import { removeDeletedMedia } from '../media/mediaCleanup';
-import type { MediaStore } from '../media/mediaStore';
+import type { MediaStore } from '../media/store/mediaStore';
 import { TeacherWorkspace } from '../records/teacherWorkspace';
 
 export interface StorageServices {

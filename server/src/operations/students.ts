@@ -9,7 +9,6 @@ import {
 } from '@noticebook/domain';
 import { sql } from 'kysely';
 import type { Database } from '../database/tables';
-import { iterateRecords } from '../exports/readRecords';
 import { getRecordTable } from '../records/recordTables';
 import type { TeacherWorkspace } from '../records/teacherWorkspace';
 
@@ -55,15 +54,14 @@ async function findRetainedItems(
 ): Promise<RetainedItem[]> {
   const mentionsStudent = createMentionMatcher([erasedStudent]);
   const items: RetainedItem[] = [];
-  for await (const evidence of iterateRecords(workspace, 'evidence')) {
+  for await (const evidence of workspace.iterateRecords('evidence')) {
     const hasContent = evidence.kind !== 'text' || evidence.text !== null;
     const type = typesByEvidenceId.get(evidence.id);
     if (hasContent && type) items.push({ type, evidence });
     else if (mentionsStudent(evidence.text))
       items.push({ type: 'note', evidence });
   }
-  for await (const { caption, evidenceId } of iterateRecords(
-    workspace,
+  for await (const { caption, evidenceId } of workspace.iterateRecords(
     'filings',
   )) {
     if (!mentionsStudent(caption)) continue;
@@ -80,7 +78,7 @@ async function findTextMentions(
   const findTexts = createMentioningTextFinder(student);
   const mentions: TextMention[] = [];
   for (const resource of REDACTABLE_RESOURCES) {
-    for await (const record of iterateRecords(workspace, resource)) {
+    for await (const record of workspace.iterateRecords(resource)) {
       for (const { field } of findTexts(resource, record))
         mentions.push({ resource, id: record.id, field });
     }
@@ -98,7 +96,7 @@ export async function eraseStudent(
     .createReader()
     .find('filings', 'studentId', student.id);
   const typesByEvidenceId = new Map<string, RetainedItem['type']>();
-  for await (const filing of iterateRecords(workspace, 'deletedFilings')) {
+  for await (const filing of workspace.iterateRecords('deletedFilings')) {
     if (filing.studentId === student.id)
       typesByEvidenceId.set(filing.evidenceId, 'formerEvidence');
   }

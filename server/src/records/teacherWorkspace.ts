@@ -10,12 +10,18 @@ import {
 } from '@noticebook/domain';
 import type { z } from 'zod';
 import type { DatabasePool } from '../database/databasePool';
-import { listRecords, type ListQuery, type RecordPage } from './listRecords';
-import type { WriteGuards, WriteResult } from './outcomes';
-import { planCommand } from './planCommand';
-import { PostgresRecords } from './postgresRecords';
-import { readChanges } from './readChanges';
-import type { TeacherScope } from './recordTables';
+import {
+  listRecords,
+  type ListQuery,
+  type RecordPage,
+} from './reads/listRecords';
+import type { WriteGuards, WriteResult } from './writes/outcomes';
+import { planCommand } from './writes/planCommand';
+import { PostgresRecords } from './reads/postgresRecords';
+import { readChanges } from './reads/readChanges';
+import type { TeacherScope } from './teacherScope';
+
+const ITERATION_PAGE_SIZE = 1000;
 
 export interface CommitEvent {
   teacherId: string;
@@ -61,6 +67,22 @@ export class TeacherWorkspace {
     query: ListQuery,
   ): Promise<RecordPage<R>> {
     return listRecords(this.scope, resource, query);
+  }
+
+  /** Reads a page at a time, and holds no database connection between pages. */
+  async *iterateRecords<R extends Resource>(
+    resource: R,
+  ): AsyncGenerator<RecordOf<R>> {
+    let after: string | undefined;
+    do {
+      const page = await this.listRecords(resource, {
+        filters: {},
+        limit: ITERATION_PAGE_SIZE,
+        after,
+      });
+      yield* page.items;
+      after = page.next ?? undefined;
+    } while (after);
   }
 
   readChanges(since: number, clientStamp?: string): Promise<ChangesPage> {

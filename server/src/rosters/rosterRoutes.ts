@@ -8,8 +8,11 @@ import {
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { HttpError } from '../http/httpError';
-import { readMultipartFiles } from '../media/multipartFiles';
-import { createInvalidUploadError } from '../media/uploadErrors';
+import {
+  acceptMultipartBodies,
+  createInvalidUploadError,
+  readMultipartFiles,
+} from '../http/multipartFiles';
 import { readRosterFile } from './readRosterFile';
 import { buildRosterPreview, rosterPreviewSchema } from './rosterPreview';
 
@@ -58,8 +61,7 @@ async function receiveFile(request: IncomingMessage): Promise<Buffer> {
 }
 
 export const rosterRoutes: FastifyPluginAsyncZod = async app => {
-  app.removeContentTypeParser('application/json');
-  app.addContentTypeParser('multipart/form-data', async () => undefined);
+  acceptMultipartBodies(app);
 
   app.post(
     '/rosters/preview',
