@@ -8,14 +8,8 @@ import { sql, type RawBuilder } from 'kysely';
 import memoize from 'lodash/memoize.js';
 import snakeCase from 'lodash/snakeCase.js';
 import { z } from 'zod';
-import type { ReadRows, Statement } from '../database/databasePool';
+import type { Statement } from '../database/databasePool';
 import { studentSearchColumns } from './studentSearch';
-
-/** The teacher to whom every statement on a record or sync table is restricted. */
-export interface TeacherScope {
-  readRows: ReadRows;
-  teacherId: string;
-}
 
 interface Column {
   field: string;

@@ -28,6 +28,7 @@ export function redactCall(
 
   switch (call.name) {
     case 'repeatErasure':
+    case 'deleteActivities':
       return call;
     case 'deleteStudent': {
       const { deleteEvidenceIds, clearCaptionFilingIds, redactRecordIds } =
@@ -57,6 +58,8 @@ export function redactCall(
     case 'restoreFilings':
     case 'purgeFilings':
       return call.input.filingIds.some(isRetained) ? call : undefined;
+    case 'deleteGoals':
+      return call.input.goalIds.some(isRetained) ? call : undefined;
     case 'deleteEvidenceBatch':
     case 'purgeEvidence':
       return call.input.evidenceIds.some(isRetained) ? call : undefined;
