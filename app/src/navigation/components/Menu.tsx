@@ -12,6 +12,7 @@ import { ScrollView, type View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 import { Column, Separator } from '@/components/layouts';
+import { Caption } from '@/components/texts';
 import { Avatar, BrandMark, ListRow } from '@/components/ui';
 import { moveFocus } from '@/components/ui/focus';
 import { useInboxCount } from '@/hooks/evidence';
@@ -59,10 +60,10 @@ const MenuContent = memo(function MenuContent({
     containerRef.dispatch(stackState =>
       CommonActions.reset({
         index: names.length - 1,
-        routes: names.map(name => ({
-          name,
-          key: stackState.routes.find(existing => existing.name === name)?.key,
-        })),
+        routes: names.map(name => {
+          const mounted = stackState.routes.find(other => other.name === name);
+          return { name, key: mounted?.key, params: mounted?.params };
+        }),
       }),
     );
   }
@@ -91,8 +92,9 @@ const MenuContent = memo(function MenuContent({
             variant="plain"
             leading={<Avatar name={teacher.displayName} seed={teacher.id} />}
             title={teacher.displayName}
-            subtitle={teacher.email}
-          />
+            titleLines={2}>
+            <Caption numberOfLines={1}>{teacher.email}</Caption>
+          </ListRow>
           <Separator />
         </>
       )}

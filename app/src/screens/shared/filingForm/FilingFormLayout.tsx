@@ -29,7 +29,7 @@ export function FilingFormLayout({
   singleStudent,
   ...screenProps
 }: FilingFormLayoutProps): ReactElement {
-  const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>(null);
+  const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
 
   // A refusal, such as a class mismatch, describes the values that were submitted.
   const isRefused = form.formState.errors.root !== undefined;
