@@ -1,12 +1,16 @@
 export const signIn = {
-  title: 'Welcome back',
+  title: 'Welcome',
   subtitle: 'Sign in to keep what you notice.',
+  translationNote: 'Spanish is model-translated (by AI).',
+  sceneTitle: 'Notice it. Capture it. Keep it.',
+  sceneMessage:
+    'Photos, video, audio and notes of learning, filed to each student in seconds. With or without a signal.',
   email: 'E-mail',
   password: 'Password',
   keepSignedIn: 'Keep me signed in',
   submit: 'Sign in',
   useLink: 'E-mail me a link',
-  useLinkHint: 'Forgot your password, or have none yet?',
+  useLinkHint: 'First time here, or forgot your password?',
   usePassword: 'Use a password instead',
   askSchool:
     'Ask whoever runs Noticebook at your school for a new sign-in link.',

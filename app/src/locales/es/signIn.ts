@@ -3,12 +3,16 @@ import type { signIn as english } from '../en/signIn';
 export const signIn: typeof english = {
   title: 'Te damos la bienvenida',
   subtitle: 'Inicia sesión para guardar lo que observas.',
+  translationNote: 'Español traducido por un modelo de IA.',
+  sceneTitle: 'Observa. Captura. Guarda.',
+  sceneMessage:
+    'Fotos, vídeos, audios y observaciones del aprendizaje, asignados a cada estudiante en segundos. Con o sin cobertura.',
   email: 'Correo electrónico',
   password: 'Contraseña',
   keepSignedIn: 'Mantener la sesión iniciada',
   submit: 'Iniciar sesión',
   useLink: 'Recibir un enlace por correo',
-  useLinkHint: '¿Olvidaste la contraseña o aún no tienes?',
+  useLinkHint: '¿Primera vez o has olvidado la contraseña?',
   usePassword: 'Usar una contraseña',
   askSchool:
     'Pide un enlace de acceso nuevo a quien administra Noticebook en tu centro.',

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/locales/useTranslation';
 import { Column } from '@/components/layouts/Flex';
-import { Screen } from '@/components/layouts/Screen';
-import { BrandMark, Button } from '@/components/ui';
+import { Button } from '@/components/ui';
 import { useSessionController } from '@/hooks/session';
 import {
   IS_BROWSER,
@@ -18,6 +17,7 @@ import { LinkConfirmation } from './components/LinkConfirmation';
 import { LinkRequestForm } from './components/LinkRequestForm';
 import { PasswordForm } from './components/PasswordForm';
 import { ServerForm } from './components/ServerForm';
+import { SignInLayout } from './components/SignInLayout';
 import { formatServerUrl } from './formatServerUrl';
 import { useHardwareBack } from './useHardwareBack';
 
@@ -95,10 +95,7 @@ export function SignInScreen(): ReactElement {
   }
 
   return (
-    <Screen width="form" centered>
-      <Column align="center">
-        <BrandMark size={56} withName />
-      </Column>
+    <SignInLayout>
       {renderStep()}
       <Column align="center" gap="sm">
         {!IS_BROWSER && !pendingLink && step !== 'server' && (
@@ -112,9 +109,9 @@ export function SignInScreen(): ReactElement {
             onPress={() => openStep('server')}
           />
         )}
-        <LanguageChips />
+        <LanguageChips isCentered />
       </Column>
       {!pendingLink && <UpdateNotice />}
-    </Screen>
+    </SignInLayout>
   );
 }

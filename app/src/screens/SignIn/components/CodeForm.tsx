@@ -4,7 +4,7 @@ import {
   SIGN_IN_LINK_MINUTES,
 } from '@noticebook/domain/signIn';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/locales/useTranslation';
 import { FormTextField } from '@/components/forms';
 import { Row } from '@/components/layouts/Flex';
 import { Button, Notice, useToast } from '@/components/ui';
@@ -51,6 +51,7 @@ export function CodeForm({
         {...codeInputProps}
         control={form.control}
         name="code"
+        autoFocus
         label={t('signIn.code.label')}
         hint={t('signIn.code.hint', {
           digits: SIGN_IN_CODE_LENGTH,
