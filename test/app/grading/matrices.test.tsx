@@ -57,6 +57,17 @@ test('a new matrix starts with three levels and saves its descriptors', async ()
   ]);
 });
 
+test('a criterion that is added and left blank does not block saving', async () => {
+  await renderLibrary();
+  await pressLabel('Create matrix');
+  await fillField('Matrix name', 'Teamwork');
+  await fillField('Criterion 1 label', 'Listens');
+  await pressLabel('Add criterion');
+  await pressLabel('Save');
+
+  await expectText('1 criterion · 3 levels · 3 points');
+});
+
 test('the editor keeps between two and six levels', async () => {
   await renderLibrary();
   await pressLabel('Create matrix');

@@ -4,6 +4,7 @@ import { useTheme } from 'styled-components/native';
 /**
  * The rules that React Native styles cannot express. The focus ring has a dark and a
  * light band, one of which has 3:1 on any background. `:where` lets a component override it.
+ * An input has no light band, which would cover its frame's border.
  * The scroll padding keeps a focused control, and its label, clear of the edges and the floating button.
  * A date input wraps, since it would clip enlarged text.
  */
@@ -16,6 +17,9 @@ export function GlobalStyles(): ReactElement {
         outline: 2px solid ${colors.heading};
         outline-offset: 2px;
         box-shadow: 0 0 0 2px ${colors.page};
+      }
+      :where(:is(input, textarea):focus-visible) {
+        box-shadow: none;
       }
       :where(h1:focus-visible) {
         outline: none;

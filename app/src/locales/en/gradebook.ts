@@ -3,6 +3,8 @@ export const gradebook = {
   shortcutHint: 'See, enter and export all grades',
   emptyMessage:
     'The gradebook has a row for each student and a column for each activity.',
+  points_one: '{{count, number}} pt',
+  points_other: '{{count, number}} pts',
   missing: 'Missing',
   rated: 'Rated',
   unsaved: 'Not saved',

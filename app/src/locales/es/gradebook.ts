@@ -5,6 +5,8 @@ export const gradebook: typeof english = {
   shortcutHint: 'Consulta, pon y exporta todas las notas',
   emptyMessage:
     'Aquí verás una fila por estudiante y una columna por actividad.',
+  points_one: '{{count, number}} pt',
+  points_other: '{{count, number}} pts',
   missing: 'Sin entregar',
   rated: 'Valorada',
   unsaved: 'Sin guardar',

@@ -37,3 +37,17 @@ export function buildFormValues({
     levels: levels.map(level => ({ ...level, points: String(level.points) })),
   };
 }
+
+/** Removes the criteria that were added in this form and left blank, unless none would remain. */
+export function removeUnusedCriteria(form: MatrixForm): void {
+  const initialIds = form.formState.defaultValues?.criteria?.map(
+    criterion => criterion?.id,
+  );
+  const criteria = form.getValues('criteria');
+  const usedCriteria = criteria.filter(
+    ({ id, label, descriptors }) =>
+      label.trim() !== '' || !isEmpty(descriptors) || initialIds?.includes(id),
+  );
+  if (usedCriteria.length > 0 && usedCriteria.length < criteria.length)
+    form.setValue('criteria', usedCriteria);
+}

@@ -54,7 +54,9 @@ export function ActivityRow({
   }
 
   const details = [
-    dueAt === null ? t(`activities.types.${type}`) : formatDueDate(dueAt),
+    // A due date implies an assignment, which keeps the details on one line.
+    (type === 'activity' || dueAt === null) && t(`activities.types.${type}`),
+    dueAt !== null && formatDueDate(dueAt),
     maxPoints !== null && t('matrices.pointCount', { count: maxPoints }),
   ];
   return (

@@ -18,7 +18,7 @@ import { CellText } from './CellText';
 
 const ColumnContent = styled.View`
   flex: 1;
-  padding: 6px 6px 5px;
+  padding: 6px 3px 5px;
 `;
 
 const RowContent = styled.View`
@@ -70,7 +70,7 @@ export const ActivityCell = memo(function ActivityCell({
 }: ActivityCellProps): ReactElement {
   const { activity, matrix } = column;
   const { t } = useTranslation();
-  const { formatNumber, formatPercent, formatDay } = useFormatters();
+  const { formatPercent, formatDay } = useFormatters();
   const maximum = getPossiblePoints(activity, matrix);
   const date = activity.dueAt && formatDay(activity.dueAt);
   const percent = average === null ? undefined : formatPercent(average);
@@ -83,13 +83,13 @@ export const ActivityCell = memo(function ActivityCell({
   return (
     <GridCell {...placement} label={compact(labelParts).join(', ')}>
       <ColumnContent>
-        <Row justify="center">
+        <Row justify="center" gap="xs">
           <CellText variant="tiny" tone="secondary">
             {date}
           </CellText>
           {maximum !== null && (
             <CellText variant="tiny" tone="secondary">
-              /{formatNumber(maximum)}
+              {t('gradebook.points', { count: maximum })}
             </CellText>
           )}
         </Row>

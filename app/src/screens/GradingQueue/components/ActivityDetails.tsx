@@ -88,7 +88,7 @@ export function ActivityDetails({
         <ExpandableText text={activity.description} />
       ) : null}
       {(classModule || matrix) && (
-        <Row wrap>
+        <Row wrap gap="md">
           {classModule && (
             <LinkedRecord icon="folder-open" name={classModule.title} />
           )}
