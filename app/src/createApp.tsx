@@ -24,6 +24,8 @@ export function createApp(services: AppServices): () => ReactElement {
     if (isLanguage(language) && language !== i18n.language)
       void i18n.changeLanguage(language);
   });
+  // Storage opens while the first render runs.
+  void controller.ensureStarted();
 
   return function App() {
     return (

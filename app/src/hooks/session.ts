@@ -50,7 +50,7 @@ export function useSessionState(): SessionState {
 export function useSessionLifecycle(): void {
   const controller = useSessionController();
   useEffect(() => {
-    void controller.start();
+    void controller.ensureStarted();
     return () => void controller.stop();
   }, [controller]);
   // The keychain is unreadable on a locked phone, so a failed start is repeated on return.

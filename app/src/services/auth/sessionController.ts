@@ -79,27 +79,16 @@ export class SessionController extends Emitter {
   /** Restores the saved session without using the network. `steal` takes over from another browser tab. */
   start({ steal = false } = {}): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      if (this.state.status === 'signedIn') return;
-      try {
-        this.hasLock ||= await this.services.storage.acquireLock({
-          steal,
-          onLost: () => this.handleLockLoss(),
-        });
-        await this.preferences.load();
-        if (!this.hasLock) return this.setState({ status: 'inOtherTab' });
-        await upgradeStoredFormats(this.services);
-        const session = await this.services.sessionStore.load();
-        await listEndedScopes(this.services, session)
-          .then(this.clearScopes)
-          .catch(this.reportError);
-        if (session) await this.openSession(session, { isNewSession: false });
-        else this.setState({ status: 'signedOut' });
-      } catch (error) {
-        if (error instanceof NewerFormatError)
-          return this.setState({ status: 'updateRequired' });
-        this.reportError(error);
-        this.setState({ status: 'startFailed' });
-      }
+      if (this.state.status !== 'signedIn')
+        await this.restoreSession({ steal });
+    });
+  }
+
+  /** As `start`, unless one has run since the last `stop`. */
+  ensureStarted(): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      if (this.state.status === 'starting')
+        await this.restoreSession({ steal: false });
     });
   }
 
@@ -157,6 +146,32 @@ export class SessionController extends Emitter {
       body: {},
       responseSchema: z.unknown(),
     });
+  }
+
+  private async acquireLock({ steal }: { steal: boolean }): Promise<void> {
+    this.hasLock ||= await this.services.storage.acquireLock({
+      steal,
+      onLost: () => this.handleLockLoss(),
+    });
+  }
+
+  private async restoreSession({ steal }: { steal: boolean }): Promise<void> {
+    try {
+      await Promise.all([this.acquireLock({ steal }), this.preferences.load()]);
+      if (!this.hasLock) return this.setState({ status: 'inOtherTab' });
+      await upgradeStoredFormats(this.services);
+      const session = await this.services.sessionStore.load();
+      await listEndedScopes(this.services, session)
+        .then(this.clearScopes)
+        .catch(this.reportError);
+      if (session) await this.openSession(session, { isNewSession: false });
+      else this.setState({ status: 'signedOut' });
+    } catch (error) {
+      if (error instanceof NewerFormatError)
+        return this.setState({ status: 'updateRequired' });
+      this.reportError(error);
+      this.setState({ status: 'startFailed' });
+    }
   }
 
   private async requestSession(
