@@ -16,7 +16,8 @@ import { useDescribeError } from './errors';
 import { translateIssue } from './issueMessages';
 
 export interface ValidatedFormOptions<Values extends FieldValues, Output> {
-  schema: z.ZodType<Output, Values>;
+  /** A function defers building the schema, and loading zod, until the first validation. */
+  schema: z.ZodType<Output, Values> | (() => z.ZodType<Output, Values>);
   defaultValues: NoInfer<DefaultValues<Values>>;
   onSubmit(values: Output): Promise<void>;
 }
@@ -47,7 +48,10 @@ export function useValidatedForm<Values extends FieldValues, Output>({
   const isSubmittingRef = useRef(false);
   const form = useForm<Values, unknown, Output>({
     defaultValues,
-    resolver: zodResolver(schema, { error: issue => translateIssue(t, issue) }),
+    resolver: (...resolverArguments) =>
+      zodResolver(typeof schema === 'function' ? schema() : schema, {
+        error: issue => translateIssue(t, issue),
+      })(...resolverArguments),
   });
 
   async function submitValidValues(values: Output): Promise<void> {

@@ -8,7 +8,12 @@ import {
 import { useQuery } from '@tanstack/react-query';
 import Constants from 'expo-constants';
 import * as Linking from 'expo-linking';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import { Platform } from 'react-native';
 import { z } from 'zod';
 import { useTranslation } from '@/locales/useTranslation';
@@ -58,11 +63,13 @@ export function useOffersLinks(): boolean {
   const serverUrl = useServerUrl();
   // The shared query client belongs to a workspace, which Sign-in does not have.
   const [queryClient] = useState(createQueryClient);
+  // The request loads the HTTP client and zod, which would delay the first frame.
+  const isAfterFirstRender = useDeferredValue(true, false);
   const { data } = useQuery(
     {
       queryKey: ['signInOptions', serverUrl],
       queryFn: async () => unwrapResult(await fetchSignInOptions(serverUrl)),
-      enabled: serverUrl !== '',
+      enabled: isAfterFirstRender && serverUrl !== '',
       refetchInterval: query =>
         query.state.status === 'error' && OPTIONS_RETRY_DELAY_MS,
     },

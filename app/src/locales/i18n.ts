@@ -1,7 +1,7 @@
 import './pluralRules';
-import { getLocales } from 'expo-localization';
 import { createInstance, type i18n } from 'i18next';
 import mapValues from 'lodash/mapValues';
+import { listDeviceLanguages } from './deviceLanguages';
 import { getInitialTranslations } from './initialTranslations';
 import { getNumberFormats } from './region';
 
@@ -23,8 +23,7 @@ export function isLanguage(code: unknown): code is Language {
 
 /** Returns the first supported language in the device's preference order. */
 export function getDeviceLanguage(): Language {
-  const codes = getLocales().map(locale => locale.languageCode);
-  return codes.find(isLanguage) ?? DEFAULT_LANGUAGE;
+  return listDeviceLanguages().find(isLanguage) ?? DEFAULT_LANGUAGE;
 }
 
 /** Returns an instance that is initialized synchronously. */

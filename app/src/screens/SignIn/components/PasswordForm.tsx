@@ -30,7 +30,7 @@ export function PasswordForm({
   const reason = state.status === 'signedOut' ? state.reason : undefined;
   const { signInWithPassword } = useSignInActions();
   const { form, submit, formError } = useValidatedForm({
-    schema: credentialsSchema,
+    schema: () => credentialsSchema,
     defaultValues: { email: initialEmail, password: '' },
     onSubmit: credentials =>
       signInWithPassword(credentials, persistence.isPersistent),
