@@ -1,4 +1,5 @@
 // SortableList is imported by its path, since Sign-in would otherwise load Reanimated.
+export { BelowFold, useItemsAboveFoldFirst } from './BelowFold';
 export { CardGrid } from './CardGrid';
 export { Column, Row } from './Flex';
 export { List } from './List';

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { useWindowDimensions, type ScrollView } from 'react-native';
 import { styled } from 'styled-components/native';
 import { useWindowLayout } from '@/themes';
@@ -68,18 +68,20 @@ export function TabBar<Value extends string>({
   const { isWide } = useWindowLayout();
   const { width } = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
-  const [offsets, setOffsets] = useState<Partial<Record<string, number>>>({});
+  const offsetsRef = useRef<Partial<Record<string, number>>>({});
   const tabStop = findTabStop(tabs, tab => tab.value === value);
-  const selectedOffset = offsets[value] ?? 0;
   const isDense = !isWide && tabs.length >= DENSE_TAB_COUNT;
   const denseVariant = width <= SMALL_PHONE_MAX_WIDTH ? 'tiny' : 'small';
 
-  useEffect(() => {
+  const scrollToSelection = useCallback(() => {
+    const offset = offsetsRef.current[value];
+    if (offset === undefined) return;
     scrollRef.current?.scrollTo({
-      x: Math.max(0, selectedOffset - SCROLL_INSET),
+      x: Math.max(0, offset - SCROLL_INSET),
       animated: false,
     });
-  }, [selectedOffset]);
+  }, [value]);
+  useEffect(scrollToSelection, [scrollToSelection]);
 
   return (
     <Scroller
@@ -101,9 +103,10 @@ export function TabBar<Value extends string>({
               aria-label={tab.label}
               aria-selected={isSelected}
               isTabStop={tab === tabStop}
-              onLayout={({ nativeEvent: { layout } }) =>
-                setOffsets(previous => ({ ...previous, [tab.value]: layout.x }))
-              }
+              onLayout={({ nativeEvent: { layout } }) => {
+                offsetsRef.current[tab.value] = layout.x;
+                if (isSelected) scrollToSelection();
+              }}
               onPress={() => onChange(tab.value)}>
               <Typography
                 variant={isDense ? denseVariant : 'captionStrong'}

@@ -2,6 +2,7 @@ import type { QualityMatrix } from '@noticebook/domain';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { FormTextField } from '@/components/forms';
+import { BelowFold } from '@/components/layouts';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useServices } from '@/hooks/session';
 import { useCompleteness, useRecord } from '@/hooks/workspace';
@@ -95,7 +96,9 @@ function MatrixEditor({
             <LevelFields form={form} />
           </>
         }>
-        <MatrixPreview form={form} />
+        <BelowFold>
+          <MatrixPreview form={form} />
+        </BelowFold>
       </SideBySide>
     </WorkspaceScreen>
   );

@@ -2,12 +2,14 @@ import { formatStudentName } from '@noticebook/domain';
 import without from 'lodash/without';
 import type { ReactElement } from 'react';
 import { useController, useFieldArray } from 'react-hook-form';
-import { Section } from '@/components/layouts';
+import { Section, useItemsAboveFoldFirst } from '@/components/layouts';
 import { Avatar, Button, Card, IconButton, ListRow } from '@/components/ui';
 import { useStudentsWithClasses } from '@/hooks/students';
 import { useTranslation } from '@/locales/useTranslation';
 import { BLANK_STUDENT_DRAFT, type ClassForm } from '../classForm';
 import { NewStudentRow } from './NewStudentRow';
+
+const VISIBLE_ROW_COUNT = 6;
 
 interface RosterFieldsProps {
   form: ClassForm;
@@ -24,7 +26,10 @@ export function RosterFields({
     field: { value: studentIds, onChange: setStudentIds },
   } = useController({ control, name: 'studentIds' });
   const newStudents = useFieldArray({ control, name: 'newStudents' });
-  const enrolledStudents = useStudentsWithClasses(studentIds);
+  const enrolledStudents = useItemsAboveFoldFirst(
+    useStudentsWithClasses(studentIds),
+    VISIBLE_ROW_COUNT,
+  );
   const lastIndex = newStudents.fields.length - 1;
   const appendRow = (): void =>
     newStudents.append(BLANK_STUDENT_DRAFT, {

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { Column, Row, Section } from '@/components/layouts';
 import { Body, Caption, useFormatters } from '@/components/texts';
 import { ChipGroup, IconButton } from '@/components/ui';
@@ -37,7 +37,7 @@ function FilingView({ filing, evidence }: FilingDetails): ReactElement {
 }
 
 /** The student's evidence for the activity, one item at a time. It starts at new evidence, or else at the newest. */
-export function EvidencePanel({
+export const EvidencePanel = memo(function EvidencePanel({
   entry: { grade, filings },
 }: {
   entry: QueueEntry;
@@ -88,4 +88,4 @@ export function EvidencePanel({
       )}
     </Section>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { suggestFeedback } from '@noticebook/domain';
 import truncate from 'lodash/truncate';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormTextField } from '@/components/forms';
 import { Column } from '@/components/layouts';
@@ -19,7 +19,7 @@ interface FeedbackFieldProps {
 }
 
 /** The feedback, with earlier feedback on offer below it. */
-export function FeedbackField({
+export const FeedbackField = memo(function FeedbackField({
   form,
   activityId,
 }: FeedbackFieldProps): ReactElement {
@@ -58,4 +58,4 @@ export function FeedbackField({
       )}
     </Column>
   );
-}
+});

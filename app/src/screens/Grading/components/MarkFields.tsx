@@ -6,7 +6,7 @@ import {
   parseDecimal,
   type Ratings,
 } from '@noticebook/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormTextField } from '@/components/forms';
 import { Column, Section } from '@/components/layouts';
@@ -25,7 +25,7 @@ interface MarkFieldsProps {
 }
 
 /** The matrix grid and the score that follows from it. */
-export function MarkFields({
+export const MarkFields = memo(function MarkFields({
   form,
   entry,
   hasShortcuts,
@@ -105,4 +105,4 @@ export function MarkFields({
       </Column>
     </>
   );
-}
+});

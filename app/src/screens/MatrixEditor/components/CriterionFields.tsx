@@ -1,5 +1,5 @@
 import { LIMITS } from '@noticebook/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { FormTextField } from '@/components/forms';
 import { Column, Row, Section } from '@/components/layouts';
@@ -11,7 +11,7 @@ import type { MatrixForm } from '../matrixForm';
 import { DescriptorFields } from './DescriptorFields';
 import { RowMenu } from './RowMenu';
 
-export function CriterionFields({
+export const CriterionFields = memo(function CriterionFields({
   form: { control, getValues, setFocus },
 }: {
   form: MatrixForm;
@@ -85,4 +85,4 @@ export function CriterionFields({
       )}
     </Section>
   );
-}
+});

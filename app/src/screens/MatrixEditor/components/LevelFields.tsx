@@ -1,6 +1,6 @@
 import { LIMITS, parseDecimal } from '@noticebook/domain';
 import omit from 'lodash/omit';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTheme } from 'styled-components/native';
 import { FormTextField } from '@/components/forms';
@@ -15,7 +15,11 @@ import { RowMenu } from './RowMenu';
 const labelColumnStyle = { flex: 7 };
 const pointsColumnStyle = { flex: 3 };
 
-export function LevelFields({ form }: { form: MatrixForm }): ReactElement {
+export const LevelFields = memo(function LevelFields({
+  form,
+}: {
+  form: MatrixForm;
+}): ReactElement {
   const { t } = useTranslation();
   const { sizes } = useTheme();
   const { generateId } = useServices();
@@ -111,4 +115,4 @@ export function LevelFields({ form }: { form: MatrixForm }): ReactElement {
       )}
     </Section>
   );
-}
+});

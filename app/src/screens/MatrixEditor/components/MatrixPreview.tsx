@@ -1,5 +1,5 @@
 import { parseDecimal, type Ratings } from '@noticebook/domain';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Section } from '@/components/layouts';
 import { MatrixGrid } from '@/components/matrix';
@@ -7,7 +7,7 @@ import { useTranslation } from '@/locales/useTranslation';
 import type { MatrixForm } from '../matrixForm';
 
 /** The grid for the unsaved values. Ratings that are tried on it are not stored. */
-export function MatrixPreview({
+export const MatrixPreview = memo(function MatrixPreview({
   form: { control },
 }: {
   form: MatrixForm;
@@ -36,4 +36,4 @@ export function MatrixPreview({
       <MatrixGrid matrix={matrix} ratings={ratings} onChange={setRatings} />
     </Section>
   );
-}
+});

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { BelowFold } from '@/components/layouts';
 import { SideBySide } from '@/components/layouts/SideBySide';
 import { useStudentOverview } from '@/hooks/profile';
 import { useCompleteness } from '@/hooks/workspace';
@@ -50,10 +51,12 @@ export function OverviewTab({
         </>
       }>
       {isLoaded ? (
-        <LatestFilings
-          overview={overview}
-          onShowAll={() => onSelectTab('evidence')}
-        />
+        <BelowFold>
+          <LatestFilings
+            overview={overview}
+            onShowAll={() => onSelectTab('evidence')}
+          />
+        </BelowFold>
       ) : (
         <RecordsLoading />
       )}

@@ -3,7 +3,7 @@ import {
   type Activity,
   type FilingPurpose,
 } from '@noticebook/domain';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { FocusTarget, FormSwitch, FormTextField } from '@/components/forms';
 import { Column, Row, Section } from '@/components/layouts';
@@ -33,7 +33,7 @@ export interface FilingFieldsProps {
   singleStudent?: boolean;
 }
 
-export function FilingFields({
+export const FilingFields = memo(function FilingFields({
   form: { control, getValues, setFocus },
   classId,
   onClassChange,
@@ -229,4 +229,4 @@ export function FilingFields({
         ))}
     </>
   );
-}
+});

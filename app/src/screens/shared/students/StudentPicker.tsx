@@ -6,7 +6,7 @@ import {
 import countBy from 'lodash/countBy';
 import unionBy from 'lodash/unionBy';
 import xor from 'lodash/xor';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { Column, Row } from '@/components/layouts';
 import { Caption } from '@/components/texts';
 import {
@@ -17,6 +17,7 @@ import {
   SearchField,
   TabBar,
 } from '@/components/ui';
+import { useStableCallback } from '@/components/ui/useStableCallback';
 import { useActiveClasses } from '@/hooks/classes';
 import {
   useRoster,
@@ -51,6 +52,33 @@ interface StudentOption {
   student: Student;
   label: string;
 }
+
+interface StudentChipProps {
+  student: Student;
+  name: string;
+  role: 'radio' | 'checkbox';
+  selected: boolean;
+  onToggle(studentId: string): void;
+}
+
+/** Memoized, so that a tap renders one chip instead of the whole class. */
+const StudentChip = memo(function StudentChip({
+  student: { id, noPhotos },
+  name,
+  onToggle,
+  ...chipProps
+}: StudentChipProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Chip
+      {...chipProps}
+      label={name}
+      aria-label={noPhotos ? t('consent.restrictedName', { name }) : name}
+      trailingIcon={noPhotos ? 'no-photography' : undefined}
+      onPress={() => onToggle(id)}
+    />
+  );
+});
 
 /** Picks students by tapping their names, from one class at a time or from a search across all classes. */
 export function StudentPicker({
@@ -103,12 +131,12 @@ export function StudentPicker({
     onClassChange?.(id);
   }
 
-  function toggleStudent(id: string): void {
+  const toggleStudent = useStableCallback((id: string) => {
     // From the first tap on, a new `initialClassId` no longer switches the roster.
     setChosenClassId(classId);
     onChange(single ? [id] : xor(selectedIds, [id]));
     if (single) setIsExpanded(false);
-  }
+  });
 
   function buildOption(student: Student): StudentOption {
     return { student, label: formatStudentName(student) };
@@ -116,20 +144,19 @@ export function StudentPicker({
 
   function renderChips(options: StudentOption[]): ReactElement[] {
     const countByLabel = countBy(options, option => option.label);
-    return options.map(({ student: { id, externalId, noPhotos }, label }) => {
+    return options.map(({ student, label }) => {
       const name =
-        countByLabel[label] !== 1 && externalId
-          ? `${label} · ${externalId}`
+        countByLabel[label] !== 1 && student.externalId
+          ? `${label} · ${student.externalId}`
           : label;
       return (
-        <Chip
-          key={id}
+        <StudentChip
+          key={student.id}
+          student={student}
+          name={name}
           role={single ? 'radio' : 'checkbox'}
-          label={name}
-          aria-label={noPhotos ? t('consent.restrictedName', { name }) : name}
-          trailingIcon={noPhotos ? 'no-photography' : undefined}
-          selected={selectedIds.includes(id)}
-          onPress={() => toggleStudent(id)}
+          selected={selectedIds.includes(student.id)}
+          onToggle={toggleStudent}
         />
       );
     });
