@@ -94,7 +94,7 @@ export function ListDetail({
         </ListPane>
       )}
       {(isSplit || hasDetail) && (
-        <DetailPane>
+        <DetailPane role={hasDetail ? undefined : 'complementary'}>
           <PaneProvider
             width={isSplit ? pageWidth - listPaneWidth : undefined}
             innerEdge="left"

@@ -80,7 +80,11 @@ function Preview({ evidence, tally }: FilingDetails): ReactElement {
       </NotePreview>
     );
   return (
-    <View role="img" aria-label={t(`evidence.kinds.${evidence.kind}`)}>
+    // A flattened view would lose its label on a phone.
+    <View
+      collapsable={false}
+      role="img"
+      aria-label={t(`evidence.kinds.${evidence.kind}`)}>
       <EvidenceThumbnail evidence={evidence} size="large" />
       {evidence.durationSec !== null && (
         <DurationPill>
