@@ -1,5 +1,6 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 import { FormMatrixGrid, MatrixGrid } from '@/components/matrix';
 import { getTileColumnCount } from '@/components/matrix/gridLayout';
 import { setWindowSize } from '../../support/app/doubles/window';
@@ -29,6 +30,21 @@ test('the total shows once every criterion is rated', async () => {
   expect(screen.getByText('Incomplete')).toBeOnTheScreen();
   await pressLevel('Result', 'Secure, 2 points');
   expect(screen.getByText('Total 5 / 6')).toBeOnTheScreen();
+});
+
+test('only changes of the total are announced', async () => {
+  const announce = AccessibilityInfo.announceForAccessibilityWithOptions;
+  announce.mockClear();
+  await renderWithProviders(<GridForm ratings={RATINGS_WORTH_5} />);
+  await pressLevel('Result', 'Extending');
+  expect(announce.mock.calls).toEqual([['Total 6 / 6', { queue: true }]]);
+});
+
+test('a level names its criterion to a screen reader', async () => {
+  await renderWithProviders(<GridForm />);
+  expect(await findLevel('Result', 'Secure')).toHaveAccessibilityValue({
+    text: 'Result',
+  });
 });
 
 test('pressing the selected level clears it', async () => {

@@ -64,19 +64,27 @@ export async function setApiReachable(page: Page, isReachable: boolean) {
   }
 }
 
-/** Expects no WCAG 2.2 A or AA violation. It retries, because contrast is low during a fade. */
+/** Runs axe's WCAG 2.2 A and AA rules, and those of `extraRules`. */
+export async function listAxeViolations(page: Page, extraRules: string[] = []) {
+  const { violations } = await new AxeBuilder({ page })
+    // The default mode opens a second page for each run, to reach cross-origin frames.
+    .setLegacyMode()
+    .options({
+      runOnly: WCAG_TAGS,
+      rules: Object.fromEntries(extraRules.map(id => [id, { enabled: true }])),
+      resultTypes: ['violations'],
+    })
+    .analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(node => ({
+      rule: id,
+      html: node.html,
+      summary: node.failureSummary,
+    })),
+  );
+}
+
+/** Expects no WCAG violation in a state that the screen catalogue lacks. It retries, because contrast is low during a fade. */
 export async function expectAccessible(page: Page) {
-  async function listViolations() {
-    const { violations } = await new AxeBuilder({ page })
-      .withTags(WCAG_TAGS)
-      .analyze();
-    return violations.flatMap(({ id, nodes }) =>
-      nodes.map(node => ({
-        rule: id,
-        html: node.html,
-        summary: node.failureSummary,
-      })),
-    );
-  }
-  await expect.poll(listViolations).toEqual([]);
+  await expect.poll(() => listAxeViolations(page)).toEqual([]);
 }

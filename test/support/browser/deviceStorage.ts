@@ -5,10 +5,13 @@ import type { Page } from '@playwright/test';
 export async function storePendingEntries(page: Page, calls) {
   const [, scope] = (await readStoredText(page)).match(/"retention\/(.+?)"/);
   const items = calls.map(
-    ({ recordIds = [], createdIds = [], ...call }, index) => {
+    (
+      { id = randomUUID(), recordIds = [], createdIds = [], ...call },
+      index,
+    ) => {
       const entry = {
         formatVersion: 1,
-        id: randomUUID(),
+        id,
         sequence: Date.now() + index,
         idempotencyKey: randomUUID(),
         createdAt: new Date().toISOString(),
