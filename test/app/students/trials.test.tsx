@@ -70,9 +70,10 @@ describe('recording', () => {
   });
 
   test('a class with one open goal starts without a choice', async () => {
-    await renderSchool(({ api, turnsGoal }) =>
-      api.patch(`/goals/${turnsGoal.id}`, { status: 'closed' }),
-    );
+    await renderSchool(async ({ api, turnsGoal, helpGoal }) => {
+      for (const { id } of [turnsGoal, helpGoal])
+        await api.delete(`/goals/${id}`);
+    });
     await openClassGoals();
     await pressLabel('Record trials');
 
@@ -292,7 +293,9 @@ describe('a recorded sitting', () => {
 
   test('counts as trials on the overview, and as text only with a note', async () => {
     await renderSchool(async records => {
-      await seed(records);
+      await seedSitting([true, true, false], { text: 'Skipped fifteen' })(
+        records,
+      );
       await seedSitting([true])(records);
     });
     await openProfile('Ada Okafor');

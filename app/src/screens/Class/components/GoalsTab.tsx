@@ -1,4 +1,3 @@
-import type { Goal } from '@noticebook/domain';
 import { useState, type ReactElement } from 'react';
 import { List, Section } from '@/components/layouts';
 import { EmptyState, type Action } from '@/components/ui';
@@ -16,7 +15,7 @@ export function GoalsTab({ classId }: { classId: string }): ReactElement {
   const navigation = useStackNavigation();
   const { isWide } = useWindowLayout();
   const goalsByStudent = useClassGoals(classId);
-  const [offeredGoals, setOfferedGoals] = useState<Goal[]>();
+  const [isChoosingGoals, setIsChoosingGoals] = useState(false);
   const hasStudents = useRoster(classId).length > 0;
   const classGoals = goalsByStudent.flatMap(({ goals }) => goals);
   const addGoalAction: Action = {
@@ -31,7 +30,7 @@ export function GoalsTab({ classId }: { classId: string }): ReactElement {
   };
 
   function startSitting(goalIds: string[]): void {
-    setOfferedGoals(undefined);
+    setIsChoosingGoals(false);
     navigation.navigate('RecordTrials', { goalIds, classId });
   }
 
@@ -54,7 +53,7 @@ export function GoalsTab({ classId }: { classId: string }): ReactElement {
               <RecordTrialsButton
                 goals={classGoals}
                 classId={classId}
-                onChooseGoals={setOfferedGoals}
+                onChooseGoals={() => setIsChoosingGoals(true)}
               />
             </Section>
           ) : null
@@ -72,11 +71,11 @@ export function GoalsTab({ classId }: { classId: string }): ReactElement {
           />
         }
       />
-      {offeredGoals && (
+      {isChoosingGoals && (
         <TrialGroupDialog
-          goals={offeredGoals}
+          goalsByStudent={goalsByStudent}
           onStart={startSitting}
-          onClose={() => setOfferedGoals(undefined)}
+          onClose={() => setIsChoosingGoals(false)}
         />
       )}
     </>

@@ -1,34 +1,12 @@
-import { formatStudentName, type Goal } from '@noticebook/domain';
-import xor from 'lodash/xor';
+import { formatStudentName } from '@noticebook/domain';
 import { useState, type ReactElement } from 'react';
-import { List, Row } from '@/components/layouts';
-import { Caption } from '@/components/texts';
-import { Button, CheckboxRow, Dialog } from '@/components/ui';
-import { useRecord } from '@/hooks/workspace';
+import { Button } from '@/components/ui';
+import type { StudentGoals } from '@/hooks/goals';
 import { useTranslation } from '@/locales/useTranslation';
-
-interface GoalOptionProps {
-  goal: Goal;
-  checked: boolean;
-  onChange(): void;
-}
-
-function GoalOption({ goal, ...rowProps }: GoalOptionProps): ReactElement {
-  const student = useRecord('students', goal.studentId);
-  const name = student ? formatStudentName(student) : '';
-  return (
-    <CheckboxRow
-      {...rowProps}
-      variant="card"
-      label={name}
-      description={goal.title}
-      aria-label={`${name}, ${goal.title}`}
-    />
-  );
-}
+import { ChecklistDialog } from '@/screens/shared/editors/ChecklistDialog';
 
 interface TrialGroupDialogProps {
-  goals: Goal[];
+  goalsByStudent: StudentGoals[];
   /** `goalIds` is in the order in which the teacher picked them. */
   onStart(goalIds: string[]): void;
   onClose(): void;
@@ -36,55 +14,38 @@ interface TrialGroupDialogProps {
 
 /** Picks the goals of a small group's sitting. Mount it to open it. */
 export function TrialGroupDialog({
-  goals,
+  goalsByStudent,
   onStart,
   onClose,
 }: TrialGroupDialogProps): ReactElement {
   const { t } = useTranslation();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const isAllSelected = selectedIds.length === goals.length;
+  const options = goalsByStudent.flatMap(({ student, goals }) => {
+    const name = formatStudentName(student);
+    return goals
+      .filter(goal => goal.status !== 'closed')
+      .map(({ id, title }) => ({
+        value: id,
+        label: name,
+        description: title,
+        accessibleName: `${name}, ${title}`,
+      }));
+  });
   return (
-    <Dialog
-      visible
-      scroll={false}
+    <ChecklistDialog
       title={t('trials.record')}
-      onClose={onClose}
+      options={options}
+      values={selectedIds}
+      selectAllLabel={t('review.allGoals')}
       footer={
         <Button
           label={t('trials.start')}
           disabled={selectedIds.length === 0}
           onPress={() => onStart(selectedIds)}
         />
-      }>
-      <List
-        data={goals}
-        keyExtractor={goal => goal.id}
-        header={
-          <Row wrap justify="space-between">
-            <Caption>{t('trials.chooseGoals')}</Caption>
-
-            <Button
-              variant="tertiary"
-              size="medium"
-              label={t(
-                isAllSelected
-                  ? 'evidence.selection.none'
-                  : 'evidence.selection.all',
-              )}
-              onPress={() =>
-                setSelectedIds(isAllSelected ? [] : goals.map(goal => goal.id))
-              }
-            />
-          </Row>
-        }
-        renderItem={({ item: goal }) => (
-          <GoalOption
-            goal={goal}
-            checked={selectedIds.includes(goal.id)}
-            onChange={() => setSelectedIds(ids => xor(ids, [goal.id]))}
-          />
-        )}
-      />
-    </Dialog>
+      }
+      onChange={setSelectedIds}
+      onClose={onClose}
+    />
   );
 }

@@ -7,9 +7,12 @@ import type { Option } from './OptionDialog';
 
 interface ChecklistDialogProps {
   title: string;
-  options: Option<string>[];
+  /** `accessibleName` tells apart options with the same label. */
+  options: (Option<string> & { accessibleName?: string })[];
   values: string[];
   selectAllLabel: string;
+  /** Replaces the Done button. */
+  footer?: ReactElement;
   onChange(values: string[]): void;
   onClose(): void;
 }
@@ -20,6 +23,7 @@ export function ChecklistDialog({
   options,
   values,
   selectAllLabel,
+  footer,
   onChange,
   onClose,
 }: ChecklistDialogProps): ReactElement {
@@ -30,7 +34,7 @@ export function ChecklistDialog({
       scroll={false}
       title={title}
       onClose={onClose}
-      footer={<Button label={t('common.done')} onPress={onClose} />}>
+      footer={footer ?? <Button label={t('common.done')} onPress={onClose} />}>
       <List
         data={options}
         // A value may be empty.
@@ -45,11 +49,14 @@ export function ChecklistDialog({
             }
           />
         }
-        renderItem={({ item: { value, label, description } }) => (
+        renderItem={({
+          item: { value, label, description, accessibleName = label },
+        }) => (
           <CheckboxRow
             variant="card"
             label={label}
             description={description}
+            aria-label={accessibleName}
             checked={values.includes(value)}
             onChange={() => onChange(xor(values, [value]))}
           />

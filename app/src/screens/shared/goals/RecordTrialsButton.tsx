@@ -10,8 +10,8 @@ interface RecordTrialsButtonProps {
   goals: Goal[];
   /** The class that the trials are filed in. */
   classId: string | undefined;
-  /** Called instead of starting the sitting, so that the teacher can pick among several `openGoals`. */
-  onChooseGoals?: (openGoals: Goal[]) => void;
+  /** Called instead of starting the sitting, so that the teacher can pick among several open goals. */
+  onChooseGoals?: () => void;
 }
 
 /** Starts a sitting on those of `goals` that are not closed. Hidden if there are none. */
@@ -35,7 +35,7 @@ export function RecordTrialsButton({
         label={t('trials.record')}
         onPress={() =>
           onChooseGoals && openGoals.length > 1
-            ? onChooseGoals(openGoals)
+            ? onChooseGoals()
             : navigation.navigate('RecordTrials', { goalIds, classId })
         }
       />
