@@ -76,6 +76,9 @@ export function ControlsPage(): ReactElement {
               onPress={onPress}
             />
           </Specimen>
+        </SpecimenRow>
+        <SpecimenRow>
+          {' '}
           {(['plain', 'filled', 'tinted', 'overlay'] as const).map(variant => (
             <Specimen key={variant} name={variant}>
               <IconButton

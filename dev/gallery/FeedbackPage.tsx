@@ -12,6 +12,7 @@ import {
   useConfirm,
   useToast,
 } from '@/components/ui';
+import { ProgressStrip } from '@/components/ui/ProgressStrip';
 
 export function FeedbackPage(): ReactElement {
   const confirm = useConfirm();
@@ -98,6 +99,11 @@ export function FeedbackPage(): ReactElement {
           tone="error"
           message="1 change was not accepted"
           action={{ label: 'Review', onPress }}
+        />
+        <ProgressStrip
+          message="Sending your work…"
+          ratio={0.24}
+          count="120 of 500"
         />
         <Notice message="This video is recording without sound." />
         <Notice tone="success" message="Everything is up to date." />

@@ -22,7 +22,7 @@ const COLOR_NAMES = [
 const Swatch = styled.View<{ $color: string }>`
   align-items: center;
   justify-content: center;
-  width: 68px;
+  width: 56px;
   min-height: 44px;
   border: 1px solid ${({ theme }) => theme.colors.hairline};
   border-radius: ${({ theme }) => theme.radii.media}px;
