@@ -14,6 +14,7 @@ const STUDENT_ROUTE_NAMES: (keyof ReactNavigation.RootParamList)[] = [
   'StudentProfile',
   'Filing',
   'Goal',
+  'Sitting',
   'Grading',
 ];
 
