@@ -8,7 +8,7 @@ export function translateIssue(
   issue: z.core.$ZodRawIssue,
 ): string {
   const reason = getIssueReason(issue);
-  if (reason) return t(`errors.fields.${reason}`);
+  if (reason) return t(`errors.fields.${reason}`, { example: 7.5 });
   switch (issue.code) {
     case 'too_small': {
       const limit = Number(issue.minimum);

@@ -49,3 +49,9 @@ export const getNumberFormats = memoize((language: string) => {
     percent: new Intl.NumberFormat(locale, { style: 'percent' }),
   };
 });
+
+/** Shows a number that is being edited with the region's decimal separator. Fields accept either. */
+export function localizeDecimalText(text: string, language: string): string {
+  const usesComma = getNumberFormats(language).number.format(0.5).includes(',');
+  return usesComma ? text.replace('.', ',') : text;
+}

@@ -1,6 +1,11 @@
-import { renderHookAsync } from '@testing-library/react-native';
+import {
+  renderAsync,
+  renderHookAsync,
+  screen,
+} from '@testing-library/react-native';
 import { getCalendars, getLocales } from 'expo-localization';
 import { useFormatters } from '@/components/texts';
+import { TextField } from '@/components/ui';
 import { createI18n } from '@/locales/i18n';
 import { getDateFormats, getLocale, getNumberFormats } from '@/locales/region';
 import { createWrapper } from './renderWithProviders';
@@ -113,3 +118,15 @@ test.each(['en-GB', 'en-US', 'es-ES', 'es-MX'])(
     );
   },
 );
+
+test.each([
+  ['es-ES', '7,5'],
+  ['es-MX', '7.5'],
+])('shows a stored decimal in a field for %s', async (locale, expected) => {
+  setDeviceLocales(locale);
+  await renderAsync(
+    <TextField label="Nota" inputMode="decimal" value="7.5" />,
+    { wrapper: createWrapper('es') },
+  );
+  expect(screen.getByDisplayValue(expected)).toBeOnTheScreen();
+});

@@ -34,7 +34,7 @@ export function useTrialChartDescription(tallies: DailyTally[]): string {
   }: DailyTally): string {
     return compact([
       formatDate(day),
-      t('trials.tally', { metCount, trialCount }),
+      t('trials.tally', { metCount, count: trialCount }),
       promptLevel && t(`trials.promptLevels.${promptLevel}`),
     ]).join(', ');
   }

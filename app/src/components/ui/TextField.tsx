@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import type { TextInput, TextInputProps, TextStyle } from 'react-native';
 import { useTheme } from 'styled-components/native';
+import { localizeDecimalText } from '@/locales/region';
 import { useTranslation } from '@/locales/useTranslation';
 import { Field, useFieldDescription, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
@@ -30,11 +31,12 @@ export function TextField({
   minLines = 4,
   maxLines,
   disabled = false,
+  value,
   onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { typography, space } = useTheme();
   const [descriptionId, descriptionProps] = useFieldDescription({
     error,
@@ -78,6 +80,11 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
+          value={
+            value && inputProps.inputMode === 'decimal'
+              ? localizeDecimalText(value, i18n.language)
+              : value
+          }
           {...inputProps}
         />
         {password && (

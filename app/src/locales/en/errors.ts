@@ -55,7 +55,7 @@ export const errors = {
     invalid: 'Check this value',
     invalidCharacter:
       'This contains a character that cannot be saved. Try typing it instead of pasting.',
-    invalidNumber: 'Enter a number, such as 7 or 7.5',
+    invalidNumber: 'Enter a number, such as 7 or {{example, number}}',
     tooManyDecimals: 'Use at most two decimals',
     notInteger: 'Enter a whole number',
     dateOutOfRange: 'Check the year',

@@ -24,8 +24,6 @@ export const reports = {
   selection:
     'Evidence selected: {{selectedCount, number}} of {{evidenceCount, number}}',
   noEvidence: 'There is no evidence to choose from. Try a longer period.',
-  selectAll: 'Select all',
-  selectNone: 'Select none',
   noPicture: 'No picture',
   unavailablePictures_one:
     '{{count, number}} selected picture is not on this device. Only its text will be printed.',

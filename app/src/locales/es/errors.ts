@@ -57,7 +57,7 @@ export const errors: typeof english = {
     invalid: 'Revisa este valor',
     invalidCharacter:
       'Contiene un carácter que no se puede guardar. Prueba a escribirlo en vez de pegarlo.',
-    invalidNumber: 'Escribe un número, como 7 o 7,5',
+    invalidNumber: 'Escribe un número, como 7 o {{example, number}}',
     tooManyDecimals: 'Usa dos decimales como máximo',
     notInteger: 'Escribe un número entero',
     dateOutOfRange: 'Revisa el año',

@@ -23,23 +23,21 @@ export const reports: typeof english = {
   marks: 'Notas y comentarios ({{total, number}})',
   evidence: 'Evidencias',
   evidenceHint:
-    'Marca lo que quieras imprimir. Revisa si aparecen otros estudiantes en cada imagen.',
+    'Selecciona lo que quieras imprimir. Revisa si aparecen otros estudiantes en cada imagen.',
   selection:
-    'Evidencias marcadas: {{selectedCount, number}} de {{evidenceCount, number}}',
+    'Evidencias seleccionadas: {{selectedCount, number}} de {{evidenceCount, number}}',
   noEvidence: 'No hay evidencias para elegir. Prueba con un periodo más largo.',
-  selectAll: 'Marcar todas',
-  selectNone: 'Desmarcar todas',
   noPicture: 'Sin imagen',
   unavailablePictures_one:
-    '{{count, number}} imagen marcada no está en este dispositivo. Solo se imprimirá su texto.',
+    '{{count, number}} imagen seleccionada no está en este dispositivo. Solo se imprimirá su texto.',
   unavailablePictures_other:
-    '{{count, number}} imágenes marcadas no están en este dispositivo. Solo se imprimirá su texto.',
+    '{{count, number}} imágenes seleccionadas no están en este dispositivo. Solo se imprimirá su texto.',
   unreadablePictures_one: 'No se pudo añadir {{count, number}} imagen',
   unreadablePictures_other: 'No se pudieron añadir {{count, number}} imágenes',
   unreadableMessage:
     'Donde falte una imagen, el informe mostrará solo su fecha y su texto.',
   tooManyPictures:
-    'Un informe admite hasta {{limit, number}} imágenes. Desmarca {{excessCount, number}} para continuar.',
+    'Un informe admite hasta {{limit, number}} imágenes. Quita {{excessCount, number}} para continuar.',
   share: 'Compartir PDF',
   print: 'Imprimir o guardar PDF',
   privacy: {

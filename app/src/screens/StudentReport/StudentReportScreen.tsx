@@ -70,9 +70,12 @@ function ReportForm({ student }: { student: Student }): ReactElement {
 
   const selectionAction =
     selectedCount > 0
-      ? { label: t('reports.selectNone'), onPress: () => setSelectedIds([]) }
+      ? {
+          label: t('evidence.selection.none'),
+          onPress: () => setSelectedIds([]),
+        }
       : {
-          label: t('reports.selectAll'),
+          label: t('evidence.selection.all'),
           onPress: () =>
             setSelectedIds(evidenceItems.map(({ evidence }) => evidence.id)),
         };

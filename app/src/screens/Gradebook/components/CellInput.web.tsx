@@ -5,6 +5,7 @@ import {
   type ReactElement,
 } from 'react';
 import { useTheme } from 'styled-components/native';
+import { localizeDecimalText } from '@/locales/region';
 import { useTranslation } from '@/locales/useTranslation';
 import { formatInputLabel } from '../markLabels';
 import type { Direction } from '../useGradebookEditor';
@@ -30,7 +31,7 @@ function getDirection({
 /** Covers the active cell while it is edited. */
 export function CellInput({ editor }: CellInputProps): ReactElement {
   const { selection, text, error, isDirty } = editor;
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { colors, typography } = useTheme();
   const inputRef = useRef<HTMLInputElement>(null);
 
@@ -59,7 +60,7 @@ export function CellInput({ editor }: CellInputProps): ReactElement {
       enterKeyHint="next"
       aria-label={selection.mark && formatInputLabel(selection.mark, t)}
       aria-invalid={error !== undefined}
-      value={text}
+      value={localizeDecimalText(text, i18n.language)}
       onChange={event => editor.setText(event.target.value)}
       onKeyDown={handleKeyDown}
       onClick={event => event.stopPropagation()}

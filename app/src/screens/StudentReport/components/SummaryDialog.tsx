@@ -28,7 +28,7 @@ export function SummaryDialog({
         hint={t('reports.summaryHint')}
         autoFocus
         multiline
-        minLines={4}
+        minLines={6}
         value={summary}
         onChangeText={onChange}
       />

@@ -15,7 +15,7 @@ export function useTallyLabel({ metCount, trialCount }: TrialTally): string {
   const { t } = useTranslation();
   return trialCount === 0
     ? t('goals.noTrialsTitle')
-    : t('trials.tally', { metCount, trialCount });
+    : t('trials.tally', { metCount, count: trialCount });
 }
 
 export function usePromptLevelOptions(): ChipOption<PromptLevel>[] {
