@@ -118,7 +118,7 @@ export const SCREEN_CATALOGUE: CatalogueEntry[] = [
   }),
   ...listScreens('Settings', {
     'settings/name': 'Your name',
-    'settings/password': 'Set a password',
+    'settings/password': 'Your password',
     'settings/devices': 'Signed-in devices',
     'settings/export': 'Export everything',
     deleted: 'Recently deleted',

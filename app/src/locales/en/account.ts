@@ -10,7 +10,8 @@ export const account = {
     saved: 'Name saved',
   },
   password: {
-    title: 'Set a password',
+    title: 'Your password',
+    set: 'Set a password',
     change: 'Change password',
     explanation:
       'A new password signs you out of your other devices. Unsent work on them is kept.',

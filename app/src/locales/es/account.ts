@@ -12,7 +12,8 @@ export const account: typeof english = {
     saved: 'Nombre guardado',
   },
   password: {
-    title: 'Elegir contraseña',
+    title: 'Tu contraseña',
+    set: 'Elegir contraseña',
     change: 'Cambiar la contraseña',
     explanation:
       'Una contraseña nueva cierra la sesión en tus otros dispositivos. Lo que no se ha enviado desde ellos se conserva.',

@@ -28,9 +28,7 @@ export function AccountSection(): ReactElement {
       <ListRow
         leading={<StatusDisc icon="lock-outline" tone="primary" />}
         title={
-          hasPassword
-            ? t('account.password.change')
-            : t('account.password.title')
+          hasPassword ? t('account.password.change') : t('account.password.set')
         }
         onPress={() => navigation.navigate('PasswordEditor')}
       />
