@@ -21,6 +21,7 @@ interface ChipProps extends Pick<
   disabled?: boolean;
 }
 
+// A full pill radius would cut through a label of several lines.
 const Pill = styled(Touchable)<{ $background: string; $border: string }>`
   flex-direction: row;
   align-items: center;
@@ -31,7 +32,7 @@ const Pill = styled(Touchable)<{ $background: string; $border: string }>`
   min-height: ${({ theme }) => theme.sizes.touchTarget}px;
   padding: 4px 14px;
   border: 1px solid ${({ $border }) => $border};
-  border-radius: ${({ theme }) => theme.radii.pill}px;
+  border-radius: ${({ theme }) => theme.sizes.button.large / 2}px;
   background-color: ${({ $background }) => $background};
 `;
 

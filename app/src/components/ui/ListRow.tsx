@@ -15,7 +15,7 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Non-interactive content at the end of the row. */
   trailing?: ReactNode;
-  /** Controls, rendered as siblings of the row's own button. */
+  /** Controls, rendered as siblings of the row's own button. Wide ones wrap below it. */
   actions?: ReactNode;
   /** Non-interactive content below the subtitle, such as badges. */
   children?: ReactNode;
@@ -38,6 +38,9 @@ const Container = styled.View<{
 }>`
   flex-grow: ${({ $grow }) => ($grow ? 1 : 0)};
   flex-direction: row;
+  flex-wrap: wrap;
+  align-content: center;
+  justify-content: flex-end;
   align-items: center;
   ${({ $isCard }) => $isCard && cardSurface}
   ${({ theme, $isCurrent }) => $isCurrent && `border-color: ${theme.tones.primary.fill}; background-color: ${theme.tones.primary.tint};`}
@@ -56,7 +59,7 @@ const contentStyle = css<ContentProps>`
   min-height: ${({ $isCard }) => ($isCard ? 64 : 52)}px;
   padding: ${({ $isCard }) => ($isCard ? '12px 14px' : '8px 0px')};
   border-radius: ${({ theme }) => theme.radii.card}px;
-  ${({ $hasActions }) => $hasActions && 'padding-right: 4px;'}
+  ${({ $hasActions }) => $hasActions && 'min-width: 60%; padding-right: 4px;'}
 `;
 
 const StaticContent = styled.View<ContentProps>`

@@ -1,6 +1,7 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import type { View } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
+import { Row } from '../layouts/Flex';
 import { Caption } from '../texts';
 import { Badge } from './Badge';
 import { Button, type Action } from './Button';
@@ -28,7 +29,9 @@ export interface ToastOptions {
 const Surface = styled.View`
   ${cardSurface}
   flex-direction: row;
+  flex-wrap: wrap;
   align-items: center;
+  justify-content: flex-end;
   padding-right: ${({ theme }) => theme.space.xs}px;
   pointer-events: box-none;
 `;
@@ -38,6 +41,7 @@ const Message = styled.View`
   flex-direction: row;
   align-items: center;
   gap: ${({ theme }) => theme.space.md}px;
+  min-width: 60%;
   padding: 14px;
   pointer-events: none;
 `;
@@ -92,17 +96,19 @@ export function ToastCard({
             {message}
           </Caption>
         </Message>
-        {hasAction && hasHardwareKeyboard() && <Badge label={ACTION_KEY} />}
         {action && (
-          <Button
-            label={action.label}
-            variant="tertiary"
-            size="medium"
-            onPress={() => {
-              onDismiss();
-              action.onPress();
-            }}
-          />
+          <Row gap="none">
+            {hasHardwareKeyboard() && <Badge label={ACTION_KEY} />}
+            <Button
+              label={action.label}
+              variant="tertiary"
+              size="medium"
+              onPress={() => {
+                onDismiss();
+                action.onPress();
+              }}
+            />
+          </Row>
         )}
       </Surface>
     </Container>

@@ -1,10 +1,8 @@
 export const appLock = {
   switchLabel: 'App lock',
-  switchDescription:
-    'Asks for your face, fingerprint or passcode when you open Noticebook, and after a minute away.',
+  switchDescription: 'Locks Noticebook after a minute away',
   title: 'Noticebook is locked',
-  message:
-    'Unlock it with your face, fingerprint or passcode. Your work is just as you left it.',
+  message: 'Use your face, fingerprint or passcode to carry on.',
   unlock: 'Unlock',
   unlockPrompt: 'Unlock Noticebook',
   enablePrompt: 'Turn on App lock',

@@ -58,8 +58,7 @@ export const capture = {
   },
   camera: {
     deniedTitle: 'Camera access is off',
-    deniedMessage:
-      'Noticebook needs the camera to take photos and videos. Allow it in settings. You can still write a note with Text.',
+    deniedMessage: 'Allow it to take photos and videos. Text notes still work.',
     missingTitle: 'No camera found',
     missingMessage: 'Connect a camera and try again, or use Audio or Text.',
     unavailableTitle: 'The camera is busy',
@@ -69,8 +68,7 @@ export const capture = {
   },
   microphone: {
     deniedTitle: 'Microphone access is off',
-    deniedMessage:
-      'Noticebook needs the microphone to record sound. Allow it in settings. You can still write a note with Text.',
+    deniedMessage: 'Allow it to record sound. Text notes still work.',
     missingTitle: 'No microphone found',
     missingMessage: 'Connect a microphone and try again, or use Photo or Text.',
     unavailableTitle: 'The microphone is busy',

@@ -2,7 +2,8 @@ export const dashboard = {
   title: 'Dashboard',
   yourClasses: 'Your classes',
   emptyTitle: 'No classes yet',
-  emptyMessage: 'Start with a class and your students’ names.',
+  emptyMessage:
+    'Create one and add your students. Then capture what you notice.',
   firstSteps: {
     progress: 'Step {{number, number}} of {{total, number}}',
     students: {

@@ -68,7 +68,8 @@ export const evidence = {
   chooseTitle: 'Choose a capture',
   chooseMessage: 'File it here, and the next one opens.',
   inboxEmptyTitle: 'Nothing to file',
-  inboxEmptyMessage: 'Captures that you save for later wait here.',
+  inboxEmptyMessage:
+    'No time to file? Save a capture to the Inbox, and it waits here.',
   captureCount_one: '{{count, number}} capture',
   captureCount_other: '{{count, number}} captures',
   selection: {

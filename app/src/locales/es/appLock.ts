@@ -2,11 +2,9 @@ import type { appLock as english } from '../en/appLock';
 
 export const appLock: typeof english = {
   switchLabel: 'Bloqueo de la aplicación',
-  switchDescription:
-    'Pide tu cara, tu huella o tu código al abrir Noticebook y tras un minuto fuera.',
+  switchDescription: 'Bloquea Noticebook tras un minuto fuera',
   title: 'Noticebook está bloqueado',
-  message:
-    'Desbloquéalo con tu cara, tu huella o tu código. Tu trabajo sigue como lo dejaste.',
+  message: 'Usa tu cara, tu huella o tu código para seguir.',
   unlock: 'Desbloquear',
   unlockPrompt: 'Desbloquear Noticebook',
   enablePrompt: 'Activar el bloqueo de la aplicación',

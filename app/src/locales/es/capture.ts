@@ -62,8 +62,7 @@ export const capture: typeof english = {
   },
   camera: {
     deniedTitle: 'Sin acceso a la cámara',
-    deniedMessage:
-      'Noticebook necesita la cámara para hacer fotos y vídeos. Permítela en los ajustes. Aún puedes escribir una observación con Texto.',
+    deniedMessage: 'Permítela para hacer fotos y vídeos. Aún puedes escribir.',
     missingTitle: 'No hay ninguna cámara',
     missingMessage:
       'Conecta una cámara y vuelve a intentarlo, o usa Audio o Texto.',
@@ -74,8 +73,7 @@ export const capture: typeof english = {
   },
   microphone: {
     deniedTitle: 'Sin acceso al micrófono',
-    deniedMessage:
-      'Noticebook necesita el micrófono para grabar sonido. Permítelo en los ajustes. Aún puedes escribir una observación con Texto.',
+    deniedMessage: 'Permítelo para grabar sonido. Aún puedes escribir.',
     missingTitle: 'No hay ningún micrófono',
     missingMessage:
       'Conecta un micrófono y vuelve a intentarlo, o usa Foto o Texto.',

@@ -14,7 +14,7 @@ export const shell: typeof english = {
   openMenu: 'Abrir el menú',
   closeMenu: 'Cerrar el menú',
   language: 'Idioma',
-  offline: 'Sin conexión. Tu trabajo se guarda en este dispositivo.',
+  offline: 'Sin conexión. Se guarda en tu dispositivo.',
   syncStates: {
     pending: 'Pendiente',
     stale: 'Cambiado en otro lugar',

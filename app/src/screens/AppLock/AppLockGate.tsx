@@ -45,11 +45,16 @@ export function AppLockGate({
             centered
             footer={
               isLocked && (
-                <Button
-                  icon="lock-open"
-                  label={t('appLock.unlock')}
-                  onPress={requestUnlock}
-                />
+                <>
+                  {hasFailed && (
+                    <Notice tone="error" message={t('appLock.failed')} />
+                  )}
+                  <Button
+                    icon="lock-open"
+                    label={t('appLock.unlock')}
+                    onPress={requestUnlock}
+                  />
+                </>
               )
             }>
             <Column align="center">
@@ -60,11 +65,8 @@ export function AppLockGate({
                 isScreenTitle
                 icon="lock-outline"
                 title={t('appLock.title')}
-                message={t('appLock.message')}>
-                {hasFailed && (
-                  <Notice tone="error" message={t('appLock.failed')} />
-                )}
-              </EmptyState>
+                message={t('appLock.message')}
+              />
             )}
           </Screen>
         </ModalLayer>

@@ -95,7 +95,8 @@ export function SignInScreen(): ReactElement {
   }
 
   return (
-    <SignInLayout>
+    // The key starts each step at the top of the page.
+    <SignInLayout key={step}>
       {renderStep()}
       <Column align="center" gap="sm">
         {!IS_BROWSER && !pendingLink && step !== 'server' && (

@@ -23,6 +23,12 @@ const Bar = styled.View`
   gap: ${({ theme }) => theme.space.sm}px;
 `;
 
+const ThumbnailBorder = styled.View`
+  border: 2px solid ${({ theme }) => theme.colors.onMedia};
+  border-radius: ${({ theme }) => theme.radii.media + 2}px;
+  margin: -2px 0px;
+`;
+
 const Hint = styled.View`
   flex: 1;
   justify-content: center;
@@ -60,7 +66,9 @@ export function BurstControls({
       )}
       {latestPhoto && (
         <Row role="status" gap="xs" style={{ flexShrink: 1 }}>
-          <EvidenceThumbnail evidence={latestPhoto} size="tiny" />
+          <ThumbnailBorder>
+            <EvidenceThumbnail evidence={latestPhoto} size="tiny" />
+          </ThumbnailBorder>
           <Button
             grow
             size="medium"

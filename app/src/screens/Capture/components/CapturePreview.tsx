@@ -18,6 +18,7 @@ import { EvidenceViewer } from '@/screens/shared/viewer/EvidenceViewer';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 import { playHaptic } from '@/screens/shared/actions/haptics';
+import { useWindowLayout } from '@/themes';
 import { useIsCompactLandscape } from '../useIsCompactLandscape';
 import type { QuickFiling } from '../useQuickFiling';
 import { CapturePage } from './CapturePage';
@@ -82,6 +83,7 @@ export function CapturePreview({
   const confirm = useConfirm();
   const runAction = useRunAction();
   const isLandscape = useIsCompactLandscape();
+  const { isCramped } = useWindowLayout();
   const evidence = useRecord('evidence', savedEvidence.id) ?? savedEvidence;
   const durationSec = evidence.durationSec ?? 0;
   const duration = formatDuration(durationSec);
@@ -127,7 +129,7 @@ export function CapturePreview({
               message={t(`capture.stopReasons.${stopReason}`, { duration })}
             />
           )}
-          {evidence.kind === 'audio' && !isLandscape ? (
+          {evidence.kind === 'audio' && !isLandscape && !isCramped ? (
             <AudioPreview evidence={evidence} />
           ) : (
             <EvidenceViewer evidence={evidence} fill />

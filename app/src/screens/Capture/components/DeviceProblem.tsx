@@ -5,6 +5,7 @@ import { Body, Heading } from '@/components/texts';
 import { Button, StatusDisc, useAnnouncement } from '@/components/ui';
 import { useTranslation } from '@/locales/useTranslation';
 import type { CaptureDevice, DeviceAccess } from '@/services/capture/types';
+import { useWindowLayout } from '@/themes';
 import { useIsCompactLandscape } from '../useIsCompactLandscape';
 import { OpenSettingsButton } from './OpenSettingsButton';
 
@@ -45,6 +46,7 @@ export function DeviceProblem({
 }: DeviceProblemProps): ReactElement {
   const { t } = useTranslation();
   const isLandscape = useIsCompactLandscape();
+  const { isCramped } = useWindowLayout();
   const cause = problem === 'blocked' ? 'denied' : problem;
   const title = t(`capture.${device}.${cause}Title`);
   const Actions = isLandscape ? Row : Column;
@@ -52,7 +54,7 @@ export function DeviceProblem({
   return (
     <Panel>
       <Content>
-        {!isLandscape && (
+        {!isLandscape && !isCramped && (
           <StatusDisc
             icon={device === 'camera' ? 'no-photography' : 'mic-off'}
             tone="warning"

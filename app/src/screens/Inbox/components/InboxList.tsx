@@ -1,6 +1,6 @@
 import type { Evidence } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { List } from '@/components/layouts';
+import { PaneList } from '@/components/layouts/PaneList';
 import { EmptyState } from '@/components/ui';
 import { useCompleteness } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
@@ -55,7 +55,8 @@ export function InboxList({
         )
       }
       floatingAction={!selection.isActive && <CaptureButton />}>
-      <List
+      <PaneList
+        currentIndex={inbox.findIndex(({ id }) => id === currentId)}
         layout={isWide ? 'grid' : 'rows'}
         gap={isWide ? 'md' : 'sm'}
         data={inbox}

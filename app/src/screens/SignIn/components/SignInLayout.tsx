@@ -13,7 +13,7 @@ const Aside = styled.View`
   align-items: center;
   justify-content: center;
   gap: ${({ theme }) => theme.space.md}px;
-  padding: 48px 6%;
+  padding: 48px;
   background-color: ${({ theme }) => theme.tones.primary.tint};
 `;
 

@@ -6,12 +6,11 @@ import { Row } from '@/components/layouts';
 import { Typography } from '@/components/texts';
 import { Icon, Touchable } from '@/components/ui';
 import { useTranslation } from '@/locales/useTranslation';
+import { useWindowLayout } from '@/themes';
 import { filingPurposeIcons } from '../filings/filingPurposeIcons';
 
 /** At the default text size. With larger text, the tiles wrap onto more lines. */
 const MIN_TILE_WIDTH = 88;
-/** From this text size the icons are left out, since stacked tiles would fill a phone. */
-const STACKED_FONT_SCALE = 1.6;
 
 const Tile = styled(Touchable)<{ $selected: boolean }>`
   flex-grow: 1;
@@ -40,6 +39,7 @@ export function PurposePicker({
   onChange,
 }: PurposePickerProps): ReactElement {
   const { t } = useTranslation();
+  const { isCramped } = useWindowLayout();
   const { fontScale } = useWindowDimensions();
   return (
     <Row
@@ -60,7 +60,7 @@ export function PurposePicker({
             isTabStop={isSelected}
             onPress={() => onChange(purpose)}
             style={{ flexBasis: MIN_TILE_WIDTH * fontScale }}>
-            {fontScale < STACKED_FONT_SCALE && (
+            {!isCramped && (
               <Icon
                 name={filingPurposeIcons[purpose]}
                 size={20}
