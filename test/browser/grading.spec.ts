@@ -93,7 +93,7 @@ test('on a laptop, the keyboard rates a matrix', async ({
   await page.setViewportSize({ width: 1280, height: 800 });
   await openAdaGrading(page, account);
 
-  await page.getByRole('radio').first().focus();
+  await page.getByRole('main').getByRole('radio').first().focus();
   for (const key of ['ArrowRight', 'ArrowRight', 'Tab', 'ArrowRight', 'Tab'])
     await page.keyboard.press(key);
 

@@ -159,7 +159,9 @@ test.describe('on a laptop', () => {
     await expectStudent(page, 'Ada');
     await page.keyboard.type('2'.repeat(16));
 
-    await expect(page.getByRole('radio').first()).not.toBeInViewport();
+    await expect(
+      page.getByRole('main').getByRole('radio').first(),
+    ).not.toBeInViewport();
     await expect(
       page.getByText('Measured daily').filter({ visible: true }),
     ).toBeInViewport();

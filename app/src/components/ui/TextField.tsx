@@ -1,5 +1,10 @@
 import { useState, type ReactElement, type Ref } from 'react';
-import type { TextInput, TextInputProps, TextStyle } from 'react-native';
+import {
+  Platform,
+  type TextInput,
+  type TextInputProps,
+  type TextStyle,
+} from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { localizeDecimalText } from '@/locales/region';
 import { useTranslation } from '@/locales/useTranslation';
@@ -32,6 +37,7 @@ export function TextField({
   maxLines,
   disabled = false,
   value,
+  selectTextOnFocus = false,
   onFocus,
   onBlur,
   ...inputProps
@@ -44,6 +50,8 @@ export function TextField({
   });
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  // react-native-web selects after a timeout, and so can select and replace the first typed digit.
+  const selectsInHandler = selectTextOnFocus && Platform.OS === 'web';
   const { lineHeight } = typography.body;
   const multilineStyle: TextStyle = {
     lineHeight,
@@ -72,7 +80,10 @@ export function TextField({
           autoCapitalize={password ? 'none' : undefined}
           autoCorrect={password ? false : undefined}
           style={inputProps.multiline ? multilineStyle : undefined}
+          selectTextOnFocus={selectTextOnFocus && !selectsInHandler}
           onFocus={event => {
+            if (selectsInHandler && event.target instanceof HTMLInputElement)
+              event.target.select();
             setIsFocused(true);
             onFocus?.(event);
           }}

@@ -1,7 +1,10 @@
 import type { QualityMatrix } from '@noticebook/domain';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useAnimatedRef } from 'react-native-reanimated';
 import { FormTextField } from '@/components/forms';
+import { StickyColumn } from '@/components/layouts/StickyColumn';
 import { BelowFold } from '@/components/layouts';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useServices } from '@/hooks/session';
@@ -20,6 +23,7 @@ import { MatrixPreview } from './components/MatrixPreview';
 import {
   buildFormValues,
   matrixFormSchema,
+  removeUnusedCriteria,
   type MatrixFields,
 } from './matrixForm';
 import { useSaveMatrix } from './useSaveMatrix';
@@ -42,6 +46,7 @@ function MatrixEditor({
   const navigation = useStackNavigation();
   const { generateId } = useServices();
   const isSideBySide = useWindowLayout().columnCount === 3;
+  const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
 
   function buildInitialFields(): MatrixFields {
     if (matrix) return matrix;
@@ -73,12 +78,20 @@ function MatrixEditor({
   const { errors } = form.formState;
   const listError = errors.criteria?.message ?? errors.levels?.message;
 
+  function saveMatrix(): Promise<void> {
+    removeUnusedCriteria(form);
+    return submit();
+  }
+
   return (
     <WorkspaceScreen
       width={isSideBySide ? 'content' : 'form'}
       title={matrix ? t('matrices.edit') : t('matrices.create')}
+      scrollRef={scrollRef}
       recordIds={matrix && [matrix.id]}
-      footer={<SaveFooter onSave={submit} error={formError ?? listError} />}>
+      footer={
+        <SaveFooter onSave={saveMatrix} error={formError ?? listError} />
+      }>
       {matrix && <MatrixNotice matrix={matrix} />}
       <SideBySide
         ratio="narrowAside"
@@ -97,7 +110,11 @@ function MatrixEditor({
           </>
         }>
         <BelowFold>
-          <MatrixPreview form={form} />
+          <StickyColumn
+            scrollRef={isSideBySide ? scrollRef : undefined}
+            style={isSideBySide && { flexGrow: 1 }}>
+            <MatrixPreview form={form} />
+          </StickyColumn>
         </BelowFold>
       </SideBySide>
     </WorkspaceScreen>
