@@ -44,8 +44,13 @@ export function countEvidenceByWeek(
   evidenceItems: Pick<Evidence, 'id' | 'capturedAt'>[],
   weekStarts: string[],
 ): { weekStart: string; count: number }[] {
+  const [firstWeekStart] = weekStarts;
+  if (firstWeekStart === undefined) return [];
+  const recentItems = evidenceItems.filter(
+    ({ capturedAt }) => capturedAt >= firstWeekStart,
+  );
   const countsByIndex = countBy(
-    uniqBy(evidenceItems, 'id'),
+    uniqBy(recentItems, 'id'),
     ({ capturedAt }) => sortedLastIndex(weekStarts, capturedAt) - 1,
   );
   return weekStarts.map((weekStart, index) => ({

@@ -18,10 +18,8 @@ import { endOfDay } from 'date-fns/endOfDay';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { subDays } from 'date-fns/subDays';
 import { subWeeks } from 'date-fns/subWeeks';
-import max from 'lodash/max';
 import rangeRight from 'lodash/rangeRight';
 import sortBy from 'lodash/sortBy';
-import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 import type { WorkspaceRecords } from './workspaceRecords';
 
@@ -60,33 +58,6 @@ function getRecentSince(today: number): string {
   return subDays(today, OVERDUE_DAY_COUNT - 1).toISOString();
 }
 
-/** Evidence with a future date is left out, since a mistyped year would hide a gap. */
-function listEvidence(
-  records: WorkspaceRecords,
-  filings: Filing[],
-  today: number,
-): Evidence[] {
-  const end = endOfDay(today).toISOString();
-  return uniq(filings.map(filing => filing.evidenceId))
-    .flatMap(id => records.get('evidence', id) ?? [])
-    .filter(({ capturedAt }) => capturedAt <= end);
-}
-
-function measureRecency(
-  evidenceItems: Evidence[],
-  createdAt: string,
-  today: number,
-): Recency {
-  const lastCapturedAt =
-    max(evidenceItems.map(({ capturedAt }) => capturedAt)) ?? null;
-  return {
-    dayCount: lastCapturedAt
-      ? differenceInCalendarDays(today, lastCapturedAt)
-      : null,
-    isOverdue: isOverdue({ lastCapturedAt, createdAt }, getRecentSince(today)),
-  };
-}
-
 function sortByLongestGap<Item extends Recency>(items: Item[]): Item[] {
   return sortBy(items, ({ dayCount }) => -(dayCount ?? Infinity));
 }
@@ -103,16 +74,48 @@ export function measureClassCoverage(
   const weekStarts = rangeRight(weekCount).map(weeksAgo =>
     startOfISOWeek(subWeeks(today, weeksAgo)).toISOString(),
   );
+  const endOfToday = endOfDay(today).toISOString();
+  const recentSince = getRecentSince(today);
+
+  /** Evidence with a future date is left out, since a mistyped year would hide a gap. */
+  function listEvidence(filings: Filing[]): Evidence[] {
+    const evidenceItems = new Set<Evidence>();
+    for (const { evidenceId } of filings) {
+      const evidence = records.get('evidence', evidenceId);
+      if (evidence && evidence.capturedAt <= endOfToday)
+        evidenceItems.add(evidence);
+    }
+    return Array.from(evidenceItems);
+  }
+
+  function measureRecency(
+    evidenceItems: Evidence[],
+    startedAt: string,
+  ): Recency {
+    let lastCapturedAt: string | null = null;
+    for (const { capturedAt } of evidenceItems)
+      if (lastCapturedAt === null || capturedAt > lastCapturedAt)
+        lastCapturedAt = capturedAt;
+    return {
+      dayCount: lastCapturedAt
+        ? differenceInCalendarDays(today, lastCapturedAt)
+        : null,
+      isOverdue: isOverdue(
+        { lastCapturedAt, createdAt: startedAt },
+        recentSince,
+      ),
+    };
+  }
 
   function measureStudent(student: Student): StudentCoverage {
     const filings = records
       .find('filings', 'studentId', student.id)
       .filter(filing => countsForClass(filing, classId));
-    const evidenceItems = listEvidence(records, filings, today);
+    const evidenceItems = listEvidence(filings);
     return {
       student,
       weeks: countEvidenceByWeek(evidenceItems, weekStarts),
-      ...measureRecency(evidenceItems, createdAt, today),
+      ...measureRecency(evidenceItems, createdAt),
     };
   }
 
@@ -122,11 +125,11 @@ export function measureClassCoverage(
       .filter(goal => goal.status === 'active')
       .map(goal => {
         const trials = records.find('filings', 'goalIds', goal.id);
-        const evidenceItems = listEvidence(records, trials, today);
+        const evidenceItems = listEvidence(trials);
         return {
           student,
           goal,
-          ...measureRecency(evidenceItems, goal.createdAt, today),
+          ...measureRecency(evidenceItems, goal.createdAt),
         };
       });
   }

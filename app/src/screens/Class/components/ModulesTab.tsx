@@ -1,6 +1,6 @@
 import type { ClassModule } from '@noticebook/domain';
 import { useState, type ReactElement } from 'react';
-import { Section } from '@/components/layouts';
+import { Section, useItemsAboveFoldFirst } from '@/components/layouts';
 import { SortableList } from '@/components/layouts/SortableList';
 import { EmptyState, useToast, type Action } from '@/components/ui';
 import { useModules } from '@/hooks/modules';
@@ -11,12 +11,15 @@ import { useRunAction } from '@/screens/shared/actions/useRunAction';
 import { ModuleCard } from './modules/ModuleCard';
 import { ModuleTitleDialog } from './modules/ModuleTitleDialog';
 
+const VISIBLE_CARD_COUNT = 6;
+
 export function ModulesTab({ classId }: { classId: string }): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
   const runAction = useRunAction();
   const reorderModules = useCommand('reorderModules');
   const modules = useModules(classId);
+  const mountedModules = useItemsAboveFoldFirst(modules, VISIBLE_CARD_COUNT);
   const isLoaded = useCompleteness() === 'all';
   const [isAdding, setIsAdding] = useState(false);
   const [failedSaveCount, setFailedSaveCount] = useState(0);
@@ -70,7 +73,7 @@ export function ModulesTab({ classId }: { classId: string }): ReactElement {
       <SortableList
         // The list keeps a dragged order until it remounts, even one that was not saved.
         key={failedSaveCount}
-        data={modules}
+        data={mountedModules}
         onReorder={orderedModules =>
           void runAction(() => saveOrder(orderedModules))
         }

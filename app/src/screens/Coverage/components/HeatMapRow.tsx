@@ -34,12 +34,15 @@ const Content = styled(Touchable)`
   border-radius: ${({ theme }) => theme.radii.media}px;
 `;
 
-const Cell = styled.View`
-  align-items: center;
-  justify-content: center;
-  min-height: 32px;
+/** One text instead of a view around a text, since a screen has about seventy. */
+const Cell = styled(Typography)<{ $width: number; $fill: string }>`
+  flex-shrink: 0;
+  width: ${({ $width }) => $width}px;
   margin: 0px ${CELL_GAP / 2}px;
+  padding: 7px 0px;
+  overflow: hidden;
   border-radius: 6px;
+  background-color: ${({ $fill }) => $fill};
 `;
 
 function getCellColors({ colors, tones: { primary } }: Theme, count: number) {
@@ -107,13 +110,12 @@ export const HeatMapRow = memo(function HeatMapRow({
             return (
               <Cell
                 key={weekStart}
-                style={{
-                  width: columnWidth - CELL_GAP,
-                  backgroundColor: fill,
-                }}>
-                <Typography variant="small" color={text}>
-                  {count > 0 ? formatNumber(count) : '·'}
-                </Typography>
+                variant="small"
+                align="center"
+                color={text}
+                $width={columnWidth - CELL_GAP}
+                $fill={fill}>
+                {count > 0 ? formatNumber(count) : '·'}
               </Cell>
             );
           })}
