@@ -64,6 +64,21 @@ test('a write whose connection is cut fails, and its retry applies once', async 
   expect((await client.get('/classes')).body.items).toHaveLength(1);
 });
 
+test('writes that read the same version are applied one after the other', async () => {
+  const client = await server.createClient();
+  const { id: classId } = await client.create('/classes', { name: 'Art' });
+  const lock = await holdTeacherLock(server.databaseUrl, client.teacher.id);
+  const requests = ['Clay', 'Paint'].map(title =>
+    client.create('/modules', { classId, title }),
+  );
+  await expect.poll(lock.countWaiters, { timeout: 10_000 }).toBe(2);
+  await lock.release();
+  await Promise.all(requests);
+
+  const { items } = (await client.get('/modules')).body;
+  expect(items.map(({ position }) => position)).toEqual([0, 1]);
+});
+
 test("a teacher's lock does not delay another teacher", async () => {
   const [client, colleague] = await Promise.all([
     server.createClient(),
@@ -108,14 +123,14 @@ describe('runPipelinedTransaction', () => {
       database.runPipelinedTransaction(async () => ({ writes })),
     ).rejects.toThrow(/division by zero|foreign key/);
     expect(
-      await database.readRows(sql`select from secrets where name = ${name}`),
+      await database.queryRows(sql`select from secrets where name = ${name}`),
     ).toEqual([]);
   });
 
   test('rejects a read after the plan has been created', async () => {
-    const { readRows } = await database.runPipelinedTransaction(
-      async readRows => ({ readRows, writes: [] }),
+    const { queryRows } = await database.runPipelinedTransaction(
+      async queryRows => ({ queryRows, writes: [] }),
     );
-    await expect(readRows(sql`select`)).rejects.toThrow('has settled');
+    await expect(queryRows(sql`select`)).rejects.toThrow('has settled');
   });
 });

@@ -158,6 +158,20 @@ describe('an upload that release 0.1.0 began', () => {
   });
 });
 
+test.each([
+  ['a kill', '.locked'],
+  ['a power failure', ''],
+])('unacknowledged bytes that %s left are not kept', async (_cause, suffix) => {
+  await writePartObject(
+    `0.${MEGABYTE}.${randomUUID()}${suffix}`,
+    Buffer.concat([getPartBytes(0), Buffer.alloc(2 * MEGABYTE)]),
+  );
+
+  expect(await getReceivedBytes()).toBe(MEGABYTE);
+  await uploadParts([1, 2]);
+  expect(await getStoredHash()).toBe(hashBytes(video));
+});
+
 describe('a stalled part', () => {
   const otherBytes = Buffer.alloc(MEGABYTE + 500, 'other');
   let stalledPart;

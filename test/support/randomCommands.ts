@@ -303,6 +303,13 @@ function createInputBuilders(random, records) {
     keepStudents: nextBoolean(),
     archivePrevious: nextBoolean(),
   });
+  /** Usually of an archived class, since any other is refused. */
+  const buildClassDelete = () => {
+    const id = pickOne(
+      listIds(records.list('classes').filter(({ archived }) => archived)),
+    );
+    return { ...buildDelete('classes'), ...(id && nextBoolean(0.7) && { id }) };
+  };
   const buildStudentDelete = () => ({
     ...buildDelete('students'),
     deleteEvidenceIds: pickSome(listIds(records.list('evidence')), 0.1),
@@ -315,7 +322,7 @@ function createInputBuilders(random, records) {
   return {
     createClass: [2, buildNewClass],
     updateClass: [1, () => buildUpdate('classes', buildClass)],
-    deleteClass: [1, () => buildDelete('classes')],
+    deleteClass: [1, buildClassDelete],
     enrolStudent: [2, buildEnrolment],
     unenrolStudent: [1, buildEnrolment],
     importStudents: [

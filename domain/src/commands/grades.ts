@@ -15,7 +15,7 @@ import {
 import { defineCommand } from './command';
 import { applyEdit, createEditSchema, type Edit } from './steps/edits';
 import { createClassMismatchRefusal } from './steps/filingValidation';
-import { findSubmissions } from './steps/filingWrites';
+import { findSubmissions } from './steps/submissions';
 import { requireOptionalRecord, requireRecord } from './steps/lookups';
 import { resolveRating } from './steps/ratings';
 import { isLostRecord, restoredFlagSchema } from './steps/restoredFlag';

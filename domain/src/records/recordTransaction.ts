@@ -1,6 +1,7 @@
 import { MemoryRecords } from './memoryRecords';
 import {
   getRecordKey,
+  type Awaitable,
   type RecordChange,
   type RecordReader,
   type Records,
@@ -17,10 +18,10 @@ export class RecordTransaction implements Records {
     this.source = source;
   }
 
-  async get<R extends Resource>(
+  get<R extends Resource>(
     resource: R,
     id: string,
-  ): Promise<RecordOf<R> | undefined> {
+  ): Awaitable<RecordOf<R> | undefined> {
     const reader = this.isChanged(resource, id)
       ? this.writtenRecords
       : this.source;
@@ -68,6 +69,8 @@ export class RecordTransaction implements Records {
   }
 
   private isChanged(resource: Resource, id: string): boolean {
-    return this.changes.has(getRecordKey({ resource, id }));
+    return (
+      this.changes.size > 0 && this.changes.has(getRecordKey({ resource, id }))
+    );
   }
 }

@@ -1,6 +1,6 @@
 import type { IndexedField, IndexValue, RecordOf, Resource } from './resources';
 
-type Awaitable<Value> = Value | Promise<Value>;
+export type Awaitable<Value> = Value | Promise<Value>;
 
 /** Read access to one teacher's records: memory on a device, PostgreSQL on the server. */
 export interface RecordReader {

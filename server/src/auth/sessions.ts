@@ -25,6 +25,14 @@ interface NewSession {
   userAgent: string | undefined;
 }
 
+interface SessionRow {
+  id: string;
+  teacher_id: string;
+  revoked_at: Date | null;
+  is_expired: boolean;
+  is_last_use_stale: boolean;
+}
+
 export interface Session {
   id: string;
   teacherId: string;
@@ -82,19 +90,12 @@ export async function resumeSession(
   database: Database,
   token: string,
 ): Promise<Session> {
-  const row = await database
-    .selectFrom('sessions')
-    .select([
-      'id',
-      'teacher_id',
-      'revoked_at',
-      IS_SESSION_EXPIRED.as('is_expired'),
-      sql<boolean>`now() > last_used_at + ${LAST_USE_RESOLUTION}`.as(
-        'is_last_use_stale',
-      ),
-    ])
-    .where('token_hash', '=', hashText(token))
-    .executeTakeFirst();
+  // Runs for every request, and a template compiles faster than the query builder.
+  const { rows } = await sql<SessionRow>`
+    select id, teacher_id, revoked_at, ${IS_SESSION_EXPIRED} as is_expired,
+      now() > last_used_at + ${LAST_USE_RESOLUTION} as is_last_use_stale
+    from sessions where token_hash = ${hashText(token)}`.execute(database);
+  const [row] = rows;
   const isRevoked = row
     ? row.revoked_at !== null
     : await isDeletedTeacherToken(database, token);

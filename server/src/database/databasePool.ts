@@ -12,7 +12,7 @@ const MAX_CONNECTION_COUNT = 10;
 
 export type Statement<Row = unknown> = RawBuilder<Row>;
 
-export type ReadRows = <Row>(query: Statement<Row>) => Promise<Row[]>;
+export type QueryRows = <Row>(query: Statement<Row>) => Promise<Row[]>;
 
 export interface TransactionPlan {
   /** Executed in order before the commit. */
@@ -36,7 +36,15 @@ export class DatabasePool extends Kysely<Tables> {
     this.pgPool = pgPool;
   }
 
-  readonly readRows: ReadRows = async query => (await query.execute(this)).rows;
+  /** Runs one statement outside a transaction. */
+  readonly queryRows: QueryRows = async statement => {
+    const client = await this.pgPool.connect();
+    try {
+      return await this.queryClient(client, statement);
+    } finally {
+      client.release();
+    }
+  };
 
   /**
    * Runs `createPlan` in a transaction, and commits the writes that it returns. Statements execute
@@ -44,7 +52,7 @@ export class DatabasePool extends Kysely<Tables> {
    * previous result, so `begin` shares a round trip with the first reads and `commit` with the writes.
    */
   async runPipelinedTransaction<Plan extends TransactionPlan>(
-    createPlan: (readRows: ReadRows) => Promise<Plan>,
+    createPlan: (queryRows: QueryRows) => Promise<Plan>,
   ): Promise<Plan> {
     const client = await this.pgPool.connect();
     try {
@@ -68,21 +76,28 @@ export class DatabasePool extends Kysely<Tables> {
     }
   }
 
+  private async queryClient<Row>(
+    client: pg.PoolClient,
+    statement: Statement<Row>,
+  ): Promise<Row[]> {
+    const { sql, parameters } = statement.compile(this);
+    return (await queryPrepared(client, sql, parameters)).rows as Row[];
+  }
+
   private async beginTransaction<Plan>(
     client: pg.PoolClient,
-    createPlan: (readRows: ReadRows) => Promise<Plan>,
+    createPlan: (queryRows: QueryRows) => Promise<Plan>,
   ): Promise<Plan> {
     let isPlanning = true;
-    const readRows: ReadRows = async <Row>(query: Statement<Row>) => {
+    const queryRows: QueryRows = async statement => {
       // A read can outlive `createPlan`, and the connection may then serve another transaction.
-      if (!isPlanning) throw new Error('readRows: createPlan has settled');
-      const { sql, parameters } = query.compile(this);
-      return (await queryPrepared(client, sql, parameters)).rows as Row[];
+      if (!isPlanning) throw new Error('queryRows: createPlan has settled');
+      return this.queryClient(client, statement);
     };
     try {
       const [, plan] = await Promise.all([
         client.query('begin'),
-        createPlan(readRows),
+        createPlan(queryRows),
       ]);
       return plan;
     } finally {

@@ -51,18 +51,22 @@ class RecordTable<R extends Resource> {
   readonly name: RawBuilder<unknown>;
   /** The current row as its record. */
   readonly recordJson: RawBuilder<RecordOf<R>>;
+  /** Selects the table's rows as `RecordChange`s. */
+  readonly changeSelect: RawBuilder<unknown>;
   private readonly columns: Column[];
   private readonly derivedColumns: DerivedColumns<R>;
   private readonly assignments: RawBuilder<unknown>;
 
   constructor(resource: R) {
-    this.name = sql.table(snakeCase(resource));
+    this.name = sql.raw(snakeCase(resource));
     this.columns = Object.entries(recordSchemas[resource].shape).map(
       ([field, schema]) => describeColumn(field, schema),
     );
     this.derivedColumns = derivedColumns[resource] ?? {};
-    this.recordJson = sql.raw(
-      `json_build_object(${this.columns.map(formatJsonEntry).join(', ')})`,
+    const recordJson = `json_build_object(${this.columns.map(formatJsonEntry).join(', ')})`;
+    this.recordJson = sql.raw(recordJson);
+    this.changeSelect = sql.raw(
+      `select '${resource}' as resource, id, ${recordJson} as record from ${snakeCase(resource)}`,
     );
     this.assignments = sql.raw(
       [
@@ -82,7 +86,7 @@ class RecordTable<R extends Resource> {
   /** True where `field` equals one of `values` or, for an array field, contains one. */
   buildMatch(field: string, values: IndexValue[]): RawBuilder<boolean> {
     const column = this.getColumn(field);
-    const reference = sql.ref(column.name);
+    const reference = sql.raw(column.name);
     if (column.isArray) return sql`${reference} && ${values}`;
     // Only an equality lets the index return its rows in id order.
     return values.length === 1
@@ -90,16 +94,24 @@ class RecordTable<R extends Resource> {
       : sql`${reference} = any(${values})`;
   }
 
-  buildUpsert(teacherId: string, records: RecordOf<R>[]): Statement {
+  buildUpsert(
+    teacherId: string,
+    records: RecordOf<R>[],
+    condition: RawBuilder<boolean>,
+  ): Statement {
     const rows = records.map(record => this.buildRow(teacherId, record));
     return sql`
       insert into ${this.name}
-      select * from jsonb_populate_recordset(null::${this.name}, ${JSON.stringify(rows)})
+      select * from jsonb_populate_recordset(null::${this.name}, ${JSON.stringify(rows)}) where ${condition}
       on conflict (teacher_id, id) do update set ${this.assignments}`;
   }
 
-  buildDelete(teacherId: string, ids: string[]): Statement {
-    return sql`delete from ${this.name} where teacher_id = ${teacherId} and ${this.buildMatch('id', ids)}`;
+  buildDelete(
+    teacherId: string,
+    ids: string[],
+    condition: RawBuilder<boolean>,
+  ): Statement {
+    return sql`delete from ${this.name} where teacher_id = ${teacherId} and ${this.buildMatch('id', ids)} and ${condition}`;
   }
 
   private getColumn(field: string): Column {

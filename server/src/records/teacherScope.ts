@@ -1,7 +1,7 @@
-import type { ReadRows } from '../database/databasePool';
+import type { QueryRows } from '../database/databasePool';
 
 /** The teacher to whom every statement on a record or sync table is restricted. */
 export interface TeacherScope {
-  readRows: ReadRows;
+  queryRows: QueryRows;
   teacherId: string;
 }

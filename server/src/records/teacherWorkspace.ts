@@ -16,7 +16,9 @@ import {
   type RecordPage,
 } from './reads/listRecords';
 import type { WriteGuards, WriteResult } from './writes/outcomes';
-import { planCommand } from './writes/planCommand';
+import type { CommittedWrite } from './writes/evaluateCommand';
+import { writeUnderLock } from './writes/lockedWrite';
+import { tryOptimisticWrite } from './writes/optimisticWrite';
 import { PostgresRecords } from './reads/postgresRecords';
 import { readChanges } from './reads/readChanges';
 import type { TeacherScope } from './teacherScope';
@@ -39,7 +41,7 @@ export class TeacherWorkspace {
     readonly teacherId: string,
     private readonly notifyCommit: CommitListener,
   ) {
-    this.scope = { readRows: database.readRows, teacherId };
+    this.scope = { queryRows: database.queryRows, teacherId };
   }
 
   /** A reader that batches concurrent reads and caches their results. */
@@ -47,7 +49,7 @@ export class TeacherWorkspace {
     return new PostgresRecords(this.scope);
   }
 
-  getRecord<R extends Resource>(
+  async getRecord<R extends Resource>(
     resource: R,
     id: string,
   ): Promise<RecordOf<R> | undefined> {
@@ -89,18 +91,36 @@ export class TeacherWorkspace {
     return readChanges(this.scope, since, clientStamp);
   }
 
-  /** Runs `command` in one transaction under the teacher's lock. Throws a `Refusal`. */
+  /** Runs `command` once, under the teacher's lock. Throws a `Refusal`. */
   async runCommand<R extends Resource>(
     command: Command<z.ZodType, R>,
     input: unknown,
-    guards: WriteGuards = {},
   ): Promise<WriteResult<R>> {
-    const { database, teacherId } = this;
-    const { result, changes } = await database.runPipelinedTransaction(
-      readRows => planCommand({ readRows, teacherId }, command, input, guards),
+    const request = { teacherId: this.teacherId, command, input, guards: {} };
+    const write = await writeUnderLock(this.database, request);
+    return (await this.finishWrite(write)) as WriteResult<R>;
+  }
+
+  /** As `runCommand`, with a client's `guards`. It first tries without the lock, so `command` may be evaluated twice. */
+  async runClientCommand(
+    command: Command,
+    input: unknown,
+    guards: WriteGuards,
+  ): Promise<WriteResult> {
+    const request = { teacherId: this.teacherId, command, input, guards };
+    return this.finishWrite(
+      (await tryOptimisticWrite(this.database.queryRows, request)) ??
+        (await writeUnderLock(this.database, request)),
     );
+  }
+
+  private async finishWrite({
+    result,
+    changes,
+  }: CommittedWrite): Promise<WriteResult> {
     if (result instanceof Refusal) throw result;
-    if (changes.length > 0) await this.notifyCommit({ teacherId, changes });
-    return result as WriteResult<R>;
+    if (changes.length > 0)
+      await this.notifyCommit({ teacherId: this.teacherId, changes });
+    return result;
   }
 }

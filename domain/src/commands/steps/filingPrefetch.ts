@@ -39,11 +39,5 @@ export async function prefetchFilingReferences(
       ),
     ),
     findByAnyValue(records, 'filings', 'evidenceId', listIds('evidenceId')),
-    findByAnyValue(
-      records,
-      'filings',
-      'activityId',
-      uniq(submissions.map(({ activityId }) => activityId)),
-    ),
   ]);
 }

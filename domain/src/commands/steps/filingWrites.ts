@@ -1,40 +1,15 @@
 import countBy from 'lodash/countBy.js';
-import groupBy from 'lodash/groupBy.js';
 import type { Filing } from '../../models/filing';
-import type { Grade } from '../../models/grade';
-import type { RecordReader, Records } from '../../records/records';
+import type { Records } from '../../records/records';
 import { deriveGoalStatus } from '../../rules/goals';
-import {
-  createBlankGrade,
-  deriveGradeStatus,
-  hasMark,
-} from '../../rules/grades';
 import { isTrial } from '../../rules/trials';
 import { preserveRestriction } from './disclosureLimits';
+import { recomputeGrades } from './submissions';
 
 /** A filing before and after a write. `previous` is absent for a create, `next` for a delete. */
 export interface FilingWrite {
   previous?: Filing;
   next?: Filing;
-}
-
-function isSubmission(filing: Filing): boolean {
-  return filing.purpose === 'submission';
-}
-
-/** The activity's submissions by student id. */
-export async function findSubmissions(
-  records: RecordReader,
-  activityId: string,
-): Promise<Record<string, Filing[]>> {
-  const filings = await records.find('filings', 'activityId', activityId);
-  return groupBy(filings.filter(isSubmission), 'studentId');
-}
-
-function getSubmissionKey(filing: Filing | undefined): string | undefined {
-  return filing?.purpose === 'submission'
-    ? `${filing.activityId}/${filing.studentId}`
-    : undefined;
 }
 
 /** A sitting ends with its last trial: its note remains as ordinary evidence, and without one it is removed. */
@@ -79,50 +54,6 @@ async function adjustGoalProgress(
   });
 }
 
-async function recomputeGrade(
-  records: Records,
-  blankGrade: Grade,
-  submissions: Filing[],
-  addedSubmissionIds: Set<string>,
-): Promise<void> {
-  const storedGrade = await records.get('grades', blankGrade.id);
-  if (!storedGrade && submissions.length === 0) return;
-  const grade = storedGrade ?? blankGrade;
-  const previousNewIds = new Set(grade.newFilingIds);
-  const newFilingIds = submissions
-    .map(submission => submission.id)
-    .filter(id => addedSubmissionIds.has(id) || previousNewIds.has(id))
-    .sort();
-  records.put('grades', {
-    ...grade,
-    newFilingIds: hasMark(grade) ? newFilingIds : [],
-    status: deriveGradeStatus(grade, submissions.length),
-  });
-}
-
-/** Recomputes the grade of each student in `writtenSubmissions`, reading the activity's filings once. */
-async function recomputeActivityGrades(
-  records: Records,
-  activityId: string,
-  writtenSubmissions: Filing[],
-  addedSubmissionIds: Set<string>,
-): Promise<void> {
-  const submissionsByStudent = await findSubmissions(records, activityId);
-  const studentIds = new Set(
-    writtenSubmissions.map(filing => filing.studentId),
-  );
-  await Promise.all(
-    Array.from(studentIds, studentId =>
-      recomputeGrade(
-        records,
-        createBlankGrade(activityId, studentId),
-        submissionsByStudent[studentId] ?? [],
-        addedSubmissionIds,
-      ),
-    ),
-  );
-}
-
 /**
  * Stores `writes` and recomputes what is derived from filings, on both sides of
  * each write: `evidence.filed`, goal progress and grade status. `previous` must be
@@ -132,12 +63,9 @@ export async function writeFilings(
   records: Records,
   writes: FilingWrite[],
 ): Promise<void> {
-  const addedSubmissionIds = new Set<string>();
   for (const { previous, next } of writes) {
     if (next) records.put('filings', next);
     else if (previous) records.remove('filings', previous.id);
-    if (next && getSubmissionKey(next) !== getSubmissionKey(previous))
-      addedSubmissionIds.add(next.id);
   }
   const formerFilings = writes.flatMap(({ previous, next }) =>
     previous && previous.studentId !== next?.studentId ? previous : [],
@@ -153,10 +81,6 @@ export async function writeFilings(
   const filings = previousFilings.concat(nextFilings);
   const evidenceIds = new Set(filings.map(filing => filing.evidenceId));
   const goalIds = new Set(filings.flatMap(filing => filing.goalIds));
-  const submissionsByActivity = groupBy(
-    filings.filter(isSubmission),
-    'activityId',
-  );
   await Promise.all([
     ...Array.from(evidenceIds, id => recomputeEvidence(records, id)),
     ...Array.from(goalIds, id =>
@@ -166,14 +90,7 @@ export async function writeFilings(
         (nextMetCounts[id] ?? 0) - (previousMetCounts[id] ?? 0),
       ),
     ),
-    ...Object.entries(submissionsByActivity).map(([activityId, submissions]) =>
-      recomputeActivityGrades(
-        records,
-        activityId,
-        submissions,
-        addedSubmissionIds,
-      ),
-    ),
+    recomputeGrades(records, previousFilings, nextFilings),
   ]);
 }
 

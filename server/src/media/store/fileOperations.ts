@@ -51,7 +51,7 @@ class BackgroundFlusher {
 }
 
 interface WriteOptions {
-  /** The number of bytes to keep of an existing file. Without it, the file must be new. */
+  /** The size of an existing file to append to. Without it, the file must be new. */
   start?: number;
   shouldFlush: boolean;
 }
@@ -75,7 +75,6 @@ export async function writeFileContent(
     }
   }
   try {
-    if (start !== undefined) await handle.truncate(start);
     await pipeline(countChunks(), output);
     await flusher?.flushRest();
   } finally {

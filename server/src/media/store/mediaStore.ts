@@ -32,7 +32,7 @@ export interface MediaStore {
   /** Consumes `source`. If that throws, nothing remains. */
   stage(source: AsyncIterable<Uint8Array>): Promise<StagedObject>;
   /**
-   * Stages `start` followed by `source`, without copying `start`. Until the result is committed or
+   * Stages the whole object `start` followed by `source`, without a copy. Until the result is committed or
    * discarded, and after a kill, the object is named `lockedKey` and may have grown. A commit consumes
    * it, and a failure or discard restores it. If no object has `start.key`, because another caller
    * was first, returns undefined and leaves `source` unread. An object store lacks this method.

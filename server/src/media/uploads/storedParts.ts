@@ -134,11 +134,13 @@ export class StoredParts {
   private parsePart({ key, sizeBytes }: StoredObject): StoredPart | undefined {
     const name = PART_NAME.exec(key.slice(this.keyPrefix.length))?.groups;
     if (!name) return undefined;
+    // A power failure can undo the lock and keep bytes that were never acknowledged.
+    const isAppendable = !name.lock && Number(name.size) === sizeBytes;
     return {
       key,
       offset: Number(name.offset),
       sizeBytes: name.size ? Number(name.size) : sizeBytes,
-      lockedKey: name.size && !name.lock ? key + LOCK_SUFFIX : undefined,
+      lockedKey: isAppendable ? key + LOCK_SUFFIX : undefined,
     };
   }
 

@@ -82,7 +82,7 @@ function buildCursorCondition(
 }
 
 export async function listRecords<R extends Resource>(
-  { readRows, teacherId }: TeacherScope,
+  { queryRows, teacherId }: TeacherScope,
   resource: R,
   { filters, searchQuery, limit, after }: ListQuery,
 ): Promise<RecordPage<R>> {
@@ -110,7 +110,7 @@ export async function listRecords<R extends Resource>(
     Object.keys(filters).some(field => table.isArrayField(field));
 
   // `page` limits the rows before they are converted to JSON. The extra row shows whether a page follows.
-  const rows = await readRows(sql<{ record: RecordOf<R> }>`
+  const rows = await queryRows(sql<{ record: RecordOf<R> }>`
     with matches as ${sql.raw(requiresSort ? 'materialized' : 'not materialized')} (
       select * from ${table.name} where ${sql.join(conditions, sql` and `)}
     )

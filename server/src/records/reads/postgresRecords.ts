@@ -8,8 +8,7 @@ import {
   type Resource,
 } from '@noticebook/domain';
 import DataLoader from 'dataloader';
-import { sql } from 'kysely';
-import sortBy from 'lodash/sortBy.js';
+import { sql, type RawBuilder } from 'kysely';
 import { getRecordTable } from '../recordTables';
 import type { TeacherScope } from '../teacherScope';
 
@@ -19,6 +18,14 @@ interface Lookup {
   value: IndexValue;
   limit?: number;
 }
+
+/** A JSON expression that shares the statement of the lookups. */
+interface ExtraRead {
+  expression: RawBuilder<unknown>;
+}
+
+/** The row without a resource has the values of the extra reads. */
+type BatchRow = RecordChange | { resource: null; record: unknown[] };
 
 interface LookupGroup extends Omit<Lookup, 'value'> {
   values: IndexValue[];
@@ -40,7 +47,18 @@ function groupLookups(lookups: readonly Lookup[]): LookupGroup[] {
     group.values.push(value);
     groups.set(key, group);
   }
-  return sortBy([...groups.values()], ['resource', 'field']);
+  return [...groups.keys()].sort().flatMap(key => groups.get(key) ?? []);
+}
+
+function buildGroupSelect(
+  teacherId: string,
+  { resource, field, values, limit }: LookupGroup,
+): RawBuilder<unknown> {
+  const table = getRecordTable(resource);
+  const select = sql`${table.changeSelect} where teacher_id = ${teacherId} and ${table.buildMatch(field, values)}`;
+  return limit === undefined
+    ? select
+    : sql`(${select} limit ${sql.lit(limit)})`;
 }
 
 /**
@@ -51,21 +69,24 @@ export class PostgresRecords implements RecordReader {
   private readonly scope: TeacherScope;
   private readonly cache = new MemoryRecords();
   private readonly loader = new DataLoader(
-    (lookups: readonly Lookup[]) => this.loadBatch(lookups),
-    { cacheKeyFn: getLookupKey },
+    (reads: readonly (Lookup | ExtraRead)[]) => this.loadBatch(reads),
+    { cacheKeyFn: read => ('expression' in read ? read : getLookupKey(read)) },
   );
 
   constructor(scope: TeacherScope) {
     this.scope = scope;
   }
 
-  async get<R extends Resource>(
+  get<R extends Resource>(
     resource: R,
     id: string,
-  ): Promise<RecordOf<R> | undefined> {
-    if (!this.cache.get(resource, id))
-      await this.loader.load({ resource, field: 'id', value: id });
-    return this.cache.get(resource, id);
+  ): RecordOf<R> | Promise<RecordOf<R> | undefined> {
+    return (
+      this.cache.get(resource, id) ??
+      this.loader
+        .load({ resource, field: 'id', value: id })
+        .then(() => this.cache.get(resource, id))
+    );
   }
 
   async find<R extends Resource>(
@@ -78,23 +99,34 @@ export class PostgresRecords implements RecordReader {
     return this.cache.find(resource, field, value);
   }
 
-  private async loadBatch(lookups: readonly Lookup[]): Promise<null[]> {
-    const { readRows, teacherId } = this.scope;
-    const selects = groupLookups(lookups).map(
-      ({ resource, field, values, limit }) => {
-        const table = getRecordTable(resource);
-        return sql`(
-        select ${sql.lit(resource)} as resource, id, ${table.recordJson} as record
-        from ${table.name}
-        where teacher_id = ${teacherId} and ${table.buildMatch(field, values)}
-        limit ${sql.lit(limit ?? null)}
-      )`;
-      },
+  /** Evaluates a JSON `expression` in the statement, and so the snapshot, of the concurrent reads. */
+  readJson<Value>(expression: RawBuilder<Value>): Promise<Value> {
+    return this.loader.load({ expression }) as Promise<Value>;
+  }
+
+  private async loadBatch(
+    reads: readonly (Lookup | ExtraRead)[],
+  ): Promise<unknown[]> {
+    const { queryRows, teacherId } = this.scope;
+    const extraReads = reads.filter(read => 'expression' in read);
+    const selects = groupLookups(reads.filter(read => 'resource' in read)).map(
+      group => buildGroupSelect(teacherId, group),
     );
-    const rows = await readRows(
-      sql<RecordChange>`${sql.join(selects, sql` union all `)}`,
+    if (extraReads.length > 0) {
+      const expressions = sql.join(extraReads.map(read => read.expression));
+      selects.push(
+        sql`select null as resource, null as id, json_build_array(${expressions}) as record`,
+      );
+    }
+
+    let extraValues: unknown[] = [];
+    const query = sql<BatchRow>`${sql.join(selects, sql` union all `)}`;
+    for (const row of await queryRows(query)) {
+      if (row.resource === null) extraValues = row.record;
+      else this.cache.applyChange(row);
+    }
+    return reads.map(read =>
+      'expression' in read ? extraValues[extraReads.indexOf(read)] : null,
     );
-    for (const row of rows) this.cache.applyChange(row);
-    return lookups.map(() => null);
   }
 }

@@ -26,10 +26,10 @@ const changedRecord = sql`case page.resource ${sql.join(
 
 /** One statement, and therefore one snapshot. Requires a version after `since`. */
 async function readPage(
-  { readRows, teacherId }: TeacherScope,
+  { queryRows, teacherId }: TeacherScope,
   since: number,
 ): Promise<ChangesPage | undefined> {
-  const [page] = await readRows(sql<ChangesPage>`
+  const [page] = await queryRows(sql<ChangesPage>`
     with page as (
       select * from record_versions
       where teacher_id = ${teacherId} and version > ${since}
@@ -55,8 +55,8 @@ export async function readChanges(
   since: number,
   clientStamp: string | undefined,
 ): Promise<ChangesPage> {
-  const { readRows, teacherId } = scope;
-  const [latest] = await readRows(sql<SyncCursor>`
+  const { queryRows, teacherId } = scope;
+  const [latest] = await queryRows(sql<SyncCursor>`
     select version, stamp from teachers
     where id = ${teacherId} and ${buildStampCheck(teacherId, clientStamp)}`);
   if (!latest || since > latest.version) throw createServerRestoredError();

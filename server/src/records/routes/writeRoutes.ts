@@ -93,7 +93,7 @@ async function handleWrite(
   const input = { ...(isSingleItem ? { items: [body] } : body), ...params };
 
   const result = await workspace
-    .runCommand(command, input, parseGuards(name, request))
+    .runClientCommand(command, input, parseGuards(name, request))
     .catch((error: unknown) => {
       throw isSingleItem && error instanceof Refusal
         ? unwrapItemRefusal(error)

@@ -8,7 +8,7 @@ import {
   type Resource,
   type SyncCursor,
 } from '@noticebook/domain';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Statement } from '../../database/databasePool';
 import { hashText } from '../../hashText';
 import { HttpError } from '../../http/httpError';
@@ -52,19 +52,32 @@ export function buildOutcomeInsert(
   teacherId: string,
   { key, route }: Idempotency,
   result: WriteResult | Refusal,
+  condition = sql<boolean>`true`,
 ): Statement {
   return sql`
     insert into command_outcomes (teacher_id, idempotency_key, route_hash, outcome)
-    values (${teacherId}, ${key}, ${hashText(route)}, ${JSON.stringify(convertToOutcome(result))})`;
+    select ${teacherId}, ${key}, ${hashText(route)}, ${JSON.stringify(convertToOutcome(result))}
+    where ${condition}`;
+}
+
+/** True if the stamp is known and the idempotency key is new. */
+export function buildGuardCondition(
+  teacherId: string,
+  { idempotency, stamp }: WriteGuards,
+): RawBuilder<boolean> {
+  return sql`${buildStampCheck(teacherId, stamp)} and not exists (
+    select from command_outcomes
+    where teacher_id = ${teacherId} and idempotency_key = ${idempotency?.key ?? null}
+  )`;
 }
 
 /** Throws if a guard fails. Returns the earlier outcome of the idempotency key, if it has one. */
 export async function checkGuards(
-  { readRows, teacherId }: TeacherScope,
+  { queryRows, teacherId }: TeacherScope,
   { idempotency, stamp }: WriteGuards,
 ): Promise<Outcome | undefined> {
   if (idempotency === undefined && stamp === undefined) return undefined;
-  const [row] = await readRows(sql<
+  const [row] = await queryRows(sql<
     { outcome: Outcome; route_hash: Buffer } | { outcome: null }
   >`
     select outcome, route_hash
