@@ -114,6 +114,17 @@ describe('Inbox selection', () => {
     expect(listOutboxCommands()).toEqual(['createFilings']);
   });
 
+  it('restores every deleted capture on Undo', async () => {
+    await pressButton('Delete selected');
+    await pressButton('Delete');
+    await waitForEvidence(api, []);
+    await pressButton('Undo');
+    await waitForEvidence(
+      api,
+      times(3, () => ({ filed: false })),
+    );
+  });
+
   it('is restored by Undo', async () => {
     await openFormWithTwoStudents();
     await pressButton('Save');

@@ -39,7 +39,24 @@ async function submitWithClassMismatch() {
   return records;
 }
 
+it('selects a capture in the Inbox on a long press', async () => {
+  await openInbox();
+  fireEvent(await screen.findByText(NOTE), 'longPress');
+  expect(await screen.findByText('1 selected')).toBeOnTheScreen();
+});
+
 describe('File evidence', () => {
+  it('keeps its caption while a missing student is added', async () => {
+    const { api } = await openFileEvidence();
+    fireEvent.changeText(await screen.findByLabelText('Caption'), 'First day');
+    await pressRole('button', 'New student');
+    fireEvent.changeText(await screen.findByLabelText('First name'), 'Zora');
+    await pressRole('button', 'Save');
+    await pressRole('checkbox', 'Zora');
+    await pressRole('button', 'Save');
+    await expectFilings(api, [{ caption: 'First day' }]);
+  });
+
   it('files an artifact with one name and Save', async () => {
     const { api, ada } = await openFileEvidence();
     await pressRole('checkbox', 'Ada Okafor');

@@ -14,6 +14,15 @@ import { renderGradingClass } from '../grading/steps';
 
 const FUTURE_TIME = '2999-03-15T08:00:00.000Z';
 
+test('a teacher who only grades is not shown the first steps', async () => {
+  await renderGradingClass({ dueAt: FUTURE_TIME }, ({ ada, saveGrade }) =>
+    saveGrade(ada, { score: 4 }),
+  );
+  await expectText('Due next');
+
+  expect(screen.queryByText(/^Step \d of 4$/)).not.toBeOnTheScreen();
+});
+
 describe('the class editor', () => {
   let context;
 

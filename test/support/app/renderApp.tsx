@@ -61,7 +61,7 @@ export async function renderSignedInApp(
 
 /** As `renderSignedInApp`, and also returns the app's `SessionController` as `controller`. */
 export async function renderWithController(seed, serviceOverrides = {}) {
-  const startSpy = jest.spyOn(SessionController.prototype, 'start');
+  const startSpy = jest.spyOn(SessionController.prototype, 'ensureStarted');
   const context = await renderSignedInApp(seed, serviceOverrides);
   const controller = startSpy.mock.contexts.at(-1);
   startSpy.mockRestore();
