@@ -148,24 +148,29 @@ export class SessionController extends Emitter {
     });
   }
 
-  private async acquireLock({ steal }: { steal: boolean }): Promise<void> {
+  /** Acquires the storage lock, and upgrades the stored formats if this tab then holds it. */
+  private async prepareStorage({ steal }: { steal: boolean }): Promise<void> {
     this.hasLock ||= await this.services.storage.acquireLock({
       steal,
       onLost: () => this.handleLockLoss(),
     });
+    if (this.hasLock) await upgradeStoredFormats(this.services);
   }
 
   private async restoreSession({ steal }: { steal: boolean }): Promise<void> {
     try {
-      await Promise.all([this.acquireLock({ steal }), this.preferences.load()]);
+      await Promise.all([
+        this.preferences.load(),
+        this.prepareStorage({ steal }),
+      ]);
       if (!this.hasLock) return this.setState({ status: 'inOtherTab' });
-      await upgradeStoredFormats(this.services);
       const session = await this.services.sessionStore.load();
+      // Sign-in can show during the clean-up, since `beginSession` waits for the mutex.
+      if (!session) this.setState({ status: 'signedOut' });
       await listEndedScopes(this.services, session)
         .then(this.clearScopes)
         .catch(this.reportError);
       if (session) await this.openSession(session, { isNewSession: false });
-      else this.setState({ status: 'signedOut' });
     } catch (error) {
       if (error instanceof NewerFormatError)
         return this.setState({ status: 'updateRequired' });
