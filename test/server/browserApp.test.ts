@@ -1,6 +1,7 @@
 import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { startTestServer } from '../support/server';
 
@@ -12,7 +13,10 @@ const parentDirectory = await mkdtemp(path.join(tmpdir(), 'noticebook-app-'));
 const browserAppDirectory = path.join(parentDirectory, '.cache', 'dist');
 await mkdir(path.join(browserAppDirectory, '_expo'), { recursive: true });
 await writeFile(path.join(browserAppDirectory, 'index.html'), INDEX_HTML);
-await writeFile(path.join(browserAppDirectory, SCRIPT_PATH), SCRIPT);
+const scriptFilePath = path.join(browserAppDirectory, SCRIPT_PATH);
+await writeFile(scriptFilePath, SCRIPT);
+await writeFile(`${scriptFilePath}.br`, brotliCompressSync(SCRIPT));
+await writeFile(`${scriptFilePath}.gz`, gzipSync(SCRIPT));
 await writeFile(path.join(browserAppDirectory, '../outside.txt'), 'private');
 
 const server = await startTestServer({ browserAppDirectory });
@@ -49,7 +53,11 @@ describe('the browser app', () => {
       const response = await server.api.fetch(`/app/${SCRIPT_PATH}`, {
         headers: { 'accept-encoding': encoding },
       });
-      expect(response.headers.get('content-encoding')).toBe(encoding);
+      expect(Object.fromEntries(response.headers)).toMatchObject({
+        'content-encoding': encoding,
+        'content-type': expect.stringContaining('javascript'),
+        vary: 'accept-encoding',
+      });
       expect(await response.text()).toBe(SCRIPT);
     },
   );

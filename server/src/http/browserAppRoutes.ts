@@ -1,5 +1,4 @@
 import path from 'node:path';
-import compress from '@fastify/compress';
 import staticFiles from '@fastify/static';
 import type { FastifyPluginAsync } from 'fastify';
 
@@ -9,13 +8,10 @@ const HASHED_FILE_PATTERN = /[.-][0-9a-f]{32}[.@][^/]*$/;
 export const browserAppRoutes: FastifyPluginAsync<{
   directory: string;
 }> = async (app, { directory }) => {
-  await app.register(compress, {
-    globalDecompression: false,
-    encodings: ['br', 'gzip'],
-  });
   await app.register(staticFiles, {
     root: path.resolve(directory),
     serve: false,
+    preCompressed: true,
     cacheControl: false,
     dotfiles: 'ignore',
   });
@@ -45,6 +41,7 @@ export const browserAppRoutes: FastifyPluginAsync<{
             ? 'public, max-age=31536000, immutable'
             : 'no-cache',
         )
+        .header('vary', 'accept-encoding')
         .sendFile(filePath);
     },
   );
