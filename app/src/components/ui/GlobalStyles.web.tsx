@@ -21,6 +21,9 @@ export function GlobalStyles(): ReactElement {
       :where(:is(input, textarea):focus-visible) {
         box-shadow: none;
       }
+      :is(button, [aria-checked]):focus-visible {
+        z-index: 1;
+      }
       :where(h1:focus-visible) {
         outline: none;
         box-shadow: none;

@@ -32,7 +32,8 @@ const Surface = styled.View`
   flex-wrap: wrap;
   align-items: center;
   justify-content: flex-end;
-  padding-right: ${({ theme }) => theme.space.xs}px;
+  gap: 6px;
+  padding-right: 6px;
   pointer-events: box-none;
 `;
 
@@ -42,7 +43,7 @@ const Message = styled.View`
   align-items: center;
   gap: ${({ theme }) => theme.space.md}px;
   min-width: 60%;
-  padding: 14px;
+  padding: 14px 8px 14px 14px;
   pointer-events: none;
 `;
 

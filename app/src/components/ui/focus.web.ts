@@ -1,8 +1,8 @@
 const TAB_STOP_SELECTOR = '[tabindex="0"]';
 
-/** Focuses `element`, or its first invalid or else first control. Focus that is already inside stays. */
+/** Focuses `element`, or its first invalid or else first control. A text field inside it keeps focus. */
 export function moveFocus(element: HTMLElement): void {
-  if (element.contains(document.activeElement)) return;
+  if (element.querySelector('input:focus')) return;
   const target =
     element.querySelector<HTMLElement>(
       `[aria-invalid=true] ${TAB_STOP_SELECTOR}`,

@@ -16,6 +16,7 @@ import {
   Icon,
   SearchField,
   TabBar,
+  useFieldDescription,
 } from '@/components/ui';
 import { useStableCallback } from '@/components/ui/useStableCallback';
 import { useActiveClasses } from '@/hooks/classes';
@@ -69,6 +70,7 @@ const StudentChip = memo(function StudentChip({
   ...chipProps
 }: StudentChipProps): ReactElement {
   const { t } = useTranslation();
+  const [errorId, errorProps] = useFieldDescription({ error });
   return (
     <Chip
       {...chipProps}
@@ -207,13 +209,13 @@ export function StudentPicker({
           onChange={changeClass}
         />
       ) : null}
-      <FieldError message={error} />
+      <FieldError id={errorId} message={error} />
       {listedOptions.length === 0 && (
         <Caption>
           {isSearching ? t('students.noMatches') : t('students.noneToPick')}
         </Caption>
       )}
-      <ChipRow label={t('students.title')}>
+      <ChipRow {...errorProps} label={t('students.title')}>
         {renderChips(visibleOptions)}
         {onCreate && !isSearching && (
           <Chip
