@@ -117,6 +117,21 @@ test.describe('after opening a class, a student, a tab and a goal', () => {
   });
 });
 
+test("the browser's Back leads from a destination of the drawer to the Dashboard", async ({
+  page,
+  account,
+}) => {
+  await signIn(page, account);
+  for (const name of ['Inbox', 'Review']) {
+    await getButton(page, 'Open menu').click();
+    await getButton(page, name).click();
+    await expect(page).toHaveURL(`/app/${name.toLowerCase()}`);
+  }
+  await page.goBack();
+
+  await expectScreen(page, 'Dashboard');
+});
+
 test("after a link, the header's Back climbs to the Dashboard", async ({
   page,
   account,

@@ -125,6 +125,15 @@ test.describe('with a keyboard and a mouse', () => {
     );
   });
 
+  test('a filing without students focuses the first name', async ({ page }) => {
+    await openAddress(page, `/app/evidence/${ids.note}/file`);
+    await activateByKeyboard(getButton(page, 'Save'));
+
+    await expect(
+      page.getByRole('checkbox', { name: 'Ada Okafor' }),
+    ).toBeFocused();
+  });
+
   test('the shutter keeps focus, so Enter also stops the recording', async ({
     page,
   }) => {

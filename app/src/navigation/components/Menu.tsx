@@ -8,7 +8,7 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { memo, useEffect, useRef, type ReactElement } from 'react';
-import { ScrollView, type View } from 'react-native';
+import { Platform, ScrollView, type View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 import { Column, Separator } from '@/components/layouts';
@@ -53,8 +53,7 @@ const MenuContent = memo(function MenuContent({
     if (isOpen && activeItemRef.current) moveFocus(activeItemRef.current);
   }, [isOpen]);
 
-  function openDestination({ route }: Destination): void {
-    navigation.closeDrawer();
+  function resetStack({ route }: Destination): void {
     const names = route === 'Dashboard' ? [route] : ['Dashboard', route];
     // The container dispatches to the focused navigator, which is the stack. Routes that keep their key stay mounted.
     containerRef.dispatch(stackState =>
@@ -66,6 +65,15 @@ const MenuContent = memo(function MenuContent({
         }),
       }),
     );
+  }
+
+  function openDestination(destination: Destination): void {
+    navigation.closeDrawer();
+    // The open drawer is an entry of the browser's history. If it closed in the same
+    // update, the destination would replace the Dashboard's entry, and Back would leave the app.
+    if (Platform.OS === 'web' && isOpen)
+      setTimeout(() => resetStack(destination));
+    else resetStack(destination);
   }
 
   return (
