@@ -88,7 +88,7 @@ export const ActivityCell = memo(function ActivityCell({
             {date}
           </CellText>
           {maximum !== null && (
-            <CellText variant="tiny" tone="secondary">
+            <CellText variant="tiny" tone="heading">
               {t('gradebook.points', { count: maximum })}
             </CellText>
           )}
