@@ -4,18 +4,30 @@ import {
   type FlashListRef,
   type ListRenderItem,
 } from '@shopify/flash-list';
-import { useCallback, useContext, type ReactElement, type Ref } from 'react';
+import {
+  useCallback,
+  useContext,
+  useId,
+  useLayoutEffect,
+  useRef,
+  type ReactElement,
+  type RefObject,
+} from 'react';
 import { Freeze } from 'react-freeze';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { useWindowLayout, type SpaceStep } from '@/themes';
 import { BottomClearanceContext } from './BottomClearanceContext';
 import { GridCellContext } from './GridCellContext';
 import { ListCell } from './ListCell';
+import { ListItemFrame } from './ListItemFrame';
 import { ScreenFocusContext } from './ScreenFocusContext';
+import { useScrollAnchoring } from './useScrollAnchoring';
 
 /** FlashList's default on a phone. Its default in a browser mounts three screens of rows. */
 const DRAW_DISTANCE = 250;
+/** By default the first screen mounts two rows at a time, with a layout pass for each batch. */
+const OVERRIDE_PROPS = { initialDrawBatchSize: 16 };
 
 interface ListProps<Item> extends Pick<
   FlashListProps<Item>,
@@ -39,7 +51,9 @@ interface ListProps<Item> extends Pick<
   footer?: ReactElement | null;
   /** Shown when `data` is empty. */
   empty?: ReactElement | null;
-  ref?: Ref<FlashListRef<Item>>;
+  /** A new value scrolls to the top, as for the results of another search. */
+  scrollResetKey?: string;
+  ref?: RefObject<FlashListRef<Item> | null>;
 }
 
 /**
@@ -54,6 +68,8 @@ export function List<Item>({
   header,
   footer,
   empty,
+  scrollResetKey,
+  ref,
   ...listProps
 }: ListProps<Item>): ReactElement {
   const { space, sizes } = useTheme();
@@ -63,10 +79,29 @@ export function List<Item>({
   const isFrozen = !useContext(ScreenFocusContext) && Platform.OS === 'web';
   // FlashList has no `gap`, so each cell is padded by half of it.
   const cellPadding = space[gap] / 2;
+  const numColumns =
+    layout === 'grid' ? (columnCount ?? windowLayout.columnCount) : 1;
+  const { data, keyExtractor } = listProps;
+  const listId = useId();
+  const ownRef = useRef<FlashListRef<Item>>(null);
+  const listRef = ref ?? ownRef;
+  const anchoringProps = useScrollAnchoring(listRef, {
+    data,
+    keyExtractor,
+    numColumns,
+    resetKey: scrollResetKey,
+  });
+
+  // A cell would otherwise keep the height of its neighbour in the previous grid.
+  useLayoutEffect(() => {
+    const list = listRef.current;
+    return () => list?.clearLayoutCacheOnUpdate();
+  }, [listRef, numColumns]);
 
   const renderCell = useCallback<ListRenderItem<Item>>(
     info => (
-      <View
+      <ListItemFrame
+        itemId={`${listId}/${keyExtractor(info.item, info.index)}`}
         style={{
           flexGrow: 1,
           paddingHorizontal: cellPadding,
@@ -75,21 +110,22 @@ export function List<Item>({
         <GridCellContext value={layout === 'grid'}>
           {renderItem(info)}
         </GridCellContext>
-      </View>
+      </ListItemFrame>
     ),
-    [renderItem, cellPadding, layout],
+    [renderItem, keyExtractor, listId, cellPadding, layout],
   );
 
   return (
     <Freeze freeze={isFrozen}>
       <FlashList
         {...listProps}
+        {...anchoringProps}
+        ref={listRef}
+        overrideProps={OVERRIDE_PROPS}
         renderItem={renderCell}
         drawDistance={DRAW_DISTANCE}
         CellRendererComponent={ListCell}
-        numColumns={
-          layout === 'grid' ? (columnCount ?? windowLayout.columnCount) : 1
-        }
+        numColumns={numColumns}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={{
           paddingHorizontal: cellPadding,
@@ -106,7 +142,6 @@ export function List<Item>({
           paddingHorizontal: sizes.pageMargin - cellPadding,
           paddingBottom: bottomClearance + space.lg,
         }}
-        // The default anchors the scroll position, which hides prepended items.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         // In a browser, `on-drag` blurs the input on programmatic scrolls too.

@@ -9,6 +9,7 @@ import {
   useIsSearchReady,
   useReviewItems,
   type ReviewFilter,
+  type ReviewItem,
 } from '@/hooks/review';
 import { useCompleteness } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
@@ -25,6 +26,14 @@ import {
   type ReviewParams,
   type ReviewSelection,
 } from './reviewSelection';
+
+function getItemKey({ details }: ReviewItem): string {
+  return details.filing.id;
+}
+
+function renderCard({ item }: { item: ReviewItem }): ReactElement {
+  return <ReviewCard {...item} />;
+}
 
 function ReviewGrid({
   filter,
@@ -46,11 +55,8 @@ function ReviewGrid({
       columnCount={columnCount}
       gap={columnCount > 2 ? 'xl' : 'md'}
       data={items}
-      keyExtractor={({ details }) => details.filing.id}
-      getItemType={({ details }) =>
-        details.evidence.kind === 'text' ? 'note' : 'media'
-      }
-      renderItem={({ item }) => <ReviewCard {...item} />}
+      keyExtractor={getItemKey}
+      renderItem={renderCard}
       onEndReached={loadMore}
       empty={empty}
     />

@@ -1,6 +1,6 @@
 import { isSearchableQuery, LIMITS } from '@noticebook/domain';
-import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
-import { useRef, useState, type ReactElement } from 'react';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { List } from '@/components/layouts';
 import { MonoLabel } from '@/components/texts';
@@ -52,16 +52,10 @@ function MatchCount({ count }: { count: number }): ReactElement {
 
 export function StudentSearchScreen(): ReactElement {
   const { t } = useTranslation();
-  const listRef = useRef<FlashListRef<StudentWithClasses>>(null);
   // Not a route parameter, which would put students' names in the browser's history.
   const [query, setQuery] = useState('');
   const matches = useStudentSearch(query);
   useSearchKeysPreload();
-
-  function changeQuery(text: string): void {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-    setQuery(text);
-  }
 
   return (
     <WorkspaceScreen
@@ -72,12 +66,12 @@ export function StudentSearchScreen(): ReactElement {
         <SearchField
           label={t('search.field')}
           value={query}
-          onChangeText={changeQuery}
+          onChangeText={setQuery}
           autoFocus
         />
       }>
       <List
-        ref={listRef}
+        scrollResetKey={query}
         data={matches}
         keyExtractor={({ student }) => student.id}
         renderItem={renderMatch}
