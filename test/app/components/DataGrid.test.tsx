@@ -17,7 +17,11 @@ const Cell = memo(function Cell(placement) {
   return <GridCell {...placement} label={label} />;
 });
 
-function Grid({ rowIndex = 1, isEditing = false }) {
+function Grid({
+  rowIndex = 1,
+  isEditing = false,
+  renderCell = placement => <Cell {...placement} />,
+}) {
   return (
     <ThemeProvider theme={lightTheme}>
       <DataGrid
@@ -27,7 +31,7 @@ function Grid({ rowIndex = 1, isEditing = false }) {
         columnCount={201}
         activePosition={{ rowIndex, columnIndex: 1 }}
         isEditing={isEditing}
-        renderCell={placement => <Cell {...placement} />}
+        renderCell={renderCell}
         onPress={() => {}}
       />
     </ThemeProvider>
@@ -47,6 +51,16 @@ test('mounts only the cells near the viewport, their headers and the active cell
   for (const label of ['30:152', '0:152', '30:0', '1:1'])
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
   expect(screen.getAllByLabelText(/:/).length).toBeLessThan(300);
+});
+
+test('scrolling by one row calls renderCell for one row', async () => {
+  const renderCell = jest.fn(placement => <Cell {...placement} />);
+  render(<Grid renderCell={renderCell} />);
+  renderCell.mockClear();
+  await scrollGrid(0, METRICS.rows.cellLength);
+
+  const rowIndexes = renderCell.mock.calls.map(([{ rowIndex }]) => rowIndex);
+  expect(new Set(rowIndexes).size).toBe(1);
 });
 
 test('moving the active cell renders two cells', () => {

@@ -1,7 +1,5 @@
 import {
-  Fragment,
-  startTransition,
-  useCallback,
+  memo,
   useContext,
   useEffectEvent,
   useLayoutEffect,
@@ -18,15 +16,10 @@ import {
 import { styled } from 'styled-components/native';
 import { ScreenFocusContext } from '../layouts/ScreenFocusContext';
 import { useStableCallback } from '../ui/useStableCallback';
-import type {
-  CellPlacement,
-  GridViewportHandle,
-  ScrollOffset,
-} from './gridElementProps';
+import type { CellPlacement, GridViewportHandle } from './gridElementProps';
 import { GridRow, GridViewport } from './GridElements';
 import {
   countCellsPerPage,
-  getFirstVisibleIndex,
   getKeyTarget,
   getRevealOffset,
   listMountedIndexes,
@@ -34,9 +27,10 @@ import {
   type GridPosition,
   type GridShape,
 } from './gridGeometry';
+import { useScrollWindow } from './useScrollWindow';
 
-const OVERSCAN_ROW_COUNT = 4;
-const OVERSCAN_COLUMN_COUNT = 2;
+const OVERSCAN_ROW_COUNT = 2;
+const OVERSCAN_COLUMN_COUNT = 1;
 
 interface DataGridProps extends GridShape {
   label: string;
@@ -60,6 +54,14 @@ const Container = styled.View`
   flex: 1;
 `;
 
+/** Scrolling keeps these props, so only the cells that enter the window call `renderCell`. */
+const CellSlot = memo(function CellSlot({
+  renderCell,
+  ...placement
+}: CellPlacement & Pick<DataGridProps, 'renderCell'>): ReactNode {
+  return renderCell(placement);
+});
+
 /** A table that is virtualized in both directions, with its first row and first column pinned. */
 export function DataGrid({
   label,
@@ -77,13 +79,11 @@ export function DataGrid({
     activePosition;
   const isScreenFocused = useContext(ScreenFocusContext);
   const viewportRef = useRef<GridViewportHandle>(null);
-  const offsetRef = useRef<ScrollOffset>({
+  const { offsetRef, origin, handleScroll } = useScrollWindow(metrics, {
     x: Math.max(0, activeColumnIndex - 1) * metrics.columns.cellLength,
     y: 0,
   });
   const [measuredSize, setMeasuredSize] = useState<LayoutRectangle>();
-  const [firstRowIndex, setFirstRowIndex] = useState(1);
-  const [firstColumnIndex, setFirstColumnIndex] = useState(activeColumnIndex);
   const size = measuredSize ?? Dimensions.get('window');
   const rowsPerPage = countCellsPerPage(metrics.rows, size.height);
 
@@ -111,19 +111,6 @@ export function DataGrid({
     if (layout.width > 0) setMeasuredSize(layout);
   }
 
-  const handleScroll = useCallback(
-    (change: Partial<ScrollOffset>) => {
-      const offset = { ...offsetRef.current, ...change };
-      offsetRef.current = offset;
-      // A transition renders the new cells in slices, between frames.
-      startTransition(() => {
-        setFirstRowIndex(getFirstVisibleIndex(metrics.rows, offset.y));
-        setFirstColumnIndex(getFirstVisibleIndex(metrics.columns, offset.x));
-      });
-    },
-    [metrics],
-  );
-
   function handleKey(key: string): boolean {
     const target = getKeyTarget(
       key,
@@ -139,14 +126,14 @@ export function DataGrid({
 
   const rowIndexes = listMountedIndexes({
     count: rowCount,
-    firstVisibleIndex: firstRowIndex,
+    firstVisibleIndex: origin.rowIndex,
     cellsPerPage: rowsPerPage,
     overscanCount: OVERSCAN_ROW_COUNT,
     activeIndex: activeRowIndex,
   });
   const columnIndexes = listMountedIndexes({
     count: columnCount,
-    firstVisibleIndex: firstColumnIndex,
+    firstVisibleIndex: origin.columnIndex,
     cellsPerPage: countCellsPerPage(metrics.columns, size.width),
     overscanCount: OVERSCAN_COLUMN_COUNT,
     activeIndex: activeColumnIndex,
@@ -154,16 +141,17 @@ export function DataGrid({
   const [headerRow, ...bodyRows] = rowIndexes.map(rowIndex => (
     <GridRow key={rowIndex} rowIndex={rowIndex} metrics={metrics}>
       {columnIndexes.map(columnIndex => (
-        <Fragment key={columnIndex}>
-          {renderCell({
-            rowIndex,
-            columnIndex,
-            metrics,
-            isActive:
-              rowIndex === activeRowIndex && columnIndex === activeColumnIndex,
-            onPress: handlePress,
-          })}
-        </Fragment>
+        <CellSlot
+          key={columnIndex}
+          rowIndex={rowIndex}
+          columnIndex={columnIndex}
+          metrics={metrics}
+          isActive={
+            rowIndex === activeRowIndex && columnIndex === activeColumnIndex
+          }
+          renderCell={renderCell}
+          onPress={handlePress}
+        />
       ))}
     </GridRow>
   ));

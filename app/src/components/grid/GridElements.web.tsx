@@ -1,7 +1,6 @@
 import {
   useImperativeHandle,
   useRef,
-  type CSSProperties,
   type KeyboardEvent,
   type MouseEvent,
   type ReactElement,
@@ -18,16 +17,31 @@ import {
   type GridPosition,
 } from './gridGeometry';
 
-const CELL_STYLE: CSSProperties = {
-  display: 'flex',
-  flexDirection: 'column',
-  justifyContent: 'center',
-  boxSizing: 'border-box',
-  height: '100%',
-  contain: 'strict',
-  cursor: 'pointer',
-  outlineOffset: -2,
-};
+/** Hundreds of cells mount during a scroll, and shared rules cost them far less than inline styles. */
+function CellStyles(): ReactElement {
+  const { colors, tones } = useTheme();
+  return (
+    <style>{`
+      .grid-cell {
+        position: absolute;
+        display: flex;
+        flex-direction: column;
+        justify-content: center;
+        box-sizing: border-box;
+        height: 100%;
+        contain: strict;
+        border-right: 1px solid ${colors.hairline};
+        outline-color: ${tones.primary.fill};
+        outline-offset: -2px;
+        cursor: pointer;
+      }
+      .grid-cell[aria-colindex='1'] {
+        position: sticky;
+        z-index: 1;
+      }
+    `}</style>
+  );
+}
 
 /** One element scrolls in both directions, and the headers are `position: sticky`. */
 export function GridViewport({
@@ -67,6 +81,9 @@ export function GridViewport({
         position: 'absolute',
         inset: 0,
         overflow: 'auto',
+        contain: 'strict',
+        // Without it, a low-density display repaints every cell in each frame of a scroll.
+        willChange: 'scroll-position',
         // A sideways swipe on a trackpad would otherwise navigate back.
         overscrollBehavior: 'none',
         scrollPaddingTop: metrics.rows.headerLength,
@@ -76,6 +93,7 @@ export function GridViewport({
       onScroll={({ currentTarget }) =>
         onScroll({ x: currentTarget.scrollLeft, y: currentTarget.scrollTop })
       }>
+      <CellStyles />
       <div
         role="rowgroup"
         style={{
@@ -137,7 +155,6 @@ export function GridCell({
   onPress,
   children,
 }: GridCellProps): ReactElement {
-  const { colors, tones } = useTheme();
   const position = { rowIndex, columnIndex };
   return (
     <div
@@ -145,14 +162,10 @@ export function GridCell({
       aria-colindex={columnIndex + 1}
       aria-label={label}
       tabIndex={isActive ? 0 : undefined}
+      className="grid-cell"
       style={{
-        ...CELL_STYLE,
-        position: columnIndex === 0 ? 'sticky' : 'absolute',
-        zIndex: columnIndex === 0 ? 1 : undefined,
         left: getCellOffset(columns, columnIndex),
         width: getCellLength(columns, columnIndex),
-        borderRight: `1px solid ${colors.hairline}`,
-        outlineColor: tones.primary.fill,
         backgroundColor,
       }}
       onMouseDown={preventFocusChange}

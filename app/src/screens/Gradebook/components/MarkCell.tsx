@@ -96,6 +96,8 @@ export const MarkCell = memo(function MarkCell({
   const text = (isNumber || status !== 'blank') && (
     <CellText
       align="center"
+      // A score always fits, and truncation is costly.
+      numberOfLines={status === 'scored' && !draft ? 0 : 1}
       variant={isNumber ? 'bodyStrong' : 'tiny'}
       tone={tone ?? 'heading'}>
       {value}
