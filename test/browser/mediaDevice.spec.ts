@@ -152,3 +152,27 @@ for (const mimeType of ['video/webm', 'video/mp4']) {
     expect(posterWidth).toBe(100);
   });
 }
+
+test('only recently requested thumbnails keep their object URL', async ({
+  page,
+}) => {
+  const keepsUrl = await page.evaluate(async () => {
+    const { thumbnails } = window.device.openDirectories('scope', false);
+    async function addThumbnail(name) {
+      await thumbnails.importFile('data:,content', name);
+      return thumbnails.getUri(name);
+    }
+    const oldUrl = await addThumbnail('old');
+    const recentUrl = await addThumbnail('recent');
+    for (let index = 0; index < 200; index += 1) {
+      await thumbnails.getUri('recent');
+      await addThumbnail(`other-${index}`);
+    }
+    return {
+      old: oldUrl === (await thumbnails.getUri('old')),
+      recent: recentUrl === (await thumbnails.getUri('recent')),
+    };
+  });
+
+  expect(keepsUrl).toEqual({ old: false, recent: true });
+});

@@ -1,6 +1,6 @@
 import type { Evidence, MediaVariant } from '@noticebook/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect, useId, useSyncExternalStore } from 'react';
 import type {
   MediaLocation,
   PendingUpload,
@@ -24,12 +24,23 @@ function useMediaLocation(
   variant: MediaVariant,
 ): UseQueryResult<MediaLocation> {
   const { media } = useWorkspace();
-  const { id, remotePath } = evidence;
+  const { id, kind, remotePath } = evidence;
   const revision = useSyncExternalStore(media.subscribe, () =>
     media.getMediaRevision(id, variant),
   );
+  // A browser revokes old thumbnail URLs, so a new view must not take over the URL of a covered screen.
+  const viewId = useId();
   return useQuery({
-    queryKey: ['media', id, variant, remotePath, revision],
+    queryKey: [
+      'media',
+      id,
+      variant,
+      remotePath,
+      revision,
+      variant === 'thumbnail' && viewId,
+    ],
+    enabled: variant === 'media' || kind === 'photo' || kind === 'video',
+    notifyOnChangeProps: ['data'],
     queryFn: ({ signal }) => media.locateMedia(evidence, variant, signal),
     staleTime: Infinity,
     refetchInterval: query =>

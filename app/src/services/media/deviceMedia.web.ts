@@ -9,6 +9,9 @@ import { revokeAllObjectUrls } from './browser/objectUrls';
 import { recorderOutput } from './browser/recordingChunks';
 import type { DeviceMedia, MediaDirectory } from './deviceTypes';
 
+/** Several times as many as a large window shows. */
+const THUMBNAIL_URL_COUNT = 200;
+
 /** Without it, a browser that is short of disk space may evict the site's data. */
 const requestPersistence = once(() => navigator.storage.persist());
 
@@ -26,14 +29,14 @@ function openUnsentDirectory(scope: string): MediaDirectory {
 export function createDeviceMedia(): DeviceMedia {
   return {
     openDirectories(scope, isCachePersistent) {
-      const openCache = (name: string): MediaDirectory =>
+      const openCache = (name: string, maxUrlCount?: number): MediaDirectory =>
         isCachePersistent
-          ? createDatabaseDirectory(`${scope}/${name}`, 'relaxed')
-          : createMemoryDirectory();
+          ? createDatabaseDirectory(`${scope}/${name}`, 'relaxed', maxUrlCount)
+          : createMemoryDirectory(maxUrlCount);
       return {
         unsent: openUnsentDirectory(scope),
         originals: openCache('originals'),
-        thumbnails: openCache('thumbnails'),
+        thumbnails: openCache('thumbnails', THUMBNAIL_URL_COUNT),
       };
     },
     recorderOutput,

@@ -43,7 +43,8 @@ export function EvidenceThumbnail({
         <Image
           source={{ uri }}
           recyclingKey={evidence.id}
-          cachePolicy="memory"
+          // The file is local, and iOS would keep every decoded thumbnail until memory runs low.
+          cachePolicy="none"
           accessibilityLabel=""
           style={StyleSheet.absoluteFill}
         />

@@ -14,7 +14,12 @@ function describeRecord({ name, blob, modifiedAt }: BlobRecord): StoredFile {
   return { name, sizeBytes: blob.size, modifiedAt };
 }
 
-function createBlobDirectory(table: BlobTable): MediaDirectory {
+/** An object URL keeps its blob in memory, so only the `maxUrlCount` most recently requested stay valid. */
+function createBlobDirectory(
+  table: BlobTable,
+  maxUrlCount = Infinity,
+): MediaDirectory {
+  /** Least recently requested first. */
   const urlsByName = new Map<string, string>();
 
   function releaseUrl(name: string): void {
@@ -23,13 +28,21 @@ function createBlobDirectory(table: BlobTable): MediaDirectory {
     urlsByName.delete(name);
   }
 
+  function retainUrl(name: string, url: string): void {
+    urlsByName.delete(name);
+    urlsByName.set(name, url);
+    const [oldestName] = urlsByName.keys();
+    if (oldestName && urlsByName.size > maxUrlCount) releaseUrl(oldestName);
+  }
+
   return {
     listFiles: async () => (await table.list()).map(describeRecord),
     async getUri(name) {
       const record = urlsByName.has(name) ? undefined : await table.get(name);
-      if (record && !urlsByName.has(name))
-        urlsByName.set(name, createObjectUrl(record.blob));
-      return urlsByName.get(name);
+      const url =
+        urlsByName.get(name) ?? (record && createObjectUrl(record.blob));
+      if (url) retainUrl(name, url);
+      return url;
     },
     async importFile(uri, name) {
       const record = {
@@ -57,10 +70,11 @@ function createBlobDirectory(table: BlobTable): MediaDirectory {
 export function createDatabaseDirectory(
   path: string,
   durability: IDBTransactionDurability,
+  maxUrlCount?: number,
 ): MediaDirectory {
   // Arrays sort after every string.
   const keyRange = IDBKeyRange.bound([path], [path, []]);
-  return createBlobDirectory({
+  const table: BlobTable = {
     list: async () => (await openMediaDatabase()).getAll('files', keyRange),
     get: async name => (await openMediaDatabase()).get('files', [path, name]),
     async put(record) {
@@ -74,12 +88,13 @@ export function createDatabaseDirectory(
     remove: async name =>
       (await openMediaDatabase()).delete('files', [path, name]),
     clear: async () => (await openMediaDatabase()).delete('files', keyRange),
-  });
+  };
+  return createBlobDirectory(table, maxUrlCount);
 }
 
-export function createMemoryDirectory(): MediaDirectory {
+export function createMemoryDirectory(maxUrlCount?: number): MediaDirectory {
   const records = new Map<string, BlobRecord>();
-  return createBlobDirectory({
+  const table: BlobTable = {
     list: async () => [...records.values()],
     get: async name => records.get(name),
     async put(record) {
@@ -90,5 +105,6 @@ export function createMemoryDirectory(): MediaDirectory {
     },
     remove: async name => void records.delete(name),
     clear: async () => records.clear(),
-  });
+  };
+  return createBlobDirectory(table, maxUrlCount);
 }
