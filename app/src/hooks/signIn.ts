@@ -10,7 +10,7 @@ import Constants from 'expo-constants';
 import * as Linking from 'expo-linking';
 import {
   useDeferredValue,
-  useEffect,
+  useLayoutEffect,
   useState,
   useSyncExternalStore,
 } from 'react';
@@ -157,7 +157,8 @@ export function isLinkExpiredError(error: unknown): boolean {
 /** Passes opened links to the controller while the calling component is mounted. */
 export function useSignInLinkListener(): void {
   const controller = useSessionController();
-  useEffect(
+  // Runs before the first frame, which would otherwise show the password form.
+  useLayoutEffect(
     () => watchSignInLinks(link => controller.setPendingLink(link)),
     [controller],
   );
