@@ -1,7 +1,6 @@
 import { isSearchableQuery, LIMITS } from '@noticebook/domain';
 import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { List } from '@/components/layouts';
 import { MonoLabel } from '@/components/texts';
 import { EmptyState, SearchField, useAnnouncement } from '@/components/ui';
@@ -11,6 +10,7 @@ import {
   type StudentWithClasses,
 } from '@/hooks/students';
 import { useCompleteness } from '@/hooks/workspace';
+import { useTranslation } from '@/locales/useTranslation';
 import { RecordsLoading } from '@/screens/shared/layout/RecordsLoading';
 import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 import { MatchRow } from './components/MatchRow';
