@@ -72,6 +72,7 @@ function listOwnerNames(
     'studentId' in record && records.get('students', record.studentId);
   return compact([
     student && formatStudentName(student),
+    'firstName' in record && formatStudentName(record),
     'activityId' in record &&
       records.get('activities', record.activityId)?.title,
     'classId' in record && records.get('classes', record.classId)?.name,

@@ -34,4 +34,3 @@ export const evidenceSchema = evidenceFieldsSchema.extend({
   disclosureLimit: z.enum(['shared', 'restricted']).nullable(),
 });
 export type Evidence = z.output<typeof evidenceSchema>;
-export type UploadState = Evidence['uploadState'];
