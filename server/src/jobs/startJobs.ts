@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import {
   Logger,
@@ -5,8 +6,10 @@ import {
   type CronItem,
   type Job,
   type RunnerOptions,
+  type Task,
   type TaskList,
 } from 'graphile-worker';
+import mapValues from 'lodash/mapValues.js';
 import { createPgPool } from '../database/pgPool';
 import type { Mailer } from '../mail/mailer';
 import type { MediaStore } from '../media/store/mediaStore';
@@ -23,6 +26,7 @@ const POLL_INTERVAL_MS = 2000;
 const JOBS_PER_RUNNER = 3;
 /** Each runner keeps one connection for its notifications. */
 const MAX_CONNECTION_COUNT = 4;
+const FAILURE_REPORT_DELAY_MS = 1000;
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Times are UTC. However many processes run, each occurrence is enqueued once. */
@@ -54,6 +58,21 @@ function createJobLogger(log: FastifyBaseLogger): Logger {
   });
 }
 
+/**
+ * Gives the pool time to drop the connections that were cut together with the task's. graphile-worker
+ * tries once to record a failure, and otherwise keeps the job locked for four hours.
+ */
+function delayFailure(task: Task | undefined): Task {
+  return async (payload, helpers) => {
+    try {
+      await task?.(payload, helpers);
+    } catch (error) {
+      await sleep(FAILURE_REPORT_DELAY_MS);
+      throw error;
+    }
+  };
+}
+
 /** Starts running jobs. The returned function stops after the jobs in progress have finished. */
 export async function startJobs(
   app: FastifyInstance,
@@ -72,7 +91,7 @@ export async function startJobs(
   ): Promise<void> {
     const options: RunnerOptions = {
       pgPool,
-      taskList: handlers as TaskList,
+      taskList: mapValues(handlers as TaskList, delayFailure),
       parsedCronItems: parseCronItems(cronItems),
       concurrency: JOBS_PER_RUNNER,
       pollInterval: POLL_INTERVAL_MS,
