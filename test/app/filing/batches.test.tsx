@@ -116,7 +116,7 @@ describe('Inbox selection', () => {
 
   it('restores every deleted capture on Undo', async () => {
     await pressButton('Delete selected');
-    await pressButton('Delete');
+    await confirmDialog('Delete 3 captures?', 'Delete');
     await waitForEvidence(api, []);
     await pressButton('Undo');
     await waitForEvidence(

@@ -70,7 +70,6 @@ const StudentChip = memo(function StudentChip({
   ...chipProps
 }: StudentChipProps): ReactElement {
   const { t } = useTranslation();
-  const [errorId, errorProps] = useFieldDescription({ error });
   return (
     <Chip
       {...chipProps}
@@ -95,6 +94,7 @@ export function StudentPicker({
   error,
 }: StudentPickerProps): ReactElement {
   const { t } = useTranslation();
+  const [errorId, errorProps] = useFieldDescription({ error });
   const formatClassLabel = useClassLabel();
   const activeClasses = useActiveClasses();
   // The initial class may be archived.
