@@ -303,6 +303,21 @@ function createInputBuilders(random, records) {
     keepStudents: nextBoolean(),
     archivePrevious: nextBoolean(),
   });
+  const buildRolloverDelete = () => {
+    const id = pickId('classes');
+    const dependents = records
+      .find('activities', 'classId', id)
+      .flatMap(activity => [
+        ...records.find('filings', 'activityId', activity.id),
+        ...records.find('grades', 'activityId', activity.id),
+      ]);
+    const unarchiveClassId = pickOptionalId(records.list('classes'));
+    return {
+      id,
+      unarchiveClassId,
+      confirmedIds: unarchiveClassId ? null : listIds(dependents),
+    };
+  };
   /** Usually of an archived class, since any other is refused. */
   const buildClassDelete = () => {
     const id = pickOne(
@@ -377,13 +392,7 @@ function createInputBuilders(random, records) {
     deleteActivity: [1, () => buildDelete('activities')],
     copyActivity: [1, buildActivityCopy],
     rollOverClass: [1, buildRollover],
-    deleteRollover: [
-      1,
-      () => ({
-        id: pickId('classes'),
-        unarchiveClassId: pickOptionalId(records.list('classes')),
-      }),
-    ],
+    deleteRollover: [1, buildRolloverDelete],
     deleteActivities: [1, () => buildBatchDelete('activities', 'activityIds')],
     deleteGoals: [1, () => buildBatchDelete('goals', 'goalIds')],
     saveGrade: [6, buildGrade],
