@@ -51,3 +51,14 @@ test('a saved session opens on a retry after the workspace script failed', async
   await expect(page.getByText('No classes yet')).toBeVisible();
   remove(pageErrors, error => error.includes('workspaceModule-'));
 });
+
+test('Sign-in changes its language without the workspace script', async ({
+  page,
+}) => {
+  await page.route(WORKSPACE_SCRIPT, () => {});
+  await page.goto('/');
+
+  await page.getByText('Español').click();
+
+  await expect(page.getByLabel('Contraseña', { exact: true })).toBeVisible();
+});
