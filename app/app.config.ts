@@ -16,6 +16,8 @@ const permissionTexts = {
       'Noticebook connects to your school’s server when it is on the same network.',
     NSFaceIDUsageDescription:
       'Noticebook uses Face ID to unlock the app when App lock is on.',
+    NSPhotoLibraryUsageDescription:
+      'Noticebook reads only the photos and videos that you choose to import as evidence of a student’s learning.',
   },
   es: {
     NSCameraUsageDescription:
@@ -25,7 +27,9 @@ const permissionTexts = {
     NSLocalNetworkUsageDescription:
       'Noticebook se conecta al servidor de tu centro cuando está en la misma red.',
     NSFaceIDUsageDescription:
-      'Noticebook usa Face ID para desbloquear la app cuando el bloqueo está activado.',
+      'Noticebook usa Face ID para desbloquear la aplicación cuando el bloqueo está activado.',
+    NSPhotoLibraryUsageDescription:
+      'Noticebook solo lee las fotos y los vídeos que eliges importar como evidencia del aprendizaje de un estudiante.',
   },
 };
 
@@ -33,6 +37,7 @@ const {
   NSCameraUsageDescription: cameraPermission,
   NSMicrophoneUsageDescription: microphonePermission,
   NSFaceIDUsageDescription: faceIDPermission,
+  NSPhotoLibraryUsageDescription: photosPermission,
 } = permissionTexts.en;
 
 /** What the app sends to the school's server, in the terms of Apple's privacy manifest. */
@@ -130,10 +135,11 @@ const config: ExpoConfig = {
       'expo-video',
       { supportsBackgroundPlayback: false, supportsPictureInPicture: false },
     ],
-    // The system's picker runs outside the app, so it needs no access to the photo library.
+    // The system's picker needs no permission, so none is requested. The App Store
+    // still requires the text, because the library links the call that would request it.
     [
       'expo-image-picker',
-      { photosPermission: false, cameraPermission, microphonePermission },
+      { photosPermission, cameraPermission, microphonePermission },
     ],
     ['expo-local-authentication', { faceIDPermission }],
     ['expo-secure-store', { faceIDPermission }],

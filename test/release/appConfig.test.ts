@@ -104,6 +104,8 @@ describe('iOS', () => {
       NSMicrophoneUsageDescription: expect.stringContaining('audio or video'),
       NSLocalNetworkUsageDescription: expect.stringContaining('server'),
       NSFaceIDUsageDescription: expect.stringContaining('App lock'),
+      // Never requested, but the App Store rejects an upload without it (ITMS-90683).
+      NSPhotoLibraryUsageDescription: expect.stringContaining('import'),
     });
   });
 
