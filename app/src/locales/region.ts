@@ -1,9 +1,14 @@
 import { getCalendars, getLocales } from 'expo-localization';
 import memoize from 'lodash/memoize';
 
+/** Xiaomi phones report a system property as the region, and Intl throws for a malformed tag. */
+const REGION_PATTERN = /^([A-Z]{2}|\d{3})$/i;
+
 /** The region that the device pairs with `language`, or else the device's own. */
 export function getRegion(language: string): string | undefined {
-  const locales = getLocales().filter(({ regionCode }) => regionCode);
+  const locales = getLocales().filter(({ regionCode }) =>
+    REGION_PATTERN.test(regionCode ?? ''),
+  );
   const locale =
     locales.find(({ languageCode }) => languageCode === language) ?? locales[0];
   return locale?.regionCode ?? undefined;
@@ -15,8 +20,13 @@ export function getLocale(language: string): string {
   return region ? `${language}-${region}` : language;
 }
 
+/** Given only an unknown tag such as `es-GB`, Hermes on Android formats in the device's language. */
+function listFormatLocales(language: string): string[] {
+  return [getLocale(language), language];
+}
+
 function createDateFormats(language: string) {
-  const locale = getLocale(language);
+  const locales = listFormatLocales(language);
   const day = { day: 'numeric', month: 'short' } as const;
   const date = { ...day, year: 'numeric' } as const;
   const { uses24hourClock } = getCalendars()[0];
@@ -27,11 +37,11 @@ function createDateFormats(language: string) {
     hourCycle: uses24hourClock === null ? undefined : hourCycle,
   } as const;
   return {
-    day: new Intl.DateTimeFormat(locale, day),
-    month: new Intl.DateTimeFormat(locale, { month: 'short' }),
-    date: new Intl.DateTimeFormat(locale, date),
-    time: new Intl.DateTimeFormat(locale, time),
-    dateTime: new Intl.DateTimeFormat(locale, { ...date, ...time }),
+    day: new Intl.DateTimeFormat(locales, day),
+    month: new Intl.DateTimeFormat(locales, { month: 'short' }),
+    date: new Intl.DateTimeFormat(locales, date),
+    time: new Intl.DateTimeFormat(locales, time),
+    dateTime: new Intl.DateTimeFormat(locales, { ...date, ...time }),
   };
 }
 
@@ -43,10 +53,10 @@ export const getDateFormats = memoize(
 );
 
 export const getNumberFormats = memoize((language: string) => {
-  const locale = getLocale(language);
+  const locales = listFormatLocales(language);
   return {
-    number: new Intl.NumberFormat(locale, { maximumFractionDigits: 2 }),
-    percent: new Intl.NumberFormat(locale, { style: 'percent' }),
+    number: new Intl.NumberFormat(locales, { maximumFractionDigits: 2 }),
+    percent: new Intl.NumberFormat(locales, { style: 'percent' }),
   };
 });
 

@@ -72,6 +72,8 @@ test.each([
   ['es', ['en-US', 'es'], 'es-US'],
   ['en', ['de-DE'], 'en-DE'],
   ['en', ['en'], 'en'],
+  ['es', ['es-419'], 'es-419'],
+  ['en', ['en-EEA'], 'en'],
 ])('resolves %s on a device with %j to %s', (language, tags, expected) => {
   setDeviceLocales(...tags);
   expect(getLocale(language)).toBe(expected);
@@ -92,6 +94,22 @@ test.each([
 ])('spells for %s', (locale, expected) => {
   setDeviceLocales(locale);
   expect(createI18n('en').t('classes.colour')).toBe(expected);
+});
+
+test('names months in the app’s language where Android lacks the regional locale', async () => {
+  // Hermes on Android takes the first locale that matches exactly, or else the device's.
+  const { DateTimeFormat } = Intl;
+  const isAvailable = tag =>
+    DateTimeFormat(tag).resolvedOptions().locale === tag;
+  const formatSpy = jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementation((locales, options) =>
+      DateTimeFormat([locales].flat().find(isAvailable) ?? 'en-GB', options),
+    );
+  const { formatMonth } = await getFormatters('es-GB');
+  const month = formatMonth('2027-01-05T10:42');
+  formatSpy.mockRestore();
+  expect(month).toBe('ene');
 });
 
 test('follows a 12-hour clock setting in a 24-hour region', async () => {
