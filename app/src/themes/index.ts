@@ -7,4 +7,5 @@ export type { SpaceStep } from './tokens/metrics';
 export type { ColorScheme, Theme, Tone } from './tokens/types';
 export type { TextVariant } from './tokens/typography';
 export { useFontsReady } from './useFontsReady';
+export { useIsCompactLandscape } from './useIsCompactLandscape';
 export { useWindowLayout } from './useWindowLayout';

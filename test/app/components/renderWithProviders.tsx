@@ -10,6 +10,9 @@ export function createWrapper(language: Language = 'en') {
   };
 }
 
-export function renderWithProviders(element: ReactElement) {
-  return renderAsync(element, { wrapper: createWrapper() });
+export function renderWithProviders(
+  element: ReactElement,
+  language?: Language,
+) {
+  return renderAsync(element, { wrapper: createWrapper(language) });
 }

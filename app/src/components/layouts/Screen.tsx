@@ -11,7 +11,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled, useTheme } from 'styled-components/native';
 import { useTranslation } from '@/locales/useTranslation';
-import { PaneContext } from '@/themes';
+import { PaneContext, useIsCompactLandscape } from '@/themes';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -109,6 +109,8 @@ export function Screen({
   const { sizes } = useTheme();
   const insets = useSafeAreaInsets();
   const isSecondaryPane = useContext(PaneContext)?.isSecondary ?? false;
+  // In landscape, a footer above the keyboard would leave no room for the field.
+  const liftsFooter = !useIsCompactLandscape();
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
   const ownScrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const scrollViewRef = scrollRef ?? ownScrollRef;
@@ -155,7 +157,7 @@ export function Screen({
         {scroll ? (
           <KeyboardAwareScrollView
             ref={scrollViewRef}
-            bottomOffset={footerHeight + CARET_CLEARANCE}
+            bottomOffset={(liftsFooter ? footerHeight : 0) + CARET_CLEARANCE}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{
               flexGrow: 1,
@@ -179,7 +181,9 @@ export function Screen({
         ) : null}
       </Main>
       {footer ? (
-        <KeyboardStickyView enabled={scroll} offset={{ opened: insets.bottom }}>
+        <KeyboardStickyView
+          enabled={scroll && liftsFooter}
+          offset={{ opened: insets.bottom }}>
           <FooterBar
             role="region"
             aria-label={t('common.footer')}

@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled, useTheme } from 'styled-components/native';
 import { useTranslation } from '@/locales/useTranslation';
-import { useWindowLayout } from '@/themes';
+import { useIsCompactLandscape, useWindowLayout } from '@/themes';
 import { ScrollViewContext } from '../layouts/ScrollViewContext';
 import { Heading } from '../texts';
 import { IconButton } from './IconButton';
@@ -66,6 +66,9 @@ const FixedContent = styled.View`
 
 const Footer = styled.View`
   gap: ${({ theme }) => theme.space.sm}px;
+`;
+
+const PinnedFooter = styled(Footer)`
   padding: 16px 16px 4px;
 `;
 
@@ -82,6 +85,8 @@ function OpenDialog({
   const { hasRail } = useWindowLayout();
   const insets = useSafeAreaInsets();
   const scrollViewRef = useRef<ScrollView>(null);
+  // In landscape, a pinned footer above the keyboard would leave no room for a field.
+  const scrollsFooter = useIsCompactLandscape() && scroll;
   const panelStyle = {
     marginTop: insets.top + space.lg,
     marginBottom: hasRail ? insets.bottom + space.lg : 0,
@@ -132,11 +137,14 @@ function OpenDialog({
               <ScrollViewContext value={scrollViewRef}>
                 {children}
               </ScrollViewContext>
+              {footer && scrollsFooter ? <Footer>{footer}</Footer> : null}
             </ScrollView>
           ) : (
             <FixedContent>{children}</FixedContent>
           )}
-          {footer ? <Footer>{footer}</Footer> : null}
+          {footer && !scrollsFooter ? (
+            <PinnedFooter>{footer}</PinnedFooter>
+          ) : null}
         </Panel>
       </Viewport>
     </ModalLayer>

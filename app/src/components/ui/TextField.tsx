@@ -52,6 +52,12 @@ export function TextField({
   const [isRevealed, setIsRevealed] = useState(false);
   // react-native-web selects after a timeout, and so can select and replace the first typed digit.
   const selectsInHandler = selectTextOnFocus && Platform.OS === 'web';
+  // An iOS number pad has no return key. With a label, React Native adds a button above it.
+  const hasNumberPad =
+    inputProps.inputMode === 'numeric' || inputProps.inputMode === 'decimal';
+  const numberPadLabel = hasNumberPad
+    ? t(inputProps.enterKeyHint === 'next' ? 'common.next' : 'common.done')
+    : undefined;
   const { lineHeight } = typography.body;
   const multilineStyle: TextStyle = {
     lineHeight,
@@ -79,6 +85,7 @@ export function TextField({
           secureTextEntry={password && !isRevealed}
           autoCapitalize={password ? 'none' : undefined}
           autoCorrect={password ? false : undefined}
+          inputAccessoryViewButtonLabel={numberPadLabel}
           style={inputProps.multiline ? multilineStyle : undefined}
           selectTextOnFocus={selectTextOnFocus && !selectsInHandler}
           onFocus={event => {

@@ -10,6 +10,7 @@ export const common = {
   done: 'Done',
   edit: 'Edit',
   footer: 'Screen controls',
+  next: 'Next',
   remove: 'Remove',
   retry: 'Retry',
   save: 'Save',

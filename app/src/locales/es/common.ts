@@ -12,6 +12,7 @@ export const common: typeof english = {
   done: 'Listo',
   edit: 'Editar',
   footer: 'Controles de la pantalla',
+  next: 'Siguiente',
   remove: 'Quitar',
   retry: 'Reintentar',
   save: 'Guardar',

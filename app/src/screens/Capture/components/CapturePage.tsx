@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 import { useToastClearance } from '@/components/ui/ToastProvider';
-import { useIsCompactLandscape } from '../useIsCompactLandscape';
+import { useIsCompactLandscape } from '@/themes';
 
 /** The height of the chips and the shutter, which a toast must not cover. */
 const CONTROLS_HEIGHT = 172;

@@ -5,8 +5,7 @@ import { Body, Heading } from '@/components/texts';
 import { Button, StatusDisc, useAnnouncement } from '@/components/ui';
 import { useTranslation } from '@/locales/useTranslation';
 import type { CaptureDevice, DeviceAccess } from '@/services/capture/types';
-import { useWindowLayout } from '@/themes';
-import { useIsCompactLandscape } from '../useIsCompactLandscape';
+import { useIsCompactLandscape, useWindowLayout } from '@/themes';
 import { OpenSettingsButton } from './OpenSettingsButton';
 
 interface DeviceProblemProps {

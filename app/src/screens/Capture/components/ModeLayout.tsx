@@ -3,7 +3,7 @@ import { styled } from 'styled-components/native';
 import { Notice } from '@/components/ui';
 import { useTranslation } from '@/locales/useTranslation';
 import type { CaptureState } from '@/services/capture/captureState';
-import { useIsCompactLandscape } from '../useIsCompactLandscape';
+import { useIsCompactLandscape } from '@/themes';
 import { OrientedStack } from './CapturePage';
 
 interface ModeLayoutProps {

@@ -4,9 +4,8 @@ import { ScrollView, useWindowDimensions } from 'react-native';
 import { styled } from 'styled-components/native';
 import { Chip } from '@/components/ui';
 import { useTranslation } from '@/locales/useTranslation';
-import { useWindowLayout } from '@/themes';
+import { useIsCompactLandscape, useWindowLayout } from '@/themes';
 import { evidenceKindStyles } from '@/screens/shared/evidence/evidenceKindStyles';
-import { useIsCompactLandscape } from '../useIsCompactLandscape';
 import { CapturePage } from './CapturePage';
 
 /** The width of one row of labelled chips with its margins, at the default text size. */

@@ -3,7 +3,7 @@ import { styled } from 'styled-components/native';
 import { Column, Row } from '@/components/layouts';
 import { Button } from '@/components/ui';
 import { useTranslation } from '@/locales/useTranslation';
-import { useIsCompactLandscape } from '../useIsCompactLandscape';
+import { useIsCompactLandscape } from '@/themes';
 import type { QuickFiling } from '../useQuickFiling';
 import { ActionGroup } from './CapturePage';
 import { QuickSaveButtons } from './QuickSaveButtons';

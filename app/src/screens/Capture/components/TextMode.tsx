@@ -9,7 +9,7 @@ import { useNoteForm, useStoredNoteDraft } from '@/hooks/capture/note';
 import { useTranslation } from '@/locales/useTranslation';
 import type { NoteDraft } from '@/services/capture/noteDraft';
 import { useConfirmDiscard } from '@/screens/shared/editors/useConfirmDiscard';
-import { useIsCompactLandscape } from '../useIsCompactLandscape';
+import { useIsCompactLandscape } from '@/themes';
 import type { QuickFiling } from '../useQuickFiling';
 import { useSaveBeforeLeaving } from '../useSaveBeforeLeaving';
 import { ActionGroup, OrientedStack } from './CapturePage';

@@ -29,6 +29,7 @@ export function SummaryDialog({
         autoFocus
         multiline
         minLines={6}
+        maxLines={6}
         value={summary}
         onChangeText={onChange}
       />
