@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTheme } from 'styled-components/native';
 import { ScreenBoundary } from '@/screens/Crash/ScreenBoundary';
+import { PageInsetsProvider } from './components/PageInsetsProvider';
 import { ScreenDepthScope } from './components/ScreenDepthScope';
 import { ScreenFocusScope } from './components/ScreenFocusScope';
 import { assessmentRoutes } from './routes/assessment';
@@ -49,9 +50,11 @@ const StackNavigator = WorkspaceStack.getComponent();
 export function WorkspaceScreens(): ReactElement {
   const { motion } = useTheme();
   return (
-    <StackNavigator
-      screenOptions={{ animation: motion.isReduced ? 'fade' : 'default' }}
-    />
+    <PageInsetsProvider>
+      <StackNavigator
+        screenOptions={{ animation: motion.isReduced ? 'fade' : 'default' }}
+      />
+    </PageInsetsProvider>
   );
 }
 

@@ -8,7 +8,7 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { memo, useEffect, useRef, type ReactElement } from 'react';
-import { Platform, ScrollView, type View } from 'react-native';
+import { Keyboard, Platform, ScrollView, type View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 import { Column, Separator } from '@/components/layouts';
@@ -50,7 +50,10 @@ const MenuContent = memo(function MenuContent({
   const isVisible = isRail || isOpen;
   const activeItemRef = useRef<View>(null);
   useEffect(() => {
-    if (isOpen && activeItemRef.current) moveFocus(activeItemRef.current);
+    if (!isOpen) return;
+    // The drawer itself closes the keyboard only for a drag.
+    Keyboard.dismiss();
+    if (activeItemRef.current) moveFocus(activeItemRef.current);
   }, [isOpen]);
 
   function resetStack({ route }: Destination): void {

@@ -3,6 +3,7 @@ import { useRef, type ReactElement } from 'react';
 import { ListDetail } from '@/components/layouts';
 import { EmptyState } from '@/components/ui';
 import { useInbox } from '@/hooks/evidence';
+import { useHardwareBack } from '@/hooks/hardwareBack';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
@@ -31,6 +32,10 @@ export function InboxScreen({
       navigation.setParams({ evidenceId });
   }
 
+  function closePane(): void {
+    void showInPane(undefined);
+  }
+
   function openEvidence(evidenceId: string): void {
     if (hasTwoPanes) void showInPane(evidenceId);
     else navigation.navigate('FileEvidence', { evidenceId });
@@ -43,6 +48,12 @@ export function InboxScreen({
       evidenceId: hasTwoPanes ? nextEvidence?.id : undefined,
     });
   }
+
+  const isListHidden = evidence !== undefined && !hasTwoPanes;
+  useHardwareBack(
+    isListHidden || selection.isActive,
+    isListHidden ? closePane : selection.endSelection,
+  );
 
   return (
     <ListDetail
@@ -60,7 +71,7 @@ export function InboxScreen({
             key={evidence.id}
             ref={formRef}
             evidenceList={[evidence]}
-            onBack={hasTwoPanes ? undefined : () => void showInPane(undefined)}
+            onBack={isListHidden ? closePane : undefined}
             onFinished={showNextEvidence}
           />
         )

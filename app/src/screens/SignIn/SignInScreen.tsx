@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from '@/locales/useTranslation';
 import { Column } from '@/components/layouts/Flex';
 import { Button } from '@/components/ui';
+import { useHardwareBack } from '@/hooks/hardwareBack';
 import { useSessionController } from '@/hooks/session';
 import {
   IS_BROWSER,
@@ -19,7 +20,6 @@ import { PasswordForm } from './components/PasswordForm';
 import { ServerForm } from './components/ServerForm';
 import { SignInLayout } from './components/SignInLayout';
 import { formatServerUrl } from './formatServerUrl';
-import { useHardwareBack } from './useHardwareBack';
 
 type Step = 'password' | 'linkRequest' | 'code' | 'expiredLink' | 'server';
 
@@ -41,7 +41,12 @@ export function SignInScreen(): ReactElement {
     setEmail(typedEmail);
   }
 
-  useHardwareBack(selectedStep !== 'password', () => openStep('password'));
+  function goBack(): void {
+    if (pendingLink) openStep(selectedStep);
+    else openStep(selectedStep === 'code' ? 'linkRequest' : 'password');
+  }
+
+  useHardwareBack(pendingLink !== null || selectedStep !== 'password', goBack);
 
   function renderStep(): ReactElement {
     if (pendingLink) {
@@ -51,7 +56,7 @@ export function SignInScreen(): ReactElement {
           link={pendingLink}
           persistence={persistence}
           onExpired={() => openStep('expiredLink')}
-          onCancel={() => openStep(selectedStep)}
+          onCancel={goBack}
         />
       );
     }
@@ -75,11 +80,7 @@ export function SignInScreen(): ReactElement {
         );
       case 'code':
         return (
-          <CodeForm
-            email={email}
-            persistence={persistence}
-            onBack={() => openStep('linkRequest')}
-          />
+          <CodeForm email={email} persistence={persistence} onBack={goBack} />
         );
       case 'expiredLink':
         return (
