@@ -7,6 +7,7 @@ import { Icon, Touchable, type IconName } from '@/components/ui';
 import { useTranslation } from '@/locales/useTranslation';
 
 const MAX_DISPLAYED_COUNT = 99;
+const MAX_RAIL_FONT_SCALE = 1.2;
 
 interface MenuItemProps {
   icon: IconName;
@@ -69,7 +70,7 @@ export function MenuItem({
           strong
           tone={tone}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.2}>
+          maxFontSizeMultiplier={MAX_RAIL_FONT_SCALE}>
           {label}
         </RailLabel>
       ) : (
@@ -81,7 +82,10 @@ export function MenuItem({
       )}
       {count > 0 && (
         <CountPill $isRail={isRail}>
-          <Caption strong color={tones.primary.onFill}>
+          <Caption
+            strong
+            color={tones.primary.onFill}
+            maxFontSizeMultiplier={isRail ? MAX_RAIL_FONT_SCALE : undefined}>
             {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
           </Caption>
         </CountPill>

@@ -30,6 +30,8 @@ export function InboxRow({
       <EvidenceRow
         evidence={evidence}
         checked={selection.evidenceIds.includes(evidenceId)}
+        // Without it, a phone treats the release of the long press that began the selection as a tap.
+        onLongPress={() => selection.toggleItem(evidenceId)}
         onPress={() => selection.toggleItem(evidenceId)}
       />
     );
