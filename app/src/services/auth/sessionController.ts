@@ -165,12 +165,11 @@ export class SessionController extends Emitter {
       ]);
       if (!this.hasLock) return this.setState({ status: 'inOtherTab' });
       const session = await this.services.sessionStore.load();
-      // Sign-in can show during the clean-up, since `beginSession` waits for the mutex.
-      if (!session) this.setState({ status: 'signedOut' });
       await listEndedScopes(this.services, session)
         .then(this.clearScopes)
         .catch(this.reportError);
       if (session) await this.openSession(session, { isNewSession: false });
+      else this.setState({ status: 'signedOut' });
     } catch (error) {
       if (error instanceof NewerFormatError)
         return this.setState({ status: 'updateRequired' });
