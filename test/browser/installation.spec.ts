@@ -114,7 +114,9 @@ test('the cache holds the files of the build, and no API response', async ({
   deployment,
 }) => {
   const buildPaths = readdirSync(deployment.directory, { recursive: true })
-    .filter(filePath => /\.(html|js|ttf|png|ico|webmanifest)$/.test(filePath))
+    .filter(filePath =>
+      /\.(html|js|ttf|woff2|png|ico|webmanifest)$/.test(filePath),
+    )
     .filter(filePath => filePath !== 'service-worker.js')
     .map(filePath => `/app/${filePath}`);
 
