@@ -108,7 +108,7 @@ for (const [errorName, title] of [
     await expect(page.getByRole('heading', { name: title })).toBeVisible();
 
     await page.evaluate(() => delete window.beforeDeviceRequest);
-    await getButton(page, 'Try again').click();
+    await getButton(page, 'Retry').click();
 
     await expect(getButton(page, 'Take photo')).toBeEnabled();
   });

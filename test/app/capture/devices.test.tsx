@@ -60,8 +60,7 @@ describe.each([
   });
 
   test('Try again is offered only where the system prompts again', () => {
-    const isOffered =
-      screen.queryByRole('button', { name: 'Try again' }) !== null;
+    const isOffered = screen.queryByRole('button', { name: 'Retry' }) !== null;
 
     expect(isOffered).toBe(Platform.OS === 'android');
   });
@@ -135,7 +134,7 @@ test('a camera that another app holds says so until a retry succeeds', async () 
   await screen.findByText('The camera is busy');
 
   cameraState.isHeldByOtherApp = false;
-  await pressButton('Try again');
+  await pressButton('Retry');
 
   expect(await findButton('Take photo')).toBeOnTheScreen();
 });

@@ -118,7 +118,7 @@ describe('when the photo cannot be saved', () => {
   test('Try again saves it once there is space', async () => {
     asyncStorageState.capacityBytes = Infinity;
 
-    await pressButton('Try again');
+    await pressButton('Retry');
 
     await findButton('Retake');
     await waitForEvidence(api, [UPLOADED_PHOTO]);

@@ -49,10 +49,10 @@ describe('error boundaries', () => {
     hookSpy.mockRestore();
   }
 
-  test('Try again restores what was typed in a crashed editor', async () => {
+  test('Retry restores what was typed in a crashed editor', async () => {
     const { api } = await renderSignedInApp();
     await crashClassEditor();
-    await pressLabel('Try again');
+    await pressLabel('Retry');
     await expectFieldValue('Class name', 'Year 4 Art');
     await pressLabel('Save');
 

@@ -28,7 +28,6 @@ export const capture = {
   saveToInbox: 'Save to Inbox',
   savedToInbox: 'Saved to Inbox',
   openSettings: 'Open settings',
-  tryAgain: 'Try again',
   stopReasons: {
     limit: 'Recording stopped at the {{duration}} limit. All of it is saved.',
     storageFull:

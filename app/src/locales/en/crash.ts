@@ -4,6 +4,5 @@ export const crash = {
   message: 'Everything you saved or captured is safe on this device.',
   unsavedMessage:
     'Everything you saved is safe. Try again to get back what you were typing.',
-  retry: 'Try again',
   reopen: 'Reopen Noticebook',
 };

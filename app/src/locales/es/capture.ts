@@ -30,7 +30,6 @@ export const capture: typeof english = {
   saveToInbox: 'Guardar en Bandeja',
   savedToInbox: 'Guardado en la Bandeja',
   openSettings: 'Abrir ajustes',
-  tryAgain: 'Reintentar',
   stopReasons: {
     limit:
       'La grabación se detuvo en el límite de {{duration}}. Está guardada entera.',

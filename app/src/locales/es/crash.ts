@@ -7,6 +7,5 @@ export const crash: typeof english = {
     'Todo lo que guardaste o capturaste está a salvo en este dispositivo.',
   unsavedMessage:
     'Todo lo que guardaste está a salvo. Vuelve a intentarlo para recuperar lo que estabas escribiendo.',
-  retry: 'Reintentar',
   reopen: 'Volver a abrir Noticebook',
 };

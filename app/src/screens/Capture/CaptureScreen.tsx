@@ -171,7 +171,7 @@ export function CaptureScreen({
           title={t('capture.unsaved.title')}
           message={t('errors.storageFull')}
           action={{
-            label: t('capture.tryAgain'),
+            label: t('common.retry'),
             onPress: () => controller.retrySave(),
           }}
         />

@@ -45,7 +45,7 @@ function CrashedScreen({
         message={
           hasUnsavedInput ? t('crash.unsavedMessage') : t('crash.message')
         }
-        action={{ label: t('crash.retry'), onPress: onRetry }}
+        action={{ label: t('common.retry'), onPress: onRetry }}
         secondaryAction={leaveAction}
       />
     </Screen>

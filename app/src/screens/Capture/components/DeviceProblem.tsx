@@ -71,7 +71,7 @@ export function DeviceProblem({
           {problem !== 'blocked' && (
             <Button
               variant={cause === 'denied' ? 'tertiary' : 'primary'}
-              label={t('capture.tryAgain')}
+              label={t('common.retry')}
               onPress={onRetry}
             />
           )}
