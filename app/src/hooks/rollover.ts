@@ -1,7 +1,7 @@
 import type { CommandInput } from '@noticebook/domain';
 import sumBy from 'lodash/sumBy';
 import { useServices } from './session';
-import { useCommand, useRecords } from './workspace';
+import { useCommand, useRecords, useWorkspace } from './workspace';
 
 type RolloverFields = Omit<CommandInput<'rollOverClass'>, 'id' | 'createdAt'>;
 
@@ -22,6 +22,17 @@ export function useRolloverCounts(classIds: string[]): RolloverCounts {
       records.count('students', 'classIds', id),
     ),
   }));
+}
+
+/** Returns a function that checks whether `term` has an active class with the name of `classId`. */
+export function useIsInTerm(): (classId: string, term: string) => boolean {
+  const { store } = useWorkspace();
+  return (classId, term) => {
+    const name = store.records.get('classes', classId)?.name;
+    return store.records
+      .find('classes', 'archived', false)
+      .some(other => other.name === name && other.term === term);
+  };
 }
 
 /** Returns a function that rolls a class over, and resolves to the function that undoes that. */

@@ -1,7 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
+import filter from 'lodash/filter';
 import sortBy from 'lodash/sortBy';
+import { StorageWriteError } from '@/services/storage/writeErrors';
 import { WorkspaceRecords } from '@/services/store/workspaceRecords';
+import { WorkspaceStore } from '@/services/store/workspaceStore';
 import { setOnline } from '../../support/app/renderApp';
 import {
   expectFieldValue,
@@ -181,35 +184,49 @@ describe('a form for several classes', () => {
     ).size;
   }
 
-  test('adds an activity to each', async () => {
+  async function addQuiz() {
     await pressText('Activities');
     await pressLabel('Add activity');
     await fillField('Title', 'Quiz');
     await selectAllClasses('Also add to');
     await pressLabel('Save');
-    await expectText('Activity added to 2 classes');
+  }
 
-    expect(await countClassesWithTitle('/activities', 'Quiz')).toBe(2);
-  });
-
-  test('posts an announcement to each', async () => {
+  async function postTrip() {
     await pressText('Announcements');
     await pressLabel('New announcement');
     await fillField('Title', 'Trip');
     await fillField('Message', 'Bring boots');
     await selectAllClasses('Also post to');
     await pressLabel('Publish now');
+  }
+
+  async function startSummerTerm() {
+    await pressLabel('Class actions');
+    await pressLabel('Roll into a new term');
+    await fillField('New term', 'Summer');
+    await selectAllClasses('Also roll over');
+    await pressLabel('Start new term');
+  }
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('adds an activity to each', async () => {
+    await addQuiz();
+    await expectText('Activity added to 2 classes');
+
+    expect(await countClassesWithTitle('/activities', 'Quiz')).toBe(2);
+  });
+
+  test('posts an announcement to each', async () => {
+    await postTrip();
     await expectText('Announcement published in 2 classes');
 
     expect(await countClassesWithTitle('/announcements', 'Trip')).toBe(2);
   });
 
   test('rolls each over under its own name', async () => {
-    await pressLabel('Class actions');
-    await pressLabel('Roll into a new term');
-    await fillField('New term', 'Summer');
-    await selectAllClasses('Also roll over');
-    await pressLabel('Start new term');
+    await startSummerTerm();
     await expectText('2 classes are ready for the new term');
 
     const classes = await listSyncedRecords(context, '/classes');
@@ -223,6 +240,40 @@ describe('a form for several classes', () => {
       { name: 'Year 4', term: 'Summer' },
     ]);
   });
+
+  test('does not roll over a class that the new term already has', async () => {
+    const year4 = await context.api.create('/classes', {
+      name: 'Year 4',
+      term: 'Summer',
+    });
+    await context.sync();
+    await startSummerTerm();
+    await screen.findByText(/ready for the new term/);
+
+    const classes = await listSyncedRecords(context, '/classes');
+    expect(filter(classes, { name: 'Year 4', term: 'Summer' })).toEqual([
+      year4,
+    ]);
+  });
+
+  test.each([
+    ['an activity', addQuiz],
+    ['an announcement', postTrip],
+    ['a rollover', startSummerTerm],
+  ])(
+    'names the classes for which %s was not saved',
+    async (_name, submitForm) => {
+      const { execute } = WorkspaceStore.prototype;
+      jest
+        .spyOn(WorkspaceStore.prototype, 'execute')
+        .mockImplementationOnce(execute)
+        .mockRejectedValueOnce(new StorageWriteError());
+
+      await submitForm();
+
+      await expectText(/^Saved, except for Year 4\./);
+    },
+  );
 });
 
 describe('rolling a class over offline', () => {

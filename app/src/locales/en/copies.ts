@@ -14,9 +14,11 @@ export const copies = {
   alsoPostTo: 'Also post to',
   alsoPostHint: 'Each class gets its own copy, which you edit separately.',
   alsoRollOver: 'Also roll over',
-  alsoRollOverHint: 'Each keeps its name, modules and activities.',
+  alsoRollOverHint:
+    'Each keeps its name, modules and activities. Any that the new term already has are skipped.',
   noOtherClass: 'No other class',
   otherClassCount: '{{count, number}} other classes',
+  partlySaved: 'Saved, except for {{names}}. {{reason}}',
   noneSelected: 'Choose at least one class',
   allClasses: 'All classes',
   copied_one: 'Copied to {{count, number}} class',

@@ -18,9 +18,10 @@ export const copies: typeof english = {
   alsoPostHint: 'Cada clase recibe su propia copia, que se edita por separado.',
   alsoRollOver: 'Pasar también',
   alsoRollOverHint:
-    'Cada una conserva su nombre, sus módulos y sus actividades.',
+    'Cada una conserva su nombre, sus módulos y sus actividades. Se omiten las que ya están en el periodo nuevo.',
   noOtherClass: 'Ninguna otra clase',
   otherClassCount: 'Otras {{count, number}} clases',
+  partlySaved: 'Se ha guardado, excepto para {{names}}. {{reason}}',
   noneSelected: 'Elige al menos una clase',
   allClasses: 'Todas las clases',
   copied_one: 'Se ha copiado a {{count, number}} clase',

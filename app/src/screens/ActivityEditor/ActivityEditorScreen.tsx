@@ -20,8 +20,8 @@ import { useStackNavigation } from '@/hooks/navigation';
 import { useServices } from '@/hooks/session';
 import { useCommand, useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
+import { useSaveInOtherClasses } from '@/screens/shared/classes/useSaveInOtherClasses';
 import { useWindowLayout } from '@/themes';
-import { useRunAction } from '@/screens/shared/actions/useRunAction';
 import { OtherClassesField } from '@/screens/shared/classes/OtherClassesField';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
 import { SaveFooter } from '@/screens/shared/editors/SaveFooter';
@@ -51,7 +51,7 @@ function ActivityEditor({
   const createActivity = useCommand('createActivity');
   const updateActivity = useCommand('updateActivity');
   const copyActivity = useCopyActivity();
-  const runAction = useRunAction();
+  const saveInOtherClasses = useSaveInOtherClasses();
   const { isWide } = useWindowLayout();
   const [newId] = useState(() => generateId());
   const [otherClassIds, setOtherClassIds] = useState<string[]>([]);
@@ -78,8 +78,7 @@ function ActivityEditor({
             createdAt: new Date().toISOString(),
           }),
     onSaved({ title }) {
-      if (otherClassIds.length > 0)
-        void runAction(() => addToOtherClasses(title));
+      if (otherClassIds.length > 0) void addToOtherClasses(title);
       else
         showToast({
           message: t(activity ? 'activities.saved' : 'activities.added'),
@@ -96,7 +95,10 @@ function ActivityEditor({
   const pickerError = errors.matrixId?.message ?? errors.moduleId?.message;
 
   async function addToOtherClasses(title: string): Promise<void> {
-    await copyActivity({ id: newId, title }, otherClassIds);
+    const isSaved = await saveInOtherClasses(otherClassIds, classId =>
+      copyActivity({ id: newId, title }, [classId]),
+    );
+    if (!isSaved) return;
     showToast({
       message: t('activities.addedToClasses', {
         count: 1 + otherClassIds.length,

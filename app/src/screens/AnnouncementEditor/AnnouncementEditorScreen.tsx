@@ -15,8 +15,8 @@ import { useStackNavigation } from '@/hooks/navigation';
 import { useServices } from '@/hooks/session';
 import { useCommand, useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
-import { useRunAction } from '@/screens/shared/actions/useRunAction';
 import { OtherClassesField } from '@/screens/shared/classes/OtherClassesField';
+import { useSaveInOtherClasses } from '@/screens/shared/classes/useSaveInOtherClasses';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
 import { SaveFooter } from '@/screens/shared/editors/SaveFooter';
 import { useDeleteAnnouncement } from '@/screens/shared/classes/useDeleteAnnouncement';
@@ -46,7 +46,7 @@ function AnnouncementEditor({
   const { generateId } = useServices();
   const createAnnouncement = useCommand('createAnnouncement');
   const updateAnnouncement = useCommand('updateAnnouncement');
-  const runAction = useRunAction();
+  const saveInOtherClasses = useSaveInOtherClasses();
   const [otherClassIds, setOtherClassIds] = useState<string[]>([]);
   const [initialFields] = useState<AnnouncementFields>(
     announcement ?? BLANK_ANNOUNCEMENT,
@@ -70,7 +70,10 @@ function AnnouncementEditor({
     fields: AnnouncementFields,
     outcome: string,
   ): Promise<void> {
-    for (const classId of otherClassIds) await postToClass(classId, fields);
+    const isSaved = await saveInOtherClasses(otherClassIds, classId =>
+      postToClass(classId, fields),
+    );
+    if (!isSaved) return;
     showToast({
       message: t('announcements.outcomeInClasses', {
         outcome,
@@ -100,8 +103,7 @@ function AnnouncementEditor({
       const outcome = publishedAt
         ? t('announcements.saved')
         : t(`announcements.outcomes.${status}`);
-      if (otherClassIds.length > 0)
-        void runAction(() => postToOtherClasses(fields, outcome));
+      if (otherClassIds.length > 0) void postToOtherClasses(fields, outcome);
       else showToast({ message: outcome });
       navigation.goBack();
     },

@@ -6,14 +6,18 @@ import { FormSwitch, FormTextField } from '@/components/forms';
 import { Column } from '@/components/layouts';
 import { Notice } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
-import { useRollOverClass, useRolloverCounts } from '@/hooks/rollover';
+import {
+  useIsInTerm,
+  useRollOverClass,
+  useRolloverCounts,
+} from '@/hooks/rollover';
 import { useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
+import { useSaveInOtherClasses } from '@/screens/shared/classes/useSaveInOtherClasses';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
 import { SaveFooter } from '@/screens/shared/editors/SaveFooter';
 import { useEditorForm } from '@/screens/shared/editors/useEditorForm';
 import { OtherClassesField } from '@/screens/shared/classes/OtherClassesField';
-import { useRunAction } from '@/screens/shared/actions/useRunAction';
 import { useUndoToast } from '@/screens/shared/actions/useUndoToast';
 import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 
@@ -34,7 +38,8 @@ function ClassRolloverForm({
   const navigation = useStackNavigation();
   const showUndoToast = useUndoToast();
   const rollOverClass = useRollOverClass();
-  const runAction = useRunAction();
+  const isInTerm = useIsInTerm();
+  const saveInOtherClasses = useSaveInOtherClasses();
   const [otherClassIds, setOtherClassIds] = useState<string[]>([]);
   const classCount = 1 + otherClassIds.length;
   const { moduleCount, activityCount, studentCount } = useRolloverCounts([
@@ -52,19 +57,19 @@ function ClassRolloverForm({
       archivePrevious: canArchive,
     },
     async save({ name, ...fields }) {
+      const pendingIds = otherClassIds.filter(id => !isInTerm(id, fields.term));
       const undoSteps = [
         await rollOverClass({ ...fields, name, classId: schoolClass.id }),
       ];
-      // A later failure must not keep the form open, where a retry would repeat the first class.
-      await runAction(async () => {
-        for (const classId of otherClassIds)
-          undoSteps.push(await rollOverClass({ ...fields, classId }));
-        showUndoToast({
-          message: t('copies.rolledOver', { name, count: classCount }),
-          async undo() {
-            for (const undoStep of undoSteps) await undoStep();
-          },
-        });
+      const isSaved = await saveInOtherClasses(pendingIds, async classId => {
+        undoSteps.push(await rollOverClass({ ...fields, classId }));
+      });
+      if (!isSaved) return;
+      showUndoToast({
+        message: t('copies.rolledOver', { name, count: undoSteps.length }),
+        async undo() {
+          for (const undoStep of undoSteps) await undoStep();
+        },
       });
     },
     // The Dashboard shows the result, and remains after an undo deletes the new class.
