@@ -181,3 +181,23 @@ test.describe('evidence from another device', () => {
     await expect(getButton(page, 'Play')).toBeVisible();
   });
 });
+
+test('rows do not overlap after a sync moves the taller cards to the other column', async ({
+  page,
+  account,
+  api,
+}) => {
+  const { ada } = await seedFilingRecords(api);
+  for (const caption of [null, 'A caption', null, 'A caption'])
+    await createFiledNote(api, 'Note', [ada], { caption });
+  await openReview(page, account);
+  await expect(getCards(page)).toHaveCount(4);
+
+  await createFiledNote(api, 'Note', [ada]);
+  await page.evaluate(() => window.dispatchEvent(new Event('online')));
+  await expect(getCards(page)).toHaveCount(5);
+
+  const tallCard = await getCards(page).nth(1).boundingBox();
+  const cardBelow = await getCards(page).nth(3).boundingBox();
+  expect(cardBelow.y).toBeGreaterThan(tallCard.y + tallCard.height);
+});

@@ -21,6 +21,7 @@ import { BottomClearanceContext } from './BottomClearanceContext';
 import { GridCellContext } from './GridCellContext';
 import { ListCell } from './ListCell';
 import { ListItemFrame } from './ListItemFrame';
+import { MultiColumnCell, ROW_SLACK } from './MultiColumnCell';
 import { ScreenFocusContext } from './ScreenFocusContext';
 import { useScrollAnchoring } from './useScrollAnchoring';
 
@@ -81,6 +82,7 @@ export function List<Item>({
   const cellPadding = space[gap] / 2;
   const numColumns =
     layout === 'grid' ? (columnCount ?? windowLayout.columnCount) : 1;
+  const rowPadding = space[gap] - (numColumns > 1 ? ROW_SLACK : 0);
   const { data, keyExtractor } = listProps;
   const listId = useId();
   const ownRef = useRef<FlashListRef<Item>>(null);
@@ -105,14 +107,14 @@ export function List<Item>({
         style={{
           flexGrow: 1,
           paddingHorizontal: cellPadding,
-          paddingBottom: 2 * cellPadding,
+          paddingBottom: rowPadding,
         }}>
         <GridCellContext value={layout === 'grid'}>
           {renderItem(info)}
         </GridCellContext>
       </ListItemFrame>
     ),
-    [renderItem, keyExtractor, listId, cellPadding, layout],
+    [renderItem, keyExtractor, listId, cellPadding, rowPadding, layout],
   );
 
   return (
@@ -124,7 +126,7 @@ export function List<Item>({
         overrideProps={OVERRIDE_PROPS}
         renderItem={renderCell}
         drawDistance={DRAW_DISTANCE}
-        CellRendererComponent={ListCell}
+        CellRendererComponent={numColumns > 1 ? MultiColumnCell : ListCell}
         numColumns={numColumns}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={{

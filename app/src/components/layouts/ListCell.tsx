@@ -1,4 +1,11 @@
-import type { ComponentType } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { ListCellProps } from './listCellProps';
 
-/** FlashList's own cell container serves a phone, whose screen readers order views by position. */
-export const ListCell: ComponentType | undefined = undefined;
+/** FlashList's cell container. A phone's screen readers order recycled cells by their position. */
+export function ListCell({
+  index: _index,
+  ...viewProps
+}: ListCellProps): ReactElement {
+  return <View {...viewProps} />;
+}

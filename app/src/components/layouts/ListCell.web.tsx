@@ -1,19 +1,7 @@
 import sortBy from 'lodash/sortBy';
-import {
-  useEffectEvent,
-  useLayoutEffect,
-  type ReactElement,
-  type RefObject,
-} from 'react';
-import { View, type ViewProps } from 'react-native';
-
-interface ListCellProps extends Pick<ViewProps, 'style' | 'children'> {
-  index: number;
-  ref: RefObject<View | null>;
-  onLayout(event: {
-    nativeEvent: { layout: { width: number; height: number } };
-  }): void;
-}
+import { useEffectEvent, useLayoutEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { ListCellProps } from './listCellProps';
 
 function isBefore(first: Element, second: Element): boolean {
   return (
