@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
+import { AccessibilityInfo } from 'react-native';
 import { createTeacher } from '../../support/app/backend';
 import { restartApp, setOnline, signIn } from '../../support/app/renderApp';
 import { openDestination, pressRole } from '../../support/app/steps';
@@ -42,6 +43,27 @@ describe('Settings', () => {
     expect(
       await screen.findByRole('button', { name: 'Abrir el menú' }),
     ).toBeOnTheScreen();
+  });
+
+  test('announces each quarter of a long queue as it is sent', async () => {
+    const { execute } = await renderOfflineSettings();
+    for (let index = 0; index < 20; index += 1)
+      await execute('createEvidence', buildNote());
+    const announce = AccessibilityInfo.announceForAccessibilityWithOptions;
+    announce.mockClear();
+
+    await setOnline(true);
+    await screen.findByText('Everything is sent');
+
+    expect(
+      announce.mock.calls
+        .map(([text]) => text)
+        .filter(text => text.endsWith('%')),
+    ).toEqual(
+      ['0%', '25%', '50%', '75%'].map(
+        percent => `Sending your work… ${percent}`,
+      ),
+    );
   });
 
   test('lists an unsent change until it is sent', async () => {
