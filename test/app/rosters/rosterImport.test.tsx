@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { asyncStorageState } from '../../support/app/doubles/asyncStorage';
 import { documentPickerState } from '../../support/app/doubles/documentPicker';
-import { renderSignedInApp, setOnline } from '../../support/app/renderApp';
+import {
+  renderSignedInApp,
+  restartApp,
+  setOnline,
+} from '../../support/app/renderApp';
 import {
   expectFieldValue,
   expectRecord,
@@ -10,6 +15,7 @@ import {
   pressLabel,
   pressText,
 } from '../../support/app/steps';
+import { buildWorkbook } from '../../support/rosterFiles';
 
 const PASTE_LABEL = 'Or paste a list';
 
@@ -28,11 +34,8 @@ async function pasteLines(...lines) {
   await pressLabel('Preview');
 }
 
-async function chooseFile(text) {
-  documentPickerState.nextDocument = {
-    name: 'list.csv',
-    bytes: Buffer.from(text),
-  };
+async function chooseFile(content, name = 'list.csv') {
+  documentPickerState.nextDocument = { name, bytes: Buffer.from(content) };
   await pressLabel('Choose a file');
 }
 
@@ -66,6 +69,18 @@ describe('importing without a class', () => {
 
     await expectRecord(api, '/classes', { items: [{ name: 'Art' }] });
   });
+
+  test('keeps the typed class name and term when the sheet changes', async () => {
+    const rows = [['Name'], ['Eva']];
+    await chooseFile(buildWorkbook({ '3A': rows, '3B': rows }), 'list.xlsx');
+    await fillField('Class name', 'Art');
+    await fillField('Term', 'Spring');
+
+    await pressLabel('3B');
+
+    await expectFieldValue('Class name', 'Art');
+    await expectFieldValue('Term', 'Spring');
+  });
 });
 
 describe('a pasted list', () => {
@@ -85,6 +100,20 @@ describe('a pasted list', () => {
 
   test('is kept on going back from the preview', async () => {
     await openImport();
+    await pasteLines('Eva Diaz');
+    await expectText('Check the list');
+
+    await pressLabel('Back');
+
+    await expectFieldValue(PASTE_LABEL, 'Eva Diaz');
+  });
+
+  test('is kept on going back after a launch at the address of the import', async () => {
+    const { art } = await openImport();
+    Linking.getInitialURL.mockResolvedValueOnce(
+      `noticebook://app/classes/${art.id}/import`,
+    );
+    await restartApp();
     await pasteLines('Eva Diaz');
     await expectText('Check the list');
 

@@ -18,7 +18,7 @@ import { PreviewStep } from './components/PreviewStep';
 import { SourceStep } from './components/SourceStep';
 import type { Destination } from './useRosterPlan';
 
-/** From the header's and Android's Back, and from the iOS swipe. */
+/** From Android's Back and the iOS swipe. */
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 function RosterImport({
@@ -61,6 +61,7 @@ function RosterImport({
     <PreviewStep
       schoolClass={schoolClass}
       source={source}
+      onBack={() => setSource(undefined)}
       onImported={showImportedStudents}
     />
   ) : (

@@ -15,6 +15,7 @@ import {
   type RosterTables,
   type SchoolClass,
 } from '@noticebook/domain';
+import pick from 'lodash/pick';
 import { useMemo, useState } from 'react';
 import type { RosterRecords } from '@/hooks/rosters';
 
@@ -190,7 +191,11 @@ export function useRosterPlan(
     matches,
     changes,
     updateChoices,
-    setTable: nextTable => setChoices(createChoices(nextTable, schoolClass)),
+    setTable: nextTable =>
+      setChoices({
+        ...createChoices(nextTable, schoolClass),
+        ...pick(choices, 'className', 'term'),
+      }),
     setMapping(nextMapping) {
       updateChoices({ mapping: nextMapping, isMappingConfirmed: true });
       if (nextMapping.columns.className !== mapping.columns.className)

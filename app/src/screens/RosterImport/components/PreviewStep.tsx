@@ -20,12 +20,14 @@ import { PreviewList } from './PreviewList';
 interface PreviewStepProps {
   schoolClass: SchoolClass | undefined;
   source: RosterSource;
+  onBack(): void;
   onImported(destination: Destination): void;
 }
 
 export function PreviewStep({
   schoolClass,
   source,
+  onBack,
   onImported,
 }: PreviewStepProps): ReactElement {
   const { t } = useTranslation();
@@ -73,6 +75,7 @@ export function PreviewStep({
       title={t('rosters.previewTitle')}
       subtitle={schoolClass?.name}
       scroll={false}
+      onBack={onBack}
       footer={
         <>
           {saveError ? <Notice tone="error" message={saveError} /> : null}
