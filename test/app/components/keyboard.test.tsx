@@ -1,5 +1,5 @@
 import { fireEventAsync, screen, within } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
+import { Keyboard, ScrollView } from 'react-native';
 import { Screen } from '@/components/layouts/Screen';
 import { Button, Dialog, TextField } from '@/components/ui';
 import { lightTheme } from '@/themes';
@@ -30,6 +30,14 @@ test.each([
     expect(fieldBottom - field).toBeGreaterThanOrEqual(header);
   },
 );
+
+test('a dialog closes the keyboard of the field that it covers', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  await renderWithProviders(
+    <Dialog visible title="Class" onClose={jest.fn()} />,
+  );
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+});
 
 test('a dialog’s buttons scroll with its fields in landscape', async () => {
   setWindowSize(LANDSCAPE_WINDOW);

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { useTranslation } from '@/locales/useTranslation';
 import { Body, type TextTone } from '../texts';
@@ -46,11 +46,6 @@ export function ActionMenu({
   const [isOpen, setIsOpen] = useState(false);
   const buttonLabel = label ?? t('common.moreActions');
 
-  function openMenu(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   function runAction(action: MenuAction): void {
     setIsOpen(false);
     action.onPress();
@@ -58,7 +53,11 @@ export function ActionMenu({
 
   return (
     <>
-      <IconButton icon={icon} label={buttonLabel} onPress={openMenu} />
+      <IconButton
+        icon={icon}
+        label={buttonLabel}
+        onPress={() => setIsOpen(true)}
+      />
       <Dialog
         visible={isOpen}
         title={title ?? buttonLabel}

@@ -8,7 +8,6 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Keyboard } from 'react-native';
 import { useTranslation } from '@/locales/useTranslation';
 import { Body } from '../texts';
 import { Button } from './Button';
@@ -37,7 +36,6 @@ export function ConfirmProvider({
   const resolveRef = useRef<(isConfirmed: boolean) => void>(null);
 
   const confirm = useCallback<Confirm>(nextOptions => {
-    Keyboard.dismiss();
     resolveRef.current?.(false);
     setOptions(nextOptions);
     return new Promise(resolve => {

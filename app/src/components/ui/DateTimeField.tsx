@@ -52,6 +52,7 @@ export function DateTimeField({
 
   // Android has no combined picker, so the time dialog follows the date dialog.
   function openAndroidPicker(initialDate: Date): void {
+    Keyboard.dismiss();
     const openTimePicker = (day: Date) =>
       DateTimePickerAndroid.open({
         mode: 'time',
@@ -71,7 +72,6 @@ export function DateTimeField({
 
   function openPicker(): void {
     const initialDate = value ? new Date(value) : new Date();
-    Keyboard.dismiss();
     if (Platform.OS === 'android') openAndroidPicker(initialDate);
     else setDraft(initialDate);
   }

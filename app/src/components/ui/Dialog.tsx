@@ -1,5 +1,10 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import {
+  useLayoutEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Keyboard, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled, useTheme } from 'styled-components/native';
 import { useTranslation } from '@/locales/useTranslation';
@@ -85,6 +90,8 @@ function OpenDialog({
   const { hasRail } = useWindowLayout();
   const insets = useSafeAreaInsets();
   const scrollViewRef = useRef<ScrollView>(null);
+  // On iOS a covered field keeps the keyboard. An `autoFocus` field in `children` is focused after this.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   // In landscape, a pinned footer above the keyboard would leave no room for a field.
   const scrollsFooter = useIsCompactLandscape() && scroll;
   const panelStyle = {

@@ -7,7 +7,6 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Keyboard } from 'react-native';
 import { Body } from '@/components/texts';
 import { Button, Dialog, Notice } from '@/components/ui';
 import { ConflictPromptContext, type ConflictPrompt } from '@/hooks/workspace';
@@ -87,7 +86,6 @@ export function ConflictPromptProvider({
   useEffect(() => () => cancelRequests(), []);
 
   const promptForChoices = useCallback<ConflictPrompt>(editConflict => {
-    Keyboard.dismiss();
     const id = uniqueId();
     return new Promise(resolve =>
       setRequests(previous => [...previous, { id, editConflict, resolve }]),

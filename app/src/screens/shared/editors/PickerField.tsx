@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 import { styled } from 'styled-components/native';
 import { Body } from '@/components/texts';
 import { Field, Icon, Touchable, useFieldDescription } from '@/components/ui';
@@ -35,11 +34,6 @@ export function PickerField({
   const [descriptionId, descriptionProps] = useFieldDescription(fieldProps);
   const text = valueLabel ?? placeholder;
 
-  function openDialog(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   return (
     <Field {...fieldProps} descriptionId={descriptionId}>
       <InputFrame $invalid={Boolean(fieldProps.error)}>
@@ -49,7 +43,7 @@ export function PickerField({
             label: fieldProps.label,
             value: text,
           })}
-          onPress={openDialog}>
+          onPress={() => setIsOpen(true)}>
           <Body tone={valueLabel ? 'heading' : 'secondary'} numberOfLines={2}>
             {text}
           </Body>
