@@ -20,7 +20,7 @@ import {
 } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useTranslation } from '@/locales/useTranslation';
-import { useWindowLayout } from '@/themes';
+import { useIsCompactLandscape, useWindowLayout } from '@/themes';
 import { SideBySide } from '@/components/layouts/SideBySide';
 import { StudentCaptureButton } from '@/screens/shared/capture/StudentCaptureButton';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
@@ -59,6 +59,7 @@ export function StudentGrading({
   const runAction = useRunAction();
   const dismissToast = useDismissToast();
   const { isWide, isCramped, hasTwoPanes } = useWindowLayout();
+  const scrollsPager = useIsCompactLandscape() || isCramped;
   const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
   const actions = useGradingActions(pagerProps, saver);
   const { form, formError } = actions;
@@ -92,7 +93,7 @@ export function StudentGrading({
       recordIds={[grade.id]}
       scrollRef={scrollRef}
       headerActions={entry.isEnrolled && <StudentCaptureButton {...target} />}
-      toolbar={!isCramped && pager}
+      toolbar={!scrollsPager && pager}
       footer={
         <>
           {formError ? <Notice tone="error" message={formError} /> : null}
@@ -103,7 +104,7 @@ export function StudentGrading({
           )}
         </>
       }>
-      {isCramped && pager}
+      {scrollsPager && pager}
       <SideBySide
         ratio="narrowAside"
         isSideBySide={hasEvidenceColumn}
