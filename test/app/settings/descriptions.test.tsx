@@ -68,6 +68,8 @@ function buildInput(id) {
     kind: 'photo',
     evidenceIds: [id, 'second'],
     filingIds: [id, 'second'],
+    activityIds: [id, 'second'],
+    goalIds: [id, 'second'],
     items: [id, 'second', 'third'].map(studentId => ({ ...item, studentId })),
   };
 }

@@ -103,6 +103,7 @@ export const changes = {
     copyActivity_one: 'Copied {{subject}} to {{count, number}} class',
     copyActivity_other: 'Copied {{subject}} to {{count, number}} classes',
     rollOverClass: 'Started a new term from {{subject}}',
+    deleteRollover: 'Undid the new term of {{subject}}',
     reorderModules: 'Reordered the modules of {{subject}}',
   },
   namedRecords: {

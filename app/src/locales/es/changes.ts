@@ -107,6 +107,7 @@ export const changes: typeof english = {
     copyActivity_one: 'Copiaste {{subject}} a {{count, number}} clase',
     copyActivity_other: 'Copiaste {{subject}} a {{count, number}} clases',
     rollOverClass: 'Empezaste un periodo nuevo a partir de {{subject}}',
+    deleteRollover: 'Deshiciste el periodo nuevo de {{subject}}',
     reorderModules: 'Reordenaste los módulos de {{subject}}',
   },
   namedRecords: {

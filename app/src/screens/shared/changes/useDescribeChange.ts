@@ -101,7 +101,10 @@ function createDescriptions(
       t('changes.actions.rollOverClass', {
         subject: formatRecord('classes', classId),
       }),
-    deleteRollover: describeDelete('classes'),
+    deleteRollover: ({ id }) =>
+      t('changes.actions.deleteRollover', {
+        subject: formatRecord('classes', id),
+      }),
     importStudents: ({ id, newStudents, matchedStudents }) =>
       t('changes.actions.importStudents', {
         subject: formatRecord('classes', id),
