@@ -1,4 +1,4 @@
-import { usePreventRemove, useRoute } from '@react-navigation/native';
+import { useRoute } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { Screen } from '@/components/layouts';
@@ -8,6 +8,7 @@ import { useStackNavigation } from '@/hooks/navigation';
 import { useServices } from '@/hooks/session';
 import { useTranslation } from '@/locales/useTranslation';
 import { useConfirmDiscard } from '@/screens/shared/editors/useConfirmDiscard';
+import { useLeaveGuard } from '@/screens/shared/editors/useLeaveGuard';
 
 interface CrashedScreenProps {
   hasUnsavedInput: boolean;
@@ -23,9 +24,7 @@ function CrashedScreen({
   const navigation = useStackNavigation();
   const route = useRoute();
   const confirmDiscard = useConfirmDiscard();
-  usePreventRemove(hasUnsavedInput, async ({ data }) => {
-    if (await confirmDiscard()) navigation.dispatch(data.action);
-  });
+  useLeaveGuard(hasUnsavedInput, confirmDiscard);
 
   // The Dashboard has no screen below it. Settings has the menu, the unsent work and sign-out.
   const leaveAction: Action =

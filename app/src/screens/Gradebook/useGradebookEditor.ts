@@ -5,15 +5,14 @@ import {
   hasMark,
   type Gradebook,
 } from '@noticebook/domain';
-import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import type { GridPosition } from '@/components/grid';
 import { useDismissToast, useToast } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
-import { useUnloadWarning } from '@/hooks/unloadWarning';
 import { useTranslation } from '@/locales/useTranslation';
 import { useConfirmDiscard } from '@/screens/shared/editors/useConfirmDiscard';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
+import { useLeaveGuard } from '@/screens/shared/editors/useLeaveGuard';
 import { useDrafts, type Drafts } from './useDrafts';
 import { useMarkWriter } from './useMarkWriter';
 import {
@@ -167,12 +166,11 @@ export function useGradebookEditor(gradebook: Gradebook): GradebookEditor {
   const unsavedDrafts = Object.values(drafts).filter(
     other => other && !other.isSaving,
   );
-  useUnloadWarning(unsavedDrafts.length > 0);
-  usePreventRemove(unsavedDrafts.length > 0, async ({ data }) => {
+  useLeaveGuard(unsavedDrafts.length > 0, () => {
     const isSaved =
       commitText() &&
       unsavedDrafts.every(other => other === draft && !other?.error);
-    if (isSaved || (await confirmDiscard())) navigation.dispatch(data.action);
+    return isSaved || confirmDiscard();
   });
 
   return {

@@ -1,11 +1,10 @@
-import { usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Row } from '@/components/layouts';
 import { Button, IconButton, Notice, useConfirm } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
-import { useUnloadWarning } from '@/hooks/unloadWarning';
 import { useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
+import { useLeaveGuard } from '@/screens/shared/editors/useLeaveGuard';
 import { useWindowLayout } from '@/themes';
 import { useDismissToastOnMount } from '@/screens/shared/actions/useDismissToastOnMount';
 import {
@@ -43,16 +42,14 @@ export function RecorderPage({
   const unsavedTitle = t('trials.unsaved', { count: failures.length });
 
   useDismissToastOnMount();
-  useUnloadWarning(failures.length > 0);
-  usePreventRemove(failures.length > 0, async ({ data }) => {
-    const isConfirmed = await confirm({
+  useLeaveGuard(failures.length > 0, () =>
+    confirm({
       title: unsavedTitle,
       message: t('trials.leaveMessage'),
       confirmLabel: t('trials.leave'),
       destructive: true,
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
-  });
+    }),
+  );
 
   return (
     <WorkspaceScreen

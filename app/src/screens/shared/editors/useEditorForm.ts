@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useFormRecovery } from '@/hooks/formRecovery';
@@ -7,9 +6,8 @@ import {
   type ValidatedForm,
   type ValidatedFormOptions,
 } from '@/hooks/forms';
-import { useStackNavigation } from '@/hooks/navigation';
-import { useUnloadWarning } from '@/hooks/unloadWarning';
 import { useConfirmDiscard } from './useConfirmDiscard';
+import { useLeaveGuard } from './useLeaveGuard';
 
 interface EditorFormOptions<Values extends FieldValues, Output> extends Omit<
   ValidatedFormOptions<Values, Output>,
@@ -36,7 +34,6 @@ export function useEditorForm<Values extends FieldValues, Output>({
   onSaved,
   ...options
 }: EditorFormOptions<Values, Output>): EditorForm<Values, Output> {
-  const navigation = useStackNavigation();
   const confirmDiscard = useConfirmDiscard();
   const isFinishedRef = useRef(false);
 
@@ -56,16 +53,12 @@ export function useEditorForm<Values extends FieldValues, Output>({
 
   useFormRecovery(validatedForm.form);
   const { isDirty } = validatedForm.form.formState;
-  useUnloadWarning(isDirty);
 
   async function confirmLeaving(): Promise<boolean> {
     return !isDirty || isFinishedRef.current || confirmDiscard();
   }
 
-  usePreventRemove(isDirty, async ({ data }) => {
-    if (isFinishedRef.current || (await confirmDiscard()))
-      navigation.dispatch(data.action);
-  });
+  useLeaveGuard(isDirty, () => isFinishedRef.current || confirmDiscard());
 
   return { ...validatedForm, allowLeaving, confirmLeaving };
 }
