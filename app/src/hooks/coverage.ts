@@ -6,7 +6,7 @@ import {
 } from '@/services/store/coverage';
 import type { WorkspaceRecords } from '@/services/store/workspaceRecords';
 import { useStartOfToday } from './clock';
-import { useCompleteness, useRecords } from './workspace';
+import { useHasAllRecords, useRecords } from './workspace';
 
 /** Undefined until the filings have loaded. A covered screen is not recomputed, so it slows no save. */
 function useCoverageQuery<Result>(
@@ -14,7 +14,7 @@ function useCoverageQuery<Result>(
   select: (records: WorkspaceRecords, today: number) => Result,
 ): Result | undefined {
   const today = useStartOfToday();
-  const isLoaded = useCompleteness() === 'all';
+  const isLoaded = useHasAllRecords();
   return useRecords(
     [...key, today, isLoaded],
     records => (isLoaded ? select(records, today) : undefined),

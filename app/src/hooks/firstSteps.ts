@@ -1,6 +1,6 @@
 import type { WorkspaceRecords } from '@/services/store/workspaceRecords';
 import { listClasses } from './classes';
-import { useCompleteness, useRecords } from './workspace';
+import { useHasAllRecords, useRecords } from './workspace';
 
 export const FIRST_STEPS = ['class', 'students', 'capture', 'file'] as const;
 
@@ -37,7 +37,7 @@ function findNextStep(records: WorkspaceRecords): NextStep | undefined {
 
 /** Undefined before the first class, after the setup, and until all records have loaded. */
 export function useNextStep(): NextStep | undefined {
-  const isLoaded = useCompleteness() === 'all';
+  const isLoaded = useHasAllRecords();
   return useRecords(['nextStep', isLoaded], records =>
     isLoaded ? findNextStep(records) : undefined,
   );

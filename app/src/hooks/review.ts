@@ -10,7 +10,7 @@ import {
   type WorkspaceRecords,
 } from '@/services/store/workspaceRecords';
 import { joinFilingsBySitting, type FilingDetails } from './filings';
-import { useCompleteness, useRecords, useWorkspace } from './workspace';
+import { useHasAllRecords, useRecords, useWorkspace } from './workspace';
 
 const FIRST_PAGE_SIZE = 48;
 const INDEX_BATCH_SIZE = 500;
@@ -174,7 +174,7 @@ export function listReviewItems(
 /** Builds the text index in batches between frames. Returns true once a search would not block. */
 export function useIsSearchReady(): boolean {
   const { textIndex } = useWorkspace().store.records;
-  const isLoaded = useCompleteness() === 'all';
+  const isLoaded = useHasAllRecords();
   const [isReady, setIsReady] = useState(
     () => isLoaded && textIndex.staleCount <= INDEX_BATCH_SIZE,
   );

@@ -119,6 +119,10 @@ export function useCompleteness(): Completeness {
   return useSyncExternalStore(store.subscribe, () => store.completeness);
 }
 
+export function useHasAllRecords(): boolean {
+  return useCompleteness() === 'all';
+}
+
 async function executeCall(
   store: Workspace['store'],
   call: CommandCall,

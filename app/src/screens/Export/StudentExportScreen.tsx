@@ -6,7 +6,7 @@ import {
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useStudentReport } from '@/hooks/reports';
-import { useCompleteness, useRecord } from '@/hooks/workspace';
+import { useHasAllRecords, useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { DisclosureFields } from '@/screens/shared/students/DisclosureFields';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
@@ -36,7 +36,7 @@ export function StudentExportScreen({
 }: StaticScreenProps<{ studentId: string }>): ReactElement {
   const { t } = useTranslation();
   const student = useRecord('students', route.params.studentId);
-  const isLoaded = useCompleteness() === 'all';
+  const isLoaded = useHasAllRecords();
   if (!student || !isLoaded)
     return <MissingRecordScreen title={t('reports.export.title')} />;
   return <StudentExportForm key={student.id} student={student} />;

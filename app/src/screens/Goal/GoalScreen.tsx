@@ -10,7 +10,6 @@ import {
   ActionMenu,
   Button,
   Card,
-  EmptyState,
   IconButton,
   Notice,
   type MenuAction,
@@ -18,11 +17,11 @@ import {
 import { useFilings } from '@/hooks/filings';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useDailyTallies } from '@/hooks/trials';
-import { useCompleteness, useRecord } from '@/hooks/workspace';
+import { useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { FilingRow } from '@/screens/shared/filings/FilingRow';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
-import { RecordsLoading } from '@/screens/shared/layout/RecordsLoading';
+import { RecordsEmptyState } from '@/screens/shared/layout/RecordsEmptyState';
 import { StudentCaptureButton } from '@/screens/shared/capture/StudentCaptureButton';
 import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 import { CopyGoalDialog } from './components/CopyGoalDialog';
@@ -42,7 +41,6 @@ function GoalDetails({ goal, classId }: GoalDetailsProps): ReactElement {
   const student = useRecord('students', studentId);
   const trials = useFilings('goalIds', goalId);
   const tallies = useDailyTallies(goalId);
-  const isLoaded = useCompleteness() === 'all';
   const { closeAction, reopenAction, deleteAction } = useGoalActions(goal);
   const exportAction = useExportTrialsAction(goal);
   const [isCopyDialogOpen, setIsCopyDialogOpen] = useState(false);
@@ -137,15 +135,11 @@ function GoalDetails({ goal, classId }: GoalDetailsProps): ReactElement {
           ) : null
         }
         empty={
-          isLoaded ? (
-            <EmptyState
-              icon="flag"
-              title={t('goals.noTrialsTitle')}
-              message={isClosed ? undefined : t('goals.noTrialsMessage')}
-            />
-          ) : (
-            <RecordsLoading />
-          )
+          <RecordsEmptyState
+            icon="flag"
+            title={t('goals.noTrialsTitle')}
+            message={isClosed ? undefined : t('goals.noTrialsMessage')}
+          />
         }
       />
       {isCopyDialogOpen && (

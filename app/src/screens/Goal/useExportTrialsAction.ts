@@ -6,7 +6,7 @@ import {
 import { lightFormat } from 'date-fns/lightFormat';
 import type { MenuAction } from '@/components/ui';
 import { exportFile, getDecimalSeparator } from '@/hooks/exports';
-import { useCompleteness, useRecord, useWorkspace } from '@/hooks/workspace';
+import { useHasAllRecords, useRecord, useWorkspace } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 
@@ -15,7 +15,7 @@ export function useExportTrialsAction(goal: Goal): MenuAction {
   const { store } = useWorkspace();
   const runAction = useRunAction();
   const student = useRecord('students', goal.studentId);
-  const isLoaded = useCompleteness() === 'all';
+  const isLoaded = useHasAllRecords();
 
   function exportTrials(): Promise<void> {
     const text = formatTrialsCsv(store.records, goal, {

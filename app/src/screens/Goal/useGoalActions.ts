@@ -1,7 +1,7 @@
 import { buildEdit, type Goal, type GoalStatus } from '@noticebook/domain';
 import { useConfirm, useToast, type MenuAction } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
-import { useCommand, useCompleteness, useWorkspace } from '@/hooks/workspace';
+import { useCommand, useHasAllRecords, useWorkspace } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 
@@ -20,7 +20,7 @@ export function useGoalActions(goal: Goal): GoalActions {
   const runAction = useRunAction();
   const updateGoal = useCommand('updateGoal');
   const deleteGoal = useCommand('deleteGoal');
-  const isLoaded = useCompleteness() === 'all';
+  const isLoaded = useHasAllRecords();
 
   async function saveStatus(
     status: GoalStatus,

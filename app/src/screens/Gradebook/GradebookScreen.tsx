@@ -15,7 +15,7 @@ import {
 import { cardSurface } from '@/components/ui/Card';
 import { useGradebook } from '@/hooks/gradebook';
 import { useStackNavigation } from '@/hooks/navigation';
-import { useCompleteness, useRecord } from '@/hooks/workspace';
+import { useHasAllRecords, useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
@@ -155,7 +155,7 @@ export function GradebookScreen({
   const schoolClass = useRecord('classes', classId);
   const gradebook = useGradebook(classId);
   // Before the grades have loaded, marked work would show as missing.
-  const isLoaded = useCompleteness() === 'all';
+  const isLoaded = useHasAllRecords();
   if (!schoolClass || !isLoaded)
     return <MissingRecordScreen title={t('gradebook.title')} />;
 

@@ -9,7 +9,7 @@ import { useState, type ReactElement } from 'react';
 import { Button, ChipGroup } from '@/components/ui';
 import { exportFile } from '@/hooks/exports';
 import { useGradebook } from '@/hooks/gradebook';
-import { useCompleteness, useRecord } from '@/hooks/workspace';
+import { useHasAllRecords, useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
@@ -114,7 +114,7 @@ export function GradebookExportScreen({
   const { t } = useTranslation();
   const schoolClass = useRecord('classes', route.params.classId);
   // Before the grades have loaded, the file would hold blanks in place of marks.
-  const isLoaded = useCompleteness() === 'all';
+  const isLoaded = useHasAllRecords();
   if (!schoolClass || !isLoaded)
     return <MissingRecordScreen title={t('gradebook.export.title')} />;
   return <ExportForm key={schoolClass.id} schoolClass={schoolClass} />;

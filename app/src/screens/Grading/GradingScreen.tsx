@@ -4,7 +4,7 @@ import { ListDetail } from '@/components/layouts';
 import { DescriptorVisibilityProvider } from '@/components/matrix';
 import { useGradingQueue, type QueueFilter } from '@/hooks/grades';
 import { useStackNavigation } from '@/hooks/navigation';
-import { useCompleteness } from '@/hooks/workspace';
+import { useHasAllRecords } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { QueueFilterChips } from '@/screens/shared/assessment/QueueFilterChips';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
@@ -82,7 +82,7 @@ export function GradingScreen({
 }: StaticScreenProps<GradingParams>): ReactElement {
   const { t } = useTranslation();
   // Before the grades have loaded, a saved mark would open as a blank form.
-  const isLoaded = useCompleteness() === 'all';
+  const isLoaded = useHasAllRecords();
   if (!isLoaded) return <MissingRecordScreen title={t('grading.title')} />;
   return <GradingSequence key={params.activityId} {...params} />;
 }

@@ -5,7 +5,7 @@ import { ActionMenu, EmptyState, IconButton } from '@/components/ui';
 import { useActivitySummary } from '@/hooks/activities';
 import { filterQueue, useGradingQueue, type QueueFilter } from '@/hooks/grades';
 import { useStackNavigation } from '@/hooks/navigation';
-import { useCompleteness, useRecord } from '@/hooks/workspace';
+import { useHasAllRecords, useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { QueueFilterChips } from '@/screens/shared/assessment/QueueFilterChips';
@@ -28,7 +28,7 @@ export function GradingQueueScreen({
   const summary = useActivitySummary(activityId);
   const schoolClass = useRecord('classes', summary?.activity.classId);
   const entries = useGradingQueue(activityId);
-  const isLoaded = useCompleteness() === 'all';
+  const isLoaded = useHasAllRecords();
   if (!summary || !isLoaded)
     return <MissingRecordScreen title={t('grading.title')} />;
 

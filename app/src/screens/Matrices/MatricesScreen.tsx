@@ -1,18 +1,13 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { List } from '@/components/layouts';
-import {
-  EmptyState,
-  FloatingButton,
-  TabBar,
-  type Action,
-} from '@/components/ui';
+import { FloatingButton, TabBar, type Action } from '@/components/ui';
 import { useMatrices } from '@/hooks/matrices';
 import { useStackNavigation } from '@/hooks/navigation';
-import { useCompleteness } from '@/hooks/workspace';
+import { useHasAllRecords } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
+import { RecordsEmptyState } from '@/screens/shared/layout/RecordsEmptyState';
 import { useWindowLayout } from '@/themes';
-import { RecordsLoading } from '@/screens/shared/layout/RecordsLoading';
 import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 import { MatrixRow } from './components/MatrixRow';
 
@@ -26,7 +21,7 @@ export function MatricesScreen({
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { isWide } = useWindowLayout();
-  const isLoaded = useCompleteness() === 'all';
+  const isLoaded = useHasAllRecords();
   const matricesByTab = {
     current: useMatrices(),
     archived: useMatrices({ archived: true }),
@@ -71,16 +66,12 @@ export function MatricesScreen({
         keyExtractor={matrix => matrix.id}
         renderItem={({ item }) => <MatrixRow matrix={item} />}
         empty={
-          isLoaded ? (
-            <EmptyState
-              icon="grid-on"
-              title={t('matrices.emptyTitle')}
-              message={t('matrices.emptyMessage')}
-              action={createAction}
-            />
-          ) : (
-            <RecordsLoading />
-          )
+          <RecordsEmptyState
+            icon="grid-on"
+            title={t('matrices.emptyTitle')}
+            message={t('matrices.emptyMessage')}
+            action={createAction}
+          />
         }
       />
     </WorkspaceScreen>

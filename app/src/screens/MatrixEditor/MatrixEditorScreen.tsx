@@ -8,7 +8,7 @@ import { StickyColumn } from '@/components/layouts/StickyColumn';
 import { BelowFold } from '@/components/layouts';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useServices } from '@/hooks/session';
-import { useCompleteness, useRecord } from '@/hooks/workspace';
+import { useHasAllRecords, useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { SideBySide } from '@/components/layouts/SideBySide';
@@ -138,7 +138,7 @@ export function MatrixEditorScreen({
   const matrix = useRecord('matrices', matrixId);
   const template = useRecord('matrices', templateId);
   // Whether an edit needs a replacement matrix depends on the filings and grades.
-  const isLoaded = useCompleteness() === 'all';
+  const isLoaded = useHasAllRecords();
   if ((matrixId && !(matrix && isLoaded)) || (templateId && !template))
     return <MissingRecordScreen title={t('matrices.edit')} />;
   return (

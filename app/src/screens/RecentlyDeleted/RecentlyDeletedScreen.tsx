@@ -2,7 +2,7 @@ import type { Evidence } from '@noticebook/domain';
 import { useState, type ReactElement } from 'react';
 import { Column, List, Section } from '@/components/layouts';
 import { Caption } from '@/components/texts';
-import { EmptyState, useConfirm, useToast } from '@/components/ui';
+import { useConfirm, useToast } from '@/components/ui';
 import { useCurrentMinute } from '@/hooks/clock';
 import {
   useDeletedItems,
@@ -10,10 +10,9 @@ import {
   useRestoreItem,
   type DeletedItem,
 } from '@/hooks/recentlyDeleted';
-import { useCompleteness } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
+import { RecordsEmptyState } from '@/screens/shared/layout/RecordsEmptyState';
 import { useWindowLayout } from '@/themes';
-import { RecordsLoading } from '@/screens/shared/layout/RecordsLoading';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 import { DeletedItemCard } from './components/DeletedItemCard';
@@ -30,7 +29,6 @@ export function RecentlyDeletedScreen(): ReactElement {
   const items = useDeletedItems();
   const now = useCurrentMinute();
   const [previewedEvidence, setPreviewedEvidence] = useState<Evidence>();
-  const isLoaded = useCompleteness() === 'all';
 
   async function restoreWithToast(item: DeletedItem): Promise<void> {
     const isComplete = await restoreItem(item);
@@ -92,15 +90,11 @@ export function RecentlyDeletedScreen(): ReactElement {
           />
         )}
         empty={
-          isLoaded ? (
-            <EmptyState
-              icon="restore-from-trash"
-              title={t('recentlyDeleted.emptyTitle')}
-              message={t('recentlyDeleted.explanation')}
-            />
-          ) : (
-            <RecordsLoading />
-          )
+          <RecordsEmptyState
+            icon="restore-from-trash"
+            title={t('recentlyDeleted.emptyTitle')}
+            message={t('recentlyDeleted.explanation')}
+          />
         }
       />
       {previewedEvidence && (

@@ -11,7 +11,7 @@ import {
   type ReviewFilter,
   type ReviewItem,
 } from '@/hooks/review';
-import { useCompleteness } from '@/hooks/workspace';
+import { useHasAllRecords } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { CaptureButton } from '@/screens/shared/capture/CaptureButton';
@@ -68,7 +68,7 @@ export function ReviewScreen({
   route,
 }: StaticScreenProps<ReviewParams | undefined>): ReactElement {
   const { t } = useTranslation();
-  const isLoaded = useCompleteness() === 'all';
+  const isLoaded = useHasAllRecords();
   const navigation = useStackNavigation();
   const selection = parseSelection(route.params);
   const [query, setQuery] = useState('');

@@ -6,7 +6,7 @@ import { Section } from '@/components/layouts';
 import { Caption } from '@/components/texts';
 import { Button } from '@/components/ui';
 import { useDeletionPreview, type RetainedItem } from '@/hooks/studentDeletion';
-import { useCompleteness, useRecord } from '@/hooks/workspace';
+import { useHasAllRecords, useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
 import { SectionedList } from '@/components/layouts/SectionedList';
@@ -90,7 +90,7 @@ export function StudentDeletionScreen({
   const { t } = useTranslation();
   const student = useRecord('students', route.params.studentId);
   // Before the history has loaded, the counts would be too low.
-  const isLoaded = useCompleteness() === 'all';
+  const isLoaded = useHasAllRecords();
   if (!student || !isLoaded)
     return <MissingRecordScreen title={t('studentDeletion.title')} />;
   return <StudentDeletion key={student.id} student={student} />;

@@ -3,15 +3,15 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { List } from '@/components/layouts';
 import { useFormatters } from '@/components/texts';
-import { Badge, Button, EmptyState, IconButton, Notice } from '@/components/ui';
+import { Badge, Button, IconButton, Notice } from '@/components/ui';
 import { useFiledMedia } from '@/hooks/consent';
 import { useStackNavigation } from '@/hooks/navigation';
-import { useCompleteness, useRecord } from '@/hooks/workspace';
+import { useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
+import { RecordsEmptyState } from '@/screens/shared/layout/RecordsEmptyState';
 import { useWindowLayout } from '@/themes';
 import { EvidenceRow } from '@/screens/shared/evidence/EvidenceRow';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
-import { RecordsLoading } from '@/screens/shared/layout/RecordsLoading';
 import { useDeleteEvidence } from '@/screens/shared/evidence/useDeleteEvidence';
 import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 
@@ -27,7 +27,6 @@ export function StudentMediaScreen({
   const deleteEvidence = useDeleteEvidence();
   const student = useRecord('students', studentId);
   const media = useFiledMedia(studentId);
-  const isLoaded = useCompleteness() === 'all';
   if (!student) return <MissingRecordScreen title={t('consent.mediaTitle')} />;
 
   const name = formatStudentName(student);
@@ -82,15 +81,11 @@ export function StudentMediaScreen({
           </EvidenceRow>
         )}
         empty={
-          isLoaded ? (
-            <EmptyState
-              icon="no-photography"
-              title={t('consent.emptyTitle')}
-              message={t('consent.emptyMessage', { name })}
-            />
-          ) : (
-            <RecordsLoading />
-          )
+          <RecordsEmptyState
+            icon="no-photography"
+            title={t('consent.emptyTitle')}
+            message={t('consent.emptyMessage', { name })}
+          />
         }
       />
     </WorkspaceScreen>

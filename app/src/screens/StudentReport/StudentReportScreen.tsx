@@ -19,7 +19,7 @@ import {
   useStudentReport,
   useUnavailablePictureIds,
 } from '@/hooks/reports';
-import { useCompleteness, useRecord } from '@/hooks/workspace';
+import { useHasAllRecords, useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { DisclosureFields } from '@/screens/shared/students/DisclosureFields';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
@@ -175,7 +175,7 @@ export function StudentReportScreen({
   const { t } = useTranslation();
   const student = useRecord('students', route.params.studentId);
   // Until every filing has loaded, shared evidence could pass as the student's own.
-  const isLoaded = useCompleteness() === 'all';
+  const isLoaded = useHasAllRecords();
   if (!student || !isLoaded)
     return <MissingRecordScreen title={t('reports.title')} />;
   return <ReportForm key={student.id} student={student} />;

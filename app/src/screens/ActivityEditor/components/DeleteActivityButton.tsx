@@ -2,7 +2,7 @@ import type { Activity } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { Button, useConfirm, useToast } from '@/components/ui';
 import { useActivityDependents } from '@/hooks/activities';
-import { useCommand, useCompleteness } from '@/hooks/workspace';
+import { useCommand, useHasAllRecords } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 
@@ -21,7 +21,7 @@ export function DeleteActivityButton({
   const runAction = useRunAction();
   const deleteActivity = useCommand('deleteActivity');
   const { gradeIds, filingIds } = useActivityDependents(id);
-  const isLoaded = useCompleteness() === 'all';
+  const isLoaded = useHasAllRecords();
 
   async function confirmAndDelete(): Promise<void> {
     const sentences = [

@@ -2,16 +2,15 @@ import type { ReactElement } from 'react';
 import { Column, Section } from '@/components/layouts';
 import { SectionedList } from '@/components/layouts/SectionedList';
 import { Caption } from '@/components/texts';
-import { EmptyState, type Action } from '@/components/ui';
+import type { Action } from '@/components/ui';
 import { useActivitySummaries } from '@/hooks/activities';
 import { useStartOfToday } from '@/hooks/clock';
 import { useStackNavigation } from '@/hooks/navigation';
-import { useCompleteness } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
+import { RecordsEmptyState } from '@/screens/shared/layout/RecordsEmptyState';
 import { useWindowLayout } from '@/themes';
 import { groupActivities } from '../activityGroups';
 import { ActivityRow } from './ActivityRow';
-import { RecordsLoading } from '@/screens/shared/layout/RecordsLoading';
 import { GradebookShortcut } from './GradebookShortcut';
 
 export function ActivitiesTab({ classId }: { classId: string }): ReactElement {
@@ -20,7 +19,6 @@ export function ActivitiesTab({ classId }: { classId: string }): ReactElement {
   const { isWide } = useWindowLayout();
   const summaries = useActivitySummaries(classId);
   const startOfToday = useStartOfToday();
-  const isLoaded = useCompleteness() === 'all';
   const addAction: Action = {
     label: t('activities.add'),
     icon: 'add',
@@ -51,16 +49,12 @@ export function ActivitiesTab({ classId }: { classId: string }): ReactElement {
         ) : null
       }
       empty={
-        isLoaded ? (
-          <EmptyState
-            icon="assignment"
-            title={t('activities.emptyTitle')}
-            message={t('activities.emptyMessage')}
-            action={addAction}
-          />
-        ) : (
-          <RecordsLoading />
-        )
+        <RecordsEmptyState
+          icon="assignment"
+          title={t('activities.emptyTitle')}
+          message={t('activities.emptyMessage')}
+          action={addAction}
+        />
       }
     />
   );

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { List, Section } from '@/components/layouts';
-import { EmptyState, type Action } from '@/components/ui';
+import type { Action } from '@/components/ui';
 import { useAnnouncements } from '@/hooks/announcements';
 import { useStackNavigation } from '@/hooks/navigation';
-import { useCompleteness } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
+import { RecordsEmptyState } from '@/screens/shared/layout/RecordsEmptyState';
 import { useWindowLayout } from '@/themes';
-import { RecordsLoading } from '@/screens/shared/layout/RecordsLoading';
 import { AnnouncementCard } from './AnnouncementCard';
 
 export function AnnouncementsTab({
@@ -18,7 +17,6 @@ export function AnnouncementsTab({
   const navigation = useStackNavigation();
   const { isWide } = useWindowLayout();
   const announcements = useAnnouncements(classId);
-  const isLoaded = useCompleteness() === 'all';
   const addAction: Action = {
     label: t('announcements.add'),
     icon: 'add',
@@ -38,16 +36,12 @@ export function AnnouncementsTab({
         ) : null
       }
       empty={
-        isLoaded ? (
-          <EmptyState
-            icon="campaign"
-            title={t('announcements.emptyTitle')}
-            message={t('announcements.emptyMessage')}
-            action={addAction}
-          />
-        ) : (
-          <RecordsLoading />
-        )
+        <RecordsEmptyState
+          icon="campaign"
+          title={t('announcements.emptyTitle')}
+          message={t('announcements.emptyMessage')}
+          action={addAction}
+        />
       }
     />
   );

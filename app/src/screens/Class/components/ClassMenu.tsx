@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ActionMenu, type MenuAction } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useStudentOrder } from '@/hooks/studentOrder';
-import { useCompleteness } from '@/hooks/workspace';
+import { useHasAllRecords } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { useSetClassArchived } from '@/screens/shared/classes/useSetClassArchived';
 import { useDeleteClass } from '../useDeleteClass';
@@ -17,7 +17,7 @@ export function ClassMenu({
   const navigation = useStackNavigation();
   const setClassArchived = useSetClassArchived();
   const deleteClass = useDeleteClass();
-  const isLoaded = useCompleteness() === 'all';
+  const isLoaded = useHasAllRecords();
   const [order, setOrder] = useStudentOrder();
   const otherOrder = order === 'firstName' ? 'lastName' : 'firstName';
 

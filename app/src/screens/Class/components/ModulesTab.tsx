@@ -2,11 +2,11 @@ import type { ClassModule } from '@noticebook/domain';
 import { useState, type ReactElement } from 'react';
 import { Section, useItemsAboveFoldFirst } from '@/components/layouts';
 import { SortableList } from '@/components/layouts/SortableList';
-import { EmptyState, useToast, type Action } from '@/components/ui';
+import { useToast, type Action } from '@/components/ui';
 import { useModules } from '@/hooks/modules';
-import { useCommand, useCompleteness } from '@/hooks/workspace';
+import { useCommand } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
-import { RecordsLoading } from '@/screens/shared/layout/RecordsLoading';
+import { RecordsEmptyState } from '@/screens/shared/layout/RecordsEmptyState';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 import { ModuleCard } from './modules/ModuleCard';
 import { ModuleTitleDialog } from './modules/ModuleTitleDialog';
@@ -20,7 +20,6 @@ export function ModulesTab({ classId }: { classId: string }): ReactElement {
   const reorderModules = useCommand('reorderModules');
   const modules = useModules(classId);
   const mountedModules = useItemsAboveFoldFirst(modules, VISIBLE_CARD_COUNT);
-  const isLoaded = useCompleteness() === 'all';
   const [isAdding, setIsAdding] = useState(false);
   const [failedSaveCount, setFailedSaveCount] = useState(0);
 
@@ -57,15 +56,13 @@ export function ModulesTab({ classId }: { classId: string }): ReactElement {
     icon: 'add',
     onPress: () => setIsAdding(true),
   };
-  const emptyContent = isLoaded ? (
-    <EmptyState
+  const emptyContent = (
+    <RecordsEmptyState
       icon="view-agenda"
       title={t('modules.emptyTitle')}
       message={t('modules.emptyMessage')}
       action={addAction}
     />
-  ) : (
-    <RecordsLoading />
   );
 
   return (

@@ -1,12 +1,10 @@
 import type { Evidence } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { PaneList } from '@/components/layouts/PaneList';
-import { EmptyState } from '@/components/ui';
-import { useCompleteness } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
+import { RecordsEmptyState } from '@/screens/shared/layout/RecordsEmptyState';
 import { useWindowLayout } from '@/themes';
 import { CaptureButton } from '@/screens/shared/capture/CaptureButton';
-import { RecordsLoading } from '@/screens/shared/layout/RecordsLoading';
 import { useDeleteEvidence } from '@/screens/shared/evidence/useDeleteEvidence';
 import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 import { InboxRow } from './InboxRow';
@@ -31,7 +29,6 @@ export function InboxList({
   const { t } = useTranslation();
   const deleteEvidence = useDeleteEvidence();
   const { isWide, hasTwoPanes } = useWindowLayout();
-  const isLoaded = useCompleteness() === 'all';
 
   function getSubtitle(): string | undefined {
     const count = selection.evidenceIds.length;
@@ -71,15 +68,11 @@ export function InboxList({
           />
         )}
         empty={
-          isLoaded ? (
-            <EmptyState
-              icon="inbox"
-              title={t('evidence.inboxEmptyTitle')}
-              message={t('evidence.inboxEmptyMessage')}
-            />
-          ) : (
-            <RecordsLoading />
-          )
+          <RecordsEmptyState
+            icon="inbox"
+            title={t('evidence.inboxEmptyTitle')}
+            message={t('evidence.inboxEmptyMessage')}
+          />
         }
       />
     </WorkspaceScreen>

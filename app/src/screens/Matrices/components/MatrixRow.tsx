@@ -13,7 +13,7 @@ import {
 } from '@/components/ui';
 import { useMatrixUsage } from '@/hooks/matrices';
 import { useStackNavigation } from '@/hooks/navigation';
-import { useCommand, useCompleteness } from '@/hooks/workspace';
+import { useCommand, useHasAllRecords } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { SyncBadge } from '@/screens/shared/changes/SyncBadge';
@@ -31,7 +31,7 @@ export function MatrixRow({ matrix }: { matrix: QualityMatrix }): ReactElement {
   const describeMatrix = useDescribeMatrix();
   const updateMatrix = useCommand('updateMatrix');
   const deleteMatrix = useCommand('deleteMatrix');
-  const isLoaded = useCompleteness() === 'all';
+  const isLoaded = useHasAllRecords();
   const { activityCount, ratingCount } = useMatrixUsage(id);
 
   async function toggleArchived(): Promise<void> {

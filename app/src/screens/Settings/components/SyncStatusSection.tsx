@@ -4,7 +4,7 @@ import { Column, Row, Section } from '@/components/layouts';
 import { Body, Caption, useFormatters } from '@/components/texts';
 import { Button, Card, StatusDisc } from '@/components/ui';
 import { useIsOnline, useSyncNow, useSyncStatus } from '@/hooks/sync';
-import { useCompleteness } from '@/hooks/workspace';
+import { useHasAllRecords } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import {
   isFailedUpload,
@@ -21,7 +21,7 @@ const statusStyles = {
 
 function useStatus(items: UnsyncedItems): keyof typeof statusStyles {
   const isOnline = useIsOnline();
-  const isComplete = useCompleteness() === 'all';
+  const isComplete = useHasAllRecords();
   if (items.problems.length > 0 || items.uploads.some(isFailedUpload))
     return 'attention';
   if (!isOnline) return 'offline';

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { List, Section } from '@/components/layouts';
-import { EmptyState, type Action } from '@/components/ui';
+import type { Action } from '@/components/ui';
 import { useFilings } from '@/hooks/filings';
 import { useStackNavigation } from '@/hooks/navigation';
-import { useCompleteness } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
+import { RecordsEmptyState } from '@/screens/shared/layout/RecordsEmptyState';
 import { useWindowLayout } from '@/themes';
 import { FilingRow } from '@/screens/shared/filings/FilingRow';
-import { RecordsLoading } from '@/screens/shared/layout/RecordsLoading';
 import type { ProfileTabProps } from './profileTabProps';
 
 export function EvidenceTab({ student }: ProfileTabProps): ReactElement {
@@ -15,7 +14,6 @@ export function EvidenceTab({ student }: ProfileTabProps): ReactElement {
   const navigation = useStackNavigation();
   const { isWide } = useWindowLayout();
   const filings = useFilings('studentId', student.id);
-  const isLoaded = useCompleteness() === 'all';
   const filterAction: Action = {
     label: t('profile.filter'),
     icon: 'filter-list',
@@ -38,15 +36,11 @@ export function EvidenceTab({ student }: ProfileTabProps): ReactElement {
         ) : null
       }
       empty={
-        isLoaded ? (
-          <EmptyState
-            icon="photo-library"
-            title={t('profile.noEvidenceTitle')}
-            message={t('profile.noEvidenceMessage')}
-          />
-        ) : (
-          <RecordsLoading />
-        )
+        <RecordsEmptyState
+          icon="photo-library"
+          title={t('profile.noEvidenceTitle')}
+          message={t('profile.noEvidenceMessage')}
+        />
       }
     />
   );

@@ -9,7 +9,7 @@ import { Caption, MonoLabel, useFormatters } from '@/components/texts';
 import { Badge, EmptyState, ListRow } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useStudentGrades, type ClassGrades } from '@/hooks/profile';
-import { useCompleteness } from '@/hooks/workspace';
+import { useHasAllRecords } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import {
@@ -74,7 +74,7 @@ export function GradesTab({ student }: ProfileTabProps): ReactElement {
   const { isWide } = useWindowLayout();
   const gradesByClass = useStudentGrades(student.id);
   // Before the grades have loaded, every activity would show as not submitted.
-  const isLoaded = useCompleteness() === 'all';
+  const isLoaded = useHasAllRecords();
   if (!isLoaded) return <RecordsLoading />;
   return (
     <SectionedList

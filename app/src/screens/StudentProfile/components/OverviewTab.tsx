@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { BelowFold } from '@/components/layouts';
 import { SideBySide } from '@/components/layouts/SideBySide';
 import { useStudentOverview } from '@/hooks/profile';
-import { useCompleteness } from '@/hooks/workspace';
+import { useHasAllRecords } from '@/hooks/workspace';
 import { useWindowLayout } from '@/themes';
 import { RecordsLoading } from '@/screens/shared/layout/RecordsLoading';
 import { ConsentNotice } from './ConsentNotice';
@@ -22,7 +22,7 @@ export function OverviewTab({
 }: ProfileTabProps): ReactElement {
   const { hasTwoPanes, isWide } = useWindowLayout();
   const overview = useStudentOverview(student.id);
-  const isLoaded = useCompleteness() === 'all';
+  const isLoaded = useHasAllRecords();
   return (
     <SideBySide
       isSideBySide={isWide && hasTwoPanes}

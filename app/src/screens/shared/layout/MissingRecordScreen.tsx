@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
-import { useCompleteness } from '@/hooks/workspace';
+import { useHasAllRecords } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { RecordsLoading } from './RecordsLoading';
 import { WorkspaceScreen } from './WorkspaceScreen';
@@ -15,7 +15,7 @@ export function MissingRecordScreen({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const isLoaded = useCompleteness() === 'all';
+  const isLoaded = useHasAllRecords();
   // A screen that deleted its own record is still visible while it animates out.
   const isFocused = useIsFocused();
   return (
