@@ -1,7 +1,7 @@
 import type { SchoolClass } from '@noticebook/domain';
 import type { TFunction } from 'i18next';
 import { useFormatters } from '@/components/texts';
-import { useConfirm, useToast } from '@/components/ui';
+import { useToast } from '@/components/ui';
 import {
   useFindClassDependents,
   type ClassDependents,
@@ -9,6 +9,7 @@ import {
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCommand } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
+import { useConfirmDelete } from '@/screens/shared/actions/useConfirmDelete';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 
 function describeDeletion(
@@ -42,7 +43,7 @@ export function useDeleteClass(): (schoolClass: SchoolClass) => Promise<void> {
   const { t } = useTranslation();
   const { formatList } = useFormatters();
   const navigation = useStackNavigation();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const showToast = useToast();
   const runAction = useRunAction();
   const deleteClass = useCommand('deleteClass');
@@ -50,11 +51,9 @@ export function useDeleteClass(): (schoolClass: SchoolClass) => Promise<void> {
   return ({ id, name }) =>
     runAction(async () => {
       const dependents = findDependents(id);
-      const isConfirmed = await confirm({
+      const isConfirmed = await confirmDelete({
         title: t('classes.deleteTitle', { name }),
         message: describeDeletion(t, formatList, dependents),
-        confirmLabel: t('common.delete'),
-        destructive: true,
       });
       if (!isConfirmed) return;
       await deleteClass({

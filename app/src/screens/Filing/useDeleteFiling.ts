@@ -1,8 +1,8 @@
 import { formatStudentName } from '@noticebook/domain';
-import { useConfirm } from '@/components/ui';
 import type { FilingDetails } from '@/hooks/filings';
 import { useCommand, useWorkspace } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
+import { useConfirmDelete } from '@/screens/shared/actions/useConfirmDelete';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 import { useUndoToast } from '@/screens/shared/actions/useUndoToast';
 
@@ -13,7 +13,7 @@ export function useDeleteFiling(): (
 ) => Promise<void> {
   const { t } = useTranslation();
   const { store } = useWorkspace();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const showUndoToast = useUndoToast();
   const runAction = useRunAction();
   const deleteFiling = useCommand('deleteFiling');
@@ -25,13 +25,11 @@ export function useDeleteFiling(): (
       const otherFilingCount =
         store.records.count('filings', 'evidenceId', filing.evidenceId) - 1;
       const isLast = otherFilingCount === 0;
-      const isConfirmed = await confirm({
+      const isConfirmed = await confirmDelete({
         title: t('filing.deleteTitle'),
         message: isLast
           ? t('filing.deleteLastMessage', { name })
           : t('filing.deleteMessage', { name, count: otherFilingCount }),
-        confirmLabel: t('common.delete'),
-        destructive: true,
       });
       if (!isConfirmed) return;
       await deleteFiling({

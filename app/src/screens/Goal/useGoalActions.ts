@@ -1,8 +1,9 @@
 import { buildEdit, type Goal, type GoalStatus } from '@noticebook/domain';
-import { useConfirm, useToast, type MenuAction } from '@/components/ui';
+import { useToast, type MenuAction } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCommand, useHasAllRecords, useWorkspace } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
+import { useConfirmDelete } from '@/screens/shared/actions/useConfirmDelete';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 
 interface GoalActions {
@@ -15,7 +16,7 @@ export function useGoalActions(goal: Goal): GoalActions {
   const { t } = useTranslation();
   const { store } = useWorkspace();
   const navigation = useStackNavigation();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const showToast = useToast();
   const runAction = useRunAction();
   const updateGoal = useCommand('updateGoal');
@@ -34,14 +35,12 @@ export function useGoalActions(goal: Goal): GoalActions {
     const trialIds = store.records
       .find('filings', 'goalIds', goal.id)
       .map(trial => trial.id);
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDelete({
       title: t('goals.deleteTitle', { title: goal.title }),
       message:
         trialIds.length > 0
           ? t('goals.deleteMessage', { count: trialIds.length })
           : t('goals.deleteUnusedMessage'),
-      confirmLabel: t('common.delete'),
-      destructive: true,
     });
     if (!isConfirmed) return;
     await deleteGoal({ id: goal.id, confirmedIds: trialIds });

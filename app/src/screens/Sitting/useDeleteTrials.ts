@@ -1,8 +1,9 @@
 import { LIMITS, type Evidence, type Filing } from '@noticebook/domain';
 import chunk from 'lodash/chunk';
-import { useConfirm, useToast } from '@/components/ui';
+import { useToast } from '@/components/ui';
 import { useCommand, useWorkspace } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
+import { useConfirmDelete } from '@/screens/shared/actions/useConfirmDelete';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 
 /** Returns a function that deletes some of the trials of `sitting`, after a confirmation. */
@@ -11,7 +12,7 @@ export function useDeleteTrials(
 ): (trials: Filing[], onDeleted: () => void) => Promise<void> {
   const { t } = useTranslation();
   const { store } = useWorkspace();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const showToast = useToast();
   const runAction = useRunAction();
   const deleteFilings = useCommand('deleteFilings');
@@ -22,13 +23,11 @@ export function useDeleteTrials(
       const leavesNoteUnfiled =
         sitting.text !== null &&
         store.records.count('filings', 'evidenceId', sitting.id) === count;
-      const isConfirmed = await confirm({
+      const isConfirmed = await confirmDelete({
         title: t('trials.deleteTitle', { count }),
         message: leavesNoteUnfiled
           ? t('trials.deleteLastMessage')
           : t('trials.deleteMessage'),
-        confirmLabel: t('common.delete'),
-        destructive: true,
       });
       if (!isConfirmed) return;
       const deletedAt = new Date().toISOString();

@@ -1,11 +1,12 @@
 import { formatStudentName, type Student } from '@noticebook/domain';
 import partition from 'lodash/partition';
 import takeRightWhile from 'lodash/takeRightWhile';
-import { useConfirm, useToast } from '@/components/ui';
+import { useToast } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import type { RetainedItem } from '@/hooks/studentDeletion';
 import { useCommand } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
+import { useConfirmDelete } from '@/screens/shared/actions/useConfirmDelete';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 
 /** Screens that can lead to the deletion, and that have nothing to show after it. */
@@ -24,7 +25,7 @@ export function useDeleteStudent(
 ): (countedIds: string[], selectedItems: RetainedItem[]) => Promise<void> {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const showToast = useToast();
   const runAction = useRunAction();
   const deleteStudent = useCommand('deleteStudent');
@@ -56,11 +57,9 @@ export function useDeleteStudent(
           t('studentDeletion.namesRemoved', { count: textItems.length }),
         t('studentDeletion.warning'),
       ];
-      const isConfirmed = await confirm({
+      const isConfirmed = await confirmDelete({
         title: t('studentDeletion.confirmTitle', { name }),
         message: sentences.filter(Boolean).join(' '),
-        confirmLabel: t('common.delete'),
-        destructive: true,
       });
       if (!isConfirmed) return;
       await deleteStudent({

@@ -1,9 +1,10 @@
 import type { Activity } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { Button, useConfirm, useToast } from '@/components/ui';
+import { Button, useToast } from '@/components/ui';
 import { useActivityDependents } from '@/hooks/activities';
 import { useCommand, useHasAllRecords } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
+import { useConfirmDelete } from '@/screens/shared/actions/useConfirmDelete';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 
 interface DeleteActivityButtonProps {
@@ -16,7 +17,7 @@ export function DeleteActivityButton({
   onDeleted,
 }: DeleteActivityButtonProps): ReactElement {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const showToast = useToast();
   const runAction = useRunAction();
   const deleteActivity = useCommand('deleteActivity');
@@ -31,11 +32,9 @@ export function DeleteActivityButton({
         t('activities.filingsDetached', { count: filingIds.length }),
       t('activities.deleteWarning'),
     ];
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDelete({
       title: t('activities.deleteTitle', { title }),
       message: sentences.filter(Boolean).join(' '),
-      confirmLabel: t('common.delete'),
-      destructive: true,
     });
     if (!isConfirmed) return;
     await deleteActivity({ id, confirmedIds: [...gradeIds, ...filingIds] });

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { Row } from '@/components/layouts';
-import { Button, useConfirm } from '@/components/ui';
+import { Button } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCommand } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
+import { useConfirmDelete } from '@/screens/shared/actions/useConfirmDelete';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 import { useUndoToast } from '@/screens/shared/actions/useUndoToast';
 
@@ -14,7 +15,7 @@ export function SelectionActions({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const showUndoToast = useUndoToast();
   const runAction = useRunAction();
   const deleteEvidenceBatch = useCommand('deleteEvidenceBatch');
@@ -22,11 +23,9 @@ export function SelectionActions({
   const count = evidenceIds.length;
 
   async function deleteSelection(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDelete({
       title: t('evidence.selection.deleteTitle', { count }),
       message: t('evidence.selection.deleteMessage', { count }),
-      confirmLabel: t('common.delete'),
-      destructive: true,
     });
     if (!isConfirmed) return;
     // A filing that another device has made meanwhile refuses the delete.

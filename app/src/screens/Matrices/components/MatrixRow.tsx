@@ -7,7 +7,6 @@ import {
   Badge,
   ListRow,
   StatusDisc,
-  useConfirm,
   useToast,
   type MenuAction,
 } from '@/components/ui';
@@ -15,6 +14,7 @@ import { useMatrixUsage } from '@/hooks/matrices';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCommand, useHasAllRecords } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
+import { useConfirmDelete } from '@/screens/shared/actions/useConfirmDelete';
 import { useWindowLayout } from '@/themes';
 import { SyncBadge } from '@/screens/shared/changes/SyncBadge';
 import { useDescribeMatrix } from '@/screens/shared/assessment/useDescribeMatrix';
@@ -25,7 +25,7 @@ export function MatrixRow({ matrix }: { matrix: QualityMatrix }): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { isCramped } = useWindowLayout();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const showToast = useToast();
   const runAction = useRunAction();
   const describeMatrix = useDescribeMatrix();
@@ -42,11 +42,9 @@ export function MatrixRow({ matrix }: { matrix: QualityMatrix }): ReactElement {
   }
 
   async function confirmAndDelete(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDelete({
       title: t('matrices.deleteTitle', { name }),
       message: t('matrices.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      destructive: true,
     });
     if (!isConfirmed) return;
     await deleteMatrix({ id });

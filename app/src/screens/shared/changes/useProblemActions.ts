@@ -1,8 +1,9 @@
-import { useConfirm, useToast, type Action } from '@/components/ui';
+import { useToast, type Action } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useProblemCommands, useProblemDetails } from '@/hooks/problems';
 import { useTranslation } from '@/locales/useTranslation';
 import type { SyncProblem } from '@/services/store/problems';
+import { useConfirmDelete } from '../actions/useConfirmDelete';
 import { useRunAction } from '../actions/useRunAction';
 import { useDiscardProblem } from './useDiscardProblem';
 import { useOpenChangeEditor } from './useOpenChangeEditor';
@@ -22,7 +23,7 @@ export function useProblemActions(
 ): ProblemActions {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const showToast = useToast();
   const runAction = useRunAction();
   const problemCommands = useProblemCommands(problem);
@@ -44,14 +45,12 @@ export function useProblemActions(
       'deletedAt' in entry.call.input
         ? t('changes.deleteRestorable')
         : t('changes.deletePermanent');
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDelete({
       title: t('changes.deleteAnywayTitle'),
       message: t('changes.deleteAnywayMessage', {
         count: unconfirmedCount,
         consequence,
       }),
-      confirmLabel: t('common.delete'),
-      destructive: true,
     });
     if (isConfirmed) await queueAgain(problemCommands.deleteUnconfirmed);
   }

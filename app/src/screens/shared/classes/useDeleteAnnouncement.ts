@@ -1,7 +1,8 @@
 import type { Announcement } from '@noticebook/domain';
-import { useConfirm, useToast } from '@/components/ui';
+import { useToast } from '@/components/ui';
 import { useCommand } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
+import { useConfirmDelete } from '../actions/useConfirmDelete';
 import { useRunAction } from '../actions/useRunAction';
 
 /** Returns a function that deletes an announcement after a confirmation. */
@@ -9,17 +10,15 @@ export function useDeleteAnnouncement(
   onDeleted?: () => void,
 ): (announcement: Announcement) => Promise<void> {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const showToast = useToast();
   const runAction = useRunAction();
   const deleteAnnouncement = useCommand('deleteAnnouncement');
   return ({ id, title }) =>
     runAction(async () => {
-      const isConfirmed = await confirm({
+      const isConfirmed = await confirmDelete({
         title: t('announcements.deleteTitle', { title }),
         message: t('announcements.deleteMessage'),
-        confirmLabel: t('common.delete'),
-        destructive: true,
       });
       if (!isConfirmed) return;
       await deleteAnnouncement({ id });

@@ -1,6 +1,6 @@
-import { useConfirm } from '@/components/ui';
 import { useCommand, useWorkspace } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
+import { useConfirmDelete } from '../actions/useConfirmDelete';
 import { useRunAction } from '../actions/useRunAction';
 import { useUndoToast } from '@/screens/shared/actions/useUndoToast';
 
@@ -11,7 +11,7 @@ export function useDeleteEvidence(): (
 ) => Promise<void> {
   const { t } = useTranslation();
   const { store } = useWorkspace();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const showUndoToast = useUndoToast();
   const runAction = useRunAction();
   const deleteEvidence = useCommand('deleteEvidence');
@@ -23,14 +23,12 @@ export function useDeleteEvidence(): (
         .find('filings', 'evidenceId', id)
         .map(filing => filing.id);
       const count = confirmedIds.length;
-      const isConfirmed = await confirm({
+      const isConfirmed = await confirmDelete({
         title: t('evidence.deleteTitle'),
         message:
           count > 0
             ? t('evidence.deleteMessage', { count })
             : t('evidence.deleteUnfiledMessage'),
-        confirmLabel: t('common.delete'),
-        destructive: true,
       });
       if (!isConfirmed) return;
       await deleteEvidence({

@@ -1,10 +1,11 @@
 import type { ClassModule } from '@noticebook/domain';
 import { useState, type ReactElement } from 'react';
-import { ActionMenu, useConfirm, useToast } from '@/components/ui';
+import { ActionMenu, useToast } from '@/components/ui';
 import { useModuleActivityCount } from '@/hooks/modules';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCommand } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
+import { useConfirmDelete } from '@/screens/shared/actions/useConfirmDelete';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 import { ModuleTitleDialog } from './ModuleTitleDialog';
 
@@ -26,7 +27,7 @@ export function ModuleMenu({
   const { id, classId, title } = classModule;
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const showToast = useToast();
   const runAction = useRunAction();
   const deleteModule = useCommand('deleteModule');
@@ -34,14 +35,12 @@ export function ModuleMenu({
   const [isRenaming, setIsRenaming] = useState(false);
 
   async function confirmAndDelete(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDelete({
       title: t('modules.deleteTitle', { title }),
       message:
         activityCount > 0
           ? t('modules.deleteMessage', { count: activityCount })
           : t('modules.deleteEmptyMessage'),
-      confirmLabel: t('common.delete'),
-      destructive: true,
     });
     if (!isConfirmed) return;
     await deleteModule({ id });
