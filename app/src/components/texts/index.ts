@@ -1,3 +1,4 @@
+export { joinDetails } from './joinDetails';
 export {
   BigNumber,
   Body,

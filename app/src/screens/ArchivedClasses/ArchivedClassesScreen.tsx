@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { List } from '@/components/layouts';
-import { Caption } from '@/components/texts';
+import { Caption, joinDetails } from '@/components/texts';
 import { Button, EmptyState, ListRow } from '@/components/ui';
 import { useArchivedClasses } from '@/hooks/classes';
 import { useStackNavigation } from '@/hooks/navigation';
@@ -45,12 +45,10 @@ export function ArchivedClassesScreen(): ReactElement {
         renderItem={({ item: { schoolClass, studentCount } }) => (
           <ListRow
             title={schoolClass.name}
-            subtitle={[
+            subtitle={joinDetails([
               schoolClass.term,
               t('students.count', { count: studentCount }),
-            ]
-              .filter(Boolean)
-              .join(' · ')}
+            ])}
             trailing={<SyncBadge recordId={schoolClass.id} />}
             actions={
               <Button

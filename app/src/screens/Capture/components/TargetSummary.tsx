@@ -1,7 +1,7 @@
 import { formatStudentName } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { Column, Row } from '@/components/layouts';
-import { Body, Caption } from '@/components/texts';
+import { Body, Caption, joinDetails } from '@/components/texts';
 import { Avatar, Card } from '@/components/ui';
 import { useTranslation } from '@/locales/useTranslation';
 import { getDefaultPurpose } from '../../shared/filingForm/targetValues';
@@ -25,9 +25,7 @@ export function TargetSummary({
           <Body strong numberOfLines={1}>
             {name}
           </Body>
-          <Caption numberOfLines={2}>
-            {details.filter(Boolean).join(' · ')}
-          </Caption>
+          <Caption numberOfLines={2}>{joinDetails(details)}</Caption>
         </Column>
       </Row>
     </Card>

@@ -3,7 +3,7 @@ import { isTomorrow } from 'date-fns/isTomorrow';
 import { isYesterday } from 'date-fns/isYesterday';
 import type { ReactElement, ReactNode } from 'react';
 import { Row } from '@/components/layouts';
-import { useFormatters } from '@/components/texts';
+import { joinDetails, useFormatters } from '@/components/texts';
 import { Badge, ListRow, StatusDisc } from '@/components/ui';
 import type { ActivitySummary } from '@/hooks/activities';
 import { useStackNavigation } from '@/hooks/navigation';
@@ -64,7 +64,7 @@ export function ActivityRow({
       leading={!isCramped && <ActivityDisc summary={summary} />}
       title={title}
       titleLines={3}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       actions={actions}
       variant={variant}
       onPress={() => navigation.navigate('GradingQueue', { activityId: id })}>

@@ -2,7 +2,7 @@ import { formatStudentName } from '@noticebook/domain';
 import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
 import { Column } from '@/components/layouts';
-import { Body, Caption } from '@/components/texts';
+import { Body, Caption, joinDetails } from '@/components/texts';
 import { Chip, FieldError } from '@/components/ui';
 import { useTranslation } from '@/locales/useTranslation';
 import { formatPossiblePoints } from '../markLabels';
@@ -34,7 +34,7 @@ export function SelectionTitle({
       </Body>
       <FieldError message={error} />
       {!error && details.length > 0 && (
-        <Caption numberOfLines={1}>{details.join(' · ')}</Caption>
+        <Caption numberOfLines={1}>{joinDetails(details)}</Caption>
       )}
     </Column>
   );

@@ -1,6 +1,6 @@
 import { memo, useState, type ReactElement } from 'react';
 import { Column, Row, Section } from '@/components/layouts';
-import { Body, Caption, useFormatters } from '@/components/texts';
+import { Body, Caption, joinDetails, useFormatters } from '@/components/texts';
 import { ChipGroup, IconButton } from '@/components/ui';
 import type { FilingDetails } from '@/hooks/filings';
 import type { QueueEntry } from '@/hooks/grades';
@@ -23,7 +23,7 @@ function FilingView({ filing, evidence }: FilingDetails): ReactElement {
       <Row>
         <Column grow gap="none">
           {filing.caption ? <Body selectable>{filing.caption}</Body> : null}
-          <Caption>{details.join(' · ')}</Caption>
+          <Caption>{joinDetails(details)}</Caption>
         </Column>
         <IconButton
           icon="open-in-new"

@@ -1,7 +1,7 @@
 import { getPossiblePoints } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { Column, Row } from '@/components/layouts';
-import { Body, Caption, useFormatters } from '@/components/texts';
+import { Body, Caption, joinDetails, useFormatters } from '@/components/texts';
 import {
   Button,
   Card,
@@ -74,7 +74,7 @@ export function ActivityDetails({
         )}
         <Column grow gap="none">
           <Body strong>{progress}</Body>
-          <Caption>{details.filter(Boolean).join(' · ')}</Caption>
+          <Caption>{joinDetails(details)}</Caption>
           {activity.dueAt !== null && (
             <Caption>
               {t('activities.due', { date: formatDateTime(activity.dueAt) })}

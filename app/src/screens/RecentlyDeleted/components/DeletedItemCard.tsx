@@ -7,7 +7,7 @@ import {
 import clamp from 'lodash/clamp';
 import type { ReactElement } from 'react';
 import { Row } from '@/components/layouts';
-import { Caption, useFormatters } from '@/components/texts';
+import { Caption, joinDetails, useFormatters } from '@/components/texts';
 import { Badge, Button, Card, ListRow, StatusDisc } from '@/components/ui';
 import type { DeletedItem } from '@/hooks/recentlyDeleted';
 import { useTranslation } from '@/locales/useTranslation';
@@ -78,7 +78,7 @@ export function DeletedItemCard({
         }
         title={title}
         titleLines={2}
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={joinDetails(details)}
         onPress={evidence && (() => onPreview(evidence))}>
         {description ? (
           <Caption tone="body" numberOfLines={2}>

@@ -8,10 +8,9 @@ import {
   type SkipCode,
   type Student,
 } from '@noticebook/domain';
-import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
 import { Column, Row } from '@/components/layouts';
-import { Body, Caption } from '@/components/texts';
+import { Body, Caption, joinDetails } from '@/components/texts';
 import {
   Avatar,
   Badge,
@@ -30,7 +29,7 @@ function formatDetails({
   email,
   classNames = [],
 }: RosterStudent & { classNames?: string[] }): string {
-  return compact([externalId, email, ...classNames]).join(' · ');
+  return joinDetails([externalId, email, ...classNames]);
 }
 
 interface NewRowProps {

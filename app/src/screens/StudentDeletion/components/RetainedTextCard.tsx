@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { joinDetails } from '@/components/texts';
 import { useStackNavigation } from '@/hooks/navigation';
 import type { RetainedText } from '@/hooks/studentDeletion';
 import { useTranslation } from '@/locales/useTranslation';
@@ -35,10 +36,10 @@ export function RetainedTextCard({
       {...selection}
       type={type}
       title={text}
-      subtitle={[
+      subtitle={joinDetails([
         t(`studentDeletion.textKinds.${resource}`),
         ...ownerNames,
-      ].join(' · ')}
+      ])}
       onEdit={openEditor}
     />
   );

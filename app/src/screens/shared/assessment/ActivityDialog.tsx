@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useFormatters } from '@/components/texts';
+import { joinDetails, useFormatters } from '@/components/texts';
 import { useActivityOptions } from '@/hooks/filingOptions';
 import { useTranslation } from '@/locales/useTranslation';
 import { OptionDialog, type OptionDialogProps } from '../editors/OptionDialog';
@@ -29,12 +29,10 @@ export function ActivityDialog({
     .map(({ activity: { id, title, dueAt }, schoolClass }) => ({
       value: id,
       label: title,
-      description: [
+      description: joinDetails([
         formatClassLabel([schoolClass]),
         dueAt && t('filing.due', { date: formatDate(dueAt) }),
-      ]
-        .filter(Boolean)
-        .join(' · '),
+      ]),
     }));
   return (
     <OptionDialog

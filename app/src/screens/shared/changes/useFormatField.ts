@@ -10,7 +10,7 @@ import {
 } from '@noticebook/domain';
 import castArray from 'lodash/castArray';
 import compact from 'lodash/compact';
-import { useFormatters } from '@/components/texts';
+import { joinDetails, useFormatters } from '@/components/texts';
 import { useTranslation } from '@/locales/useTranslation';
 import { classColors } from '@/themes';
 import {
@@ -100,16 +100,16 @@ export function useFormatField(): (
         const { firstName, lastName, externalId, email, notes } =
           value as NewStudent;
         const name = compact([firstName, lastName]).join(' ');
-        return compact([name, externalId, email, notes]).join(' · ');
+        return joinDetails([name, externalId, email, notes]);
       }
       case 'matchedStudents': {
         const { studentId, externalId, email } = value as MatchedStudent;
         const name = formatValue('students', studentId, source);
-        return compact([name, externalId, email]).join(' · ');
+        return joinDetails([name, externalId, email]);
       }
       case 'criteria': {
         const { label, descriptors = {} } = value as Criterion;
-        return compact([label, ...Object.values(descriptors)]).join(' · ');
+        return joinDetails([label, ...Object.values(descriptors)]);
       }
       case 'levels':
         return formatLevel(value as Level);

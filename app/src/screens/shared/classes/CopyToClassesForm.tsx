@@ -1,11 +1,10 @@
 import { idSchema } from '@noticebook/domain';
-import compact from 'lodash/compact';
 import xor from 'lodash/xor';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
 import { CardGrid } from '@/components/layouts';
-import { Caption } from '@/components/texts';
+import { Caption, joinDetails } from '@/components/texts';
 import { CheckboxRow, EmptyState } from '@/components/ui';
 import { useClassIdsWithTitle, type CopyToClasses } from '@/hooks/copies';
 import { useStackNavigation } from '@/hooks/navigation';
@@ -103,11 +102,11 @@ export function CopyToClassesForm({
             key={value}
             variant="card"
             label={label}
-            description={compact([
+            description={joinDetails([
               description,
               classIdsWithCopy.includes(value) &&
                 t(`copies.${resource}.hasSameTitle`),
-            ]).join(' · ')}
+            ])}
             checked={field.value.includes(value)}
             onChange={() => field.onChange(xor(field.value, [value]))}
           />

@@ -1,7 +1,7 @@
 import type { Evidence, Filing } from '@noticebook/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { Row } from '@/components/layouts';
-import { Caption, useFormatters } from '@/components/texts';
+import { Caption, joinDetails, useFormatters } from '@/components/texts';
 import { ListRow } from '@/components/ui';
 import { useTranslation } from '@/locales/useTranslation';
 import { EvidenceBadge } from './EvidenceBadge';
@@ -48,7 +48,7 @@ export function EvidenceRow({
       leading={<EvidenceThumbnail evidence={evidence} />}
       title={title ?? description ?? kindName}
       titleLines={2}
-      subtitle={details.filter(Boolean).join(' · ')}>
+      subtitle={joinDetails(details)}>
       {title && description ? (
         <Caption tone="body" numberOfLines={2}>
           {description}

@@ -2,6 +2,7 @@ import { formatStudentName, type Student } from '@noticebook/domain';
 import uniqBy from 'lodash/uniqBy';
 import type { ReactElement } from 'react';
 import { Section } from '@/components/layouts';
+import { joinDetails } from '@/components/texts';
 import { Avatar, Button, ListRow } from '@/components/ui';
 import { useStudentSearch } from '@/hooks/students';
 import { useTranslation } from '@/locales/useTranslation';
@@ -52,9 +53,10 @@ export function ExistingStudentMatches({
             variant="plain"
             leading={<Avatar name={name} seed={student.id} size="small" />}
             title={name}
-            subtitle={[formatClassLabel(classes), student.externalId]
-              .filter(Boolean)
-              .join(' · ')}
+            subtitle={joinDetails([
+              formatClassLabel(classes),
+              student.externalId,
+            ])}
             actions={
               <Button
                 variant="secondary"
