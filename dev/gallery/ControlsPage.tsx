@@ -8,13 +8,11 @@ import {
   ChipRow,
   FloatingButton,
   IconButton,
-  MultiChipGroup,
   RadioRow,
   SwitchRow,
   TabBar,
   useToast,
 } from '@/components/ui';
-import { studentNames } from './sampleData';
 import { Specimen, SpecimenRow } from './Specimen';
 
 const buttons = [
@@ -37,7 +35,6 @@ export function ControlsPage(): ReactElement {
   const showToast = useToast();
   const [kind, setKind] = useState('photo');
   const [tab, setTab] = useState('Students');
-  const [students, setStudents] = useState(studentNames.slice(0, 2));
   const [isFirstChecked, setIsFirstChecked] = useState(false);
   const swapChecked = () => setIsFirstChecked(!isFirstChecked);
   const checkedStates = [isFirstChecked, !isFirstChecked];
@@ -78,7 +75,6 @@ export function ControlsPage(): ReactElement {
           </Specimen>
         </SpecimenRow>
         <SpecimenRow>
-          {' '}
           {(['plain', 'filled', 'tinted', 'overlay'] as const).map(variant => (
             <Specimen key={variant} name={variant}>
               <IconButton
@@ -138,12 +134,6 @@ export function ControlsPage(): ReactElement {
             { value: 'audio', label: 'Audio', icon: 'mic' },
             { value: 'text', label: 'Text', icon: 'notes', disabled: true },
           ]}
-        />
-        <MultiChipGroup
-          label="Students"
-          values={students}
-          onChange={setStudents}
-          options={studentNames.map(label => ({ value: label, label }))}
         />
         <ChipRow label="Filters">
           <Chip label="Class" trailingIcon="expand-more" onPress={onPress} />

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import {
-  FormCheckbox,
   FormChipGroup,
   FormColorPicker,
   FormDateTimeField,
@@ -14,6 +13,7 @@ import { SideBySide } from '@/components/layouts/SideBySide';
 import {
   Avatar,
   Button,
+  CheckboxRow,
   RadioRow,
   SearchField,
   TextField,
@@ -29,14 +29,13 @@ const defaultValues = {
   dueAt: '2027-03-15T12:00:00.000Z',
   startsOn: null,
   published: true,
-  remember: false,
-  student: true,
 };
 
 export function FormsPage(screenProps: ScreenProps): ReactElement {
   const showToast = useToast();
   const { control, handleSubmit } = useForm({ defaultValues });
   const [query, setQuery] = useState('');
+  const [isSelected, setIsSelected] = useState(true);
   const [purpose, setPurpose] = useState('Artifact');
   const submitForm = handleSubmit(() => showToast({ message: 'Saved' }));
   return (
@@ -108,14 +107,9 @@ export function FormsPage(screenProps: ScreenProps): ReactElement {
           label="Published"
           description="Ready to teach"
         />
-        <FormCheckbox
-          control={control}
-          name="remember"
-          label="Keep me signed in"
-        />
-        <FormCheckbox
-          control={control}
-          name="student"
+        <CheckboxRow
+          checked={isSelected}
+          onChange={setIsSelected}
           variant="card"
           label="Amara Okafor"
           description="Year 3 Science"

@@ -1,7 +1,6 @@
-import type { ComponentType, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import {
-  CheckboxRow,
   Field,
   SwitchRow,
   useFieldDescription,
@@ -10,14 +9,11 @@ import {
 import type { BindingProps } from './bindingProps';
 import { useFieldRef } from './useFieldRef';
 
-function FormToggle<Values extends FieldValues, Output>({
-  row: ToggleRow,
+export function FormSwitch<Values extends FieldValues, Output>({
   control,
   name,
   ...inputProps
-}: BindingProps<ToggleRowProps, Values, Output> & {
-  row: ComponentType<ToggleRowProps>;
-}): ReactElement {
+}: BindingProps<ToggleRowProps, Values, Output>): ReactElement {
   const {
     field: { ref, value, onChange },
     fieldState: { error },
@@ -32,7 +28,7 @@ function FormToggle<Values extends FieldValues, Output>({
       label={inputProps.label}
       error={error?.message}
       descriptionId={descriptionId}>
-      <ToggleRow
+      <SwitchRow
         {...inputProps}
         {...descriptionProps}
         ref={inputRef}
@@ -41,16 +37,4 @@ function FormToggle<Values extends FieldValues, Output>({
       />
     </Field>
   );
-}
-
-export function FormCheckbox<Values extends FieldValues, Output>(
-  props: BindingProps<ToggleRowProps, Values, Output>,
-): ReactElement {
-  return <FormToggle<Values, Output> {...props} row={CheckboxRow} />;
-}
-
-export function FormSwitch<Values extends FieldValues, Output>(
-  props: BindingProps<ToggleRowProps, Values, Output>,
-): ReactElement {
-  return <FormToggle<Values, Output> {...props} row={SwitchRow} />;
 }

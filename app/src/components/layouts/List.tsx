@@ -32,13 +32,7 @@ const OVERRIDE_PROPS = { initialDrawBatchSize: 16 };
 
 interface ListProps<Item> extends Pick<
   FlashListProps<Item>,
-  | 'extraData'
-  | 'getItemType'
-  | 'onEndReached'
-  | 'onLoad'
-  | 'onRefresh'
-  | 'refreshing'
-  | 'overrideItemLayout'
+  'getItemType' | 'onEndReached' | 'onLoad' | 'overrideItemLayout'
 > {
   data: readonly Item[];
   renderItem: ListRenderItem<Item>;

@@ -14,8 +14,6 @@ export interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
   onBack?: () => void;
-  /** Shown at the start of the header when there is no `onBack`. */
-  headerLeading?: ReactNode;
   headerActions?: ReactNode;
 }
 
@@ -31,7 +29,6 @@ export function ScreenHeader({
   title,
   subtitle,
   onBack,
-  headerLeading,
   headerActions,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
@@ -46,14 +43,12 @@ export function ScreenHeader({
     <Bar>
       {/* Sides of equal width center the title. */}
       <Row style={{ minWidth: isCentered ? actionsWidth : sizes.touchTarget }}>
-        {onBack ? (
+        {onBack && (
           <IconButton
             icon="arrow-back"
             label={t('common.back')}
             onPress={onBack}
           />
-        ) : (
-          headerLeading
         )}
       </Row>
       <Column grow gap="none">

@@ -19,7 +19,6 @@ interface SectionedListProps<Item> {
   keyExtractor(item: Item): string;
   columnCount?: number;
   header?: ReactElement | null;
-  footer?: ReactElement | null;
   empty?: ReactElement | null;
 }
 

@@ -5,7 +5,7 @@ import { useTranslation } from '@/locales/useTranslation';
 import { Body, type TextTone } from '../texts';
 import type { Action } from './Button';
 import { Dialog } from './Dialog';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
 
@@ -20,7 +20,6 @@ interface ActionMenuProps {
   label?: string;
   /** The sheet's title. Defaults to `label`. */
   title?: string;
-  icon?: IconName;
 }
 
 const Item = styled(Touchable)`
@@ -40,7 +39,6 @@ export function ActionMenu({
   actions,
   label,
   title,
-  icon = 'more-vert',
 }: ActionMenuProps): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
@@ -54,7 +52,7 @@ export function ActionMenu({
   return (
     <>
       <IconButton
-        icon={icon}
+        icon="more-vert"
         label={buttonLabel}
         onPress={() => setIsOpen(true)}
       />

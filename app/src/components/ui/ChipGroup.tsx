@@ -1,5 +1,4 @@
 import compact from 'lodash/compact';
-import xor from 'lodash/xor';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, type View } from 'react-native';
 import { useTheme } from 'styled-components/native';
@@ -30,22 +29,13 @@ interface ChipRowProps extends DescriptionProps {
   children: ReactNode;
 }
 
-interface ChoiceProps<Value> extends FieldProps {
+export interface ChipGroupProps<Value> extends FieldProps {
   options: readonly ChipOption<Value>[];
   layout?: ChipRowProps['layout'];
-  disabled?: boolean;
-}
-
-export interface ChipGroupProps<Value> extends ChoiceProps<Value> {
   value: Value | null | undefined;
   onChange: (value: Value) => void;
   /** Attached to the selected chip, or else the first. */
   ref?: Ref<View>;
-}
-
-interface MultiChipGroupProps<Value> extends ChoiceProps<Value> {
-  values: readonly Value[];
-  onChange: (values: Value[]) => void;
 }
 
 /** VoiceOver and TalkBack do not read a group's name, so each chip repeats it. */
@@ -97,7 +87,6 @@ export function ChipGroup<Value>({
   value,
   onChange,
   layout,
-  disabled,
   ref,
   ...fieldProps
 }: ChipGroupProps<Value>): ReactElement {
@@ -123,44 +112,10 @@ export function ChipGroup<Value>({
             label={option.label}
             icon={option.icon}
             selected={option.value === value}
-            disabled={disabled || option.disabled}
+            disabled={option.disabled}
             onPress={() => onChange(option.value)}
           />
         ))}
-      </ChipRow>
-    </Field>
-  );
-}
-
-/** Multiple choice, exposed as a group of checkboxes. */
-export function MultiChipGroup<Value>({
-  options,
-  values,
-  onChange,
-  layout,
-  disabled,
-  ...fieldProps
-}: MultiChipGroupProps<Value>): ReactElement {
-  const [descriptionId, descriptionProps] = useFieldDescription(fieldProps);
-  return (
-    <Field {...fieldProps} descriptionId={descriptionId}>
-      <ChipRow {...descriptionProps} label={fieldProps.label} layout={layout}>
-        {options.map(option => {
-          const isSelected = values.includes(option.value);
-          return (
-            <Chip
-              key={String(option.value)}
-              role="checkbox"
-              accessibilityHint={describeGroup(fieldProps)}
-              label={option.label}
-              // An icon in both states keeps the width constant, so chips do not reflow between taps.
-              icon={isSelected ? 'check' : (option.icon ?? 'add')}
-              selected={isSelected}
-              disabled={disabled || option.disabled}
-              onPress={() => onChange(xor(values, [option.value]))}
-            />
-          );
-        })}
       </ChipRow>
     </Field>
   );

@@ -12,10 +12,10 @@ const Container = styled.View`
   padding: ${({ theme }) => theme.space.xxxl}px;
 `;
 
-export function LoadingState({ label }: { label?: string }): ReactElement {
+export function LoadingState(): ReactElement {
   const { t } = useTranslation();
   const { tones } = useTheme();
-  const text = label ?? t('common.loading');
+  const text = t('common.loading');
   return (
     <Container accessible role="progressbar" aria-label={text}>
       <ActivityIndicator aria-hidden size="large" color={tones.primary.fill} />

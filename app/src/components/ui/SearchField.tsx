@@ -7,13 +7,11 @@ import { IconButton } from './IconButton';
 import { FramedTextInput, InputFrame } from './InputFrame';
 
 interface SearchFieldProps {
-  /** The accessible name, and the default placeholder. */
+  /** The accessible name, and the placeholder. */
   label: string;
   value: string;
   onChangeText: (text: string) => void;
-  placeholder?: string;
   autoFocus?: boolean;
-  onSubmitEditing?: () => void;
 }
 
 const LeadingIcon = styled.View`
@@ -22,7 +20,6 @@ const LeadingIcon = styled.View`
 
 export function SearchField({
   label,
-  placeholder = label,
   ...inputProps
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
@@ -43,7 +40,7 @@ export function SearchField({
         ref={inputRef}
         role="searchbox"
         aria-label={label}
-        placeholder={placeholder}
+        placeholder={label}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

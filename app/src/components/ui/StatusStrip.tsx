@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { styled, useTheme } from 'styled-components/native';
 import { Typography } from '../texts';
 import type { Action } from './Button';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { scaleWithText } from './scaleWithText';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
@@ -13,7 +13,6 @@ const MAX_FONT_SCALE = 1.5;
 interface StatusStripProps {
   message: string;
   tone?: 'warning' | 'error';
-  icon?: IconName;
   action?: Action;
 }
 
@@ -44,7 +43,6 @@ const ActionLabel = styled(Typography)`
 export function StatusStrip({
   message,
   tone = 'warning',
-  icon = tone === 'error' ? 'error-outline' : 'cloud-off',
   action,
 }: StatusStripProps): ReactElement {
   const { colors, tones } = useTheme();
@@ -58,7 +56,11 @@ export function StatusStrip({
   useAnnouncement(message);
   return (
     <Strip $background={background}>
-      <Icon name={icon} size={scaleWithText(18)} color={foreground} />
+      <Icon
+        name={tone === 'error' ? 'error-outline' : 'cloud-off'}
+        size={scaleWithText(18)}
+        color={foreground}
+      />
       <Message
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         variant="small"

@@ -8,7 +8,6 @@ export { Chip } from './Chip';
 export {
   ChipGroup,
   ChipRow,
-  MultiChipGroup,
   type ChipGroupProps,
   type ChipOption,
 } from './ChipGroup';

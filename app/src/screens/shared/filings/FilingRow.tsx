@@ -9,8 +9,6 @@ import { SittingRow } from './SittingRow';
 interface FilingRowProps {
   details: FilingDetails;
   showStudent?: boolean;
-  /** Pass false in a list of one activity's filings. */
-  showActivity?: boolean;
   /** Pass false in a list of one goal's trials. */
   showGoals?: boolean;
 }
@@ -19,7 +17,6 @@ interface FilingRowProps {
 export function FilingRow({
   details,
   showStudent = false,
-  showActivity = true,
   showGoals = true,
 }: FilingRowProps): ReactElement {
   const navigation = useStackNavigation();
@@ -33,7 +30,7 @@ export function FilingRow({
         showGoals={showGoals}
       />
     );
-  const showPurpose = filing.purpose === 'goalTrial' ? showGoals : showActivity;
+  const showPurpose = showGoals || filing.purpose !== 'goalTrial';
   return (
     <EvidenceRow
       evidence={evidence}

@@ -28,7 +28,7 @@ export function usePromptLevelOptions(): ChipOption<PromptLevel>[] {
 
 interface AccuracyRingProps {
   tally: TrialTally;
-  size: 'small' | 'medium' | 'large';
+  size: 'small' | 'medium';
 }
 
 /** Decorative: state the tally in adjacent text as well. */
