@@ -12,14 +12,12 @@ import {
   type GradeContext,
   type SchoolClass,
 } from '@noticebook/domain';
-import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
 import groupBy from 'lodash/groupBy';
 import orderBy from 'lodash/orderBy';
 import sumBy from 'lodash/sumBy';
-import { useState } from 'react';
 import type { WorkspaceRecords } from '@/services/store/workspaceRecords';
-import { useAppActivation } from './appState';
+import { useStartOfToday } from './clock';
 import { joinFilingsBySitting, type FilingDetails } from './filings';
 import { getSortedClasses } from './students';
 import { useRecords } from './workspace';
@@ -55,14 +53,11 @@ function joinGrades(
   });
 }
 
-/** Local midnight of the period's first day. Today is its last day. */
-function getPeriodStart(): string {
-  return startOfDay(subDays(new Date(), OVERVIEW_DAY_COUNT - 1)).toISOString();
-}
-
 export function useStudentOverview(studentId: string): StudentOverview {
-  const [periodStart, setPeriodStart] = useState(getPeriodStart);
-  useAppActivation(() => setPeriodStart(getPeriodStart()));
+  const periodStart = subDays(
+    useStartOfToday(),
+    OVERVIEW_DAY_COUNT - 1,
+  ).toISOString();
   return useRecords(['studentOverview', studentId, periodStart], records => {
     const filings = joinFilingsBySitting(
       records,
