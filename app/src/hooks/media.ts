@@ -1,4 +1,8 @@
-import type { Evidence, MediaVariant } from '@noticebook/domain';
+import {
+  isVisualKind,
+  type Evidence,
+  type MediaVariant,
+} from '@noticebook/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useId, useSyncExternalStore } from 'react';
 import type {
@@ -39,7 +43,7 @@ function useMediaLocation(
       revision,
       variant === 'thumbnail' && viewId,
     ],
-    enabled: variant === 'media' || kind === 'photo' || kind === 'video',
+    enabled: variant === 'media' || isVisualKind(kind),
     notifyOnChangeProps: ['data'],
     queryFn: ({ signal }) => media.locateMedia(evidence, variant, signal),
     staleTime: Infinity,

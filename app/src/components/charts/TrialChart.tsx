@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { G, Line, Path, Polyline, Svg, Text } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
+import { getSeriesColors } from './seriesColors';
 import {
   CHART_FONT_SIZE,
   layOutTrialChart,
@@ -52,10 +53,7 @@ export function TrialChart({
   const description = useTrialChartDescription(tallies);
   const { height, plotLeft, pointRadius, panels, dateLabels } =
     layOutTrialChart(tallies, width, useTrialChartLabels());
-  const seriesColors = {
-    accuracy: tones.primary.text,
-    promptLevel: tones.info.text,
-  };
+  const seriesColors = getSeriesColors(tones);
 
   return (
     <View

@@ -1,4 +1,5 @@
 import { markup, type DailyTally, type Markup } from '@noticebook/domain';
+import { getSeriesColors } from './seriesColors';
 import {
   CHART_FONT_SIZE,
   layOutTrialChart,
@@ -11,10 +12,7 @@ import { lightTheme } from '@/themes';
 const CHART_WIDTH = 720;
 
 const { colors, tones } = lightTheme;
-const SERIES_COLORS = {
-  accuracy: tones.primary.text,
-  promptLevel: tones.info.text,
-};
+const SERIES_COLORS = getSeriesColors(tones);
 
 function renderLabel({ text, x, y, anchor }: ChartText): Markup {
   return markup`<text x="${x}" y="${y}" text-anchor="${anchor}">${text}</text>`;

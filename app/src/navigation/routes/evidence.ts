@@ -7,6 +7,7 @@ import { FilingScreen } from '@/screens/Filing/FilingScreen';
 import { FilingEditorScreen } from '@/screens/FilingEditor/FilingEditorScreen';
 import { InboxScreen } from '@/screens/Inbox/InboxScreen';
 import { ReviewScreen } from '@/screens/Review/ReviewScreen';
+import { parseIds, stringifyIds } from './idLists';
 
 export const evidenceRoutes = {
   Inbox: { screen: InboxScreen, linking: 'inbox' },
@@ -19,8 +20,8 @@ export const evidenceRoutes = {
     screen: FileBatchScreen,
     linking: {
       path: 'inbox/file/:evidenceIds',
-      parse: { evidenceIds: (text: string) => text.split(',') },
-      stringify: { evidenceIds: (ids: string[]) => ids.join(',') },
+      parse: { evidenceIds: parseIds },
+      stringify: { evidenceIds: stringifyIds },
     },
   },
   EvidenceEditor: {

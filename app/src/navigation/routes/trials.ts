@@ -1,13 +1,14 @@
 import { RecordTrialsScreen } from '@/screens/RecordTrials/RecordTrialsScreen';
 import { SittingScreen } from '@/screens/Sitting/SittingScreen';
+import { parseIds, stringifyIds } from './idLists';
 
 export const trialRoutes = {
   RecordTrials: {
     screen: RecordTrialsScreen,
     linking: {
       path: 'trials/:goalIds',
-      parse: { goalIds: (text: string) => text.split(',') },
-      stringify: { goalIds: (ids: string[]) => ids.join(',') },
+      parse: { goalIds: parseIds },
+      stringify: { goalIds: stringifyIds },
     },
   },
   Sitting: {

@@ -2,12 +2,12 @@ import { formatStudentName } from '@noticebook/domain';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { List } from '@/components/layouts';
-import { useFormatters } from '@/components/texts';
-import { Badge, Button, IconButton, Notice } from '@/components/ui';
+import { Badge, Button, Notice } from '@/components/ui';
 import { useFiledMedia } from '@/hooks/consent';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
+import { DeleteEvidenceButton } from '@/screens/shared/evidence/DeleteEvidenceButton';
 import { RecordsEmptyState } from '@/screens/shared/layout/RecordsEmptyState';
 import { useWindowLayout } from '@/themes';
 import { EvidenceRow } from '@/screens/shared/evidence/EvidenceRow';
@@ -21,7 +21,6 @@ export function StudentMediaScreen({
 }: StaticScreenProps<{ studentId: string }>): ReactElement {
   const { studentId } = route.params;
   const { t } = useTranslation();
-  const { formatRelativeDateTime } = useFormatters();
   const { isWide } = useWindowLayout();
   const navigation = useStackNavigation();
   const deleteEvidence = useDeleteEvidence();
@@ -62,14 +61,9 @@ export function StudentMediaScreen({
               navigation.navigate('Filing', { filingId: filing.id })
             }
             actions={
-              <IconButton
-                icon="delete-outline"
-                tone="secondary"
-                label={t('evidence.deleteItem', {
-                  kind: t(`evidence.kinds.${evidence.kind}`),
-                  time: formatRelativeDateTime(evidence.capturedAt),
-                })}
-                onPress={() => deleteEvidence(evidence.id)}
+              <DeleteEvidenceButton
+                evidence={evidence}
+                onDelete={deleteEvidence}
               />
             }>
             {otherStudentCount > 0 && (

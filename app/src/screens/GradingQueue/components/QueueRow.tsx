@@ -1,4 +1,4 @@
-import { formatStudentName, hasMark } from '@noticebook/domain';
+import { formatStudentName, hasMark, isVisualKind } from '@noticebook/domain';
 import { memo, type ReactElement } from 'react';
 import { Row } from '@/components/layouts';
 import { Caption } from '@/components/texts';
@@ -46,8 +46,8 @@ function LinkedEvidence({
 
 function renderTrailing(entry: QueueEntry): ReactElement | undefined {
   if (hasMark(entry.grade)) return <GradeScore {...entry} />;
-  const picture = entry.filings.find(
-    ({ evidence }) => evidence.kind === 'photo' || evidence.kind === 'video',
+  const picture = entry.filings.find(({ evidence }) =>
+    isVisualKind(evidence.kind),
   );
   return picture && <EvidenceThumbnail evidence={picture.evidence} />;
 }

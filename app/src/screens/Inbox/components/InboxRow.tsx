@@ -1,8 +1,6 @@
 import type { Evidence } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { useFormatters } from '@/components/texts';
-import { IconButton } from '@/components/ui';
-import { useTranslation } from '@/locales/useTranslation';
+import { DeleteEvidenceButton } from '@/screens/shared/evidence/DeleteEvidenceButton';
 import { EvidenceRow } from '@/screens/shared/evidence/EvidenceRow';
 import type { InboxSelection } from '../useInboxSelection';
 
@@ -22,8 +20,6 @@ export function InboxRow({
   onOpen,
   onDelete,
 }: InboxRowProps): ReactElement {
-  const { t } = useTranslation();
-  const { formatRelativeDateTime } = useFormatters();
   const evidenceId = evidence.id;
   if (selection.isActive) {
     return (
@@ -44,15 +40,7 @@ export function InboxRow({
       onLongPress={() => selection.selectItems([evidenceId])}
       actions={
         onDelete && (
-          <IconButton
-            icon="delete-outline"
-            tone="secondary"
-            label={t('evidence.deleteItem', {
-              kind: t(`evidence.kinds.${evidence.kind}`),
-              time: formatRelativeDateTime(evidence.capturedAt),
-            })}
-            onPress={() => onDelete(evidenceId)}
-          />
+          <DeleteEvidenceButton evidence={evidence} onDelete={onDelete} />
         )
       }
     />

@@ -6,7 +6,10 @@ import { useValidatedForm } from '@/hooks/forms';
 import { useCommand } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { SaveFooter } from '@/screens/shared/editors/SaveFooter';
-import { usePromptLevelOptions } from '@/screens/shared/goals/TrialLabels';
+import {
+  usePromptLevelOptions,
+  useTrialResultOptions,
+} from '@/screens/shared/goals/TrialLabels';
 
 const trialFormSchema = filingFieldsSchema.pick({
   trialMet: true,
@@ -29,6 +32,7 @@ export function TrialDialog({
   onClose,
 }: TrialDialogProps): ReactElement {
   const { t } = useTranslation();
+  const resultOptions = useTrialResultOptions();
   const promptLevelOptions = usePromptLevelOptions();
   const updateFiling = useCommand('updateFiling');
   const { form, submit, formError } = useValidatedForm({
@@ -49,10 +53,7 @@ export function TrialDialog({
         control={form.control}
         name="trialMet"
         label={t('trials.result')}
-        options={[
-          { value: true, label: t('filing.met'), icon: 'check' },
-          { value: false, label: t('filing.notMet'), icon: 'close' },
-        ]}
+        options={resultOptions}
       />
       <FormChipGroup
         control={form.control}

@@ -14,6 +14,7 @@ import {
 import { useStudentGoalOptions } from '@/hooks/filingOptions';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useTranslation } from '@/locales/useTranslation';
+import { useTrialResultOptions } from '../goals/TrialLabels';
 import type { Trial } from './filingFormValues';
 
 interface TrialCardProps {
@@ -32,6 +33,7 @@ export function TrialCard({
   showErrors,
 }: TrialCardProps): ReactElement {
   const { t } = useTranslation();
+  const resultOptions = useTrialResultOptions();
   const navigation = useStackNavigation();
   const name = formatStudentName(student);
   // A goal that was closed after it was chosen stays on offer.
@@ -92,10 +94,7 @@ export function TrialCard({
       <ChipGroup
         label={t('filing.resultOf', { name })}
         hideLabel
-        options={[
-          { value: true, label: t('filing.met'), icon: 'check' },
-          { value: false, label: t('filing.notMet'), icon: 'close' },
-        ]}
+        options={resultOptions}
         value={trialMet}
         onChange={isMet => onChange({ goalIds, trialMet: isMet })}
         error={

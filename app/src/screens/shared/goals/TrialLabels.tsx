@@ -18,6 +18,14 @@ export function useTallyLabel({ metCount, trialCount }: TrialTally): string {
     : t('trials.tally', { metCount, count: trialCount });
 }
 
+export function useTrialResultOptions(): ChipOption<boolean>[] {
+  const { t } = useTranslation();
+  return [
+    { value: true, label: t('filing.met'), icon: 'check' },
+    { value: false, label: t('filing.notMet'), icon: 'close' },
+  ];
+}
+
 export function usePromptLevelOptions(): ChipOption<PromptLevel>[] {
   const { t } = useTranslation();
   return PROMPT_LEVELS.map(value => ({
