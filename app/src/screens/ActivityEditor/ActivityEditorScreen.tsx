@@ -86,13 +86,8 @@ function ActivityEditor({
       navigation.goBack();
     },
   });
-  const {
-    control,
-    formState: { errors },
-  } = form;
+  const { control } = form;
   const type = useWatch({ control, name: 'type' });
-  // A picker cannot take focus, so an error beside it could be scrolled out of view.
-  const pickerError = errors.matrixId?.message ?? errors.moduleId?.message;
 
   async function addToOtherClasses(title: string): Promise<void> {
     const isSaved = await saveInOtherClasses(otherClassIds, classId =>
@@ -118,7 +113,7 @@ function ActivityEditor({
       title={activity ? t('activities.edit') : t('activities.add')}
       subtitle={schoolClass.name}
       recordIds={activity && [activity.id]}
-      footer={<SaveFooter onSave={submit} error={formError ?? pickerError} />}>
+      footer={<SaveFooter onSave={submit} error={formError} />}>
       <SideBySide
         aside={
           <>

@@ -1,7 +1,7 @@
 import { calculateMatrixMaximum, LIMITS } from '@noticebook/domain';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { FormTextField } from '@/components/forms';
+import { FocusTarget, FormTextField } from '@/components/forms';
 import { Column, Row } from '@/components/layouts';
 import { Button } from '@/components/ui';
 import { useMatrices } from '@/hooks/matrices';
@@ -24,7 +24,7 @@ export function ScoringFields({
   const navigation = useStackNavigation();
   const { generateId } = useServices();
   const describeMatrix = useDescribeMatrix();
-  const { field } = useController({ control, name: 'matrixId' });
+  const { field, fieldState } = useController({ control, name: 'matrixId' });
   const matrix = useRecord('matrices', field.value);
   const initialMatrix = useRecord(
     'matrices',
@@ -66,27 +66,30 @@ export function ScoringFields({
         inputMode="decimal"
       />
       <Column gap="xs">
-        <PickerField
-          label={t('activities.matrix')}
-          optional
-          valueLabel={matrix?.name}
-          placeholder={t('activities.noMatrix')}
-          renderDialog={onClose => (
-            <OptionDialog
-              title={t('activities.matrix')}
-              options={matrices.map(option => ({
-                value: option.id,
-                label: option.name,
-                description: describeMatrix(option),
-              }))}
-              noneLabel={t('activities.noMatrix')}
-              emptyMessage={t('matrices.emptyTitle')}
-              value={matrix?.id}
-              onChange={id => field.onChange(id ?? null)}
-              onClose={onClose}
-            />
-          )}
-        />
+        <FocusTarget field={field}>
+          <PickerField
+            label={t('activities.matrix')}
+            optional
+            valueLabel={matrix?.name}
+            placeholder={t('activities.noMatrix')}
+            error={fieldState.error?.message}
+            renderDialog={onClose => (
+              <OptionDialog
+                title={t('activities.matrix')}
+                options={matrices.map(option => ({
+                  value: option.id,
+                  label: option.name,
+                  description: describeMatrix(option),
+                }))}
+                noneLabel={t('activities.noMatrix')}
+                emptyMessage={t('matrices.emptyTitle')}
+                value={matrix?.id}
+                onChange={id => field.onChange(id ?? null)}
+                onClose={onClose}
+              />
+            )}
+          />
+        </FocusTarget>
         <Row>
           <Button
             variant="tertiary"
