@@ -15,14 +15,9 @@ import {
   useToast,
 } from '@/components/ui';
 import { ExpandableText } from '@/components/ui/ExpandableText';
-import { dailyTallies, statuses, studentNames } from './sampleData';
+import { classNames, dailyTallies, statuses, studentNames } from './sampleData';
 import { Specimen, SpecimenRow } from './Specimen';
 
-const classNames = [
-  'Year 3 Science',
-  'Reading group',
-  'Outdoor learning and forest school, Tuesday afternoons',
-];
 const loadedAt = Date.now();
 
 export function ContentPage(): ReactElement {

@@ -10,6 +10,7 @@ import { IconButton, TabBar, UiProvider } from '@/components/ui';
 import { addTranslations, createI18n, getDeviceLanguage } from '@/locales/i18n';
 import { getTranslations } from '@/locales/translations';
 import { useFontsReady } from '@/themes';
+import { AsidePage } from './AsidePage';
 import { ContentPage } from './ContentPage';
 import { ControlsPage } from './ControlsPage';
 import { FeedbackPage } from './FeedbackPage';
@@ -17,6 +18,7 @@ import { FormsPage } from './FormsPage';
 import { GridPage } from './GridPage';
 import { ListPage } from './ListPage';
 import { MatrixPage } from './MatrixPage';
+import { SectionsPage } from './SectionsPage';
 import { SortingPage } from './SortingPage';
 import { TokensPage } from './TokensPage';
 
@@ -38,6 +40,8 @@ const pages = {
   Feedback: withScreen(FeedbackPage),
   Matrix: withScreen(MatrixPage),
   List: ListPage,
+  Sections: SectionsPage,
+  Aside: AsidePage,
   Sorting: SortingPage,
   Grid: GridPage,
 };

@@ -1,10 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import {
-  List,
-  ListDetail,
-  Screen,
-  type ScreenProps,
-} from '@/components/layouts';
+import { ListDetail, Screen, type ScreenProps } from '@/components/layouts';
+import { PaneList } from '@/components/layouts/PaneList';
 import { MonoLabel } from '@/components/texts';
 import {
   Avatar,
@@ -46,8 +42,9 @@ export function ListPage({
       floatingAction={
         <FloatingButton label="Capture" icon="photo-camera" onPress={onPress} />
       }>
-      <List
+      <PaneList
         data={matches}
+        currentIndex={matches.findIndex(student => student === openStudent)}
         layout="grid"
         gap="sm"
         keyExtractor={({ id }) => id}

@@ -2,6 +2,12 @@ import type { DailyTally } from '@noticebook/domain';
 import type { IconName } from '@/components/ui';
 import type { Tone } from '@/themes';
 
+export const classNames = [
+  'Year 3 Science',
+  'Reading group',
+  'Outdoor learning and forest school, Tuesday afternoons',
+];
+
 export const studentNames = [
   'Amara Okafor',
   'Łukasz Nowak',

@@ -13,6 +13,8 @@ test.each([
   ['Content', 'Cards'],
   ['Feedback', 'No classes yet'],
   ['List', '500 students'],
+  ['Sections', 'Year 3 Science'],
+  ['Aside', '2 of 10 met'],
   ['Matrix', 'Six levels'],
   ['Sorting', 'Plants'],
   ['Grid', 'Task 1'],
