@@ -3,7 +3,7 @@ import { useDescribeError } from './errors';
 
 interface AbortableTask {
   isRunning: boolean;
-  /** The last run's failure, worded for the teacher. */
+  /** The last run's failure, formatted for the teacher. */
   errorMessage: string | undefined;
   /** The signal is aborted by `cancelTask`, by the next run and on unmount. */
   runTask: (task: (signal: AbortSignal) => Promise<void>) => Promise<void>;

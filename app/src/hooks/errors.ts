@@ -15,7 +15,7 @@ import {
 } from '@/services/storage/writeErrors';
 import { useServices, WorkspaceContext } from './session';
 
-/** Returns a function that words a refusal, from the device or from the server, for the teacher. */
+/** Returns a function that formats a refusal, from the device or from the server, for the teacher. */
 export function useDescribeRefusal(): (
   refusal: RefusalDetails & { code: string },
 ) => string {
@@ -39,7 +39,7 @@ export function useDescribeRefusal(): (
   };
 }
 
-/** Returns a function that words any thrown error for the teacher, and reports the unexpected ones. */
+/** Returns a function that formats any thrown error for the teacher, and reports the unexpected ones. */
 export function useDescribeError(): (error: unknown) => string {
   const { t } = useTranslation();
   const { crashReporter } = useServices();

@@ -2,7 +2,7 @@ import { getIssueReason } from '@noticebook/domain/signIn';
 import type { TFunction } from 'i18next';
 import type { z } from 'zod';
 
-/** Words a schema issue for the teacher. */
+/** Formats a schema issue for the teacher. */
 export function translateIssue(
   t: TFunction,
   issue: z.core.$ZodRawIssue,

@@ -68,7 +68,7 @@ export function useImportRoster(
   return mutation.mutateAsync;
 }
 
-/** As `useDescribeError`, and words a `RosterError` too. */
+/** As `useDescribeError`, and formats a `RosterError` too. */
 export function useDescribeRosterError(): (error: unknown) => string {
   const { t } = useTranslation();
   const describeError = useDescribeError();

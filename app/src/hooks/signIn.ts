@@ -91,7 +91,7 @@ export function useServerChoice(): ServerChoice {
   const { defaultServerUrl } = services;
   return {
     parseAddress: text =>
-      // The entry point vouches for the address that it handed in.
+      // The entry point's default address is trusted.
       text !== '' && text === defaultServerUrl
         ? { url: text }
         : parseServerAddress(text),

@@ -82,7 +82,7 @@ export function useRetryProblem(): (
 
 export interface RefusedCommand<Name extends CommandName> {
   input: CommandInput<Name>;
-  /** Queues `input` instead, with the entries that were refused in its wake. Throws a `Refusal` as `useCommand` does. */
+  /** Queues `input` instead, with the entries that were refused because of it. Throws a `Refusal` as `useCommand` does. */
   replace: (input: CommandInput<Name>) => Promise<void>;
 }
 

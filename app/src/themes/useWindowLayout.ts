@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { PaneContext } from './PaneContext';
 import { metrics } from './tokens/metrics';
 
-const CRAMPED_MAX_WIDTH = 260;
+const LIMITED_SPACE_MAX_WIDTH = 260;
 const TWO_COLUMN_MIN_WIDTH = 600;
 const WIDE_MIN_WIDTH = 768;
 const THREE_COLUMN_MIN_WIDTH = 1024;
@@ -22,8 +22,8 @@ interface WindowLayout {
   pageWidth: number;
   /** True where the enclosing pane, or else the window, fits two columns of content. */
   isWide: boolean;
-  /** True where large text leaves few words to a line, so that decoration should give way. */
-  isCramped: boolean;
+  /** True where large text leaves few words to a line, so decoration is omitted. */
+  isSpaceLimited: boolean;
   /** Number of columns in a card grid of the enclosing pane, or else of the window. */
   columnCount: 1 | 2 | 3;
 }
@@ -50,7 +50,7 @@ export function useWindowLayout(): WindowLayout {
     listPaneWidth: LIST_PANE_MIN_WIDTH * textScale,
     pageWidth,
     isWide: pageWidth + railWidth >= WIDE_MIN_WIDTH,
-    isCramped: pageWidth / textScale < CRAMPED_MAX_WIDTH,
+    isSpaceLimited: pageWidth / textScale < LIMITED_SPACE_MAX_WIDTH,
     columnCount: getColumnCount(pageWidth + railWidth),
   };
 }

@@ -116,7 +116,7 @@ function createDayScale(
   };
 }
 
-/** The first day, the last, and those between them whose labels have room. */
+/** The first day, the last, and those between them whose labels fit. */
 function selectLabelledDays(
   days: string[],
   getX: (day: string) => number,
@@ -127,8 +127,8 @@ function selectLabelledDays(
   let previousX = -Infinity;
   for (const [index, day] of days.entries()) {
     const x = getX(day);
-    const hasRoom = x - previousX >= MIN_DATE_SPACING && x <= maxInnerX;
-    if (!hasRoom && index > 0 && index < days.length - 1) continue;
+    const hasSpace = x - previousX >= MIN_DATE_SPACING && x <= maxInnerX;
+    if (!hasSpace && index > 0 && index < days.length - 1) continue;
     labelledDays.push(day);
     previousX = x;
   }

@@ -36,9 +36,9 @@ export function ScreenHeader({
   const headingProps = useScreenHeading(title, !pane?.isSecondary);
   const { sizes } = useTheme();
   const [actionsWidth, setActionsWidth] = useState(sizes.touchTarget);
-  const { isWide, isCramped } = useWindowLayout();
+  const { isWide, isSpaceLimited } = useWindowLayout();
   const isCentered =
-    isWide || (!isCramped && title.length <= MAX_CENTERED_TITLE_LENGTH);
+    isWide || (!isSpaceLimited && title.length <= MAX_CENTERED_TITLE_LENGTH);
   return (
     <Bar>
       {/* Sides of equal width center the title. */}

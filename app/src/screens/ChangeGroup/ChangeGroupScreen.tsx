@@ -57,7 +57,7 @@ function ChangeGroup({ problem }: { problem: SyncProblem }): ReactElement {
   );
 }
 
-/** Lists what a restored server lost, or the entries that were refused in the wake of one. */
+/** Lists what a restored server lost, or the entries that were refused because of another. */
 export function ChangeGroupScreen({
   route,
 }: StaticScreenProps<{ entryId: string }>): ReactElement {

@@ -18,7 +18,7 @@ interface HeatMapLayout {
 /** As many weeks as fit the window at the current text size. */
 export function useHeatMapLayout(): HeatMapLayout {
   const { sizes } = useTheme();
-  const { isWide, isCramped, pageWidth } = useWindowLayout();
+  const { isWide, isSpaceLimited, pageWidth } = useWindowLayout();
   const { fontScale } = useWindowDimensions();
   const weeksWidth =
     Math.min(pageWidth - 2 * sizes.pageMargin, sizes.contentWidth) *
@@ -27,7 +27,7 @@ export function useHeatMapLayout(): HeatMapLayout {
   return {
     columnWidth,
     weekCount: clamp(
-      Math.floor(weeksWidth / columnWidth) - (isCramped ? 1 : 0),
+      Math.floor(weeksWidth / columnWidth) - (isSpaceLimited ? 1 : 0),
       MIN_WEEK_COUNT,
       MAX_WEEK_COUNT,
     ),

@@ -10,7 +10,7 @@ import mapValues from 'lodash/mapValues';
 import type { Formatters } from '@/components/texts/useFormatters';
 import type { Mark } from './useMarkWriter';
 
-const WORD_KEYS = {
+const LABEL_KEYS = {
   blank: 'grading.statuses.notGraded',
   missing: 'gradebook.missing',
   submitted: 'grading.statuses.submitted',
@@ -25,25 +25,25 @@ const WORD_KEYS = {
 } as const;
 
 /** Translated once for the whole grid, because `useTranslation` in every cell slows scrolling. */
-export type CellWords = Record<keyof typeof WORD_KEYS, string> &
+export type CellLabels = Record<keyof typeof LABEL_KEYS, string> &
   Pick<Formatters, 'formatNumber'>;
 
-export function createCellWords(
+export function createCellLabels(
   t: TFunction,
   { formatNumber }: Formatters,
-): CellWords {
-  return { ...mapValues(WORD_KEYS, key => t(key)), formatNumber };
+): CellLabels {
+  return { ...mapValues(LABEL_KEYS, key => t(key)), formatNumber };
 }
 
 export function formatCellValue(
   status: MarkStatus,
   grade: Grade | null,
-  words: CellWords,
+  labels: CellLabels,
 ): string {
-  if (status === 'scored') return words.formatNumber(grade?.score ?? 0);
+  if (status === 'scored') return labels.formatNumber(grade?.score ?? 0);
   return status === 'rated' && grade?.ratingTotal === null
-    ? words.incomplete
-    : words[status];
+    ? labels.incomplete
+    : labels[status];
 }
 
 /** Undefined for an activity without points. */

@@ -49,7 +49,7 @@ function RefusedChangeForm({
   const { form, submit, formError, allowLeaving } = useEditorForm({
     schema: createChangeFormSchema(call, conflictingFields),
     defaultValues: buildDefaultValues(call),
-    save: queueAgain,
+    save: requeueChange,
     onSaved() {
       showToast({ message: t('changes.queued') });
       navigation.goBack();
@@ -57,7 +57,7 @@ function RefusedChangeForm({
   });
   const isUnchanged = !form.formState.isDirty && conflicts.length === 0;
 
-  function queueAgain(input: FieldValues): Promise<void> {
+  function requeueChange(input: FieldValues): Promise<void> {
     return isUnchanged
       ? retry()
       : saveCorrection(input, form.getValues().choices);

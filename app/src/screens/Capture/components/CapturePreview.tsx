@@ -82,7 +82,7 @@ export function CapturePreview({
   const confirm = useConfirm();
   const runAction = useRunAction();
   const isLandscape = useIsCompactLandscape();
-  const { isCramped } = useWindowLayout();
+  const { isSpaceLimited } = useWindowLayout();
   const evidence = useRecord('evidence', savedEvidence.id) ?? savedEvidence;
   const durationSec = evidence.durationSec ?? 0;
   const duration = formatDuration(durationSec);
@@ -128,7 +128,7 @@ export function CapturePreview({
               message={t(`capture.stopReasons.${stopReason}`, { duration })}
             />
           )}
-          {evidence.kind === 'audio' && !isLandscape && !isCramped ? (
+          {evidence.kind === 'audio' && !isLandscape && !isSpaceLimited ? (
             <AudioPreview evidence={evidence} />
           ) : (
             <EvidenceViewer evidence={evidence} fill />

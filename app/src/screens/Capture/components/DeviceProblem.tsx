@@ -45,7 +45,7 @@ export function DeviceProblem({
 }: DeviceProblemProps): ReactElement {
   const { t } = useTranslation();
   const isLandscape = useIsCompactLandscape();
-  const { isCramped } = useWindowLayout();
+  const { isSpaceLimited } = useWindowLayout();
   const cause = problem === 'blocked' ? 'denied' : problem;
   const title = t(`capture.${device}.${cause}Title`);
   const Actions = isLandscape ? Row : Column;
@@ -53,7 +53,7 @@ export function DeviceProblem({
   return (
     <Panel>
       <Content>
-        {!isLandscape && !isCramped && (
+        {!isLandscape && !isSpaceLimited && (
           <StatusDisc
             icon={device === 'camera' ? 'no-photography' : 'mic-off'}
             tone="warning"

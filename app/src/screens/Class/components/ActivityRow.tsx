@@ -42,7 +42,7 @@ export function ActivityRow({
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { formatRelativeDate } = useFormatters();
-  const { isCramped } = useWindowLayout();
+  const { isSpaceLimited } = useWindowLayout();
   const { activity, awaitingGradingCount, gradedCount, studentCount } = summary;
   const { id, title, type, dueAt, maxPoints } = activity;
 
@@ -61,7 +61,7 @@ export function ActivityRow({
   ];
   return (
     <ListRow
-      leading={!isCramped && <ActivityDisc summary={summary} />}
+      leading={!isSpaceLimited && <ActivityDisc summary={summary} />}
       title={title}
       titleLines={3}
       subtitle={joinDetails(details)}

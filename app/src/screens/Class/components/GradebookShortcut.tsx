@@ -11,12 +11,12 @@ export function GradebookShortcut({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { isCramped } = useWindowLayout();
+  const { isSpaceLimited } = useWindowLayout();
   return (
     <ListRow
-      leading={!isCramped && <StatusDisc icon="grid-on" tone="primary" />}
+      leading={!isSpaceLimited && <StatusDisc icon="grid-on" tone="primary" />}
       title={t('gradebook.title')}
-      subtitle={isCramped ? undefined : t('gradebook.shortcutHint')}
+      subtitle={isSpaceLimited ? undefined : t('gradebook.shortcutHint')}
       onPress={() => navigation.navigate('Gradebook', { classId })}
     />
   );

@@ -9,7 +9,7 @@ import { useFormatters } from '@/components/texts';
 import { useCurrentMinute } from '@/hooks/clock';
 import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
-import { createCellWords } from '../markLabels';
+import { createCellLabels } from '../markLabels';
 import type { GradebookEditor } from '../useGradebookEditor';
 import { useGridMetrics } from '../useGridMetrics';
 import { getCellKey } from '../useSelection';
@@ -38,7 +38,10 @@ export function GradebookGrid({
   const formatters = useFormatters();
   const metrics = useGridMetrics();
   const now = useCurrentMinute();
-  const words = useMemo(() => createCellWords(t, formatters), [t, formatters]);
+  const labels = useMemo(
+    () => createCellLabels(t, formatters),
+    [t, formatters],
+  );
 
   function renderCell(placement: CellPlacement): ReactElement {
     const { isActive } = placement;
@@ -75,7 +78,7 @@ export function GradebookGrid({
         grade={grade}
         status={getMarkStatus(column.activity, grade, now)}
         draft={drafts[getCellKey(subject)]}
-        words={words}
+        labels={labels}
         isOutlined={isActive && (isEditing || editsInCell)}
         input={
           isActive &&

@@ -13,7 +13,7 @@ import { Icon } from '@/components/ui';
 import { useRecordSyncState } from '@/hooks/sync';
 import type { Tone } from '@/themes';
 import { syncStateStyles } from '@/screens/shared/changes/SyncBadge';
-import { formatCellValue, type CellWords } from '../markLabels';
+import { formatCellValue, type CellLabels } from '../markLabels';
 import type { Draft } from '../useDrafts';
 import { CellText } from './CellText';
 
@@ -53,7 +53,7 @@ interface MarkCellProps extends CellPlacement {
   grade: Grade | null;
   status: MarkStatus;
   draft: Draft | undefined;
-  words: CellWords;
+  labels: CellLabels;
   isOutlined: boolean;
   /** Replaces the cell's text. */
   input: ReactNode;
@@ -65,7 +65,7 @@ export const MarkCell = memo(function MarkCell({
   grade,
   status,
   draft,
-  words,
+  labels,
   isOutlined,
   input,
   ...placement
@@ -84,14 +84,14 @@ export const MarkCell = memo(function MarkCell({
   const isBeingTyped = placement.isActive && !draft?.error;
   if (draft && !draft.isSaving && !isBeingTyped) flags.push('unsaved');
 
-  const value = draft?.text ?? formatCellValue(status, grade, words);
+  const value = draft?.text ?? formatCellValue(status, grade, labels);
   const isNumber = draft !== undefined || status === 'scored';
   const tone = draft ? undefined : STATUS_TONES[status];
   const labelParts = [
     formatStudentName(student),
     activity.title,
     value,
-    ...flags.map(flag => words[flag]),
+    ...flags.map(flag => labels[flag]),
   ];
   const text = (isNumber || status !== 'blank') && (
     <CellText

@@ -45,7 +45,7 @@ export const MarkFields = memo(function MarkFields({
     filings.map(({ filing }) => filing),
   );
 
-  function followRatings(nextRatings: Ratings): void {
+  function updateScoreForRatings(nextRatings: Ratings): void {
     const nextScore = calculateNextScore(
       entry,
       { score, ratings },
@@ -56,7 +56,7 @@ export const MarkFields = memo(function MarkFields({
   }
 
   function copyRatings(nextRatings: Ratings): void {
-    followRatings(nextRatings);
+    updateScoreForRatings(nextRatings);
     form.setValue('ratings', nextRatings, { shouldDirty: true });
   }
 
@@ -83,7 +83,7 @@ export const MarkFields = memo(function MarkFields({
             name="ratings"
             matrix={matrix}
             hasShortcuts={hasShortcuts && hasSingleKeys}
-            onBeforeChange={followRatings}
+            onBeforeChange={updateScoreForRatings}
           />
         </Section>
       )}

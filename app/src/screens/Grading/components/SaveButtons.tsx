@@ -11,12 +11,12 @@ export function SaveButtons({
   actions: GradingActions;
 }): ReactElement {
   const { t } = useTranslation();
-  const { isCramped } = useWindowLayout();
+  const { isSpaceLimited } = useWindowLayout();
   const label = t('common.save');
   if (!hasNextStudent) return <Button label={label} onPress={saveAndAdvance} />;
   return (
     <Row>
-      {isCramped ? (
+      {isSpaceLimited ? (
         <IconButton
           variant="tinted"
           icon="check"
@@ -28,7 +28,7 @@ export function SaveButtons({
       )}
       <Button
         grow
-        size={isCramped ? 'medium' : 'large'}
+        size={isSpaceLimited ? 'medium' : 'large'}
         label={t('grading.saveAndNext')}
         onPress={saveAndAdvance}
       />

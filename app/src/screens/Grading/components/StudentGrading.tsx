@@ -58,8 +58,8 @@ export function StudentGrading({
   const navigation = useStackNavigation();
   const runAction = useRunAction();
   const dismissToast = useDismissToast();
-  const { isWide, isCramped, hasTwoPanes } = useWindowLayout();
-  const scrollsPager = useIsCompactLandscape() || isCramped;
+  const { isWide, isSpaceLimited, hasTwoPanes } = useWindowLayout();
+  const scrollsPager = useIsCompactLandscape() || isSpaceLimited;
   const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
   const actions = useGradingActions(pagerProps, saver);
   const { form, formError } = actions;

@@ -41,7 +41,7 @@ export function ActivityDetails({
 }): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime, formatPercent } = useFormatters();
-  const { isWide, isCramped } = useWindowLayout();
+  const { isWide, isSpaceLimited } = useWindowLayout();
   const matrix = useRecord('matrices', activity.matrixId);
   const classModule = useRecord('modules', activity.moduleId);
   const possiblePoints = getPossiblePoints(activity, matrix);
@@ -63,7 +63,7 @@ export function ActivityDetails({
   return (
     <Card>
       <Row gap="md">
-        {!isCramped && (
+        {!isSpaceLimited && (
           <ProgressRing
             size="small"
             tone={ratio === 1 ? 'success' : 'primary'}

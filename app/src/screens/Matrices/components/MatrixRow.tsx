@@ -24,7 +24,7 @@ export function MatrixRow({ matrix }: { matrix: QualityMatrix }): ReactElement {
   const { id, name, archived } = matrix;
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { isCramped } = useWindowLayout();
+  const { isSpaceLimited } = useWindowLayout();
   const confirmDelete = useConfirmDelete();
   const showToast = useToast();
   const runAction = useRunAction();
@@ -76,7 +76,7 @@ export function MatrixRow({ matrix }: { matrix: QualityMatrix }): ReactElement {
   return (
     <ListRow
       leading={
-        !isCramped && (
+        !isSpaceLimited && (
           <StatusDisc icon="grid-on" tone={archived ? 'neutral' : 'primary'} />
         )
       }

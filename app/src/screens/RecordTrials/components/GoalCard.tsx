@@ -27,7 +27,7 @@ export function GoalCard({
   onRecord,
 }: GoalCardProps): ReactElement {
   const { t } = useTranslation();
-  const { isCramped } = useWindowLayout();
+  const { isSpaceLimited } = useWindowLayout();
   const promptLevelOptions = usePromptLevelOptions();
   const [promptLevel, setPromptLevel] = usePromptLevel(goal.id);
   const [isChoosingLevel, setIsChoosingLevel] = useState(false);
@@ -47,7 +47,7 @@ export function GoalCard({
       </Row>
       <Row
         justify="space-between"
-        style={isCramped && { flexDirection: 'column' }}>
+        style={isSpaceLimited && { flexDirection: 'column' }}>
         <Chip
           label={level}
           aria-label={t('trials.promptLevelFor', { ...subject, level })}

@@ -27,7 +27,7 @@ export function RecorderPage({
   ...screenProps
 }: RecorderPageProps): ReactElement {
   const { t } = useTranslation();
-  const { isCramped } = useWindowLayout();
+  const { isSpaceLimited } = useWindowLayout();
   const navigation = useStackNavigation();
   const confirm = useConfirm();
   const { evidenceId, failures } = recorder;
@@ -54,7 +54,7 @@ export function RecorderPage({
   return (
     <WorkspaceScreen
       {...screenProps}
-      title={t(isCramped ? 'trials.title' : 'trials.record')}
+      title={t(isSpaceLimited ? 'trials.title' : 'trials.record')}
       headerActions={
         <Button
           variant="tertiary"
@@ -91,7 +91,7 @@ export function RecorderPage({
               disabled={!evidence?.sitting}
               onPress={recorder.undoLastTrial}
             />
-            {isCramped ? (
+            {isSpaceLimited ? (
               <IconButton {...noteAction} tone="primary" />
             ) : (
               <Button {...noteAction} variant="tertiary" size="medium" />

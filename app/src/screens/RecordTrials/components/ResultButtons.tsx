@@ -41,7 +41,7 @@ export function ResultButtons({
   onPress,
 }: ResultButtonsProps): ReactElement {
   const { t } = useTranslation();
-  const { isCramped } = useWindowLayout();
+  const { isSpaceLimited } = useWindowLayout();
   const { colors, tones } = useTheme();
   const isOpening = useIsOpening();
   const { iconSize, variant } = SIZES[size];
@@ -58,7 +58,7 @@ export function ResultButtons({
           subject ? t('trials.resultFor', { result, ...subject }) : result
         }
         onPress={() => onPress(isMet)}>
-        {!isCramped && (
+        {!isSpaceLimited && (
           <Icon
             name={isMet ? 'check' : 'close'}
             size={iconSize}

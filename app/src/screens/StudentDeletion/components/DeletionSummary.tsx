@@ -26,7 +26,7 @@ export function DeletionSummary({
   counts,
 }: DeletionSummaryProps): ReactElement {
   const { t } = useTranslation();
-  const { isCramped } = useWindowLayout();
+  const { isSpaceLimited } = useWindowLayout();
   const { formatNumber } = useFormatters();
   const [isEditingClasses, setIsEditingClasses] = useState(false);
   return (
@@ -47,7 +47,7 @@ export function DeletionSummary({
               role="group"
               aria-label={t('profile.labelledCount', { label, value })}
               gap="md">
-              {!isCramped && (
+              {!isSpaceLimited && (
                 <StatusDisc
                   icon={icon}
                   size="small"

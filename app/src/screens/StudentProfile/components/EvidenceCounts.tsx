@@ -49,14 +49,16 @@ export function EvidenceCounts({
   trialCount: number;
 }): ReactElement {
   const { t } = useTranslation();
-  const { isCramped } = useWindowLayout();
+  const { isSpaceLimited } = useWindowLayout();
   return (
     <Section title={t('profile.recentEvidence', { days: OVERVIEW_DAY_COUNT })}>
       <Card padding="md">
         <CardGrid
           gap="xs"
           columnCount={
-            isCramped ? 2 : EVIDENCE_KINDS.length + (trialCount > 0 ? 1 : 0)
+            isSpaceLimited
+              ? 2
+              : EVIDENCE_KINDS.length + (trialCount > 0 ? 1 : 0)
           }>
           {EVIDENCE_KINDS.map(kind => (
             <Count

@@ -25,7 +25,7 @@ export function ReportFooter({
   onPrint,
 }: ReportFooterProps): ReactElement {
   const { t } = useTranslation();
-  const { isCramped } = useWindowLayout();
+  const { isSpaceLimited } = useWindowLayout();
   const { isRunning, errorMessage, runTask } = useAbortableTask();
   const excessCount = pictureCount - MAX_PICTURE_COUNT;
   return (
@@ -49,7 +49,7 @@ export function ReportFooter({
           })}
         />
       )}
-      {evidenceCount > 0 && !isCramped && (
+      {evidenceCount > 0 && !isSpaceLimited && (
         <Caption align="center">
           {t('reports.selection', { selectedCount, evidenceCount })}
         </Caption>

@@ -58,7 +58,7 @@ export function GradeBadges({ grade, activity }: GradeProps): ReactElement {
   );
 }
 
-/** Returns a function that words a mark: its score, or else its rating. Undefined for no mark. */
+/** Returns a function that formats a mark: its score, or else its rating. Undefined for no mark. */
 export function useFormatMark(): (context: GradeContext) => string | undefined {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();

@@ -2,7 +2,7 @@ import { calculateMatrixMaximum, type QualityMatrix } from '@noticebook/domain';
 import { joinDetails } from '@/components/texts';
 import { useTranslation } from '@/locales/useTranslation';
 
-/** Returns a function that words a matrix's size, such as "2 criteria · 3 levels · 6 points". */
+/** Returns a function that formats a matrix's size, such as "2 criteria · 3 levels · 6 points". */
 export function useDescribeMatrix(): (matrix: QualityMatrix) => string {
   const { t } = useTranslation();
   return matrix =>

@@ -10,7 +10,7 @@ export interface DescribedConflict extends FieldConflict {
   texts: Record<ConflictChoice, string>;
 }
 
-/** Returns a function that words both values of each conflicting field for the teacher. */
+/** Returns a function that formats both values of each conflicting field for the teacher. */
 export function useDescribeConflicts(): (
   editConflict: EditConflict,
 ) => DescribedConflict[] {

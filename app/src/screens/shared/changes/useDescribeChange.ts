@@ -235,7 +235,7 @@ function describeCall<Name extends CommandName>(
   return descriptions[name](input);
 }
 
-/** Returns a function that words a command call for the teacher, such as "Filed a photo to Ana Ruiz". */
+/** Returns a function that formats a command call for the teacher, such as "Filed a photo to Ana Ruiz". */
 export function useDescribeChange(): (call: CommandCall) => string {
   const { t } = useTranslation();
   const descriptions = createDescriptions(t, useFindRecord());

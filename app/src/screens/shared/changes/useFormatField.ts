@@ -44,7 +44,7 @@ function findMatrix(
   );
 }
 
-/** Returns a function that words the value of `source[field]` for the teacher, one list element per line. */
+/** Returns a function that formats the value of `source[field]` for the teacher, one list element per line. */
 export function useFormatField(): (
   field: ChangeField,
   source: FieldValues,

@@ -32,7 +32,7 @@ export function useProblemActions(
   const { conflicts, isDelete, unconfirmedCount } = useProblemDetails(problem);
   const { entry } = problem;
 
-  function queueAgain(command: () => Promise<void>): Promise<void> {
+  function requeueChange(command: () => Promise<void>): Promise<void> {
     return runAction(async () => {
       await command();
       showToast({ message: t('changes.queued') });
@@ -52,13 +52,13 @@ export function useProblemActions(
         consequence,
       }),
     });
-    if (isConfirmed) await queueAgain(problemCommands.deleteUnconfirmed);
+    if (isConfirmed) await requeueChange(problemCommands.deleteUnconfirmed);
   }
 
   const edit = { label: t('common.edit'), onPress: () => openEditor(entry) };
   const retry = {
     label: t('common.retry'),
-    onPress: () => queueAgain(problemCommands.retry),
+    onPress: () => requeueChange(problemCommands.retry),
   };
   const discard = {
     label: t('common.discard'),

@@ -39,7 +39,7 @@ export function PurposePicker({
   onChange,
 }: PurposePickerProps): ReactElement {
   const { t } = useTranslation();
-  const { isCramped } = useWindowLayout();
+  const { isSpaceLimited } = useWindowLayout();
   const { fontScale } = useWindowDimensions();
   return (
     <Row
@@ -60,7 +60,7 @@ export function PurposePicker({
             isTabStop={isSelected}
             onPress={() => onChange(purpose)}
             style={{ flexBasis: MIN_TILE_WIDTH * fontScale }}>
-            {!isCramped && (
+            {!isSpaceLimited && (
               <Icon
                 name={filingPurposeIcons[purpose]}
                 size={20}

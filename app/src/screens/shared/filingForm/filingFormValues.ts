@@ -63,7 +63,7 @@ export const filingFormSchema = filingFieldsSchema
         joinCaption(values.caption, values.detailsByStudentId[id]?.note),
       );
       const path = ['detailsByStudentId', id, 'note'];
-      // Without its message, the issue is worded by the form's resolver.
+      // Without its message, the issue is translated by the form's resolver.
       for (const issue of error?.issues ?? [])
         context.addIssue({ ...issue, path, message: undefined });
     }
