@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import { TrialChart } from '@/components/charts';
-import { Screen, Section, type ScreenProps } from '@/components/layouts';
-import { AsideList } from '@/components/layouts/AsideList';
+import {
+  AsideList,
+  Screen,
+  Section,
+  type ScreenProps,
+} from '@/components/layouts';
 import { useFormatters } from '@/components/texts';
 import { Card, ListRow } from '@/components/ui';
 import { dailyTallies } from './sampleData';

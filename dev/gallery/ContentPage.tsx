@@ -1,7 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { TrialChart } from '@/components/charts';
-import { CardGrid, Row, Section, Separator } from '@/components/layouts';
-import { SideBySide } from '@/components/layouts/SideBySide';
+import {
+  CardGrid,
+  Row,
+  Section,
+  Separator,
+  SideBySide,
+} from '@/components/layouts';
 import { Heading, MonoLabel, useFormatters } from '@/components/texts';
 import {
   ActionMenu,

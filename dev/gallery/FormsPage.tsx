@@ -8,8 +8,12 @@ import {
   FormSwitch,
   FormTextField,
 } from '@/components/forms';
-import { Column, Screen, type ScreenProps } from '@/components/layouts';
-import { SideBySide } from '@/components/layouts/SideBySide';
+import {
+  Column,
+  Screen,
+  SideBySide,
+  type ScreenProps,
+} from '@/components/layouts';
 import {
   Avatar,
   Button,

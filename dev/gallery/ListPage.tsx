@@ -1,6 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { ListDetail, Screen, type ScreenProps } from '@/components/layouts';
-import { PaneList } from '@/components/layouts/PaneList';
+import {
+  ListDetail,
+  PaneList,
+  Screen,
+  type ScreenProps,
+} from '@/components/layouts';
 import { MonoLabel } from '@/components/texts';
 import {
   Avatar,

@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
-import { Screen, Section, type ScreenProps } from '@/components/layouts';
-import { SectionedList } from '@/components/layouts/SectionedList';
+import {
+  Screen,
+  Section,
+  SectionedList,
+  type ScreenProps,
+} from '@/components/layouts';
 import { Avatar, ListRow } from '@/components/ui';
 import { useWindowLayout } from '@/themes';
 import { classNames, studentNames } from './sampleData';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { styled, useTheme } from 'styled-components/native';
-import { Row, Section } from '@/components/layouts';
-import { SideBySide } from '@/components/layouts/SideBySide';
+import { Row, Section, SideBySide } from '@/components/layouts';
 import { Caption, Typography } from '@/components/texts';
 import { BrandMark, Card } from '@/components/ui';
 import type { TextVariant } from '@/themes';

@@ -13,7 +13,7 @@ import {
   FormDateTimeField,
   FormTextField,
 } from '@/components/forms';
-import { SideBySide } from '@/components/layouts/SideBySide';
+import { SideBySide } from '@/components/layouts';
 import { useToast } from '@/components/ui';
 import { useCopyActivity } from '@/hooks/copies';
 import { useStackNavigation } from '@/hooks/navigation';

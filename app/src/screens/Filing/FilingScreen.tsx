@@ -1,12 +1,11 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
-import { Row } from '@/components/layouts';
+import { Row, SideBySide } from '@/components/layouts';
 import { useFormatters } from '@/components/texts';
 import { ActionMenu, Button } from '@/components/ui';
 import { useFiling } from '@/hooks/filings';
 import { useStackNavigation } from '@/hooks/navigation';
-import { SideBySide } from '@/components/layouts/SideBySide';
 import { useTranslation } from '@/locales/useTranslation';
 import { EvidenceViewer } from '@/screens/shared/viewer/EvidenceViewer';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';

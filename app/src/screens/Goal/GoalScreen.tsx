@@ -3,8 +3,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import sumBy from 'lodash/sumBy';
 import { useState, type ReactElement } from 'react';
 import { TrialChart } from '@/components/charts';
-import { Column, Row } from '@/components/layouts';
-import { AsideList } from '@/components/layouts/AsideList';
+import { AsideList, Column, Row } from '@/components/layouts';
 import { MonoLabel } from '@/components/texts';
 import {
   ActionMenu,

@@ -5,13 +5,12 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { useAnimatedRef } from 'react-native-reanimated';
 import { FormTextField } from '@/components/forms';
 import { StickyColumn } from '@/components/layouts/StickyColumn';
-import { BelowFold } from '@/components/layouts';
+import { BelowFold, SideBySide } from '@/components/layouts';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useServices } from '@/hooks/session';
 import { useHasAllRecords, useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
-import { SideBySide } from '@/components/layouts/SideBySide';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
 import { SaveFooter } from '@/screens/shared/editors/SaveFooter';
 import { useEditorForm } from '@/screens/shared/editors/useEditorForm';

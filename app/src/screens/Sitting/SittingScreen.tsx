@@ -7,6 +7,7 @@ import {
 import type { StaticScreenProps } from '@react-navigation/native';
 import uniqBy from 'lodash/uniqBy';
 import { useState, type ReactElement } from 'react';
+import { SectionedList } from '@/components/layouts';
 import { useFormatters } from '@/components/texts';
 import { ActionMenu, Button } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
@@ -16,7 +17,6 @@ import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { EvidenceViewer } from '@/screens/shared/viewer/EvidenceViewer';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';
-import { SectionedList } from '@/components/layouts/SectionedList';
 import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';
 import { GoalHeading } from './components/GoalHeading';
 import { TrialDialog } from './components/TrialDialog';

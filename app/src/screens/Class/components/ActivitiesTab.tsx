@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { Column, Section } from '@/components/layouts';
-import { SectionedList } from '@/components/layouts/SectionedList';
+import { Column, Section, SectionedList } from '@/components/layouts';
 import { Caption } from '@/components/texts';
 import type { Action } from '@/components/ui';
 import { useActivitySummaries } from '@/hooks/activities';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { PaneList } from '@/components/layouts/PaneList';
+import { PaneList } from '@/components/layouts';
 import { Badge, ListRow } from '@/components/ui';
 import { useClassSummaries } from '@/hooks/classes';
 import { useStackNavigation } from '@/hooks/navigation';

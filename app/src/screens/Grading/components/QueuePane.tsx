@@ -1,7 +1,6 @@
 import { formatStudentName, hasMark, type Activity } from '@noticebook/domain';
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { Row } from '@/components/layouts';
-import { PaneList } from '@/components/layouts/PaneList';
+import { PaneList, Row } from '@/components/layouts';
 import { ListRow } from '@/components/ui';
 import { useStableCallback } from '@/components/ui/useStableCallback';
 import { useActivitySummary } from '@/hooks/activities';

@@ -10,7 +10,7 @@ import { useWatch } from 'react-hook-form';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAnimatedRef } from 'react-native-reanimated';
 import { FormSwitch } from '@/components/forms';
-import { Column, Row } from '@/components/layouts';
+import { Column, Row, SideBySide } from '@/components/layouts';
 import {
   Button,
   Chip,
@@ -21,7 +21,6 @@ import {
 import { useStackNavigation } from '@/hooks/navigation';
 import { useTranslation } from '@/locales/useTranslation';
 import { useIsCompactLandscape, useWindowLayout } from '@/themes';
-import { SideBySide } from '@/components/layouts/SideBySide';
 import { StudentCaptureButton } from '@/screens/shared/capture/StudentCaptureButton';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';

@@ -1,6 +1,6 @@
 import type { Evidence } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { PaneList } from '@/components/layouts/PaneList';
+import { PaneList } from '@/components/layouts';
 import { useTranslation } from '@/locales/useTranslation';
 import { RecordsEmptyState } from '@/screens/shared/layout/RecordsEmptyState';
 import { useWindowLayout } from '@/themes';

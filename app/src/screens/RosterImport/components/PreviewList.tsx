@@ -6,12 +6,11 @@ import type {
 } from '@noticebook/domain';
 import xor from 'lodash/xor';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Column, Section } from '@/components/layouts';
+import { Column, Section, SectionedList } from '@/components/layouts';
 import { Caption } from '@/components/texts';
 import { ChipGroup, EmptyState, type Action } from '@/components/ui';
 import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
-import { SectionedList } from '@/components/layouts/SectionedList';
 import {
   getQuestionKey,
   type Question,

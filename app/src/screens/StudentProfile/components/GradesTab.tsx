@@ -4,7 +4,7 @@ import {
   type GradeContext,
 } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import { Row } from '@/components/layouts';
+import { Row, SectionedList } from '@/components/layouts';
 import { Caption, MonoLabel, useFormatters } from '@/components/texts';
 import { Badge, EmptyState, ListRow } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
@@ -18,7 +18,6 @@ import {
   GradeScore,
 } from '@/screens/shared/assessment/GradeLabels';
 import { RecordsLoading } from '@/screens/shared/layout/RecordsLoading';
-import { SectionedList } from '@/components/layouts/SectionedList';
 import { useClassLabel } from '@/screens/shared/classes/useClassLabel';
 import type { ProfileTabProps } from './profileTabProps';
 

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { BelowFold } from '@/components/layouts';
-import { SideBySide } from '@/components/layouts/SideBySide';
+import { BelowFold, SideBySide } from '@/components/layouts';
 import { useStudentOverview } from '@/hooks/profile';
 import { useHasAllRecords } from '@/hooks/workspace';
 import { useWindowLayout } from '@/themes';

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAnimatedRef } from 'react-native-reanimated';
-import { SideBySide } from '@/components/layouts/SideBySide';
+import { SideBySide } from '@/components/layouts';
 import {
   WorkspaceScreen,
   type WorkspaceScreenProps,
