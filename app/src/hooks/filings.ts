@@ -101,6 +101,7 @@ export function joinFilingsBySitting(
     filing =>
       isTrial(filing) && records.get('evidence', filing.evidenceId)?.sitting,
   );
+  if (sittingTrials.length === 0) return joinFilings(records, filings);
   const sittings = Object.values(
     groupBy(sittingTrials, trial => trial.evidenceId),
   ).flatMap(trials => Object.values(groupBy(trials, trial => trial.studentId)));

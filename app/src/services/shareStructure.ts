@@ -1,11 +1,15 @@
 import isEqual from 'lodash/isEqual';
-import isPlainObject from 'lodash/isPlainObject';
 import mapValues from 'lodash/mapValues';
 
 type Fields = Record<string, unknown>;
 
+/** lodash's `isPlainObject` stringifies the constructor, which dominated the time for a long list. */
 function isFields(value: unknown): value is Fields {
-  return isPlainObject(value);
+  return (
+    typeof value === 'object' &&
+    value !== null &&
+    Object.getPrototypeOf(value) === Object.prototype
+  );
 }
 
 /** The id of a record, or of the record in the first field of an item such as `{ student, goals }`. */
