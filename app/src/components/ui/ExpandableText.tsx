@@ -25,7 +25,7 @@ export function ExpandableText({ text }: { text: string }): ReactElement {
         <Button
           variant="tertiary"
           size="small"
-          label={isExpanded ? t('grading.showLess') : t('grading.showMore')}
+          label={isExpanded ? t('common.showLess') : t('common.showMore')}
           onPress={() => setIsExpanded(!isExpanded)}
         />
       )}

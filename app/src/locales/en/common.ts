@@ -21,6 +21,8 @@ export const common = {
   optional: 'Optional',
   clearField: 'Clear {{label}}',
   clearSearch: 'Clear search',
+  showMore: 'Show more',
+  showLess: 'Show less',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   chooseDate: 'Choose a date',

@@ -21,8 +21,6 @@ export const grading = {
   noStudentsMessage: 'Add students to the class, then grade them here.',
   filterEmptyTitle: 'Nobody left here',
   showEveryone: 'Show everyone',
-  showMore: 'Show more',
-  showLess: 'Show less',
   moreEvidence: '+{{count, number}} more',
   position: '{{position, number}} of {{count, number}}',
   previousStudent: 'Previous student',

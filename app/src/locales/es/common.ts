@@ -23,6 +23,8 @@ export const common: typeof english = {
   optional: 'Opcional',
   clearField: 'Borrar {{label}}',
   clearSearch: 'Borrar la búsqueda',
+  showMore: 'Ver más',
+  showLess: 'Ver menos',
   showPassword: 'Mostrar la contraseña',
   hidePassword: 'Ocultar la contraseña',
   chooseDate: 'Elige una fecha',

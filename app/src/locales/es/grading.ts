@@ -23,8 +23,6 @@ export const grading: typeof english = {
   noStudentsMessage: 'Añade estudiantes a la clase para calificarlos aquí.',
   filterEmptyTitle: 'Aquí no queda nadie',
   showEveryone: 'Mostrar a todos',
-  showMore: 'Ver más',
-  showLess: 'Ver menos',
   moreEvidence: '+{{count, number}} más',
   position: '{{position, number}} de {{count, number}}',
   previousStudent: 'Estudiante anterior',
