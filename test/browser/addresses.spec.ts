@@ -117,20 +117,23 @@ test.describe('after opening a class, a student, a tab and a goal', () => {
   });
 });
 
-test("the browser's Back leads from a destination of the drawer to the Dashboard", async ({
-  page,
-  account,
-}) => {
-  await signIn(page, account);
-  for (const name of ['Inbox', 'Review']) {
-    await getButton(page, 'Open menu').click();
-    await getButton(page, name).click();
-    await expect(page).toHaveURL(`/app/${name.toLowerCase()}`);
-  }
-  await page.goBack();
+for (const [menu, width] of Object.entries({ drawer: 390, rail: 1280 })) {
+  test(`the browser's Back leads from a destination of the ${menu} to the Dashboard`, async ({
+    page,
+    account,
+  }) => {
+    await page.setViewportSize({ width, height: 800 });
+    await signIn(page, account);
+    for (const name of ['Inbox', 'Review']) {
+      if (menu === 'drawer') await getButton(page, 'Open menu').click();
+      await getButton(page, name).click();
+      await expect(page).toHaveURL(`/app/${name.toLowerCase()}`);
+    }
+    await page.goBack();
 
-  await expectScreen(page, 'Dashboard');
-});
+    await expectScreen(page, 'Dashboard');
+  });
+}
 
 test("after a link, the header's Back climbs to the Dashboard", async ({
   page,

@@ -20,7 +20,7 @@ export function Touchable({
   ...pressableProps
 }: TouchableProps): ReactElement {
   const { motion } = useTheme();
-  const baseStyle = {
+  const transitionStyle = {
     transitionProperty: 'transform',
     transitionDuration: `${motion.durationMs}ms`,
   };
@@ -51,7 +51,10 @@ export function Touchable({
       role={role}
       tabIndex={isTabStop ? undefined : -1}
       onPress={() => onPress?.()}
-      style={({ pressed }) => [baseStyle, style, pressed && pressedStyle]}
+      style={({ pressed }) => [
+        style,
+        { ...transitionStyle, ...(pressed && pressedStyle) },
+      ]}
     />
   );
 }

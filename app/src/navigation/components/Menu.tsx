@@ -61,6 +61,8 @@ const MenuContent = memo(function MenuContent({
     // The container dispatches to the focused navigator, which is the stack. Routes that keep their key stay mounted.
     containerRef.dispatch(stackState =>
       CommonActions.reset({
+        // With a new key for the stack, the browser would get no history entry.
+        ...stackState,
         index: names.length - 1,
         routes: names.map(name => {
           const mounted = stackState.routes.find(other => other.name === name);
