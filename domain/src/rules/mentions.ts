@@ -5,18 +5,25 @@ import type { Student } from '../models/student';
 import { foldSearchText } from './search';
 
 const WORD_SEPARATORS = /[^\p{L}\p{M}\p{N}]+/gu;
+/** The variation selectors and the keycap, which end an emoji such as a red heart. */
+const EMOJI_MARK = /\uFE0E|\uFE0F|\u20E3/g;
 /** Thai, Lao, kana, Han and Hangul, in which no space marks the end of a name. */
 const UNSPACED_CHARACTER =
   /[\u0E00-\u0EFF\u3040-\u30FF\u3400-\u9FFF\uAC00-\uD7AF]/g;
 /** "don't" and "can't" do not mention Don or Can. */
-const NEGATION_SUFFIX = /n['’]t\b/gi;
+const NEGATION_SUFFIX = /n['’ʼ]t\b/gi;
 const WORD = /(?:n['’]t\b|[\p{L}\p{M}\p{N}])+/giu;
 /** Words of a longer name that do not identify it alone: initials and particles. */
 const MINOR_NAME_WORD = /^(.|d[aeiou]s?|de[lnr]|l[aeo]s?|v[ao]n|[ae]l|bin|st)$/;
 
+/** Replaces the separators that Unicode classes as a letter or a mark. The length stays the same. */
+function normalizeSeparators(text: string): string {
+  return text.replace(/ʼ/g, '’').replace(EMOJI_MARK, ' ');
+}
+
 /** Folded words with a space on each side, so that a substring match is a whole-word match. */
 function foldPaddedWords(text: string): string {
-  const spacedText = text
+  const spacedText = normalizeSeparators(text)
     .replace(UNSPACED_CHARACTER, ' $& ')
     .replace(WORD_SEPARATORS, ' ');
   return ` ${foldSearchText(spacedText).trim()} `;
@@ -67,7 +74,9 @@ function splitWords(
 ): { foldedText: string; start: number; end: number }[] {
   const matches = [
     ...text.matchAll(UNSPACED_CHARACTER),
-    ...text.replace(UNSPACED_CHARACTER, ' ').matchAll(WORD),
+    ...normalizeSeparators(text)
+      .replace(UNSPACED_CHARACTER, ' ')
+      .matchAll(WORD),
   ];
   return sortBy(matches, 'index').map(match => ({
     foldedText: foldSearchText(match[0]),
