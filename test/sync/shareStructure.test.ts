@@ -60,3 +60,9 @@ test('a changed row keeps the identity of its unchanged record', () => {
 
   expect(row.student).toBe(previous[0].student);
 });
+
+test('a reordered Set keeps its new order', () => {
+  const ids = shareStructure(new Set(['a', 'b']), new Set(['b', 'a']));
+
+  expect([...ids]).toEqual(['b', 'a']);
+});

@@ -1,4 +1,3 @@
-import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
 
 type Fields = Record<string, unknown>;
@@ -46,7 +45,7 @@ function shareFields(previous: Fields, next: Fields): Fields {
 }
 
 /**
- * Returns a value equal to `next`, in which every unchanged part is the object from `previous`.
+ * Returns a value equal to `next`, in which every unchanged array or plain object is that of `previous`.
  * React Query's default pairs array items by index, so one insertion would copy every later
  * item and render its row again. This pairs them by id.
  */
@@ -55,5 +54,5 @@ export function shareStructure(previous: unknown, next: unknown): unknown {
   if (Array.isArray(previous) && Array.isArray(next))
     return shareItems(previous, next);
   if (isFields(previous) && isFields(next)) return shareFields(previous, next);
-  return isEqual(previous, next) ? previous : next;
+  return next;
 }
