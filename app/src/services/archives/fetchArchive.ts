@@ -1,6 +1,6 @@
-import { File, FileMode, Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { ApiError } from '../api/apiResult';
-import { deleteIfExists } from '../media/native/fileDirectory';
+import { deleteIfExists, hasTrailer } from '../media/native/fileDirectory';
 import { createTemporaryFile } from '../media/native/fileTransfers';
 import { runWithStallTimeout } from '../media/stallTimeout';
 import { StorageWriteError } from '../storage/writeErrors';
@@ -11,15 +11,6 @@ const RESERVE_BYTES = 128 * 1024 * 1024;
 
 const END_RECORD_BYTES = 22;
 const END_RECORD_SIGNATURE = [0x50, 0x4b, 0x05, 0x06];
-
-/** A proxy can present a cut-off stream as complete, but only a whole ZIP ends with this record. */
-function hasEndRecord(file: File): boolean {
-  const handle = file.open(FileMode.ReadOnly);
-  handle.offset = Math.max(0, file.size - END_RECORD_BYTES);
-  const bytes = handle.readBytes(END_RECORD_SIGNATURE.length);
-  handle.close();
-  return END_RECORD_SIGNATURE.every((byte, index) => byte === bytes[index]);
-}
 
 /** Downloads to a temporary file, and returns its URI. */
 export async function fetchArchive({
@@ -41,7 +32,8 @@ export async function fetchArchive({
           onProgress(bytesWritten < mediaBytes ? bytesWritten / mediaBytes : 1),
       }),
     );
-    if (!hasEndRecord(file))
+    // A proxy can present a cut-off stream as complete, but only a whole ZIP ends with this record.
+    if (!hasTrailer(file, END_RECORD_SIGNATURE, END_RECORD_BYTES))
       throw new Error(
         'The downloaded ZIP has no end-of-central-directory record',
       );

@@ -4,7 +4,7 @@ import {
   type ImagePickerAsset,
 } from 'expo-image-picker';
 import { withSystemSheet } from '../lock/systemSheets';
-import { deleteIfExists } from '../media/native/fileDirectory';
+import { deleteIfExists, readFileRange } from '../media/native/fileDirectory';
 import type { FilePicker, PickedFile } from './types';
 
 /** Where expo-image-picker puts its copies, inside the cache directory. */
@@ -26,15 +26,8 @@ function adaptAsset(asset: ImagePickerAsset): PickedFile {
     sizeBytes: kind ? new File(uri).size : 0,
     readExifTags: async () => asset.exif ?? {},
     readDurationSec: async () => (asset.duration || NaN) / 1000,
-    async readBytes({ start, end }) {
-      const handle = new File(uri).open(FileMode.ReadOnly);
-      try {
-        handle.offset = start;
-        return handle.readBytes(end - start);
-      } finally {
-        handle.close();
-      }
-    },
+    readBytes: async ({ start, end }) =>
+      readFileRange(new File(uri), { offset: start, length: end - start }),
     async applyPatches(patches) {
       const handle = new File(uri).open(FileMode.ReadWrite);
       try {

@@ -1,6 +1,6 @@
-import { Directory, File } from 'expo-file-system';
+import { Directory, File, FileMode } from 'expo-file-system';
 import chunk from 'lodash/chunk';
-import type { MediaDirectory, StoredFile } from '../deviceTypes';
+import type { FileRange, MediaDirectory, StoredFile } from '../deviceTypes';
 
 /** File properties are synchronous native calls, so a long listing yields to the UI after this many files. */
 const LISTING_BATCH_SIZE = 100;
@@ -19,6 +19,32 @@ export function listDirectoryFiles(directory: Directory): File[] {
   return directory.exists
     ? directory.list().filter(entry => entry instanceof File)
     : [];
+}
+
+export function readFileRange(
+  file: File,
+  { offset, length }: FileRange,
+): Uint8Array {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    handle.offset = offset;
+    return handle.readBytes(length);
+  } finally {
+    handle.close();
+  }
+}
+
+/** Whether the file's last `trailerBytes` start with `signature`. */
+export function hasTrailer(
+  file: File,
+  signature: number[],
+  trailerBytes = signature.length,
+): boolean {
+  const bytes = readFileRange(file, {
+    offset: Math.max(0, file.size - trailerBytes),
+    length: signature.length,
+  });
+  return signature.every((byte, index) => byte === bytes[index]);
 }
 
 export function describeFile(file: File): StoredFile {

@@ -1,4 +1,4 @@
-import { File, FileMode } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   createVideoPlayer,
@@ -6,17 +6,14 @@ import {
   type VideoThumbnail,
 } from 'expo-video';
 import type { ImageOptions, ImageRenderer } from '../deviceTypes';
+import { hasTrailer } from './fileDirectory';
 
 const VIDEO_LOAD_TIMEOUT_MS = 10_000;
 const JPEG_END_MARKER = [0xff, 0xd9];
 
 /** Android ignores a failed `Bitmap.compress`, so full storage yields a JPEG without its end marker and no error. */
 function assertCompleteJpeg(file: File): void {
-  const handle = file.open(FileMode.ReadOnly);
-  handle.offset = Math.max(0, file.size - JPEG_END_MARKER.length);
-  const lastBytes = handle.readBytes(JPEG_END_MARKER.length);
-  handle.close();
-  if (JPEG_END_MARKER.every((byte, index) => byte === lastBytes[index])) return;
+  if (hasTrailer(file, JPEG_END_MARKER)) return;
   file.delete();
   throw new Error('The rendered JPEG is truncated: it has no end marker');
 }
