@@ -2,11 +2,6 @@ import { Mutex } from 'async-mutex';
 import type { KeyValueStorage } from '../storage/keyValueStorage';
 
 const STORAGE_KEY = 'noteDraft';
-/**
- * AsyncStorage on iOS gives a value of this length a file of its own, replaced atomically.
- * A draft that shrank below it could be lost at a kill, so the JSON is padded with spaces.
- */
-const MIN_STORED_LENGTH = 1025;
 
 export interface NoteDraft {
   text: string;
@@ -31,10 +26,7 @@ export function storeNoteDraft(
 ): Promise<void> {
   return mutex.runExclusive(() =>
     draft
-      ? storage.setItem(
-          STORAGE_KEY,
-          JSON.stringify(draft).padEnd(MIN_STORED_LENGTH),
-        )
+      ? storage.setItem(STORAGE_KEY, JSON.stringify(draft))
       : storage.removeItems([STORAGE_KEY]),
   );
 }

@@ -2,30 +2,10 @@ import { commands, LIMITS, type CommandCall } from '@noticebook/domain';
 import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
 import { FORMAT_VERSIONS } from '../storage/formats';
 import type { KeyValueStorage } from '../storage/keyValueStorage';
-import { EntryTooLargeError, StorageWriteError } from '../storage/writeErrors';
+import { EntryTooLargeError } from '../storage/writeErrors';
 import type { OutboxEntry } from './outboxEntry';
 
 export const OUTBOX_SCOPE = 'outbox';
-
-/** A view for unsent work: after a failed write it calls `freeSpace` and writes once more. */
-export function prioritizeWrites(
-  storage: KeyValueStorage,
-  freeSpace: () => Promise<void>,
-): KeyValueStorage {
-  return {
-    ...storage,
-    setItem: (key, json) =>
-      storage
-        .setItem(key, json)
-        .catch(async () => {
-          await freeSpace();
-          await storage.setItem(key, json);
-        })
-        .catch((cause: unknown) => {
-          throw new StorageWriteError(`Failed to write key ${key}`, { cause });
-        }),
-  };
-}
 
 function parseEntry(json: string | null): OutboxEntry | 'newer' | 'damaged' {
   try {
