@@ -91,7 +91,10 @@ export class TeacherWorkspace {
     return readChanges(this.scope, since, clientStamp);
   }
 
-  /** Runs `command` once, under the teacher's lock. Throws a `Refusal`. */
+  /**
+   * Runs `command` once, under the teacher's lock. Throws a `Refusal`. The lock shares a round trip
+   * with the first read, so `command` must await a read before it has a side effect.
+   */
   async runCommand<R extends Resource>(
     command: Command<z.ZodType, R>,
     input: unknown,

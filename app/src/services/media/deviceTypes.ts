@@ -10,7 +10,7 @@ export interface StoredFile {
 /** A flat directory of files. It is created on the first write. */
 export interface MediaDirectory {
   listFiles(): Promise<StoredFile[]>;
-  /** A URI that is valid while the app runs, or undefined if the file does not exist. */
+  /** Undefined if the file does not exist. The URI is valid while the app runs, but a browser revokes those of older thumbnails. */
   getUri(name: string): Promise<string | undefined>;
   /**
    * Stores the file at `uri` as `name`, replacing any file of that name. The source may be gone afterwards.

@@ -70,7 +70,7 @@ export class WorkspaceStore extends Emitter {
     this.overlay = new Overlay(snapshot);
   }
 
-  /** The snapshot with the outbox on top. Replaced when the history has loaded, so read it from the store each time. */
+  /** The snapshot with the outbox on top. Replaced after the history loads and after a full pull, so read it from the store each time. */
   get records(): WorkspaceRecords {
     return this.overlay.records;
   }
