@@ -91,6 +91,14 @@ test.describe('after opening a class, a student, a tab and a goal', () => {
     expect(addresses.join()).not.toMatch(PRIVATE_TEXT_PATTERN);
   });
 
+  test("the tab's title names the kind of screen, and not the student", async ({
+    page,
+  }) => {
+    await page.goBack();
+
+    await expect(page).toHaveTitle('Student · Noticebook');
+  });
+
   for (const isReloaded of [false, true]) {
     test(`the browser's Back and Forward retrace the steps${isReloaded ? ', also after a reload' : ''}`, async ({
       page,

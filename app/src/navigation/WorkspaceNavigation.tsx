@@ -21,6 +21,7 @@ import { ConflictPromptProvider } from '@/screens/shared/changes/ConflictPromptP
 import { useWindowLayout } from '@/themes';
 import { DrawerPanel } from './components/DrawerPanel';
 import { Menu } from './components/Menu';
+import { getPageTitle } from './pageTitles';
 import { WorkspaceScreens, WorkspaceStack } from './WorkspaceStack';
 
 const DRAWER_WIDTH = 300;
@@ -82,8 +83,9 @@ export function WorkspaceNavigation({
             linking={linking}
             onReady={showPendingLink}
             initialState={startsAtDashboard ? DASHBOARD_STATE : undefined}
-            // Screen titles hold students' names, which must stay out of the browser's history.
-            documentTitle={{ formatter: () => t('common.appName') }}
+            documentTitle={{
+              formatter: (_options, route) => getPageTitle(t, route?.name),
+            }}
             theme={{
               ...DefaultTheme,
               dark: scheme === 'dark',
