@@ -1,7 +1,7 @@
 import { formatStudentName } from '@noticebook/domain';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { CardGrid } from '@/components/layouts';
+import { CardGrid, useItemsAboveFoldFirst } from '@/components/layouts';
 import { useWakeLock } from '@/hooks/capture/capture';
 import { useSittingGoals } from '@/hooks/trials';
 import { useRecord } from '@/hooks/workspace';
@@ -12,6 +12,8 @@ import { GoalCard } from './components/GoalCard';
 import { GoalRecorder } from './components/GoalRecorder';
 import { RecorderPage } from './components/RecorderPage';
 import { useTrialRecorder } from './useTrialRecorder';
+
+const VISIBLE_CARD_COUNT = 6;
 
 type RecordTrialsScreenProps = StaticScreenProps<{
   goalIds: string[];
@@ -27,6 +29,7 @@ export function RecordTrialsScreen({
   const schoolClass = useRecord('classes', route.params.classId);
   const recorder = useTrialRecorder(schoolClass?.id);
   const goals = useSittingGoals(recorder.evidenceId, route.params.goalIds);
+  const mountedGoals = useItemsAboveFoldFirst(goals, VISIBLE_CARD_COUNT);
   useWakeLock();
 
   const [firstGoal] = goals;
@@ -50,7 +53,7 @@ export function RecordTrialsScreen({
         isGroup ? schoolClass?.name : formatStudentName(firstGoal.student)
       }>
       <CardGrid gap="md" columnCount={Math.min(columnCount, goals.length)}>
-        {goals.map(goalTrials => (
+        {mountedGoals.map(goalTrials => (
           <GoalCard
             key={goalTrials.goal.id}
             {...goalTrials}
