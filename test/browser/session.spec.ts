@@ -133,3 +133,11 @@ test.describe('a session without "Keep me signed in"', () => {
     await expect.poll(() => listNotes(api)).toEqual([SAMPLE_NOTE]);
   });
 });
+
+test('the page declares the chosen language', async ({ page }) => {
+  await page.goto('/');
+
+  await page.getByRole('radio', { name: 'Español' }).click();
+
+  await expect(page.locator('html')).toHaveAttribute('lang', 'es');
+});

@@ -1,6 +1,6 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
-import { useDocumentLanguage } from '@/hooks/documentLanguage';
+import { useDocumentMetadata } from '@/hooks/documentMetadata';
 import {
   useServices,
   useSessionLifecycle,
@@ -19,7 +19,7 @@ export function RootNavigation(): ReactElement {
   useSessionLifecycle();
   useSignInLinkListener();
   useUpdateChecks();
-  useDocumentLanguage();
+  useDocumentMetadata();
   useExportCleanup();
   useReminderCleanup();
   const { updater } = useServices();

@@ -1,2 +1,2 @@
 /** Has no effect: a phone has no document. */
-export function useDocumentLanguage(): void {}
+export function useDocumentMetadata(): void {}
