@@ -100,15 +100,13 @@ export class Snapshot {
       .listTables()
       .filter(([resource]) => isSelected(resource))
       .flatMap(([resource, table]) =>
-        table
-          .listPages()
-          .flatMap(page =>
-            Array.from(page.rows.values(), record => ({
-              resource,
-              id: record.id,
-              record,
-            })),
-          ),
+        table.listPages().flatMap(page =>
+          Array.from(page.rows.values(), record => ({
+            resource,
+            id: record.id,
+            record,
+          })),
+        ),
       );
   }
 
