@@ -56,9 +56,9 @@ export function WorkspaceNavigation({
 }: WorkspaceNavigationProps): ReactElement {
   const { t } = useTranslation();
   const { colors, scheme, sizes } = useTheme();
-  const { isWide } = useWindowLayout();
+  const { hasRail } = useWindowLayout();
   const insets = useSafeAreaInsets();
-  const drawerWidth = isWide
+  const drawerWidth = hasRail
     ? sizes.rail + insets.left
     : DRAWER_WIDTH + insets.right;
   const containerRef = useNavigationContainerRef<ParamListBase>();
@@ -104,8 +104,8 @@ export function WorkspaceNavigation({
               )}
               screenOptions={{
                 headerShown: false,
-                drawerType: isWide ? 'permanent' : 'front',
-                drawerPosition: isWide ? 'left' : 'right',
+                drawerType: hasRail ? 'permanent' : 'front',
+                drawerPosition: hasRail ? 'left' : 'right',
                 drawerStyle: {
                   width: drawerWidth,
                   backgroundColor: 'transparent',

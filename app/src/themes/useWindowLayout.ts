@@ -11,6 +11,8 @@ const LIST_PANE_MIN_WIDTH = 320;
 const DETAIL_PANE_MIN_WIDTH = 400;
 /** Excludes phones in landscape. */
 const TWO_PANE_MIN_HEIGHT = 500;
+/** The share of a column that grows with the text size. Padding, icons and pictures keep their width. */
+const COLUMN_TEXT_SHARE = 0.5;
 
 interface WindowLayout {
   /** True where the drawer becomes a rail and dialogs are centered. */
@@ -20,11 +22,11 @@ interface WindowLayout {
   listPaneWidth: number;
   /** Width of the enclosing pane, or else of the window without the rail. */
   pageWidth: number;
-  /** True where the enclosing pane, or else the window, fits two columns of content. */
+  /** True where the enclosing pane, or else the window, fits two columns of content at the current text size. */
   isWide: boolean;
   /** True where large text leaves few words to a line, so decoration is omitted. */
   isSpaceLimited: boolean;
-  /** Number of columns in a card grid of the enclosing pane, or else of the window. */
+  /** Number of columns in a card grid of the enclosing pane, or else of the window, at the current text size. */
   columnCount: 1 | 2 | 3;
 }
 
@@ -40,6 +42,8 @@ export function useWindowLayout(): WindowLayout {
   const hasRail = width >= WIDE_MIN_WIDTH;
   const railWidth = hasRail ? metrics.sizes.rail : 0;
   const pageWidth = pane?.width ?? width - railWidth;
+  const columnScale = 1 + (textScale - 1) * COLUMN_TEXT_SHARE;
+  const unscaledWidth = (pageWidth + railWidth) / columnScale;
   return {
     hasRail,
     hasTwoPanes:
@@ -49,8 +53,8 @@ export function useWindowLayout(): WindowLayout {
         (LIST_PANE_MIN_WIDTH + DETAIL_PANE_MIN_WIDTH) * textScale,
     listPaneWidth: LIST_PANE_MIN_WIDTH * textScale,
     pageWidth,
-    isWide: pageWidth + railWidth >= WIDE_MIN_WIDTH,
+    isWide: unscaledWidth >= WIDE_MIN_WIDTH,
     isSpaceLimited: pageWidth / textScale < LIMITED_SPACE_MAX_WIDTH,
-    columnCount: getColumnCount(pageWidth + railWidth),
+    columnCount: getColumnCount(unscaledWidth),
   };
 }

@@ -1,4 +1,9 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  renderHook,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import {
   BackHandler,
   DeviceEventEmitter,
@@ -9,6 +14,7 @@ import {
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { ScreenStackItem } from 'react-native-screens';
 import { buildAppLink } from '@/services/auth/signInLink';
+import { useWindowLayout } from '@/themes';
 import { SERVER_URL } from '../../support/app/backend';
 import { emitUrl } from '../../support/app/doubles/linking';
 import { setWindowSize } from '../../support/app/doubles/window';
@@ -133,6 +139,30 @@ test('opening the drawer closes the keyboard', async () => {
   await pressButton('Open menu');
   await waitFor(() => expect(dismissKeyboard).toHaveBeenCalled());
 });
+
+test('a tablet keeps its rail at 200% text', async () => {
+  setWindowSize({ width: 820, height: 1180, fontScale: 2 });
+  await renderSignedInApp();
+  await screen.findByText('No classes yet');
+
+  expect(screen.queryByRole('button', { name: 'Open menu' })).toBeNull();
+});
+
+test.each([
+  { width: 820, fontScale: 1, columnCount: 2, isWide: true },
+  { width: 820, fontScale: 2, columnCount: 1, isWide: false },
+  { width: 1280, fontScale: 1, columnCount: 3, isWide: true },
+  { width: 1280, fontScale: 2, columnCount: 2, isWide: true },
+])(
+  'a width of $width at font scale $fontScale has a column count of $columnCount',
+  ({ width, fontScale, ...expectedLayout }) => {
+    setWindowSize({ width, height: 900, fontScale });
+
+    expect(renderHook(useWindowLayout).result.current).toMatchObject(
+      expectedLayout,
+    );
+  },
+);
 
 test('a page beside the rail leaves the left inset to the rail', async () => {
   const insets = { top: 0, right: 47, bottom: 21, left: 47 };

@@ -17,6 +17,7 @@ import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
 } from '../ui/keyboardViews';
+import { scaleWithText } from '../ui/scaleWithText';
 import { useToastClearance } from '../ui/ToastProvider';
 import { BottomClearanceContext } from './BottomClearanceContext';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -116,7 +117,8 @@ export function Screen({
   const scrollViewRef = scrollRef ?? ownScrollRef;
 
   const headerWidth = width === 'full' ? undefined : sizes.contentWidth;
-  const maxWidth = width === 'form' ? sizes.formWidth : headerWidth;
+  const formWidth = scaleWithText(sizes.formWidth);
+  const maxWidth = width === 'form' ? formWidth : headerWidth;
   const footerHeight = footer ? measuredFooterHeight : 0;
   const bottomInset = footer ? 0 : insets.bottom;
   const floatingHeight = floatingAction
@@ -191,7 +193,7 @@ export function Screen({
             onLayout={event =>
               setMeasuredFooterHeight(event.nativeEvent.layout.height)
             }>
-            <FooterContent $maxWidth={sizes.formWidth}>{footer}</FooterContent>
+            <FooterContent $maxWidth={formWidth}>{footer}</FooterContent>
           </FooterBar>
         </KeyboardStickyView>
       ) : null}

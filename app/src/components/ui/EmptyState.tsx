@@ -8,6 +8,7 @@ import { useScreenHeading } from '../layouts/useScreenHeading';
 import { Body, Heading } from '../texts';
 import { Button, type Action } from './Button';
 import { Icon, type IconName } from './Icon';
+import { scaleWithText } from './scaleWithText';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -28,7 +29,7 @@ const Container = styled.View`
   justify-content: center;
   gap: ${({ theme }) => theme.space.lg}px;
   width: 100%;
-  max-width: 400px;
+  max-width: ${() => scaleWithText(400)}px;
   padding: 32px 16px;
 `;
 

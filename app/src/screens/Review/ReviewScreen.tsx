@@ -44,10 +44,11 @@ function ReviewGrid({
 }): ReactElement {
   const { items, loadMore } = useReviewItems(filter);
   const { fontScale } = useWindowDimensions();
+  const windowLayout = useWindowLayout();
   // Media cards are narrower than other cards, unless the text is enlarged.
   const columnCount = Math.max(
-    1,
-    Math.round((useWindowLayout().columnCount + 1) / Math.max(1, fontScale)),
+    windowLayout.hasRail ? 2 : 1,
+    Math.round((windowLayout.columnCount + 1) / Math.max(1, fontScale)),
   );
   return (
     <List

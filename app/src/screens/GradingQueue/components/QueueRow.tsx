@@ -63,13 +63,13 @@ export const QueueRow = memo(function QueueRow({
 }: QueueRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const isPhonePortrait = useWindowLayout().columnCount === 1;
+  const { columnCount, isSpaceLimited } = useWindowLayout();
   const { activity, student, grade, filings, isEnrolled } = entry;
   return (
     <ListRow
-      leading={isPhonePortrait ? undefined : <GradeDisc grade={grade} />}
+      leading={columnCount > 1 && <GradeDisc grade={grade} />}
       title={formatStudentName(student)}
-      trailing={renderTrailing(entry)}
+      trailing={!isSpaceLimited && renderTrailing(entry)}
       actions={
         isEnrolled && (
           <StudentCaptureButton
@@ -87,6 +87,7 @@ export const QueueRow = memo(function QueueRow({
         })
       }>
       <Row wrap gap="xs">
+        {isSpaceLimited && <GradeScore {...entry} />}
         <GradeBadges grade={grade} activity={activity} />
         {!isEnrolled && <Badge label={t('grading.unenrolled')} />}
       </Row>

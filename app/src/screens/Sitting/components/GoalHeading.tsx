@@ -18,6 +18,7 @@ export function GoalHeading({ goal, trials }: GoalTrials): ReactElement {
       variant="plain"
       leading={<AccuracyRing tally={tally} size="medium" />}
       title={goal.title}
+      titleLines={3}
       subtitle={tallyLabel}
       onPress={() =>
         navigation.navigate('Goal', {

@@ -51,16 +51,20 @@ function ClassHeading({
 
 function GradeRow(context: GradeContext): ReactElement {
   const navigation = useStackNavigation();
+  const { isSpaceLimited } = useWindowLayout();
   const { grade, activity } = context;
   const { activityId, studentId, feedback } = grade;
   return (
     <ListRow
-      leading={<GradeDisc grade={grade} />}
+      leading={!isSpaceLimited && <GradeDisc grade={grade} />}
       title={activity.title}
       titleLines={2}
-      trailing={hasMark(grade) && <GradeScore {...context} />}
+      trailing={
+        !isSpaceLimited && hasMark(grade) && <GradeScore {...context} />
+      }
       onPress={() => navigation.navigate('Grading', { activityId, studentId })}>
       <Row wrap gap="xs">
+        {isSpaceLimited && <GradeScore {...context} />}
         <GradeBadges grade={grade} activity={activity} />
       </Row>
       {feedback !== null && <Caption numberOfLines={2}>{feedback}</Caption>}

@@ -13,11 +13,12 @@ export function EvidencePreview({
   evidence: Evidence;
 }): ReactElement {
   const { t } = useTranslation();
-  const { hasRail } = useWindowLayout();
+  const { isWide, hasTwoPanes } = useWindowLayout();
+  const isCollapsible = !isWide && !hasTwoPanes;
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <>
-      {!hasRail && (
+      {isCollapsible && (
         <EvidenceRow
           evidence={evidence}
           onPress={() => setIsExpanded(!isExpanded)}
@@ -28,7 +29,7 @@ export function EvidencePreview({
           }
         />
       )}
-      {(hasRail || isExpanded) && <EvidenceViewer evidence={evidence} />}
+      {(!isCollapsible || isExpanded) && <EvidenceViewer evidence={evidence} />}
     </>
   );
 }
