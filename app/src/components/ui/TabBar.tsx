@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 
 /** Width of the preceding tab that stays visible after scrolling. */
 const SCROLL_INSET = 48;
+/** A longer label wraps, so that the next tab stays in view on a phone. */
+const MAX_LABEL_WIDTH = 184;
 const DENSE_TAB_COUNT = 5;
 const SMALL_PHONE_MAX_WIDTH = 384;
 
@@ -88,6 +90,7 @@ export function TabBar<Value extends string>({
       ref={scrollRef}
       $isDense={isDense}
       horizontal
+      onLayout={scrollToSelection}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       alwaysBounceHorizontal={false}
@@ -110,7 +113,10 @@ export function TabBar<Value extends string>({
               onPress={() => onChange(tab.value)}>
               <Typography
                 variant={isDense ? denseVariant : 'captionStrong'}
-                tone={isSelected ? 'primary' : 'secondary'}>
+                tone={isSelected ? 'primary' : 'secondary'}
+                align="center"
+                numberOfLines={2}
+                style={{ maxWidth: scaleWithText(MAX_LABEL_WIDTH) }}>
                 {tab.label}
               </Typography>
               {isSelected && <Indicator />}

@@ -21,6 +21,11 @@ interface TextModeProps {
   onClose(): void;
 }
 
+/** Its maximum width keeps a note's lines readable on a laptop. */
+const Editor = styled(OrientedStack)`
+  ${({ $isLandscape }) => !$isLandscape && 'align-self: center; width: 100%; max-width: 720px;'}
+`;
+
 /** In landscape the buttons are at the top, above the keyboard. */
 const Actions = styled(ActionGroup)`
   flex-direction: ${({ $isLandscape }) => ($isLandscape ? 'column' : 'row')};
@@ -79,7 +84,7 @@ function NoteEditor({
     onPress: () => submitNote(onContinue),
   };
   return (
-    <OrientedStack $isLandscape={isLandscape}>
+    <Editor $isLandscape={isLandscape}>
       <Column grow gap="xs">
         <Row justify="space-between">
           <Caption aria-hidden strong tone="heading" style={{ flexShrink: 0 }}>
@@ -145,7 +150,7 @@ function NoteEditor({
           </>
         )}
       </Actions>
-    </OrientedStack>
+    </Editor>
   );
 }
 
