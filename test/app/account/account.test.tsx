@@ -121,9 +121,9 @@ describe('signed-in devices', () => {
   test('can be revoked', async () => {
     const { api } = await renderSettings();
     await pressRole('button', 'Signed-in devices');
-    await pressRole('button', 'Revoke Unknown device');
-    await pressRole('button', 'Revoke device');
-    await expectText('Revoked Unknown device');
+    await pressRole('button', 'Sign out Unknown device');
+    await pressRole('button', 'Sign out device');
+    await expectText('Signed out Unknown device');
     await waitFor(() =>
       expect(screen.queryByText('Unknown device')).not.toBeOnTheScreen(),
     );

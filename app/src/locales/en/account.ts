@@ -28,17 +28,17 @@ export const account = {
   devices: {
     title: 'Signed-in devices',
     explanation:
-      'Revoke a device that you have lost or no longer use. If one is not yours, change your password too.',
+      'Sign out a device that you have lost or no longer use. If one is not yours, change your password too.',
     current: 'This device',
     unknown: 'Unknown device',
     browserOnSystem: '{{browser}} on {{system}}',
     lastUsed: 'Last used: {{time}}',
-    revoke: 'Revoke',
-    revokeLabel: 'Revoke {{name}}',
-    revokeTitle: 'Revoke {{name}}?',
+    revoke: 'Sign out',
+    revokeLabel: 'Sign out {{name}}',
+    revokeTitle: 'Sign out {{name}}?',
     revokeMessage:
       'When it next connects, it is signed out and your classes and evidence are removed from it. Unsent work stays there until you sign in on it again.',
-    revokeConfirm: 'Revoke device',
-    revoked: 'Revoked {{name}}',
+    revokeConfirm: 'Sign out device',
+    revoked: 'Signed out {{name}}',
   },
 };

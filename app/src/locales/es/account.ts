@@ -30,17 +30,17 @@ export const account: typeof english = {
   devices: {
     title: 'Tus dispositivos',
     explanation:
-      'Revoca un dispositivo que hayas perdido o que ya no uses. Si no reconoces alguno, cambia también la contraseña.',
+      'Cierra la sesión de un dispositivo que hayas perdido o que ya no uses. Si no reconoces alguno, cambia también la contraseña.',
     current: 'Este dispositivo',
     unknown: 'Dispositivo desconocido',
     browserOnSystem: '{{browser}} en {{system}}',
     lastUsed: 'Último uso: {{time}}',
-    revoke: 'Revocar',
-    revokeLabel: 'Revocar {{name}}',
-    revokeTitle: '¿Revocar {{name}}?',
+    revoke: 'Cerrar sesión',
+    revokeLabel: 'Cerrar sesión en {{name}}',
+    revokeTitle: '¿Cerrar sesión en {{name}}?',
     revokeMessage:
       'Cuando vuelva a conectarse, se cerrará su sesión y se quitarán de él tus clases y evidencias. Lo que no se ha enviado se queda allí hasta que vuelvas a iniciar sesión en él.',
-    revokeConfirm: 'Revocar dispositivo',
-    revoked: 'Se ha revocado {{name}}',
+    revokeConfirm: 'Cerrar esa sesión',
+    revoked: 'Sesión cerrada en {{name}}',
   },
 };
