@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { setWindowSize } from '../../support/app/doubles/window';
 import { renderSignedInApp, setOnline } from '../../support/app/renderApp';
 import {
   expectRecord,
@@ -55,6 +56,29 @@ describe('File evidence', () => {
     await pressRole('checkbox', 'Zora');
     await pressRole('button', 'Save');
     await expectFilings(api, [{ caption: 'First day' }]);
+  });
+
+  it('keeps its students while a missing assignment is added', async () => {
+    const { api, ada } = await openFileEvidence();
+    await pressRole('checkbox', 'Ada Okafor');
+    await pressRole('radio', 'Assignment submission');
+    await pressText('Choose an assignment');
+    await pressRole('button', 'New assignment');
+    fireEvent.changeText(await screen.findByLabelText('Title'), 'Leaf study');
+    await pressRole('button', 'Save');
+    await pickOption('Assignment', 'Leaf study');
+    await pressRole('button', 'Save');
+    await expectFilings(api, [{ studentId: ada.id, purpose: 'submission' }]);
+  });
+
+  it('lists the names before the purpose at 200% text', async () => {
+    setWindowSize({ width: 360, height: 740, fontScale: 2 });
+    await openFileEvidence();
+    const labels = await screen.findAllByText(/^(Ada Okafor|Artifact)$/);
+    expect(labels.map(label => label.props.children)).toEqual([
+      'Ada Okafor',
+      'Artifact',
+    ]);
   });
 
   it('files an artifact with one name and Save', async () => {

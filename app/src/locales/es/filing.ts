@@ -28,8 +28,8 @@ export const filing: typeof english = {
   noActivity: 'Sin actividad',
   noActivities:
     'Aún no hay actividades. Crea una en la pestaña Actividades de una clase.',
-  noAssignments:
-    'Aún no hay tareas. Crea una en la pestaña Actividades de una clase.',
+  noAssignments: 'Aún no hay tareas.',
+  newAssignment: 'Nueva tarea',
   due: 'Entrega: {{date}}',
   goalsOf: 'Objetivos de {{name}}',
   resultOf: 'Resultado de {{name}}',

@@ -1,5 +1,5 @@
 import { foldSearchText, splitSearchTerms } from '@noticebook/domain';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { styled } from 'styled-components/native';
 import { Column, List } from '@/components/layouts';
 import { Caption } from '@/components/texts';
@@ -23,6 +23,8 @@ export interface OptionDialogProps<Value extends string> {
   noneLabel?: string;
   /** Shown when `options` is empty. */
   emptyMessage?: string;
+  /** Pinned below the options, such as a button that creates one. */
+  footer?: ReactNode;
   onChange(value: Value | undefined): void;
   /** Also called after `onChange`. */
   onClose(): void;
@@ -40,6 +42,7 @@ export function OptionDialog<Value extends string>({
   value,
   noneLabel,
   emptyMessage,
+  footer,
   onChange,
   onClose,
 }: OptionDialogProps<Value>): ReactElement {
@@ -70,7 +73,7 @@ export function OptionDialog<Value extends string>({
   // No `radiogroup` role: arrow keys would select the next option, which closes the dialog.
   if (options.length <= MAX_SHORT_LIST_LENGTH) {
     return (
-      <Dialog visible title={title} onClose={onClose}>
+      <Dialog visible title={title} footer={footer} onClose={onClose}>
         <Column gap="sm">
           {allOptions.map(option => (
             <Column key={option.value ?? ''}>{renderOption(option)}</Column>
@@ -90,7 +93,12 @@ export function OptionDialog<Value extends string>({
     ),
   );
   return (
-    <Dialog visible scroll={false} title={title} onClose={onClose}>
+    <Dialog
+      visible
+      scroll={false}
+      title={title}
+      footer={footer}
+      onClose={onClose}>
       <SearchSlot>
         <SearchField
           label={t('common.search')}

@@ -1,7 +1,9 @@
 import type { Activity } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { Caption } from '@/components/texts';
+import { Button } from '@/components/ui';
 import { useActiveClasses } from '@/hooks/classes';
+import { useStackNavigation } from '@/hooks/navigation';
 import { useRecords, useWorkspace } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { ActivityDialog } from '../assessment/ActivityDialog';
@@ -11,7 +13,7 @@ interface ActivityPickerProps {
   value: Activity | undefined;
   onChange(activity: Activity | undefined): void;
   isSubmission: boolean;
-  /** Their activities are listed before those of the other active classes. */
+  /** Their activities are listed before those of the other active classes. A new assignment goes into the first. */
   preferredClassIds: string[];
   error: string | undefined;
 }
@@ -24,6 +26,7 @@ export function ActivityPicker({
   error,
 }: ActivityPickerProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const { store } = useWorkspace();
   const activeClassIds = useActiveClasses().map(({ id }) => id);
   const classIds = [...preferredClassIds, ...activeClassIds];
@@ -32,6 +35,14 @@ export function ActivityPicker({
   );
   if (!hasActivities && !isSubmission && !error)
     return <Caption>{t('filing.artifactHint')}</Caption>;
+
+  const [firstClassId] = classIds;
+
+  function openEditor(): void {
+    if (firstClassId)
+      navigation.navigate('ActivityEditor', { classId: firstClassId });
+    else navigation.navigate('ClassEditor');
+  }
 
   const label = isSubmission ? t('filing.assignment') : t('filing.activity');
   return (
@@ -54,6 +65,22 @@ export function ActivityPicker({
             onChange(id ? store.records.get('activities', id) : undefined)
           }
           onClose={onClose}
+          footer={
+            isSubmission && (
+              <Button
+                variant="secondary"
+                size="medium"
+                icon="add"
+                label={
+                  firstClassId ? t('filing.newAssignment') : t('classes.create')
+                }
+                onPress={() => {
+                  onClose();
+                  openEditor();
+                }}
+              />
+            )
+          }
         />
       )}
     />

@@ -12,6 +12,7 @@ import { useStackNavigation } from '@/hooks/navigation';
 import { useStudentsWithClasses } from '@/hooks/students';
 import { useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
+import { useWindowLayout } from '@/themes';
 import { StudentPicker } from '../students/StudentPicker';
 import { ActivityPicker } from './ActivityPicker';
 import { buildFilingDrafts, type FilingForm } from './filingFormValues';
@@ -42,6 +43,8 @@ export const FilingFields = memo(function FilingFields({
 }: FilingFieldsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  // With large text, the purpose would push every name off the screen.
+  const isPurposeFirst = !useWindowLayout().isSpaceLimited;
   const purpose = useController({ control, name: 'purpose' }).field;
   const activityId = useController({ control, name: 'activityId' });
   const studentIds = useController({ control, name: 'studentIds' });
@@ -116,37 +119,40 @@ export const FilingFields = memo(function FilingFields({
   }
 
   const studentsError = studentIds.fieldState.error;
+  const purposeFields = (
+    <Column gap="sm">
+      <PurposePicker value={purpose.value} onChange={changePurpose} />
+      {!isTrial && (
+        <FocusTarget field={activityId.field}>
+          <ActivityPicker
+            value={activity}
+            onChange={changeActivity}
+            isSubmission={isSubmission}
+            preferredClassIds={preferredClassIds}
+            error={getActivityError()}
+          />
+        </FocusTarget>
+      )}
+      {!isTrial &&
+        recentActivity &&
+        classIdsInView.includes(recentActivity.classId) && (
+          <Row>
+            <Chip
+              role="checkbox"
+              icon="history"
+              label={t('filing.lastActivity', {
+                title: recentActivity.title,
+              })}
+              selected={activity?.id === recentActivity.id}
+              onPress={toggleRecentActivity}
+            />
+          </Row>
+        )}
+    </Column>
+  );
   return (
     <>
-      <Column gap="sm">
-        <PurposePicker value={purpose.value} onChange={changePurpose} />
-        {!isTrial && (
-          <FocusTarget field={activityId.field}>
-            <ActivityPicker
-              value={activity}
-              onChange={changeActivity}
-              isSubmission={isSubmission}
-              preferredClassIds={preferredClassIds}
-              error={getActivityError()}
-            />
-          </FocusTarget>
-        )}
-        {!isTrial &&
-          recentActivity &&
-          classIdsInView.includes(recentActivity.classId) && (
-            <Row>
-              <Chip
-                role="checkbox"
-                icon="history"
-                label={t('filing.lastActivity', {
-                  title: recentActivity.title,
-                })}
-                selected={activity?.id === recentActivity.id}
-                onPress={toggleRecentActivity}
-              />
-            </Row>
-          )}
-      </Column>
+      {isPurposeFirst && purposeFields}
       <FocusTarget field={studentIds.field}>
         <Section title={getStudentsTitle()}>
           <StudentPicker
@@ -158,7 +164,7 @@ export const FilingFields = memo(function FilingFields({
             single={singleStudent}
             // Scrolls the picker to the top, so that the keyboard does not cover the matches.
             onSearchStart={() => setFocus('studentIds')}
-            collapsible={isTrial || hasPreselectedStudent}
+            collapsible={(isTrial && isPurposeFirst) || hasPreselectedStudent}
             error={
               studentsError?.type === 'too_small'
                 ? t('filing.noStudents')
@@ -167,6 +173,7 @@ export const FilingFields = memo(function FilingFields({
           />
         </Section>
       </FocusTarget>
+      {!isPurposeFirst && purposeFields}
       {isTrial && students.length > 0 && (
         <FocusTarget field={trials.field}>
           <Column>
