@@ -5,7 +5,7 @@ export const coverage: typeof english = {
   shortcutHint: 'Mira quién lleva más esperando',
   overdueCounts: 'Pendientes: {{counts}}',
   studentsTab: 'Por semana',
-  goalsTab: 'Objetivos en espera ({{count, number}})',
+  goalsTab: 'Sin intentos ({{count, number}})',
   order: 'Más espera primero',
   noneYet: 'Aún ninguna',
   daysAgo: 'Hace {{count, number}} días',

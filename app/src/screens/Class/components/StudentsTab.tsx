@@ -5,6 +5,7 @@ import { Avatar, EmptyState, ListRow, type Action } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useRoster } from '@/hooks/students';
 import { useTranslation } from '@/locales/useTranslation';
+import { useWindowLayout } from '@/themes';
 import { NoPhotosBadge } from '@/screens/shared/students/NoPhotosBadge';
 import { StudentCaptureButton } from '@/screens/shared/capture/StudentCaptureButton';
 import { SyncBadge } from '@/screens/shared/changes/SyncBadge';
@@ -14,6 +15,7 @@ export function StudentsTab({ classId }: { classId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const students = useRoster(classId);
+  const { isSpaceLimited } = useWindowLayout();
   const addAction: Action = {
     label: t('students.add'),
     icon: 'person-add-alt',
@@ -56,7 +58,9 @@ export function StudentsTab({ classId }: { classId: string }): ReactElement {
       renderItem={({ item: student }) => (
         <ListRow
           leading={
-            <Avatar name={formatStudentName(student)} seed={student.id} />
+            !isSpaceLimited && (
+              <Avatar name={formatStudentName(student)} seed={student.id} />
+            )
           }
           title={formatStudentName(student)}
           subtitle={student.externalId ?? undefined}

@@ -67,7 +67,7 @@ export const QueueRow = memo(function QueueRow({
   const { activity, student, grade, filings, isEnrolled } = entry;
   return (
     <ListRow
-      leading={columnCount > 1 && <GradeDisc grade={grade} />}
+      leading={columnCount === 3 && <GradeDisc grade={grade} />}
       title={formatStudentName(student)}
       trailing={!isSpaceLimited && renderTrailing(entry)}
       actions={
