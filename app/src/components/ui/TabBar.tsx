@@ -67,7 +67,7 @@ export function TabBar<Value extends string>({
   value,
   onChange,
 }: TabBarProps<Value>): ReactElement {
-  const { isWide } = useWindowLayout();
+  const { hasRail, isWide } = useWindowLayout();
   const { width } = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
   const offsetsRef = useRef<Partial<Record<string, number>>>({});
@@ -92,7 +92,8 @@ export function TabBar<Value extends string>({
       horizontal
       onLayout={scrollToSelection}
       keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
+      // A mouse cannot swipe to the tabs that overflow.
+      showsHorizontalScrollIndicator={hasRail}
       alwaysBounceHorizontal={false}
       contentContainerStyle={{ flexGrow: 1 }}>
       <TabList role="tablist" aria-label={label}>
