@@ -8,6 +8,7 @@ import { clearSyncedMedia } from '@/services/media/mediaService';
 import { asyncStorageState } from '../../support/app/doubles/asyncStorage';
 import {
   fileSystemState,
+  getWritableBytes,
   relocateContainer,
 } from '../../support/app/doubles/fileSystem';
 import { createUploadedEvidence, downloadBytes } from '../../support/mediaApi';
@@ -34,7 +35,7 @@ async function downloadWhenUploaded(id, variant) {
 }
 
 function setFreeBytes(freeBytes) {
-  fileSystemState.capacityBytes += freeBytes - Paths.availableDiskSpace;
+  fileSystemState.capacityBytes += freeBytes - getWritableBytes();
 }
 
 describe('processing', () => {
@@ -108,6 +109,18 @@ describe('transfers', () => {
     const { id } = await phone.capture('video', video);
     expect(hashBytes(await downloadWhenUploaded(id))).toBe(hashBytes(video));
     expect(fileSystemState.largestReadBytes).toBeLessThan(MEGABYTE);
+  });
+
+  test('a part that does not fit on the disk rejects with a write error', async () => {
+    const uri = writeRecorderFile('video', createVideoBytes(2 * MEGABYTE));
+    setFreeBytes(MEGABYTE / 4);
+    await expect(
+      createDeviceMedia().transfers.uploadFile({
+        url: phone.proxy.url,
+        uri,
+        range: { offset: 0, length: MEGABYTE },
+      }),
+    ).rejects.toThrow('No space left on device');
   });
 
   test('an upload leaves files only in the caches', async () => {

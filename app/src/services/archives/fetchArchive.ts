@@ -1,6 +1,10 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { ApiError } from '../api/apiResult';
-import { deleteIfExists, hasTrailer } from '../media/native/fileDirectory';
+import {
+  deleteIfExists,
+  getWritableBytes,
+  hasTrailer,
+} from '../media/native/fileDirectory';
 import { createTemporaryFile } from '../media/native/fileTransfers';
 import { runWithStallTimeout } from '../media/stallTimeout';
 import { StorageWriteError } from '../storage/writeErrors';
@@ -18,7 +22,7 @@ export async function fetchArchive({
   mediaBytes,
   ...controls
 }: ArchiveDownload): Promise<string> {
-  if (Paths.availableDiskSpace < mediaBytes + RESERVE_BYTES)
+  if (getWritableBytes() < mediaBytes + RESERVE_BYTES)
     throw new StorageWriteError(
       `No free space for an archive of ${mediaBytes} bytes`,
     );

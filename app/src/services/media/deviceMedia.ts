@@ -1,7 +1,11 @@
 import { Directory, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import type { DeviceMedia } from './deviceTypes';
-import { createFileDirectory, deleteIfExists } from './native/fileDirectory';
+import {
+  createFileDirectory,
+  deleteIfExists,
+  getWritableBytes,
+} from './native/fileDirectory';
 import { fileTransfers, TRANSFER_DIRECTORY_NAME } from './native/fileTransfers';
 import { imageRenderer } from './native/imageRenderer';
 import { recorderOutput } from './native/recorderOutput';
@@ -32,7 +36,7 @@ export function createDeviceMedia(): DeviceMedia {
     recorderOutput,
     images: imageRenderer,
     transfers: fileTransfers,
-    getFreeBytes: async () => Paths.availableDiskSpace,
+    getFreeBytes: async () => getWritableBytes(),
     async clearTemporaryFiles() {
       for (const name of TEMPORARY_DIRECTORY_NAMES)
         deleteIfExists(new Directory(Paths.cache, name));

@@ -78,6 +78,8 @@ export interface UploadRequest extends TransferControls {
   uri: string;
   /** Defaults to the whole file. */
   range?: FileRange;
+  /** The user is waiting, so the request must fail at once without a connection. Otherwise it may wait for one. */
+  isInteractive?: boolean;
 }
 
 export interface DownloadRequest extends TransferControls {

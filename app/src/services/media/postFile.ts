@@ -6,7 +6,7 @@ import { runWithStallTimeout } from './stallTimeout';
 
 interface FilePost<Data> extends Pick<
   UploadRequest,
-  'fieldName' | 'uri' | 'range' | 'signal'
+  'fieldName' | 'uri' | 'range' | 'isInteractive' | 'signal'
 > {
   path: string;
   responseSchema: z.ZodType<Data>;
@@ -27,7 +27,8 @@ export async function postFile<Data>(
   transfers: FileTransfers,
   request: FilePost<Data>,
 ): Promise<ApiResult<Data> & { httpStatus?: number }> {
-  const { path, fieldName, uri, range, responseSchema } = request;
+  const { path, fieldName, uri, range, isInteractive, responseSchema } =
+    request;
   const response = await runWithStallTimeout(request, controls =>
     transfers.uploadFile({
       url: api.serverUrl + path,
@@ -35,6 +36,7 @@ export async function postFile<Data>(
       fieldName,
       uri,
       range,
+      isInteractive,
       ...controls,
     }),
   ).catch(() => undefined);

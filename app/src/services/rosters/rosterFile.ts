@@ -49,6 +49,7 @@ export async function pickRosterFile(
       path: '/rosters/preview',
       fieldName: 'file',
       uri,
+      isInteractive: true,
       signal,
       responseSchema,
     });

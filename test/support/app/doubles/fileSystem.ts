@@ -1,10 +1,14 @@
 import { basename, extname } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Platform } from 'react-native';
 import { postMultipartFile, transferBytes } from '../../httpTransfers';
 
 const DEFAULT_CAPACITY_BYTES = 10 * 1024 ** 3;
+/** Android reports the blocks that only the system may fill as free too. */
+const SYSTEM_RESERVED_BYTES = Platform.OS === 'android' ? 128 * 1024 ** 2 : 0;
+const BACKGROUND_RETRY_INTERVAL_MS = 100;
 
-export const FileMode = { ReadOnly: 'r', ReadWrite: 'rw' };
+export const FileMode = { ReadOnly: 'r', WriteOnly: 'w', ReadWrite: 'rw' };
 export const UploadType = { BINARY_CONTENT: 0, MULTIPART: 1 };
 
 /** The app's container, keyed by absolute URI. Lower `capacityBytes` to fill the disk. */
@@ -65,6 +69,15 @@ function requireFile(uri) {
   return file;
 }
 
+export function getWritableBytes() {
+  const { files, capacityBytes } = fileSystemState;
+  const usedBytes = [...files.values()].reduce(
+    (total, file) => total + file.bytes.length,
+    0,
+  );
+  return Math.max(0, capacityBytes - usedBytes);
+}
+
 export const Paths = {
   get document() {
     return new Directory(fileSystemState.containerUri, 'Documents');
@@ -73,12 +86,7 @@ export const Paths = {
     return new Directory(fileSystemState.containerUri, 'Caches');
   },
   get availableDiskSpace() {
-    const { files, capacityBytes } = fileSystemState;
-    const usedBytes = [...files.values()].reduce(
-      (total, file) => total + file.bytes.length,
-      0,
-    );
-    return Math.max(0, capacityBytes - usedBytes);
+    return getWritableBytes() + SYSTEM_RESERVED_BYTES;
   },
 };
 
@@ -179,7 +187,9 @@ export class File {
   write(content, { append = false } = {}) {
     requireParentDirectory(this.uri);
     const addedBytes = Buffer.from(content);
-    const freeBytes = Paths.availableDiskSpace;
+    const freeBytes = getWritableBytes();
+    if (Platform.OS === 'ios' && append && addedBytes.length > freeBytes)
+      throw new Error('Uncaught NSFileHandleOperationException');
     if (
       addedBytes.length > freeBytes &&
       (Platform.OS === 'ios' || freeBytes === 0)
@@ -204,11 +214,11 @@ export class File {
   }
 
   open(mode = FileMode.ReadWrite) {
-    const { bytes } = requireFile(this.uri);
+    const file = requireFile(this.uri);
     return {
       offset: 0,
       readBytes(length) {
-        const block = bytes.subarray(this.offset, this.offset + length);
+        const block = file.bytes.subarray(this.offset, this.offset + length);
         this.offset += block.length;
         fileSystemState.largestReadBytes = Math.max(
           fileSystemState.largestReadBytes,
@@ -216,11 +226,16 @@ export class File {
         );
         return block;
       },
-      /** Only overwrites existing bytes. */
+      /** Throws on a full disk, on both platforms. */
       writeBytes(block) {
         if (mode === FileMode.ReadOnly)
           throw new Error('File opened read-only');
-        bytes.set(block, this.offset);
+        const growthBytes = this.offset + block.length - file.bytes.length;
+        if (growthBytes > getWritableBytes())
+          throw new Error('No space left on device');
+        if (growthBytes > 0)
+          file.bytes = Buffer.concat([file.bytes, Buffer.alloc(growthBytes)]);
+        file.bytes.set(block, this.offset);
         this.offset += block.length;
       },
       close() {},
@@ -243,10 +258,16 @@ export class File {
     this.uri = destination.uri;
   }
 
-  async upload(
-    url,
-    { uploadType, fieldName = this.name, headers, signal, onProgress },
-  ) {
+  /** An iOS background session, the default, retries a failed connection until it is aborted. */
+  async upload(url, options) {
+    const {
+      uploadType,
+      fieldName = this.name,
+      sessionType = 'background',
+      headers,
+      signal,
+      onProgress,
+    } = options;
     if (uploadType !== UploadType.MULTIPART)
       throw new Error('This double sends only multipart bodies');
     const { bytes } = requireFile(this.uri);
@@ -256,6 +277,15 @@ export class File {
       signal,
       onProgress: bytesSent =>
         onProgress?.({ bytesSent, totalBytes: bytes.length }),
+    }).catch(async error => {
+      if (
+        Platform.OS !== 'ios' ||
+        sessionType !== 'background' ||
+        signal?.aborted
+      )
+        throw error;
+      await sleep(BACKGROUND_RETRY_INTERVAL_MS);
+      return this.upload(url, options);
     });
   }
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { Directory, fileSystemState, Paths } from './fileSystem';
+import { Directory, fileSystemState, getWritableBytes } from './fileSystem';
 
 export function createOutputUri(parent, directoryName, extension) {
   const directory = new Directory(parent, directoryName);
@@ -8,7 +8,7 @@ export function createOutputUri(parent, directoryName, extension) {
 }
 
 export function writeOutputFile(uri, bytes) {
-  if (bytes.length > Paths.availableDiskSpace)
+  if (bytes.length > getWritableBytes())
     throw new Error('No space left on device');
   fileSystemState.files.set(uri, { bytes, modifiedAt: Date.now() });
 }

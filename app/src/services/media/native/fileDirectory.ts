@@ -1,9 +1,16 @@
-import { Directory, File, FileMode } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import chunk from 'lodash/chunk';
+import { Platform } from 'react-native';
 import type { FileRange, MediaDirectory, StoredFile } from '../deviceTypes';
 
 /** File properties are synchronous native calls, so a long listing yields to the UI after this many files. */
 const LISTING_BATCH_SIZE = 100;
+/** Android's `availableDiskSpace` includes the blocks that only the system may fill. This is their usual size. */
+const SYSTEM_RESERVED_BYTES = Platform.OS === 'android' ? 128 * 1024 * 1024 : 0;
+
+export function getWritableBytes(): number {
+  return Math.max(0, Paths.availableDiskSpace - SYSTEM_RESERVED_BYTES);
+}
 
 /** `delete` throws for a missing path. */
 export function deleteIfExists(entry: File | Directory): void {

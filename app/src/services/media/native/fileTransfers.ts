@@ -23,30 +23,35 @@ function assertFileSize(file: File, expectedBytes: number): void {
   );
 }
 
-/** `File.slice` would read the whole source into memory. */
+/**
+ * `File.slice` would read the whole source into memory. On a full disk, `File.write` with `append`
+ * raises an Objective-C exception on iOS, which Swift cannot catch.
+ */
 async function copyRange(
   source: File,
   destination: File,
   { offset, length }: FileRange,
 ): Promise<void> {
-  const handle = source.open(FileMode.ReadOnly);
+  const reader = source.open(FileMode.ReadOnly);
+  const writer = destination.open(FileMode.WriteOnly);
   try {
-    handle.offset = offset;
+    reader.offset = offset;
     for (
       let copiedBytes = 0;
       copiedBytes < length;
       copiedBytes += COPY_BLOCK_BYTES
     ) {
-      const block = handle.readBytes(
+      const block = reader.readBytes(
         Math.min(COPY_BLOCK_BYTES, length - copiedBytes),
       );
-      destination.write(block, { append: true });
+      writer.writeBytes(block);
       await new Promise(resolve => setTimeout(resolve, 0));
     }
   } finally {
-    handle.close();
+    reader.close();
+    writer.close();
   }
-  // Android reports no error for a short write to full storage.
+  // `readBytes` reports no error at the end of the source.
   assertFileSize(destination, length);
 }
 
@@ -57,6 +62,7 @@ export const fileTransfers: FileTransfers = {
     fieldName,
     uri,
     range,
+    isInteractive,
     signal,
     onProgress,
   }) {
@@ -64,6 +70,8 @@ export const fileTransfers: FileTransfers = {
       file.upload(url, {
         uploadType: UploadType.MULTIPART,
         mimeType: 'application/octet-stream',
+        // A background session continues while iOS suspends the app, and waits for a lost connection.
+        sessionType: isInteractive ? 'foreground' : 'background',
         fieldName,
         headers,
         signal,
