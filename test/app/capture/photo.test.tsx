@@ -149,6 +149,14 @@ test('the torch goes off when the camera is flipped', async () => {
   });
 });
 
+test('the camera opens again after a flip', async () => {
+  await pressButton('Flip camera');
+
+  await pressButton('Take photo');
+
+  await waitForEvidence(api, [UPLOADED_PHOTO]);
+});
+
 test('the camera is off at the preview', async () => {
   await pressButton('Take photo');
   await findButton('Retake');

@@ -41,6 +41,8 @@ export function createNativeCamera(
     canFlip: true,
     async takePicture() {
       const { uri } = await view.takePictureAsync({ quality: JPEG_QUALITY });
+      // iOS resolves without `uri` if it cannot write the file.
+      if (!uri) throw new Error('takePictureAsync: the result has no uri');
       return uri;
     },
     startRecorder: async ({ maxBytes }) => startVideoRecorder(view, maxBytes),

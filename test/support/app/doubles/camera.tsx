@@ -1,7 +1,7 @@
 import { Component } from 'react';
 import { AppState, Platform, View } from 'react-native';
 import { createPhotoBytes, createVideoBytes } from '../../mediaSamples';
-import { fileSystemState, Paths } from './fileSystem';
+import { fileSystemState, getWritableBytes, Paths } from './fileSystem';
 import { getPermission, isGranted, requestPermission } from './permissions';
 import { createOutputUri, writeOutputFile } from './recorderFiles';
 
@@ -43,6 +43,8 @@ function createPendingPromise() {
 export class CameraView extends Component {
   isOpen = false;
   activeRecording;
+  /** Android can open this view's camera before it destroys the previous view, which closes every camera. */
+  isClosedByPreviousView = !isIos && cameraState.view !== undefined;
 
   componentDidMount() {
     cameraState.view = this;
@@ -69,7 +71,10 @@ export class CameraView extends Component {
     const { facing, onCameraReady, onMountError } = this.props;
     const exists = cameraState.facings.includes(facing);
     this.isOpen =
-      exists && !cameraState.isHeldByOtherApp && isGranted('camera');
+      exists &&
+      !cameraState.isHeldByOtherApp &&
+      !this.isClosedByPreviousView &&
+      isGranted('camera');
     if (isIos) {
       if (exists && !this.isOpen)
         onMountError({
@@ -103,9 +108,12 @@ export class CameraView extends Component {
     if (!this.isOpen && isIos)
       throw new Error('Camera unmounted during taking photo process');
     if (!this.isOpen) return createPendingPromise();
+    const picture = { width: 400, height: 200, format: 'jpg' };
+    // iOS reports a failed write only by omitting `uri`.
+    if (isIos && bytes.length > getWritableBytes()) return picture;
     const uri = createOutputUri(Paths.cache, 'Camera', '.jpg');
     writeOutputFile(uri, bytes);
-    return { uri, width: 400, height: 200, format: 'jpg' };
+    return { ...picture, uri };
   }
 
   async recordAsync(options) {
