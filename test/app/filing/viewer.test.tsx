@@ -1,10 +1,22 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { audioState } from '../../support/app/doubles/audio';
 import { audioPlayers } from '../../support/app/doubles/audioPlayer';
 import { videoPlayers } from '../../support/app/doubles/video';
 import { setWindowSize } from '../../support/app/doubles/window';
 import { renderSignedInApp, setOnline } from '../../support/app/renderApp';
-import { openDestination, pressRole, pressText } from '../../support/app/steps';
+import {
+  findButton,
+  openDestination,
+  pressRole,
+  pressText,
+} from '../../support/app/steps';
 import { seedFilingRecords } from '../../support/filingRecords';
 import { uploadFiles } from '../../support/mediaApi';
 import {
@@ -14,14 +26,14 @@ import {
 } from '../../support/mediaSamples';
 
 /** Opens Review with one filing. Without `file`, the evidence has not been uploaded. */
-async function openReview(kind, file?) {
+async function openReview(kind, file?, otherFiles = {}) {
   await renderSignedInApp(async api => {
     const { ada } = await seedFilingRecords(api);
     const { id } = await api.create('/evidence', {
       kind,
       durationSec: kind === 'photo' ? null : 65,
     });
-    if (file) await uploadFiles(api, id, { file });
+    if (file) await uploadFiles(api, id, { file, ...otherFiles });
     return api.create('/filings', { evidenceId: id, studentId: ada.id });
   });
   await openDestination('Review');
@@ -113,6 +125,23 @@ describe('photo', () => {
     expect(
       await screen.findByRole('button', { name: 'Zoom in' }),
     ).toBeOnTheScreen();
+  });
+
+  it('shows its thumbnail without `placeholder`, which is always cached on disk', async () => {
+    const photo = await createPhotoBytes();
+    await openReview('photo', photo, { thumbnail: photo });
+    await pressText('Ada Okafor');
+    const frame = within(await findButton('Open photo full screen'));
+    await waitFor(() =>
+      expect(
+        frame
+          .UNSAFE_getAllByType(Image)
+          .map(({ props }) => [props.cachePolicy, props.placeholder]),
+      ).toEqual([
+        ['memory', undefined],
+        ['memory', undefined],
+      ]),
+    );
   });
 
   it('says that a file which is not uploaded is on another device', async () => {

@@ -27,7 +27,7 @@ export function PhotoView({
   const { t } = useTranslation();
   const { radii } = useTheme();
   const thumbnailUri = useThumbnailUri(evidence);
-  const [aspectRatio, setAspectRatio] = useState(1);
+  const [aspectRatio, setAspectRatio] = useState<number>();
   const [isFullScreen, setIsFullScreen] = useState(false);
   return (
     <>
@@ -40,11 +40,19 @@ export function PhotoView({
           fill && { flex: 1 },
         ]}>
         <MediaFrame $fill={fill}>
+          {/* `placeholder` ignores `cachePolicy`, and its copy on disk would outlive the evidence. */}
+          {thumbnailUri && aspectRatio === undefined ? (
+            <Image
+              source={{ uri: thumbnailUri }}
+              contentFit="contain"
+              cachePolicy="memory"
+              accessibilityLabel=""
+              style={StyleSheet.absoluteFill}
+            />
+          ) : null}
           <Image
             source={{ uri }}
-            placeholder={thumbnailUri ? { uri: thumbnailUri } : undefined}
             contentFit="contain"
-            placeholderContentFit="contain"
             cachePolicy="memory"
             accessibilityLabel=""
             onLoad={({ source }) =>
@@ -61,7 +69,7 @@ export function PhotoView({
       {isFullScreen && (
         <FullScreenPhoto
           uri={uri}
-          aspectRatio={aspectRatio}
+          aspectRatio={aspectRatio ?? 1}
           onClose={() => setIsFullScreen(false)}
         />
       )}
