@@ -14,10 +14,7 @@ export function createDeviceStorage(): DeviceStorage {
     getItem: key => AsyncStorage.getItem(key),
     setItem: (key, json) =>
       AsyncStorage.setItem(key, json.padEnd(MIN_VALUE_LENGTH)),
-    async removeItems(keys) {
-      // multiRemove rejects an empty array.
-      if (keys.length > 0) await AsyncStorage.multiRemove(keys);
-    },
+    removeItems: keys => AsyncStorage.multiRemove(keys),
     async listKeys(prefix) {
       const keys = await AsyncStorage.getAllKeys();
       return keys.filter(key => key.startsWith(prefix));
