@@ -19,7 +19,7 @@ import {
   StatusDisc,
   useToast,
 } from '@/components/ui';
-import { ExpandableText } from '@/components/ui/ExpandableText';
+import { ExpandableText } from '@/components/ui/content/ExpandableText';
 import { classNames, dailyTallies, statuses, studentNames } from './sampleData';
 import { Specimen, SpecimenRow } from './Specimen';
 

@@ -12,7 +12,7 @@ import {
   useConfirm,
   useToast,
 } from '@/components/ui';
-import { ProgressStrip } from '@/components/ui/ProgressStrip';
+import { ProgressStrip } from '@/components/ui/feedback/ProgressStrip';
 
 export function FeedbackPage(): ReactElement {
   const confirm = useConfirm();

@@ -1,6 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { Screen, type ScreenProps } from '@/components/layouts';
-import { DragHandle, SortableList } from '@/components/layouts/SortableList';
+import {
+  DragHandle,
+  Screen,
+  SortableList,
+  type ScreenProps,
+} from '@/components/layouts';
 import { ListRow } from '@/components/ui';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 

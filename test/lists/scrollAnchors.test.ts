@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { selectAnchor } from '@/components/layouts/scrollAnchors';
+import { selectAnchor } from '@/components/layouts/lists/scrollAnchors';
 
 /** The visible items of the list `abcdefg`. */
 const ANCHORS = [

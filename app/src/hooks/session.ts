@@ -12,7 +12,7 @@ import type {
 import type { PreferenceValues } from '@/services/storage/preferences';
 import type { AppServices } from '@/services/types';
 import type { Workspace } from '@/services/workspace';
-import { useAppActivation } from './appState';
+import { useAppActivation } from './platform/appState';
 
 export const SessionControllerContext = createContext<SessionController | null>(
   null,

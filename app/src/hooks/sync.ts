@@ -9,7 +9,7 @@ import type { OutboxEntry } from '@/services/store/outboxEntry';
 import type { RecordSyncState, SyncProblem } from '@/services/store/problems';
 import type { CallEditor } from '@/services/store/retryPlan';
 import type { SyncStatus } from '@/services/sync/syncEngine';
-import { useAppActivation } from './appState';
+import { useAppActivation } from './platform/appState';
 import { useServices } from './session';
 import { useWorkspace } from './workspace';
 

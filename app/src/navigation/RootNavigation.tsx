@@ -1,14 +1,17 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
-import { useDocumentMetadata } from '@/hooks/documentMetadata';
+import { useDocumentMetadata } from '@/hooks/platform/documentMetadata';
 import {
   useServices,
   useSessionLifecycle,
   useSessionState,
 } from '@/hooks/session';
-import { useExportCleanup, useReminderCleanup } from '@/hooks/sessionCleanup';
-import { usePendingLink, useSignInLinkListener } from '@/hooks/signIn';
-import { useUpdateChecks } from '@/hooks/updates';
+import {
+  useExportCleanup,
+  useReminderCleanup,
+} from '@/hooks/account/sessionCleanup';
+import { usePendingLink, useSignInLinkListener } from '@/hooks/account/signIn';
+import { useUpdateChecks } from '@/hooks/platform/updates';
 import { SignInScreen } from '@/screens/SignIn/SignInScreen';
 import { StartupScreen } from '@/screens/Startup/StartupScreen';
 import { useFontsReady } from '@/themes';

@@ -10,10 +10,10 @@ import {
 import { useCallback, useEffect, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
-import { ConfirmProvider } from '@/components/ui/ConfirmProvider';
-import { ToastProvider } from '@/components/ui/ToastProvider';
-import { usePublicationSync } from '@/hooks/announcements';
-import { usePendingLink } from '@/hooks/signIn';
+import { ConfirmProvider } from '@/components/ui/overlays/ConfirmProvider';
+import { ToastProvider } from '@/components/ui/overlays/ToastProvider';
+import { usePublicationSync } from '@/hooks/classes/announcements';
+import { usePendingLink } from '@/hooks/account/signIn';
 import { useSyncTriggers } from '@/hooks/sync';
 import { useRecordsInvalidation } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';

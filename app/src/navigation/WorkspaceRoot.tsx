@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useReminderScheduling } from '@/hooks/reminders';
+import { useReminderScheduling } from '@/hooks/classes/reminders';
 import { SessionContext, WorkspaceContext } from '@/hooks/session';
 import { AppLockGate } from '@/screens/AppLock/AppLockGate';
 import type { SessionState } from '@/services/auth/sessionController';

@@ -1,5 +1,5 @@
 import { splitSearchTerms } from '@noticebook/domain';
-import { listReviewItems } from '@/hooks/review';
+import { listReviewItems } from '@/hooks/evidence/review';
 import { resolveDateFilter } from '@/screens/Review/dateFilter';
 import { WorkspaceRecords } from '@/services/store/workspaceRecords';
 import { Classroom } from '../../support/memoryWorkspace';

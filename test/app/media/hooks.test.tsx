@@ -6,7 +6,7 @@ import {
   usePendingUploads,
   useThumbnailUri,
   useUploadStatus,
-} from '@/hooks/media';
+} from '@/hooks/evidence/media';
 import { WorkspaceContext } from '@/hooks/session';
 import { createUploadedEvidence } from '../../support/mediaApi';
 import { createPhotoBytes, createVideoBytes } from '../../support/mediaSamples';

@@ -7,7 +7,7 @@ import {
 } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 import { Share } from 'react-native';
-import { usePublicationSync } from '@/hooks/announcements';
+import { usePublicationSync } from '@/hooks/classes/announcements';
 import { WorkspaceContext } from '@/hooks/session';
 import { createQueryClient } from '@/services/queryClient';
 import { asyncStorageState } from '../../support/app/doubles/asyncStorage';

@@ -43,7 +43,10 @@ describe('error boundaries', () => {
   async function crashClassEditor() {
     await pressLabel('Create class');
     await fillField('Class name', 'Year 4 Art');
-    const hookSpy = mockHookError('@/hooks/students', 'useStudentSearch');
+    const hookSpy = mockHookError(
+      '@/hooks/students/students',
+      'useStudentSearch',
+    );
     await fillField('First name', 'Dara');
     await expectText('This screen stopped working');
     hookSpy.mockRestore();
@@ -75,7 +78,7 @@ describe('error boundaries', () => {
     await fillField('Class name', 'Year 4 Art');
     await pressLabel('Save');
     await expectText('Your classes');
-    const hookSpy = mockHookError('@/hooks/evidence', 'useInboxCount');
+    const hookSpy = mockHookError('@/hooks/evidence/evidence', 'useInboxCount');
     await pressLabel('Open menu');
     await expectText('Noticebook stopped working');
     hookSpy.mockRestore();
@@ -173,7 +176,7 @@ describe('the Sentry SDK', () => {
     await expectText(MARKER);
     await pressLabel('Back');
     await pressText(`${MARKER}’s class`);
-    mockHookError('@/hooks/modules', 'useModules');
+    mockHookError('@/hooks/classes/modules', 'useModules');
     await pressLabel('Modules');
 
     expect(await receiveReport()).toMatchObject({

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { searchStudents } from '@/hooks/students';
+import { searchStudents } from '@/hooks/students/students';
 import { setOnline } from '../../support/app/renderApp';
 import {
   expectFieldValue,

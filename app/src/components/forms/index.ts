@@ -4,4 +4,4 @@ export { FormColorPicker } from './FormColorPicker';
 export { FormDateTimeField } from './FormDateTimeField';
 export { FormPasswordField } from './FormPasswordField';
 export { FormTextField } from './FormTextField';
-export { FormSwitch } from './FormToggle';
+export { FormSwitch } from './FormSwitch';

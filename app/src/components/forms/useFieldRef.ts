@@ -2,7 +2,7 @@ import { useContext, useImperativeHandle, useRef, type RefObject } from 'react';
 import type { RefCallBack } from 'react-hook-form';
 import type { View } from 'react-native';
 import { ScrollViewContext } from '../layouts/ScrollViewContext';
-import { moveFocus, scrollToView } from '../ui/focus';
+import { moveFocus, scrollToView } from '../ui/accessibility/focus';
 
 /**
  * Returns the ref for an input other than a text field. After a failed save the form

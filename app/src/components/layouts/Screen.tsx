@@ -16,9 +16,9 @@ import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
-} from '../ui/keyboardViews';
-import { scaleWithText } from '../ui/scaleWithText';
-import { useToastClearance } from '../ui/ToastProvider';
+} from '../ui/keyboard/keyboardViews';
+import { scaleWithText } from '../ui/content/scaleWithText';
+import { useToastClearance } from '../ui/overlays/ToastProvider';
 import { BottomClearanceContext } from './BottomClearanceContext';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ScrollViewContext } from './ScrollViewContext';

@@ -3,7 +3,7 @@ import { styled, useTheme } from 'styled-components/native';
 import { useTranslation } from '@/locales/useTranslation';
 import { PaneContext, useWindowLayout } from '@/themes';
 import { Caption, Heading } from '../texts';
-import { IconButton } from '../ui/IconButton';
+import { IconButton } from '../ui/controls/IconButton';
 import { Column, Row } from './Flex';
 import { useScreenHeading } from './useScreenHeading';
 

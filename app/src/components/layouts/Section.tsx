@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { SpaceStep } from '@/themes';
 import { MonoLabel } from '../texts';
-import { Button, type Action } from '../ui/Button';
+import { Button, type Action } from '../ui/controls/Button';
 import { Column, Row } from './Flex';
 
 interface SectionProps {

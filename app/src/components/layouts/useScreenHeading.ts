@@ -1,6 +1,6 @@
 import { useContext, useEffect, type Ref } from 'react';
 import type { Text } from 'react-native';
-import { focusHeading } from '../ui/focus';
+import { focusHeading } from '../ui/accessibility/focus';
 import { FocusScopeContext } from './FocusScopeContext';
 
 interface ScreenHeadingProps {

@@ -7,10 +7,10 @@ import {
 } from 'react-native-safe-area-context';
 import { TranslationProvider } from '@/locales/useTranslation';
 import { SystemThemeProvider, type ColorScheme } from '@/themes';
-import { ConfirmProvider } from './ConfirmProvider';
+import { ConfirmProvider } from './overlays/ConfirmProvider';
 import { GlobalStyles } from './GlobalStyles';
-import { KeyboardProvider } from './keyboardViews';
-import { ToastProvider } from './ToastProvider';
+import { KeyboardProvider } from './keyboard/keyboardViews';
+import { ToastProvider } from './overlays/ToastProvider';
 
 interface UiProviderProps {
   i18n: I18n;

@@ -1,54 +1,58 @@
-export { ActionMenu, type MenuAction } from './ActionMenu';
-export { Avatar } from './Avatar';
-export { Badge } from './Badge';
-export { BrandMark } from './BrandMark';
-export { Button, type Action } from './Button';
-export { Card } from './Card';
-export { Chip } from './Chip';
+export { ActionMenu, type MenuAction } from './controls/ActionMenu';
+export { Avatar } from './content/Avatar';
+export { Badge } from './content/Badge';
+export { BrandMark } from './content/BrandMark';
+export { Button, type Action } from './controls/Button';
+export { Card } from './content/Card';
+export { Chip } from './controls/Chip';
 export {
   ChipGroup,
   ChipRow,
   type ChipGroupProps,
   type ChipOption,
-} from './ChipGroup';
-export { ColorPicker, type ColorPickerProps } from './ColorPicker';
-export { Concealable, ConcealmentContext } from './Concealable';
+} from './inputs/ChipGroup';
+export { ColorPicker, type ColorPickerProps } from './inputs/ColorPicker';
+export { Concealable, ConcealmentContext } from './overlays/Concealable';
 export {
   ConfirmProvider,
   useConfirm,
   type ConfirmOptions,
-} from './ConfirmProvider';
-export { DateTimeField } from './DateTimeField';
-export type { DateTimeFieldProps } from './dateTimeValue';
-export { Dialog } from './Dialog';
-export { EmptyState } from './EmptyState';
-export { Field, FieldError, useFieldDescription } from './Field';
-export { FloatingButton } from './FloatingButton';
-export { Icon, type IconName } from './Icon';
-export { IconButton } from './IconButton';
+} from './overlays/ConfirmProvider';
+export { DateTimeField } from './inputs/DateTimeField';
+export type { DateTimeFieldProps } from './inputs/dateTimeValue';
+export { Dialog } from './overlays/Dialog';
+export { EmptyState } from './feedback/EmptyState';
+export { Field, FieldError, useFieldDescription } from './inputs/Field';
+export { FloatingButton } from './controls/FloatingButton';
+export { Icon, type IconName } from './content/Icon';
+export { IconButton } from './controls/IconButton';
 export {
   hasCommandKey,
   hasHardwareKeyboard,
   useKeyboardShortcuts,
-} from './keyboard';
-export { ListRow } from './ListRow';
-export { LoadingState } from './LoadingState';
-export { Notice } from './Notice';
-export { ProgressBar, ProgressRing } from './Progress';
-export { scaleWithText } from './scaleWithText';
-export { SearchField } from './SearchField';
+} from './keyboard/keyboard';
+export { ListRow } from './content/ListRow';
+export { LoadingState } from './feedback/LoadingState';
+export { Notice } from './feedback/Notice';
+export { ProgressBar, ProgressRing } from './feedback/Progress';
+export { scaleWithText } from './content/scaleWithText';
+export { SearchField } from './inputs/SearchField';
 export {
   CheckboxRow,
   RadioRow,
   SwitchRow,
   type ToggleRowProps,
-} from './SelectionRow';
-export { StatusDisc } from './StatusDisc';
-export { StatusStrip } from './StatusStrip';
-export { TabBar } from './TabBar';
-export { TextField, type TextFieldProps } from './TextField';
-export type { ToastOptions } from './ToastCard';
-export { ToastProvider, useDismissToast, useToast } from './ToastProvider';
-export { Touchable } from './Touchable';
+} from './inputs/SelectionRow';
+export { StatusDisc } from './content/StatusDisc';
+export { StatusStrip } from './feedback/StatusStrip';
+export { TabBar } from './controls/TabBar';
+export { TextField, type TextFieldProps } from './inputs/TextField';
+export type { ToastOptions } from './overlays/ToastCard';
+export {
+  ToastProvider,
+  useDismissToast,
+  useToast,
+} from './overlays/ToastProvider';
+export { Touchable } from './controls/Touchable';
 export { UiProvider } from './UiProvider';
-export { useAnnouncement } from './useAnnouncement';
+export { useAnnouncement } from './accessibility/useAnnouncement';

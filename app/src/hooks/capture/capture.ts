@@ -9,9 +9,9 @@ import {
   hasUnsavedCapture,
   type CaptureState,
 } from '@/services/capture/captureState';
-import { useAppActivation } from '../appState';
+import { useAppActivation } from '../platform/appState';
 import { useServices } from '../session';
-import { useUnloadWarning } from '../unloadWarning';
+import { useUnloadWarning } from '../platform/unloadWarning';
 import { useWorkspace } from '../workspace';
 
 export {

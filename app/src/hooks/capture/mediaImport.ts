@@ -6,7 +6,7 @@ import type {
   PickedFile,
 } from '@/services/mediaImport/types';
 import { useServices } from '../session';
-import { useUnloadWarning } from '../unloadWarning';
+import { useUnloadWarning } from '../platform/unloadWarning';
 import { useWorkspace } from '../workspace';
 
 export interface ImportReport {

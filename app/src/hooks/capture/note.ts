@@ -7,9 +7,9 @@ import {
   storeNoteDraft,
   type NoteDraft,
 } from '@/services/capture/noteDraft';
-import { useValidatedForm } from '../forms';
+import { useValidatedForm } from '../forms/forms';
 import { useServices } from '../session';
-import { useUnloadWarning } from '../unloadWarning';
+import { useUnloadWarning } from '../platform/unloadWarning';
 import { useCommand, useWorkspace } from '../workspace';
 
 const noteSchema = evidenceFieldsSchema.pick({ text: true });

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { focusHeading } from '@/components/ui/focus';
+import { focusHeading } from '@/components/ui/accessibility/focus';
 import { useStackNavigation } from '@/hooks/navigation';
 import type { FocusRestorerProps } from './focusRestorerProps';
 

@@ -1,5 +1,5 @@
 import { useEffect, useRef, type FocusEvent, type ReactElement } from 'react';
-import { focusHeading } from '@/components/ui/focus';
+import { focusHeading } from '@/components/ui/accessibility/focus';
 import { isFocusOnScreen } from '@/components/ui/focus.web';
 import type { FocusRestorerProps } from './focusRestorerProps';
 

@@ -15,7 +15,7 @@ import {
 } from '@/components/forms';
 import { SideBySide } from '@/components/layouts';
 import { useToast } from '@/components/ui';
-import { useCopyActivity } from '@/hooks/copies';
+import { useCopyActivity } from '@/hooks/classes/copies';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useServices } from '@/hooks/session';
 import { useCommand, useRecord } from '@/hooks/workspace';

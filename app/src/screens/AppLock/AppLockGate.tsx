@@ -9,8 +9,8 @@ import {
   EmptyState,
   Notice,
 } from '@/components/ui';
-import { ModalLayer } from '@/components/ui/ModalLayer';
-import { AppLockedContext, useAppLock } from '@/hooks/appLock';
+import { ModalLayer } from '@/components/ui/overlays/ModalLayer';
+import { AppLockedContext, useAppLock } from '@/hooks/account/appLock';
 import { useTranslation } from '@/locales/useTranslation';
 
 interface AppLockGateProps {

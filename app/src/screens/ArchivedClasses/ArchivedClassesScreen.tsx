@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { List } from '@/components/layouts';
 import { Caption, joinDetails } from '@/components/texts';
 import { Button, EmptyState, ListRow } from '@/components/ui';
-import { useArchivedClasses } from '@/hooks/classes';
+import { useArchivedClasses } from '@/hooks/classes/classes';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCompleteness } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';

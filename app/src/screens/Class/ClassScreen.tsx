@@ -2,7 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ListDetail } from '@/components/layouts';
 import { IconButton, TabBar } from '@/components/ui';
-import { useActiveClasses, useClassRecordIds } from '@/hooks/classes';
+import { useActiveClasses, useClassRecordIds } from '@/hooks/classes/classes';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';

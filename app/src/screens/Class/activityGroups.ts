@@ -1,5 +1,5 @@
 import groupBy from 'lodash/groupBy';
-import type { ActivitySummary } from '@/hooks/activities';
+import type { ActivitySummary } from '@/hooks/assessment/activities';
 
 const GROUP_KEYS = ['toGrade', 'upcoming', 'undated', 'past'] as const;
 type GroupKey = (typeof GROUP_KEYS)[number];

@@ -5,7 +5,7 @@ import { useToast } from '@/components/ui';
 import {
   useFindClassDependents,
   type ClassDependents,
-} from '@/hooks/classDependents';
+} from '@/hooks/classes/classDependents';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCommand } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';

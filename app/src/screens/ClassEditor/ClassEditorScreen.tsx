@@ -6,7 +6,7 @@ import { FormColorPicker, FormTextField } from '@/components/forms';
 import { useToast } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useServices } from '@/hooks/session';
-import { useRoster } from '@/hooks/students';
+import { useRoster } from '@/hooks/students/students';
 import { useCommand, useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';

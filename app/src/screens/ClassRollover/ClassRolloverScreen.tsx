@@ -10,7 +10,7 @@ import {
   useIsInTerm,
   useRollOverClass,
   useRolloverCounts,
-} from '@/hooks/rollover';
+} from '@/hooks/classes/rollover';
 import { useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { useSaveInOtherClasses } from '@/screens/shared/classes/useSaveInOtherClasses';

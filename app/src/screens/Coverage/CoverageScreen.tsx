@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { TabBar } from '@/components/ui';
-import { useClassCoverage } from '@/hooks/coverage';
+import { useClassCoverage } from '@/hooks/classes/coverage';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';

@@ -3,7 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { Screen } from '@/components/layouts';
 import { EmptyState, type Action } from '@/components/ui';
-import { FormRecovery, FormRecoveryContext } from '@/hooks/formRecovery';
+import { FormRecovery, FormRecoveryContext } from '@/hooks/forms/formRecovery';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useServices } from '@/hooks/session';
 import { useTranslation } from '@/locales/useTranslation';

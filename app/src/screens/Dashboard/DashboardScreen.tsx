@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { CardGrid, Row, Section } from '@/components/layouts';
 import { Button, EmptyState, IconButton, type Action } from '@/components/ui';
-import { useArchivedClassCount, useClassSummaries } from '@/hooks/classes';
+import {
+  useArchivedClassCount,
+  useClassSummaries,
+} from '@/hooks/classes/classes';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCompleteness } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';

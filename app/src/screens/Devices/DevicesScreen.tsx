@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Column, List } from '@/components/layouts';
 import { Body } from '@/components/texts';
-import { useDevices } from '@/hooks/account';
+import { useDevices } from '@/hooks/account/account';
 import { useTranslation } from '@/locales/useTranslation';
 import { ConnectionNotice } from '@/screens/shared/account/ConnectionNotice';
 import { ServerQueryState } from '@/screens/shared/account/ServerQueryState';

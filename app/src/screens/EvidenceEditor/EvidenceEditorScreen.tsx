@@ -11,7 +11,7 @@ import { useRef, type ReactElement } from 'react';
 import { z } from 'zod';
 import { FormDateTimeField, FormTextField } from '@/components/forms';
 import { Notice, useToast } from '@/components/ui';
-import { useFilings } from '@/hooks/filings';
+import { useFilings } from '@/hooks/evidence/filings';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCommand, useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';

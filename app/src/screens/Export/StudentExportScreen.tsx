@@ -5,7 +5,7 @@ import {
 } from '@noticebook/domain';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useStudentReport } from '@/hooks/reports';
+import { useStudentReport } from '@/hooks/exports/reports';
 import { useHasAllRecords, useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { DisclosureFields } from '@/screens/shared/students/DisclosureFields';

@@ -4,7 +4,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { Row, SideBySide } from '@/components/layouts';
 import { useFormatters } from '@/components/texts';
 import { ActionMenu, Button } from '@/components/ui';
-import { useFiling } from '@/hooks/filings';
+import { useFiling } from '@/hooks/evidence/filings';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useTranslation } from '@/locales/useTranslation';
 import { EvidenceViewer } from '@/screens/shared/viewer/EvidenceViewer';

@@ -1,5 +1,5 @@
 import { formatStudentName } from '@noticebook/domain';
-import type { FilingDetails } from '@/hooks/filings';
+import type { FilingDetails } from '@/hooks/evidence/filings';
 import { useCommand, useWorkspace } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { useConfirmDelete } from '@/screens/shared/actions/useConfirmDelete';

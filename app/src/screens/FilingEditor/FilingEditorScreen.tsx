@@ -2,7 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Notice } from '@/components/ui';
-import { useFiling, type FilingDetails } from '@/hooks/filings';
+import { useFiling, type FilingDetails } from '@/hooks/evidence/filings';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useWorkspace } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';

@@ -13,9 +13,9 @@ import {
   Notice,
   type MenuAction,
 } from '@/components/ui';
-import { useFilings } from '@/hooks/filings';
+import { useFilings } from '@/hooks/evidence/filings';
 import { useStackNavigation } from '@/hooks/navigation';
-import { useDailyTallies } from '@/hooks/trials';
+import { useDailyTallies } from '@/hooks/students/trials';
 import { useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { FilingRow } from '@/screens/shared/filings/FilingRow';

@@ -5,7 +5,7 @@ import {
 } from '@noticebook/domain';
 import { lightFormat } from 'date-fns/lightFormat';
 import type { MenuAction } from '@/components/ui';
-import { exportFile, getDecimalSeparator } from '@/hooks/exports';
+import { exportFile, getDecimalSeparator } from '@/hooks/exports/exports';
 import { useHasAllRecords, useRecord, useWorkspace } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';

@@ -12,8 +12,8 @@ import {
   IconButton,
   useKeyboardShortcuts,
 } from '@/components/ui';
-import { cardSurface } from '@/components/ui/Card';
-import { useGradebook } from '@/hooks/gradebook';
+import { cardSurface } from '@/components/ui/content/Card';
+import { useGradebook } from '@/hooks/assessment/gradebook';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useHasAllRecords, useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';

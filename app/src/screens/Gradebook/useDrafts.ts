@@ -13,7 +13,7 @@ import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useToast } from '@/components/ui';
 import { useDescribeError } from '@/hooks/errors';
-import { translateIssue } from '@/hooks/issueMessages';
+import { translateIssue } from '@/hooks/forms/issueMessages';
 import { useTranslation } from '@/locales/useTranslation';
 import type { Mark } from './useMarkWriter';
 import { getCellKey } from './useSelection';

@@ -7,8 +7,8 @@ import {
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Button, ChipGroup } from '@/components/ui';
-import { exportFile } from '@/hooks/exports';
-import { useGradebook } from '@/hooks/gradebook';
+import { exportFile } from '@/hooks/exports/exports';
+import { useGradebook } from '@/hooks/assessment/gradebook';
 import { useHasAllRecords, useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';

@@ -11,7 +11,7 @@ import {
   type UnmatchedStudent,
 } from '@noticebook/domain';
 import type { TFunction } from 'i18next';
-import { getDecimalSeparator } from '@/hooks/exports';
+import { getDecimalSeparator } from '@/hooks/exports/exports';
 
 export const FORMAT_NAMES = ['spreadsheet', 'canvas', 'moodle'] as const;
 export type FormatName = (typeof FORMAT_NAMES)[number];

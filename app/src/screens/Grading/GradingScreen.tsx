@@ -2,7 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import { ListDetail } from '@/components/layouts';
 import { DescriptorVisibilityProvider } from '@/components/matrix';
-import { useGradingQueue, type QueueFilter } from '@/hooks/grades';
+import { useGradingQueue, type QueueFilter } from '@/hooks/assessment/grades';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useHasAllRecords } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';

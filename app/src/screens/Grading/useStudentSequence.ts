@@ -1,5 +1,9 @@
 import { useState } from 'react';
-import { filterQueue, type QueueEntry, type QueueFilter } from '@/hooks/grades';
+import {
+  filterQueue,
+  type QueueEntry,
+  type QueueFilter,
+} from '@/hooks/assessment/grades';
 
 /**
  * The entries that matched `filter` when it was chosen, and the entry of `studentId`.

@@ -2,8 +2,12 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Column, List } from '@/components/layouts';
 import { ActionMenu, EmptyState, IconButton } from '@/components/ui';
-import { useActivitySummary } from '@/hooks/activities';
-import { filterQueue, useGradingQueue, type QueueFilter } from '@/hooks/grades';
+import { useActivitySummary } from '@/hooks/assessment/activities';
+import {
+  filterQueue,
+  useGradingQueue,
+  type QueueFilter,
+} from '@/hooks/assessment/grades';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useHasAllRecords, useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';

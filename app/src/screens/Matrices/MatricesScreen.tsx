@@ -2,7 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { List } from '@/components/layouts';
 import { FloatingButton, TabBar, type Action } from '@/components/ui';
-import { useMatrices } from '@/hooks/matrices';
+import { useMatrices } from '@/hooks/assessment/matrices';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useHasAllRecords } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';

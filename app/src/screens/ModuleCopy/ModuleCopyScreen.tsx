@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useCopyModule } from '@/hooks/copies';
+import { useCopyModule } from '@/hooks/classes/copies';
 import { useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { CopyToClassesForm } from '@/screens/shared/classes/CopyToClassesForm';

@@ -2,7 +2,7 @@ import { accountEditSchema } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { FormTextField } from '@/components/forms';
 import { useToast } from '@/components/ui';
-import { useAccountActions } from '@/hooks/account';
+import { useAccountActions } from '@/hooks/account/account';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useSession } from '@/hooks/session';
 import { useTranslation } from '@/locales/useTranslation';

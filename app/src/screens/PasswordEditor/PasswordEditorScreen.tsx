@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useAccount } from '@/hooks/account';
+import { useAccount } from '@/hooks/account/account';
 import { useTranslation } from '@/locales/useTranslation';
 import { ServerQueryState } from '@/screens/shared/account/ServerQueryState';
 import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';

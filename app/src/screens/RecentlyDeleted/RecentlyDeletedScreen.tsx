@@ -3,13 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { Column, List, Section } from '@/components/layouts';
 import { Caption } from '@/components/texts';
 import { useConfirm, useToast } from '@/components/ui';
-import { useCurrentMinute } from '@/hooks/clock';
+import { useCurrentMinute } from '@/hooks/platform/clock';
 import {
   useDeletedItems,
   usePurgeItems,
   useRestoreItem,
   type DeletedItem,
-} from '@/hooks/recentlyDeleted';
+} from '@/hooks/evidence/recentlyDeleted';
 import { useTranslation } from '@/locales/useTranslation';
 import { RecordsEmptyState } from '@/screens/shared/layout/RecordsEmptyState';
 import { useWindowLayout } from '@/themes';

@@ -3,7 +3,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { CardGrid, useItemsAboveFoldFirst } from '@/components/layouts';
 import { useWakeLock } from '@/hooks/capture/capture';
-import { useSittingGoals } from '@/hooks/trials';
+import { useSittingGoals } from '@/hooks/students/trials';
 import { useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';

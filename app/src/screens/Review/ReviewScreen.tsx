@@ -10,7 +10,7 @@ import {
   useReviewItems,
   type ReviewFilter,
   type ReviewItem,
-} from '@/hooks/review';
+} from '@/hooks/evidence/review';
 import { useHasAllRecords } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';

@@ -3,7 +3,7 @@ import {
   instantSchema,
   type EvidenceKind,
 } from '@noticebook/domain';
-import type { FilingFilter } from '@/hooks/review';
+import type { FilingFilter } from '@/hooks/evidence/review';
 import { DATE_PRESETS, type DateFilter, type DateRange } from './dateFilter';
 
 /** The filters as the teacher chose them. */

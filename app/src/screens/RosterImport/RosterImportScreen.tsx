@@ -5,10 +5,10 @@ import {
 } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useFormRecovery } from '@/hooks/formRecovery';
+import { useFormRecovery } from '@/hooks/forms/formRecovery';
 import { useStackNavigation } from '@/hooks/navigation';
-import { useDescribeRosterError } from '@/hooks/rosters';
-import { useUnloadWarning } from '@/hooks/unloadWarning';
+import { useDescribeRosterError } from '@/hooks/students/rosters';
+import { useUnloadWarning } from '@/hooks/platform/unloadWarning';
 import { useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import type { RosterSource } from '@/services/rosters/rosterFile';

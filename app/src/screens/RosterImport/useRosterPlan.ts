@@ -17,7 +17,7 @@ import {
 } from '@noticebook/domain';
 import pick from 'lodash/pick';
 import { useMemo, useState } from 'react';
-import type { RosterRecords } from '@/hooks/rosters';
+import type { RosterRecords } from '@/hooks/students/rosters';
 
 export type Destination = 'currentClass' | 'listedClasses';
 export type Question = Extract<RosterMatch, { type: 'question' }>;

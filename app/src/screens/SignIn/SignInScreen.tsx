@@ -2,14 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from '@/locales/useTranslation';
 import { Column } from '@/components/layouts/Flex';
 import { Button } from '@/components/ui';
-import { useHardwareBack } from '@/hooks/hardwareBack';
+import { useHardwareBack } from '@/hooks/platform/hardwareBack';
 import { useSessionController } from '@/hooks/session';
 import {
   IS_BROWSER,
   useOffersLinks,
   usePendingLink,
   useServerUrl,
-} from '@/hooks/signIn';
+} from '@/hooks/account/signIn';
 import { LanguageChips } from '@/screens/shared/account/LanguageChips';
 import { UpdateNotice } from '@/screens/shared/layout/UpdateNotice';
 import { CodeForm } from './components/CodeForm';

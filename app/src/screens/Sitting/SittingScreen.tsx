@@ -11,7 +11,7 @@ import { SectionedList } from '@/components/layouts';
 import { useFormatters } from '@/components/texts';
 import { ActionMenu, Button } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
-import { useStudentSitting, type GoalTrials } from '@/hooks/trials';
+import { useStudentSitting, type GoalTrials } from '@/hooks/students/trials';
 import { useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';

@@ -5,7 +5,10 @@ import { useState, type ReactElement } from 'react';
 import { Section, SectionedList } from '@/components/layouts';
 import { Caption } from '@/components/texts';
 import { Button } from '@/components/ui';
-import { useDeletionPreview, type RetainedItem } from '@/hooks/studentDeletion';
+import {
+  useDeletionPreview,
+  type RetainedItem,
+} from '@/hooks/students/studentDeletion';
 import { useHasAllRecords, useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';

@@ -3,7 +3,7 @@ import partition from 'lodash/partition';
 import takeRightWhile from 'lodash/takeRightWhile';
 import { useToast } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
-import type { RetainedItem } from '@/hooks/studentDeletion';
+import type { RetainedItem } from '@/hooks/students/studentDeletion';
 import { useCommand } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { useConfirmDelete } from '@/screens/shared/actions/useConfirmDelete';

@@ -3,7 +3,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { List } from '@/components/layouts';
 import { Badge, Button, Notice } from '@/components/ui';
-import { useFiledMedia } from '@/hooks/consent';
+import { useFiledMedia } from '@/hooks/students/consent';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';

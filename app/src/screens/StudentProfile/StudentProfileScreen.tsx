@@ -3,7 +3,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { ActionMenu, IconButton, TabBar } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
-import { useStudentsWithClasses } from '@/hooks/students';
+import { useStudentsWithClasses } from '@/hooks/students/students';
 import { useTranslation } from '@/locales/useTranslation';
 import { EnrolmentDialog } from '@/screens/shared/students/EnrolmentDialog';
 import { MissingRecordScreen } from '@/screens/shared/layout/MissingRecordScreen';

@@ -12,12 +12,12 @@ import { useState, type ReactElement } from 'react';
 import { AsideList, Section } from '@/components/layouts';
 import { Caption } from '@/components/texts';
 import { Card, CheckboxRow, ListRow, StatusDisc } from '@/components/ui';
-import { usePrintReport } from '@/hooks/reportPrinting';
+import { usePrintReport } from '@/hooks/exports/reportPrinting';
 import {
   MAX_PICTURE_COUNT,
   useStudentReport,
   useUnavailablePictureIds,
-} from '@/hooks/reports';
+} from '@/hooks/exports/reports';
 import { useHasAllRecords, useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { DisclosureFields } from '@/screens/shared/students/DisclosureFields';

@@ -8,7 +8,7 @@ import {
   useSearchKeysPreload,
   useStudentSearch,
   type StudentWithClasses,
-} from '@/hooks/students';
+} from '@/hooks/students/students';
 import { useCompleteness } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { RecordsLoading } from '@/screens/shared/layout/RecordsLoading';

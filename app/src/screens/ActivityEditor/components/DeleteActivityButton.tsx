@@ -1,7 +1,7 @@
 import type { Activity } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { Button, useToast } from '@/components/ui';
-import { useActivityDependents } from '@/hooks/activities';
+import { useActivityDependents } from '@/hooks/assessment/activities';
 import { useCommand, useHasAllRecords } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { useConfirmDelete } from '@/screens/shared/actions/useConfirmDelete';

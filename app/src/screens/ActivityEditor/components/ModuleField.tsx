@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { FocusTarget } from '@/components/forms';
-import { useModules } from '@/hooks/modules';
+import { useModules } from '@/hooks/classes/modules';
 import { useTranslation } from '@/locales/useTranslation';
 import { PickerField } from '@/screens/shared/editors/PickerField';
 import { OptionDialog } from '@/screens/shared/editors/OptionDialog';

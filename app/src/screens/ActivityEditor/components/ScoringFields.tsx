@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import { FocusTarget, FormTextField } from '@/components/forms';
 import { Column, Row } from '@/components/layouts';
 import { Button } from '@/components/ui';
-import { useMatrices } from '@/hooks/matrices';
+import { useMatrices } from '@/hooks/assessment/matrices';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useServices } from '@/hooks/session';
 import { useRecord } from '@/hooks/workspace';

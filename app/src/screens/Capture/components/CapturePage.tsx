@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
-import { useToastClearance } from '@/components/ui/ToastProvider';
+import { useToastClearance } from '@/components/ui/overlays/ToastProvider';
 import { useIsCompactLandscape } from '@/themes';
 
 /** The height of the chips and the shutter, which a toast must not cover. */

@@ -4,7 +4,7 @@ import { styled, useTheme } from 'styled-components/native';
 import { Column, Row } from '@/components/layouts';
 import { Caption, useFormatters } from '@/components/texts';
 import { Button, FieldError, useToast } from '@/components/ui';
-import { FramedTextInput, InputFrame } from '@/components/ui/InputFrame';
+import { FramedTextInput, InputFrame } from '@/components/ui/inputs/InputFrame';
 import { useNoteForm, useStoredNoteDraft } from '@/hooks/capture/note';
 import { useTranslation } from '@/locales/useTranslation';
 import type { NoteDraft } from '@/services/capture/noteDraft';

@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Row } from '@/components/layouts';
 import { joinDetails, useFormatters } from '@/components/texts';
 import { Badge, ListRow, StatusDisc } from '@/components/ui';
-import type { ActivitySummary } from '@/hooks/activities';
+import type { ActivitySummary } from '@/hooks/assessment/activities';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';

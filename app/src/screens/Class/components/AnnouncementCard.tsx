@@ -13,7 +13,7 @@ import {
   type MenuAction,
 } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
-import { shareText } from '@/hooks/share';
+import { shareText } from '@/hooks/platform/share';
 import { useCommand } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { CopyButton } from '@/screens/shared/actions/CopyButton';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { List, Section } from '@/components/layouts';
 import type { Action } from '@/components/ui';
-import { useAnnouncements } from '@/hooks/announcements';
+import { useAnnouncements } from '@/hooks/classes/announcements';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useTranslation } from '@/locales/useTranslation';
 import { RecordsEmptyState } from '@/screens/shared/layout/RecordsEmptyState';

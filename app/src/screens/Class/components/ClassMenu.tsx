@@ -2,7 +2,7 @@ import type { SchoolClass } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { ActionMenu, type MenuAction } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
-import { useStudentOrder } from '@/hooks/studentOrder';
+import { useStudentOrder } from '@/hooks/students/studentOrder';
 import { useHasAllRecords } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { useSetClassArchived } from '@/screens/shared/classes/useSetClassArchived';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { PaneList } from '@/components/layouts';
 import { Badge, ListRow } from '@/components/ui';
-import { useClassSummaries } from '@/hooks/classes';
+import { useClassSummaries } from '@/hooks/classes/classes';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useTranslation } from '@/locales/useTranslation';
 import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';

@@ -2,7 +2,7 @@ import compact from 'lodash/compact';
 import filter from 'lodash/filter';
 import type { ReactElement } from 'react';
 import { ListRow, StatusDisc } from '@/components/ui';
-import { useClassCoverage } from '@/hooks/coverage';
+import { useClassCoverage } from '@/hooks/classes/coverage';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useTranslation } from '@/locales/useTranslation';
 

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { List, Section } from '@/components/layouts';
 import { EmptyState, type Action } from '@/components/ui';
-import { useClassGoals } from '@/hooks/goals';
+import { useClassGoals } from '@/hooks/students/goals';
 import { useStackNavigation } from '@/hooks/navigation';
-import { useRoster } from '@/hooks/students';
+import { useRoster } from '@/hooks/students/students';
 import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { RecordTrialsButton } from '@/screens/shared/goals/RecordTrialsButton';

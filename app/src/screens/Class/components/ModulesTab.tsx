@@ -1,9 +1,12 @@
 import type { ClassModule } from '@noticebook/domain';
 import { useState, type ReactElement } from 'react';
-import { Section, useItemsAboveFoldFirst } from '@/components/layouts';
-import { SortableList } from '@/components/layouts/SortableList';
+import {
+  Section,
+  SortableList,
+  useItemsAboveFoldFirst,
+} from '@/components/layouts';
 import { useToast, type Action } from '@/components/ui';
-import { useModules } from '@/hooks/modules';
+import { useModules } from '@/hooks/classes/modules';
 import { useCommand } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { RecordsEmptyState } from '@/screens/shared/layout/RecordsEmptyState';

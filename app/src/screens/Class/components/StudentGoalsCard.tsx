@@ -2,7 +2,7 @@ import { formatStudentName } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { Separator } from '@/components/layouts';
 import { Avatar, Card, IconButton, ListRow } from '@/components/ui';
-import type { StudentGoals } from '@/hooks/goals';
+import type { StudentGoals } from '@/hooks/students/goals';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useTranslation } from '@/locales/useTranslation';
 import { GoalRow } from '@/screens/shared/goals/GoalRow';

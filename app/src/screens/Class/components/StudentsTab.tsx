@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Column, List, Section } from '@/components/layouts';
 import { Avatar, EmptyState, ListRow, type Action } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
-import { useRoster } from '@/hooks/students';
+import { useRoster } from '@/hooks/students/students';
 import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { NoPhotosBadge } from '@/screens/shared/students/NoPhotosBadge';

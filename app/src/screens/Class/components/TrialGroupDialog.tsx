@@ -1,7 +1,7 @@
 import { formatStudentName } from '@noticebook/domain';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui';
-import type { StudentGoals } from '@/hooks/goals';
+import type { StudentGoals } from '@/hooks/students/goals';
 import { useTranslation } from '@/locales/useTranslation';
 import { ChecklistDialog } from '@/screens/shared/editors/ChecklistDialog';
 

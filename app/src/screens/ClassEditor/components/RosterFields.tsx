@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useController, useFieldArray } from 'react-hook-form';
 import { Section, useItemsAboveFoldFirst } from '@/components/layouts';
 import { Avatar, Button, Card, IconButton, ListRow } from '@/components/ui';
-import { useStudentsWithClasses } from '@/hooks/students';
+import { useStudentsWithClasses } from '@/hooks/students/students';
 import { useTranslation } from '@/locales/useTranslation';
 import { BLANK_STUDENT_DRAFT, type ClassForm } from '../classForm';
 import { NewStudentRow } from './NewStudentRow';

@@ -5,9 +5,9 @@ import sortBy from 'lodash/sortBy';
 import type { ReactElement } from 'react';
 import { CardGrid } from '@/components/layouts';
 import { useFormatters } from '@/components/texts';
-import type { ClassSummary } from '@/hooks/classes';
+import type { ClassSummary } from '@/hooks/classes/classes';
 import { useStackNavigation } from '@/hooks/navigation';
-import { useUpcomingReminders } from '@/hooks/reminders';
+import { useUpcomingReminders } from '@/hooks/classes/reminders';
 import { useTranslation } from '@/locales/useTranslation';
 import { AgendaSection, type AgendaItem } from './AgendaSection';
 

@@ -3,7 +3,7 @@ import { styled } from 'styled-components/native';
 import { Column, Row } from '@/components/layouts';
 import { Heading, MonoLabel } from '@/components/texts';
 import { Badge, Card } from '@/components/ui';
-import type { ClassSummary } from '@/hooks/classes';
+import type { ClassSummary } from '@/hooks/classes/classes';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useTranslation } from '@/locales/useTranslation';
 import { SyncBadge } from '@/screens/shared/changes/SyncBadge';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { CardGrid } from '@/components/layouts';
 import { ListRow, StatusDisc } from '@/components/ui';
-import { useInboxCount, useTodayFiledCount } from '@/hooks/evidence';
+import { useInboxCount, useTodayFiledCount } from '@/hooks/evidence/evidence';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';

@@ -3,7 +3,11 @@ import { styled } from 'styled-components/native';
 import { Column, Row } from '@/components/layouts';
 import { Body, Heading, MonoLabel } from '@/components/texts';
 import { Button, Card } from '@/components/ui';
-import { FIRST_STEPS, useNextStep, type NextStep } from '@/hooks/firstSteps';
+import {
+  FIRST_STEPS,
+  useNextStep,
+  type NextStep,
+} from '@/hooks/classes/firstSteps';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';

@@ -2,7 +2,7 @@ import { formatStudentName, LOOKBACK_WEEK_COUNT } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { CardGrid, Section } from '@/components/layouts';
 import { ListRow } from '@/components/ui';
-import { useMostOverdueStudents } from '@/hooks/coverage';
+import { useMostOverdueStudents } from '@/hooks/classes/coverage';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';

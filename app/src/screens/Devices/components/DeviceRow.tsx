@@ -12,7 +12,7 @@ import {
   useConfirm,
   useToast,
 } from '@/components/ui';
-import { useAccountActions } from '@/hooks/account';
+import { useAccountActions } from '@/hooks/account/account';
 import { useTranslation } from '@/locales/useTranslation';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';
 

@@ -13,8 +13,11 @@ import {
   useToast,
 } from '@/components/ui';
 import { useAbortableTask } from '@/hooks/abortableTask';
-import { useExportArchive, type ArchiveRequest } from '@/hooks/archives';
-import { usePendingUploads } from '@/hooks/media';
+import {
+  useExportArchive,
+  type ArchiveRequest,
+} from '@/hooks/exports/archives';
+import { usePendingUploads } from '@/hooks/evidence/media';
 import { useIsOnline, useOutboxEntries } from '@/hooks/sync';
 import { useTranslation } from '@/locales/useTranslation';
 import { WorkspaceScreen } from '@/screens/shared/layout/WorkspaceScreen';

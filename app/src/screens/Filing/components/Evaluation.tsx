@@ -7,7 +7,7 @@ import {
 import isEqual from 'lodash/isEqual';
 import { useState, type ReactElement } from 'react';
 import { Button, useConfirm } from '@/components/ui';
-import type { FilingDetails } from '@/hooks/filings';
+import type { FilingDetails } from '@/hooks/evidence/filings';
 import { useCommand } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { RatingPicker } from '../../shared/filingForm/RatingPicker';

@@ -4,7 +4,7 @@ import { styled } from 'styled-components/native';
 import { Column, Separator } from '@/components/layouts';
 import { Body } from '@/components/texts';
 import { Avatar, Card, ListRow, StatusDisc } from '@/components/ui';
-import type { FilingDetails } from '@/hooks/filings';
+import type { FilingDetails } from '@/hooks/evidence/filings';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';

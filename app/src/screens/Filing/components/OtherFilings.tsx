@@ -2,7 +2,7 @@ import { formatStudentName, type Filing } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { Row, Section } from '@/components/layouts';
 import { Avatar, ListRow } from '@/components/ui';
-import { useFilings } from '@/hooks/filings';
+import { useFilings } from '@/hooks/evidence/filings';
 import { useTranslation } from '@/locales/useTranslation';
 import {
   FilingPurposeLabel,

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Column, Row } from '@/components/layouts';
 import { Body, Caption, Heading, useFormatters } from '@/components/texts';
 import { Card } from '@/components/ui';
-import { ExpandableText } from '@/components/ui/ExpandableText';
+import { ExpandableText } from '@/components/ui/content/ExpandableText';
 import { useTranslation } from '@/locales/useTranslation';
 import {
   GoalRing,

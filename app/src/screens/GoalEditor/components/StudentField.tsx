@@ -2,7 +2,7 @@ import { formatStudentName } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { FocusTarget } from '@/components/forms';
-import { useRoster } from '@/hooks/students';
+import { useRoster } from '@/hooks/students/students';
 import { useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { PickerField } from '@/screens/shared/editors/PickerField';

@@ -6,7 +6,7 @@ import {
 import { useMemo, type ReactElement } from 'react';
 import { DataGrid, type CellPlacement } from '@/components/grid';
 import { useFormatters } from '@/components/texts';
-import { useCurrentMinute } from '@/hooks/clock';
+import { useCurrentMinute } from '@/hooks/platform/clock';
 import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { createCellLabels } from '../markLabels';

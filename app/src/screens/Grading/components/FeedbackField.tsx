@@ -6,7 +6,7 @@ import { FormTextField } from '@/components/forms';
 import { Column } from '@/components/layouts';
 import { Caption } from '@/components/texts';
 import { Chip, ChipRow } from '@/components/ui';
-import { useFeedbackPhrases } from '@/hooks/feedback';
+import { useFeedbackPhrases } from '@/hooks/assessment/feedback';
 import { useTranslation } from '@/locales/useTranslation';
 import type { GradeForm } from '../useGradeForm';
 

@@ -12,7 +12,7 @@ import { FormTextField } from '@/components/forms';
 import { Column, Section } from '@/components/layouts';
 import { FormMatrixGrid } from '@/components/matrix';
 import { Notice } from '@/components/ui';
-import type { QueueEntry } from '@/hooks/grades';
+import type { QueueEntry } from '@/hooks/assessment/grades';
 import { useTranslation } from '@/locales/useTranslation';
 import { setScore, type GradeForm } from '../useGradeForm';
 import { useSingleKeyShortcuts } from '../useSingleKeyShortcuts';

@@ -3,8 +3,8 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { PaneList, Row } from '@/components/layouts';
 import { ListRow } from '@/components/ui';
 import { useStableCallback } from '@/components/ui/useStableCallback';
-import { useActivitySummary } from '@/hooks/activities';
-import type { QueueEntry } from '@/hooks/grades';
+import { useActivitySummary } from '@/hooks/assessment/activities';
+import type { QueueEntry } from '@/hooks/assessment/grades';
 import { useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import {

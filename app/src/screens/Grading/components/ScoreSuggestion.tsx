@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Caption } from '@/components/texts';
 import { Button } from '@/components/ui';
-import type { QueueEntry } from '@/hooks/grades';
+import type { QueueEntry } from '@/hooks/assessment/grades';
 import { useTranslation } from '@/locales/useTranslation';
 import { setScore, type GradeForm } from '../useGradeForm';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Row } from '@/components/layouts';
 import { Caption } from '@/components/texts';
 import { IconButton } from '@/components/ui';
-import type { QueueEntry } from '@/hooks/grades';
+import type { QueueEntry } from '@/hooks/assessment/grades';
 import { useTranslation } from '@/locales/useTranslation';
 import { GradeBadges } from '@/screens/shared/assessment/GradeLabels';
 

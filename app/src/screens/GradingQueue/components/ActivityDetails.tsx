@@ -9,9 +9,9 @@ import {
   ProgressRing,
   type IconName,
 } from '@/components/ui';
-import type { ActivitySummary } from '@/hooks/activities';
+import type { ActivitySummary } from '@/hooks/assessment/activities';
 import { useRecord } from '@/hooks/workspace';
-import { ExpandableText } from '@/components/ui/ExpandableText';
+import { ExpandableText } from '@/components/ui/content/ExpandableText';
 import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { SyncBadge } from '@/screens/shared/changes/SyncBadge';

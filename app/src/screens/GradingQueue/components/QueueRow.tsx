@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { Row } from '@/components/layouts';
 import { Caption } from '@/components/texts';
 import { Badge, Icon, ListRow } from '@/components/ui';
-import type { QueueEntry, QueueFilter } from '@/hooks/grades';
+import type { QueueEntry, QueueFilter } from '@/hooks/assessment/grades';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';

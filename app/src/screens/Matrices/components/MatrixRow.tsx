@@ -10,7 +10,7 @@ import {
   useToast,
   type MenuAction,
 } from '@/components/ui';
-import { useMatrixUsage } from '@/hooks/matrices';
+import { useMatrixUsage } from '@/hooks/assessment/matrices';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCommand, useHasAllRecords } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';

@@ -1,7 +1,7 @@
 import type { QualityMatrix } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { Notice, useToast } from '@/components/ui';
-import { useMatrixUsage } from '@/hooks/matrices';
+import { useMatrixUsage } from '@/hooks/assessment/matrices';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useTranslation } from '@/locales/useTranslation';
 import { useRunAction } from '@/screens/shared/actions/useRunAction';

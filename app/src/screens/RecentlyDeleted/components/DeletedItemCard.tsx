@@ -9,7 +9,7 @@ import type { ReactElement } from 'react';
 import { Row } from '@/components/layouts';
 import { Caption, joinDetails, useFormatters } from '@/components/texts';
 import { Badge, Button, Card, ListRow, StatusDisc } from '@/components/ui';
-import type { DeletedItem } from '@/hooks/recentlyDeleted';
+import type { DeletedItem } from '@/hooks/evidence/recentlyDeleted';
 import { useTranslation } from '@/locales/useTranslation';
 import { EvidenceThumbnail } from '@/screens/shared/evidence/EvidenceThumbnail';
 import { SyncBadge } from '@/screens/shared/changes/SyncBadge';

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Column, Row } from '@/components/layouts';
 import { Caption, Heading } from '@/components/texts';
 import { Card, Chip } from '@/components/ui';
-import { usePromptLevel, type GoalTrials } from '@/hooks/trials';
+import { usePromptLevel, type GoalTrials } from '@/hooks/students/trials';
 import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { OptionDialog } from '@/screens/shared/editors/OptionDialog';

@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { Column } from '@/components/layouts';
 import { Caption, Heading } from '@/components/texts';
 import { Card, ChipGroup } from '@/components/ui';
-import { usePromptLevel, type GoalTrials } from '@/hooks/trials';
+import { usePromptLevel, type GoalTrials } from '@/hooks/students/trials';
 import { useTranslation } from '@/locales/useTranslation';
 import {
   AccuracyRing,

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { FormDateTimeField } from '@/components/forms';
 import { Section } from '@/components/layouts';
 import { Button, Chip, ChipRow, Dialog } from '@/components/ui';
-import { useValidatedForm } from '@/hooks/forms';
+import { useValidatedForm } from '@/hooks/forms/forms';
 import { useTranslation } from '@/locales/useTranslation';
 import { DATE_PRESETS, type DateFilter, type DateRange } from '../dateFilter';
 import type { FilterDialogProps } from './filterDialogProps';

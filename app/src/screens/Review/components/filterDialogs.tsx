@@ -1,8 +1,11 @@
 import { EVIDENCE_KINDS, formatStudentName } from '@noticebook/domain';
 import type { ComponentType, ReactElement } from 'react';
 import { Button, Dialog } from '@/components/ui';
-import { useActiveClasses } from '@/hooks/classes';
-import { useClassOptions, useGoalOptions } from '@/hooks/filingOptions';
+import { useActiveClasses } from '@/hooks/classes/classes';
+import {
+  useClassOptions,
+  useGoalOptions,
+} from '@/hooks/evidence/filingOptions';
 import { useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { ActivityDialog } from '@/screens/shared/assessment/ActivityDialog';

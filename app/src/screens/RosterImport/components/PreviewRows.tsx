@@ -19,7 +19,7 @@ import {
   ListRow,
   StatusDisc,
 } from '@/components/ui';
-import { useStudentsWithClasses } from '@/hooks/students';
+import { useStudentsWithClasses } from '@/hooks/students/students';
 import { useTranslation } from '@/locales/useTranslation';
 import { useClassLabel } from '@/screens/shared/classes/useClassLabel';
 import type { Question } from '../useRosterPlan';

@@ -7,7 +7,7 @@ import {
   useImportRoster,
   useRosterRecords,
   type RosterRecords,
-} from '@/hooks/rosters';
+} from '@/hooks/students/rosters';
 import { useTranslation } from '@/locales/useTranslation';
 import type { RosterSource } from '@/services/rosters/rosterFile';
 import { useWindowLayout } from '@/themes';

@@ -5,7 +5,10 @@ import { FormTextField } from '@/components/forms';
 import { Column, Row } from '@/components/layouts';
 import { Body, Caption } from '@/components/texts';
 import { Button, Card, Icon, Notice, StatusDisc } from '@/components/ui';
-import { useDescribeRosterError, useRosterFile } from '@/hooks/rosters';
+import {
+  useDescribeRosterError,
+  useRosterFile,
+} from '@/hooks/students/rosters';
 import { useIsOnline } from '@/hooks/sync';
 import { useTranslation } from '@/locales/useTranslation';
 import type { RosterSource } from '@/services/rosters/rosterFile';

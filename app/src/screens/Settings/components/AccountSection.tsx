@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Section } from '@/components/layouts';
 import { Avatar, IconButton, ListRow, StatusDisc } from '@/components/ui';
-import { useAccount } from '@/hooks/account';
+import { useAccount } from '@/hooks/account/account';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useSession } from '@/hooks/session';
 import { useTranslation } from '@/locales/useTranslation';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Notice, StatusDisc, SwitchRow } from '@/components/ui';
-import { useAuthenticate, useIsAppLockEnabled } from '@/hooks/appLock';
+import { useAuthenticate, useIsAppLockEnabled } from '@/hooks/account/appLock';
 import { usePreferences } from '@/hooks/session';
 import { useTranslation } from '@/locales/useTranslation';
 import type { AuthenticationResult } from '@/services/lock/types';

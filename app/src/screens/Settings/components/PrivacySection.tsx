@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Section } from '@/components/layouts';
 import { ListRow, StatusDisc } from '@/components/ui';
-import { isAppLockSupported } from '@/hooks/appLock';
+import { isAppLockSupported } from '@/hooks/account/appLock';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useTranslation } from '@/locales/useTranslation';
 import { AppLockSwitch } from './AppLockSwitch';

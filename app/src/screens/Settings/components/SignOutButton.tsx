@@ -4,7 +4,7 @@ import { Column } from '@/components/layouts';
 import { Body } from '@/components/texts';
 import { Button, Dialog } from '@/components/ui';
 import { useStoredNoteDraft } from '@/hooks/capture/note';
-import { useDeletedUploads } from '@/hooks/media';
+import { useDeletedUploads } from '@/hooks/evidence/media';
 import { useSessionController } from '@/hooks/session';
 import { useTranslation } from '@/locales/useTranslation';
 import { UnsyncedItemRow } from '../../shared/changes/UnsyncedItemRow';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Section } from '@/components/layouts';
 import { Button, Notice } from '@/components/ui';
-import { useRetryUpload } from '@/hooks/media';
+import { useRetryUpload } from '@/hooks/evidence/media';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useSyncStatus } from '@/hooks/sync';
 import { useWorkspace } from '@/hooks/workspace';

@@ -7,7 +7,7 @@ import {
   useServerChoice,
   useServerUrl,
   useSignInActions,
-} from '@/hooks/signIn';
+} from '@/hooks/account/signIn';
 import { useTranslation } from '@/locales/useTranslation';
 import type { SignInLink } from '@/services/auth/signInLink';
 import { OpenAppButton } from '@/screens/shared/account/OpenAppButton';

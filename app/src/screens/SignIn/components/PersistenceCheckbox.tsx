@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { CheckboxRow } from '@/components/ui';
-import { IS_BROWSER } from '@/hooks/signIn';
+import { IS_BROWSER } from '@/hooks/account/signIn';
 import { useTranslation } from '@/locales/useTranslation';
 
 export interface Persistence {

@@ -2,7 +2,7 @@ import { tallyTrials } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { ListRow } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
-import type { GoalTrials } from '@/hooks/trials';
+import type { GoalTrials } from '@/hooks/students/trials';
 import {
   AccuracyRing,
   useTallyLabel,

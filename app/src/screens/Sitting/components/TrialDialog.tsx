@@ -2,7 +2,7 @@ import { buildEdit, filingFieldsSchema, type Filing } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { FormChipGroup } from '@/components/forms';
 import { Button, Dialog } from '@/components/ui';
-import { useValidatedForm } from '@/hooks/forms';
+import { useValidatedForm } from '@/hooks/forms/forms';
 import { useCommand } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { SaveFooter } from '@/screens/shared/editors/SaveFooter';

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Column, Row } from '@/components/layouts';
 import { Body, Heading, Typography, useFormatters } from '@/components/texts';
 import { Card, Notice, StatusDisc } from '@/components/ui';
-import type { DeletionPreview } from '@/hooks/studentDeletion';
+import type { DeletionPreview } from '@/hooks/students/studentDeletion';
 import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 import { EnrolmentDialog } from '@/screens/shared/students/EnrolmentDialog';

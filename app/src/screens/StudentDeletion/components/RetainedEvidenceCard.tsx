@@ -2,7 +2,7 @@ import { formatStudentName } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { useFormatters } from '@/components/texts';
 import { useStackNavigation } from '@/hooks/navigation';
-import type { RetainedEvidence } from '@/hooks/studentDeletion';
+import type { RetainedEvidence } from '@/hooks/students/studentDeletion';
 import { useTranslation } from '@/locales/useTranslation';
 import { EvidenceThumbnail } from '@/screens/shared/evidence/EvidenceThumbnail';
 import { RetainedItemCard, type SelectionProps } from './RetainedItemCard';

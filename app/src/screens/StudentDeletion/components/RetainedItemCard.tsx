@@ -2,7 +2,7 @@ import truncate from 'lodash/truncate';
 import type { ReactElement } from 'react';
 import { Column, Row, Separator } from '@/components/layouts';
 import { Button, Card, CheckboxRow, ListRow } from '@/components/ui';
-import type { RetainedItem } from '@/hooks/studentDeletion';
+import type { RetainedItem } from '@/hooks/students/studentDeletion';
 import { useTranslation } from '@/locales/useTranslation';
 
 const ACCESSIBLE_EXCERPT_LENGTH = 80;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { joinDetails } from '@/components/texts';
 import { useStackNavigation } from '@/hooks/navigation';
-import type { RetainedText } from '@/hooks/studentDeletion';
+import type { RetainedText } from '@/hooks/students/studentDeletion';
 import { useTranslation } from '@/locales/useTranslation';
 import { RetainedItemCard, type SelectionProps } from './RetainedItemCard';
 

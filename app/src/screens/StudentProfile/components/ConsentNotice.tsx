@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui';
-import { useFiledMedia } from '@/hooks/consent';
+import { useFiledMedia } from '@/hooks/students/consent';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useTranslation } from '@/locales/useTranslation';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { List, Section } from '@/components/layouts';
 import type { Action } from '@/components/ui';
-import { useFilings } from '@/hooks/filings';
+import { useFilings } from '@/hooks/evidence/filings';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useTranslation } from '@/locales/useTranslation';
 import { RecordsEmptyState } from '@/screens/shared/layout/RecordsEmptyState';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Section } from '@/components/layouts';
 import { Button, ListRow, StatusDisc } from '@/components/ui';
-import { useStudentGoals } from '@/hooks/goals';
+import { useStudentGoals } from '@/hooks/students/goals';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useTranslation } from '@/locales/useTranslation';
 import { GoalRow } from '@/screens/shared/goals/GoalRow';

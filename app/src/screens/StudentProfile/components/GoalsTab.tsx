@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { List, Section } from '@/components/layouts';
 import { EmptyState, type Action } from '@/components/ui';
-import { useStudentGoals } from '@/hooks/goals';
+import { useStudentGoals } from '@/hooks/students/goals';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';

@@ -8,7 +8,7 @@ import { Row, SectionedList } from '@/components/layouts';
 import { Caption, MonoLabel, useFormatters } from '@/components/texts';
 import { Badge, EmptyState, ListRow } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
-import { useStudentGrades, type ClassGrades } from '@/hooks/profile';
+import { useStudentGrades, type ClassGrades } from '@/hooks/students/profile';
 import { useHasAllRecords } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Section } from '@/components/layouts';
 import { Button, ListRow, StatusDisc } from '@/components/ui';
-import type { StudentOverview } from '@/hooks/profile';
+import type { StudentOverview } from '@/hooks/students/profile';
 import { useTranslation } from '@/locales/useTranslation';
 import { FilingRow } from '@/screens/shared/filings/FilingRow';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { BelowFold, SideBySide } from '@/components/layouts';
-import { useStudentOverview } from '@/hooks/profile';
+import { useStudentOverview } from '@/hooks/students/profile';
 import { useHasAllRecords } from '@/hooks/workspace';
 import { useWindowLayout } from '@/themes';
 import { RecordsLoading } from '@/screens/shared/layout/RecordsLoading';

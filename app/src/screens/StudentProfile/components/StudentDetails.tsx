@@ -5,10 +5,10 @@ import { Column, Row, Separator } from '@/components/layouts';
 import { Caption, MonoLabel, Typography } from '@/components/texts';
 import { Avatar, Button, Card } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
-import type { StudentWithClasses } from '@/hooks/students';
+import type { StudentWithClasses } from '@/hooks/students/students';
 import { useTranslation } from '@/locales/useTranslation';
 import { ClassBadges } from '@/screens/shared/classes/ClassBadges';
-import { ExpandableText } from '@/components/ui/ExpandableText';
+import { ExpandableText } from '@/components/ui/content/ExpandableText';
 import { SyncBadge } from '@/screens/shared/changes/SyncBadge';
 
 /** Extends into the card's padding, so that the buttons' labels align with its text. */

@@ -1,4 +1,4 @@
-import type { StudentWithClasses } from '@/hooks/students';
+import type { StudentWithClasses } from '@/hooks/students/students';
 
 export type ProfileTabName = 'overview' | 'evidence' | 'goals' | 'grades';
 

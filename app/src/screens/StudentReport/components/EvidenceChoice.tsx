@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { Row } from '@/components/layouts';
 import { Caption, useFormatters } from '@/components/texts';
 import { Badge, ListRow } from '@/components/ui';
-import { useThumbnailUri } from '@/hooks/media';
+import { useThumbnailUri } from '@/hooks/evidence/media';
 import { useTranslation } from '@/locales/useTranslation';
 import { EvidenceThumbnail } from '@/screens/shared/evidence/EvidenceThumbnail';
 

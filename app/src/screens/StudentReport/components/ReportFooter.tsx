@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { Caption } from '@/components/texts';
 import { Button, Notice } from '@/components/ui';
 import { useAbortableTask } from '@/hooks/abortableTask';
-import { MAX_PICTURE_COUNT } from '@/hooks/reports';
+import { MAX_PICTURE_COUNT } from '@/hooks/exports/reports';
 import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';
 

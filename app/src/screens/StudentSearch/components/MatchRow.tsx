@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { Row } from '@/components/layouts';
 import { Avatar, ListRow } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
-import type { StudentWithClasses } from '@/hooks/students';
+import type { StudentWithClasses } from '@/hooks/students/students';
 import { useTranslation } from '@/locales/useTranslation';
 import { ClassBadges } from '@/screens/shared/classes/ClassBadges';
 import { NoPhotosBadge } from '@/screens/shared/students/NoPhotosBadge';

@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui';
-import { IS_BROWSER, useOpenInApp, usePendingLink } from '@/hooks/signIn';
+import {
+  IS_BROWSER,
+  useOpenInApp,
+  usePendingLink,
+} from '@/hooks/account/signIn';
 import { useTranslation } from '@/locales/useTranslation';
 
 /** In a browser, hands the pending sign-in link to the phone app. */

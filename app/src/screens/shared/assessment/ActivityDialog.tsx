@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { joinDetails, useFormatters } from '@/components/texts';
-import { useActivityOptions } from '@/hooks/filingOptions';
+import { useActivityOptions } from '@/hooks/evidence/filingOptions';
 import { useTranslation } from '@/locales/useTranslation';
 import { OptionDialog, type OptionDialogProps } from '../editors/OptionDialog';
 import { useClassLabel } from '../classes/useClassLabel';

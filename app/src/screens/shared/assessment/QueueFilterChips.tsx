@@ -5,7 +5,7 @@ import {
   QUEUE_FILTERS,
   type QueueEntry,
   type QueueFilter,
-} from '@/hooks/grades';
+} from '@/hooks/assessment/grades';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useTranslation } from '@/locales/useTranslation';
 

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ProgressStrip } from '@/components/ui/ProgressStrip';
+import { ProgressStrip } from '@/components/ui/feedback/ProgressStrip';
 import { useSyncStatus } from '@/hooks/sync';
 import { useTranslation } from '@/locales/useTranslation';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Row } from '@/components/layouts';
 import { Caption, useFormatters } from '@/components/texts';
 import { Button, ListRow, ProgressBar, StatusDisc } from '@/components/ui';
-import { useRetryUpload } from '@/hooks/media';
+import { useRetryUpload } from '@/hooks/evidence/media';
 import { useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import type { PendingUpload } from '@/services/media/types';

@@ -1,6 +1,6 @@
 import partition from 'lodash/partition';
 import { useMemo } from 'react';
-import { usePendingUploads } from '@/hooks/media';
+import { usePendingUploads } from '@/hooks/evidence/media';
 import { useOutboxEntries, useSyncProblems } from '@/hooks/sync';
 import type { PendingUpload } from '@/services/media/types';
 import type { OutboxEntry } from '@/services/store/outboxEntry';

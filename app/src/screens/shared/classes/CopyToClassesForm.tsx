@@ -6,7 +6,10 @@ import { z } from 'zod';
 import { CardGrid } from '@/components/layouts';
 import { Caption, joinDetails } from '@/components/texts';
 import { CheckboxRow, EmptyState } from '@/components/ui';
-import { useClassIdsWithTitle, type CopyToClasses } from '@/hooks/copies';
+import {
+  useClassIdsWithTitle,
+  type CopyToClasses,
+} from '@/hooks/classes/copies';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useTranslation } from '@/locales/useTranslation';
 import { useUndoToast } from '../actions/useUndoToast';

@@ -1,4 +1,4 @@
-import { useActiveClasses } from '@/hooks/classes';
+import { useActiveClasses } from '@/hooks/classes/classes';
 import type { Option } from '../editors/OptionDialog';
 
 /** The active classes other than `classId`. They show their terms only if those differ. */

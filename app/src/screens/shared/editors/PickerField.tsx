@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { styled } from 'styled-components/native';
 import { Body } from '@/components/texts';
 import { Field, Icon, Touchable, useFieldDescription } from '@/components/ui';
-import type { FieldProps } from '@/components/ui/Field';
-import { InputFrame } from '@/components/ui/InputFrame';
+import type { FieldProps } from '@/components/ui/inputs/Field';
+import { InputFrame } from '@/components/ui/inputs/InputFrame';
 import { useTranslation } from '@/locales/useTranslation';
 
 const Trigger = styled(Touchable)`

@@ -1,11 +1,11 @@
 import { useRef } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useFormRecovery } from '@/hooks/formRecovery';
+import { useFormRecovery } from '@/hooks/forms/formRecovery';
 import {
   useValidatedForm,
   type ValidatedForm,
   type ValidatedFormOptions,
-} from '@/hooks/forms';
+} from '@/hooks/forms/forms';
 import { useConfirmDiscard } from './useConfirmDiscard';
 import { useLeaveGuard } from './useLeaveGuard';
 

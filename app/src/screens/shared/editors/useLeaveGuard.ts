@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useStackNavigation } from '@/hooks/navigation';
-import { useUnloadWarning } from '@/hooks/unloadWarning';
+import { useUnloadWarning } from '@/hooks/platform/unloadWarning';
 
 /** While `hasUnsavedWork`, the screen closes only if `confirmLeaving` resolves to true, and a browser asks before it unloads the page. */
 export function useLeaveGuard(

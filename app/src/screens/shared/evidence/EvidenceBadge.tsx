@@ -2,7 +2,7 @@ import type { Evidence } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { useFormatters } from '@/components/texts';
 import { Badge } from '@/components/ui';
-import { useUploadStatus } from '@/hooks/media';
+import { useUploadStatus } from '@/hooks/evidence/media';
 import { useRecordSyncState } from '@/hooks/sync';
 import { useTranslation } from '@/locales/useTranslation';
 import { SyncBadge } from '../changes/SyncBadge';

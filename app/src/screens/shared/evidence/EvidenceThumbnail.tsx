@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { styled } from 'styled-components/native';
 import { Icon } from '@/components/ui';
-import { useThumbnailUri } from '@/hooks/media';
+import { useThumbnailUri } from '@/hooks/evidence/media';
 import type { Tone } from '@/themes';
 import { evidenceKindStyles } from './evidenceKindStyles';
 

@@ -2,7 +2,7 @@ import type { Activity } from '@noticebook/domain';
 import type { ReactElement } from 'react';
 import { Caption } from '@/components/texts';
 import { Button } from '@/components/ui';
-import { useActiveClasses } from '@/hooks/classes';
+import { useActiveClasses } from '@/hooks/classes/classes';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useRecords, useWorkspace } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';

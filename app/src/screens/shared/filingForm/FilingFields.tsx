@@ -9,7 +9,7 @@ import { FocusTarget, FormSwitch, FormTextField } from '@/components/forms';
 import { Column, Row, Section } from '@/components/layouts';
 import { Chip } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
-import { useStudentsWithClasses } from '@/hooks/students';
+import { useStudentsWithClasses } from '@/hooks/students/students';
 import { useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { useWindowLayout } from '@/themes';

@@ -5,7 +5,7 @@ import { MatrixGrid } from '@/components/matrix';
 import { Body } from '@/components/texts';
 import { Button } from '@/components/ui';
 import { useStackNavigation } from '@/hooks/navigation';
-import { useMatrices } from '@/hooks/matrices';
+import { useMatrices } from '@/hooks/assessment/matrices';
 import { useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { OptionDialog } from '../editors/OptionDialog';

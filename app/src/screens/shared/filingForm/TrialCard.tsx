@@ -11,7 +11,7 @@ import {
   FieldError,
   Notice,
 } from '@/components/ui';
-import { useStudentGoalOptions } from '@/hooks/filingOptions';
+import { useStudentGoalOptions } from '@/hooks/evidence/filingOptions';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useTranslation } from '@/locales/useTranslation';
 import { useTrialResultOptions } from '../goals/TrialLabels';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Row } from '@/components/layouts';
 import { Caption, useFormatters } from '@/components/texts';
 import { Badge, Icon, scaleWithText } from '@/components/ui';
-import type { FilingDetails } from '@/hooks/filings';
+import type { FilingDetails } from '@/hooks/evidence/filings';
 import { useTranslation } from '@/locales/useTranslation';
 import { filingPurposeIcons } from './filingPurposeIcons';
 

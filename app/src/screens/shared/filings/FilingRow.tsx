@@ -1,6 +1,6 @@
 import { formatStudentName } from '@noticebook/domain';
 import type { ReactElement } from 'react';
-import type { FilingDetails } from '@/hooks/filings';
+import type { FilingDetails } from '@/hooks/evidence/filings';
 import { useStackNavigation } from '@/hooks/navigation';
 import { EvidenceRow } from '../evidence/EvidenceRow';
 import { FilingPurposeLabel, FilingResultBadges } from './FilingLabels';

@@ -4,7 +4,7 @@ import { styled } from 'styled-components/native';
 import { Row } from '@/components/layouts';
 import { Caption, useFormatters } from '@/components/texts';
 import { ListRow } from '@/components/ui';
-import type { FilingDetails } from '@/hooks/filings';
+import type { FilingDetails } from '@/hooks/evidence/filings';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useTranslation } from '@/locales/useTranslation';
 import { FilingPurposeLabel } from './FilingLabels';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Notice } from '@/components/ui/Notice';
-import { useApplyUpdate } from '@/hooks/updates';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { useApplyUpdate } from '@/hooks/platform/updates';
 import { useTranslation } from '@/locales/useTranslation';
 
 /** Offers a downloaded version. Updating restarts the app, so this is for screens without unsaved work. */

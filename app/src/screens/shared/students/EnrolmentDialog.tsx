@@ -4,7 +4,7 @@ import { Column } from '@/components/layouts';
 import { Caption } from '@/components/texts';
 import { Button, Dialog, Notice, SwitchRow } from '@/components/ui';
 import { useDescribeError } from '@/hooks/errors';
-import { useClassOptions } from '@/hooks/filingOptions';
+import { useClassOptions } from '@/hooks/evidence/filingOptions';
 import { useCommand } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { useClassLabel } from '../classes/useClassLabel';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Section } from '@/components/layouts';
 import { joinDetails } from '@/components/texts';
 import { Avatar, Button, ListRow } from '@/components/ui';
-import { useStudentSearch } from '@/hooks/students';
+import { useStudentSearch } from '@/hooks/students/students';
 import { useTranslation } from '@/locales/useTranslation';
 import { useClassLabel } from '../classes/useClassLabel';
 

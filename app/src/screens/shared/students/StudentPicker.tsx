@@ -19,13 +19,13 @@ import {
   useFieldDescription,
 } from '@/components/ui';
 import { useStableCallback } from '@/components/ui/useStableCallback';
-import { useActiveClasses } from '@/hooks/classes';
+import { useActiveClasses } from '@/hooks/classes/classes';
 import {
   useRoster,
   useStudentSearch,
   useStudentsWithClasses,
   type StudentWithClasses,
-} from '@/hooks/students';
+} from '@/hooks/students/students';
 import { useRecord } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { useClassLabel } from '../classes/useClassLabel';

@@ -13,7 +13,7 @@ import {
 } from 'react-native-zoom-toolkit';
 import { styled, useTheme } from 'styled-components/native';
 import { IconButton, useKeyboardShortcuts } from '@/components/ui';
-import { ModalLayer } from '@/components/ui/ModalLayer';
+import { ModalLayer } from '@/components/ui/overlays/ModalLayer';
 import { useTranslation } from '@/locales/useTranslation';
 import { useWheelZoom } from './wheelZoom';
 

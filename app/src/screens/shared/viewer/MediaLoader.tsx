@@ -4,7 +4,7 @@ import { useState, type ComponentType, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { Card, LoadingState, Notice } from '@/components/ui';
-import { useMediaSource, useThumbnailUri } from '@/hooks/media';
+import { useMediaSource, useThumbnailUri } from '@/hooks/evidence/media';
 import { useTranslation } from '@/locales/useTranslation';
 import { AudioPlayback } from './AudioPlayback';
 import { MediaFrame } from './MediaFrame';

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 import { Icon, Touchable } from '@/components/ui';
-import { useThumbnailUri } from '@/hooks/media';
+import { useThumbnailUri } from '@/hooks/evidence/media';
 import { useTranslation } from '@/locales/useTranslation';
 import { FullScreenPhoto } from './FullScreenPhoto';
 import { MediaFrame } from './MediaFrame';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Column, Row } from '@/components/layouts';
 import { Caption, useFormatters } from '@/components/texts';
 import { Icon, Notice, ProgressBar } from '@/components/ui';
-import { usePendingUploads, useRetryUpload } from '@/hooks/media';
+import { usePendingUploads, useRetryUpload } from '@/hooks/evidence/media';
 import { useTranslation } from '@/locales/useTranslation';
 import { useRunAction } from '../actions/useRunAction';
 

@@ -2,7 +2,7 @@ import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { useIsAppLockEnabled } from '@/hooks/appLock';
+import { useIsAppLockEnabled } from '@/hooks/account/appLock';
 import { useTranslation } from '@/locales/useTranslation';
 import { MediaFrame } from './MediaFrame';
 import type { MediaViewProps } from './mediaViewProps';

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
-import { AppLockedContext } from '@/hooks/appLock';
+import { AppLockedContext } from '@/hooks/account/appLock';
 
 /**
  * Pauses `player` when another screen or the app lock covers this one. An effect cleanup would also

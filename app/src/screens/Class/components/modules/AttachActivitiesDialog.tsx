@@ -4,7 +4,7 @@ import { Column } from '@/components/layouts';
 import { Body } from '@/components/texts';
 import { Button, CheckboxRow, Dialog, Notice } from '@/components/ui';
 import { useDescribeError } from '@/hooks/errors';
-import { useAttachableActivities } from '@/hooks/modules';
+import { useAttachableActivities } from '@/hooks/classes/modules';
 import { useTranslation } from '@/locales/useTranslation';
 import { useSetActivityModule } from './useSetActivityModule';
 

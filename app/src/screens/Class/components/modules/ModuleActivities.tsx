@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { styled } from 'styled-components/native';
 import { Row, Separator } from '@/components/layouts';
 import { Button, IconButton } from '@/components/ui';
-import { useModuleActivities } from '@/hooks/modules';
+import { useModuleActivities } from '@/hooks/classes/modules';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useTranslation } from '@/locales/useTranslation';
 import { ActivityRow } from '../ActivityRow';

@@ -1,11 +1,10 @@
 import { buildEdit } from '@noticebook/domain';
 import { useState, type ReactElement } from 'react';
 import { styled } from 'styled-components/native';
-import { Row } from '@/components/layouts';
-import { DragHandle } from '@/components/layouts/SortableList';
+import { DragHandle, Row } from '@/components/layouts';
 import { Caption, Heading } from '@/components/texts';
 import { Card, Icon, SwitchRow, Touchable } from '@/components/ui';
-import { useModuleActivityCount } from '@/hooks/modules';
+import { useModuleActivityCount } from '@/hooks/classes/modules';
 import { useCommand } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
 import { SyncBadge } from '@/screens/shared/changes/SyncBadge';

@@ -1,7 +1,7 @@
 import type { ClassModule } from '@noticebook/domain';
 import { useState, type ReactElement } from 'react';
 import { ActionMenu, useToast } from '@/components/ui';
-import { useModuleActivityCount } from '@/hooks/modules';
+import { useModuleActivityCount } from '@/hooks/classes/modules';
 import { useStackNavigation } from '@/hooks/navigation';
 import { useCommand } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';

@@ -6,7 +6,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { FormTextField } from '@/components/forms';
 import { Dialog, useToast } from '@/components/ui';
-import { useValidatedForm } from '@/hooks/forms';
+import { useValidatedForm } from '@/hooks/forms/forms';
 import { useServices } from '@/hooks/session';
 import { useCommand } from '@/hooks/workspace';
 import { useTranslation } from '@/locales/useTranslation';
