@@ -1,7 +1,7 @@
 import type { KeyboardEvent, ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import { useTheme } from 'styled-components/native';
-import { navigateOptions } from '../arrowNavigation.web';
+import { navigateOptions } from '../accessibility/arrowNavigation.web';
 import type { TouchableProps } from './touchableProps';
 
 /** Browsers do not scroll sideways to a focused control that is partly visible. */
