@@ -134,14 +134,16 @@ function ClassRolloverForm({
           />
         )}
       </Column>
-      <Notice
-        icon="content-copy"
-        title={t('copies.rolloverContent', {
-          modules: t('modules.count', { count: moduleCount }),
-          activities: t('activities.count', { count: activityCount }),
-        })}
-        message={t('copies.rolloverHint')}
-      />
+      {moduleCount + activityCount > 0 && (
+        <Notice
+          icon="content-copy"
+          title={t('copies.rolloverContent', {
+            modules: t('modules.count', { count: moduleCount }),
+            activities: t('activities.count', { count: activityCount }),
+          })}
+          message={t('copies.rolloverHint')}
+        />
+      )}
     </WorkspaceScreen>
   );
 }

@@ -63,7 +63,7 @@ export function ActivityDetails({
   return (
     <Card>
       <Row gap="md">
-        {!isSpaceLimited && (
+        {studentCount > 0 && !isSpaceLimited && (
           <ProgressRing
             size="small"
             tone={ratio === 1 ? 'success' : 'primary'}
@@ -73,7 +73,7 @@ export function ActivityDetails({
           />
         )}
         <Column grow gap="none">
-          <Body strong>{progress}</Body>
+          {studentCount > 0 && <Body strong>{progress}</Body>}
           <Caption>{joinDetails(details)}</Caption>
           {activity.dueAt !== null && (
             <Caption>
