@@ -1,6 +1,6 @@
 import { useEffect, useRef, type FocusEvent, type ReactElement } from 'react';
 import { focusHeading } from '@/components/ui/accessibility/focus';
-import { isFocusOnScreen } from '@/components/ui/focus.web';
+import { isFocusOnScreen } from '@/components/ui/accessibility/focus.web';
 import type { FocusRestorerProps } from './focusRestorerProps';
 
 /** Makes an inactive screen unreachable. On its return, focus goes where it last was, or else to the heading. */
