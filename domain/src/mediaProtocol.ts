@@ -6,9 +6,10 @@ export const MEDIA_VARIANTS = ['media', 'thumbnail'] as const;
 export type MediaVariant = (typeof MEDIA_VARIANTS)[number];
 
 export const UPLOAD_LIMITS = {
-  /** The app sends a larger file in parts of `partBytes`. */
+  /** The app sends a larger file in parts of `partBytes`, or up to `maxPartBytes` on a fast connection. */
   wholeFileBytes: 8 * 1024 * 1024,
   partBytes: 4 * 1024 * 1024,
+  maxPartBytes: 20 * 1024 * 1024,
   /** The smallest part that the server accepts, other than the last. */
   minPartBytes: 256 * 1024,
   thumbnailBytes: 1024 * 1024,

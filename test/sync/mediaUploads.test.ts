@@ -81,6 +81,16 @@ test('a small file overtakes a large one between its parts', async () => {
   expect(listUploadedIds()).toEqual([large.id, small.id, large.id, large.id]);
 });
 
+test('a video arrives whole in the large parts of a fast connection', async () => {
+  const video = createVideoBytes(32 * MEGABYTE);
+  // With the clock stopped, every part counts as fast.
+  vi.useFakeTimers({ toFake: ['Date'] });
+  const { id } = await captureMedia(fixture.device, 'video', video);
+  await waitUntilMediaSynced(fixture.device);
+  expect(listUploadedIds().length).toBeLessThan(video.length / (4 * MEGABYTE));
+  expect(await getServerHash(id)).toBe(hashBytes(video));
+});
+
 test('a stalled upload delays no other change', async () => {
   const { device, api } = fixture;
   const stall = device.proxy.addFault({ type: 'stall', match: isUpload });

@@ -7,6 +7,7 @@ import { BackgroundTask } from './backgroundTask';
 import { getSizeBytes, type Capture } from './capture';
 import type { CaptureRegistry } from './captureRegistry';
 import type { MediaRequests, UploadResult } from './mediaRequests';
+import { PartSizer } from './partSizer';
 import {
   getFailureReason,
   getRemainingDelay,
@@ -35,6 +36,7 @@ export class UploadLane {
   /** Captures that `resume` allows one attempt ahead of their schedule. */
   private readonly expeditedCaptures = new WeakSet<Capture>();
   private readonly sentTimes = new WeakMap<Capture, number>();
+  private readonly partSizers = new WeakMap<Capture, PartSizer>();
   private activeAttempt:
     { capture: Capture; controller: AbortController } | undefined;
   private pause: { startedAt: number; version: number | undefined } | undefined;
@@ -184,10 +186,13 @@ export class UploadLane {
     const { evidenceId, sentBytes: offset } = capture.marker;
     const fileBytes = getSizeBytes(capture);
     const isWhole = fileBytes <= UPLOAD_LIMITS.wholeFileBytes;
+    const partSizer = this.partSizers.get(capture) ?? new PartSizer(fileBytes);
+    this.partSizers.set(capture, partSizer);
     const length = isWhole
       ? fileBytes
-      : Math.min(UPLOAD_LIMITS.partBytes, fileBytes - offset);
-    return requests.uploadFile(evidenceId, {
+      : Math.min(partSizer.getPartBytes(), fileBytes - offset);
+    const startedAt = Date.now();
+    const result = await requests.uploadFile(evidenceId, {
       fieldName: 'file',
       uri,
       part: isWhole ? undefined : { offset, length, fileBytes },
@@ -197,6 +202,10 @@ export class UploadLane {
           transferredBytes: offset + fraction * length,
         }),
     });
+    if (result.kind === 'ok')
+      partSizer.recordSuccess(length, Date.now() - startedAt);
+    else partSizer.recordFailure();
+    return result;
   }
 
   /**
