@@ -6,7 +6,7 @@ type RouteName = keyof ReactNavigation.RootParamList;
 const TITLE_KEYS = {
   ActivityCopy: 'copies.copyToClasses',
   ActivityEditor: 'activities.types.activity',
-  AnnouncementEditor: 'announcements.title',
+  AnnouncementEditor: 'classes.tabs.announcements',
   ArchivedClasses: 'classes.archiveTitle',
   Capture: 'evidence.capture',
   ChangeGroup: 'changes.title',
@@ -50,7 +50,7 @@ const TITLE_KEYS = {
   StudentProfile: 'profile.title',
   StudentReport: 'reports.title',
   StudentSearch: 'search.title',
-  Unsynced: 'settings.groups.changes',
+  Unsynced: 'settings.title',
   WorkspaceExport: 'reports.export.title',
 } as const satisfies Record<RouteName, ParseKeys>;
 
