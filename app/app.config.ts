@@ -1,4 +1,15 @@
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { parseEnv } from 'node:util';
 import type { ExpoConfig } from 'expo/config';
+
+// Expo reads only `app/.env`, but a school keeps its settings in the server's file.
+const ENV_FILE_PATH = path.join(__dirname, '../.env');
+const environment = {
+  ...(existsSync(ENV_FILE_PATH) &&
+    parseEnv(readFileSync(ENV_FILE_PATH, 'utf8').trim())),
+  ...process.env,
+};
 
 const APPLICATION_ID = 'org.noticebook.app';
 /** The stores require a higher number for every upload. */
@@ -122,8 +133,8 @@ const config: ExpoConfig = {
   },
   experiments: { baseUrl: '/app' },
   extra: {
-    apiUrl: process.env.NOTICEBOOK_API_URL,
-    sentryDsn: process.env.NOTICEBOOK_SENTRY_DSN,
+    apiUrl: environment.NOTICEBOOK_API_URL,
+    sentryDsn: environment.NOTICEBOOK_SENTRY_DSN,
   },
   plugins: [
     [
