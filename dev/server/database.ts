@@ -81,11 +81,18 @@ export async function createDatabase(name: string): Promise<string> {
 export async function dropDatabase(name: string): Promise<void> {
   assertOwnName(name);
   await runOnServer(async client => {
+    const { rowCount } = await client.query(
+      'select from pg_database where datname = $1',
+      [name],
+    );
+    if (rowCount === 0) return;
+    // A running server would otherwise reconnect before the drop.
+    await client.query(`alter database "${name}" allow_connections false`);
     // `with (force)` fails for a non-superuser whenever autovacuum is connected.
     await client.query(
       'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
       [name],
     );
-    await client.query(`drop database if exists "${name}"`);
+    await client.query(`drop database "${name}"`);
   });
 }
