@@ -1,5 +1,5 @@
 import uniq from 'lodash/uniq.js';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import {
   captureMedia,
   isUpload,
