@@ -28,9 +28,12 @@ export function startWorkload(bundledServer, { token }) {
 
   /** Retries a lost connection or a 5xx. A 4xx throws: it means that acknowledged data is missing. */
   async function sendUntilAcknowledged(sendRequest) {
-    const deadline = Date.now() + RETRY_TIMEOUT_MS;
+    let deadline = Date.now() + RETRY_TIMEOUT_MS;
     while (Date.now() < deadline) {
+      const waitStart = Date.now();
       const client = createApiClient(await bundledServer.getUrl(), { token });
+      // Only time with a running server counts, since several kills in a row can interrupt one request.
+      deadline += Date.now() - waitStart;
       const response = await sendRequest(client).catch(() => undefined);
       if (response?.status < 300) {
         progress.successCount += 1;
